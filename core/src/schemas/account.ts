@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import { idSchema, instantSchema, typedName } from './primitives';
+
+export const DELETED_USER_NAME = 'Deleted user';
+export const SIGN_IN_CODE_MINUTES = 10;
+
+const EMAIL_RULE = 'Enter an email address such as ana@example.org';
+
+const emailSchema = z
+  .string(EMAIL_RULE)
+  .trim()
+  .toLowerCase()
+  .pipe(z.email(EMAIL_RULE).max(254, EMAIL_RULE));
+
+const CODE_RULE = 'Enter the 6-digit code';
+
+const codeSchema = z
+  .string(CODE_RULE)
+  .overwrite(code => code.normalize('NFKC').replace(/[\s-]/g, ''))
+  .regex(/^\d{6}$/, CODE_RULE);
+
+export const codeRequestSchema = z.object({ email: emailSchema });
+export const verifyRequestSchema = z.object({ email: emailSchema, code: codeSchema });
+
+const displayNameSchema = typedName('Display name', 3, 24).refine(
+  name => name.normalize('NFKC').toLowerCase() !== DELETED_USER_NAME.toLowerCase(),
+  `"${DELETED_USER_NAME}" is reserved. Choose another name`
+);
+
+const timezoneSchema = z.string('Time zone must be a name such as Europe/Berlin').trim().max(64);
+const unitsSchema = z.enum(['metric', 'imperial'], 'Units must be metric or imperial');
+const clockSchema = z.enum(['h24', 'h12'], 'Clock must be h24 or h12');
+
+export const profileSchema = z.object({
+  id: idSchema,
+  authId: z.string(),
+  email: z.string(),
+  displayName: z.string(),
+  createdAt: instantSchema,
+  isModerator: z.boolean(),
+  mutedUntil: instantSchema.nullable(),
+  blockedIds: z.array(idSchema),
+  units: unitsSchema,
+  clock: clockSchema,
+  darkMode: z.boolean(),
+  timezone: z.string(),
+});
+
+export const newProfileSchema = z.object({
+  displayName: displayNameSchema,
+  timezone: timezoneSchema.default('UTC'),
+  units: unitsSchema.optional(),
+  clock: clockSchema.optional(),
+  darkMode: z.boolean().optional(),
+});
+
+export const profileChangesSchema = z
+  .object({
+    displayName: displayNameSchema,
+    timezone: timezoneSchema,
+    units: unitsSchema,
+    clock: clockSchema,
+    darkMode: z.boolean(),
+  })
+  .partial();
+
+export const signedInSchema = z.object({ token: z.string(), profile: profileSchema.nullable() });
+
+/** `GET /about`: which stand-ins the server runs with, so that the app can announce them. */
+export const serverInfoSchema = z.object({
+  sampleWeather: z.boolean(),
+  codeDelivery: z.enum(['mail', 'terminal', 'fixed']),
+  testPurchases: z.boolean(),
+});
+
+export type Units = z.infer<typeof unitsSchema>;
+export type ClockStyle = z.infer<typeof clockSchema>;
+export type Profile = z.infer<typeof profileSchema>;
+export type NewProfile = z.infer<typeof newProfileSchema>;
+export type ProfileChanges = z.infer<typeof profileChangesSchema>;
+export type SignedIn = z.infer<typeof signedInSchema>;
+export type ServerInfo = z.infer<typeof serverInfoSchema>;

@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { hourSchema } from './hour';
+import { judgementSchema } from './judgement';
+import { tierSchema } from './premium';
+import {
+  idSchema,
+  instantSchema,
+  measureSchema,
+  nightDateSchema,
+  utcOffsetsSchema,
+} from './primitives';
+import { stationSchema } from './station';
+
+export const forecastQuerySchema = z.object({
+  locationId: idSchema,
+  refresh: z.stringbool().default(false),
+});
+
+const cellWeatherSchema = z.object({
+  temp: measureSchema,
+  windSpeed: measureSchema,
+  humidity: measureSchema,
+  precipProb: measureSchema,
+});
+
+const blockWeatherSchema = hourSchema.pick({
+  dewPoint: true,
+  windGust: true,
+  windDirection: true,
+  weatherCode: true,
+  cloudTotal: true,
+  cloudLow: true,
+  cloudMid: true,
+  cloudHigh: true,
+});
+
+const cellSchema = z.object({
+  start: instantSchema,
+  score: measureSchema,
+  hour: hourSchema,
+  weather: cellWeatherSchema,
+  block: blockWeatherSchema.optional().describe("A free cell's other values, over its 3 hours"),
+  withoutStation: z
+    .object({ score: measureSchema, hour: hourSchema, block: blockWeatherSchema.optional() })
+    .optional()
+    .describe('Present on the blended cell: what it becomes when the blend ends'),
+});
+
+const dayWeatherSchema = z.object({
+  high: measureSchema,
+  low: measureSchema,
+  precipProb: measureSchema,
+  weatherCode: measureSchema,
+  cloudTotal: measureSchema,
+});
+
+const nightSchema = judgementSchema.extend({
+  date: nightDateSchema,
+  weather: dayWeatherSchema,
+  revisions: z
+    .array(judgementSchema.partial().extend({ from: instantSchema }))
+    .describe('What changes in the judgement as hours pass, so that a saved copy stays right'),
+  cells: z.array(cellSchema),
+});
+
+export const forecastSchema = z.object({
+  fetchedAt: instantSchema,
+  tier: tierSchema,
+  elevation: measureSchema,
+  utcOffsets: utcOffsetsSchema,
+  now: hourSchema,
+  station: stationSchema.nullable(),
+  nights: z.array(nightSchema),
+});
+
+export type CellWeather = z.infer<typeof cellWeatherSchema>;
+export type BlockWeather = z.infer<typeof blockWeatherSchema>;
+export type Cell = z.infer<typeof cellSchema>;
+export type DayWeather = z.infer<typeof dayWeatherSchema>;
+export type Night = z.infer<typeof nightSchema>;
+export type Forecast = z.infer<typeof forecastSchema>;

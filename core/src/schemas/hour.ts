@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { instantSchema, measureSchema } from './primitives';
+
+export const CLOUD_MODELS = ['ECMWF', 'GFS', 'ICON'] as const;
+
+/** One model's cloud in percent: total, low, mid, high. Positional, as it repeats 504 times. */
+const modelCloudSchema = z.tuple([measureSchema, measureSchema, measureSchema, measureSchema]);
+
+/** The hour that starts at `time`, in %, °C, m/s, m, mm and degrees. Null is missing. */
+const weatherHourSchema = z.object({
+  time: instantSchema,
+  cloudTotal: measureSchema,
+  cloudLow: measureSchema,
+  cloudMid: measureSchema,
+  cloudHigh: measureSchema,
+  modelCloud: z.array(modelCloudSchema).describe(`In the order ${CLOUD_MODELS.join(', ')}`),
+  temp: measureSchema,
+  dewPoint: measureSchema,
+  humidity: measureSchema,
+  windSpeed: measureSchema,
+  windGust: measureSchema,
+  windDirection: measureSchema,
+  jetWind: measureSchema.describe('The strongest wind at 300, 250 and 200 hPa'),
+  precipProb: measureSchema,
+  precipitation: measureSchema,
+  weatherCode: measureSchema.describe('WMO weather code'),
+  visibility: measureSchema,
+  aerosolDepth: measureSchema,
+});
+
+const darknessSchema = z.enum(['day', 'civil', 'nautical', 'astro', 'night']);
+
+const scoredHourSchema = weatherHourSchema.extend({
+  sunAlt: z.number(),
+  moonAlt: z.number(),
+  moonIllum: z.number(),
+  darkness: darknessSchema,
+  score: measureSchema,
+});
+
+/** What a station cannot see of the site's sky. */
+const blindSpotSchema = z.enum(['high-cloud', 'mid-and-high-cloud', 'below-site']);
+
+const blendSchema = z.object({
+  modelCloud: z.number(),
+  modelScore: measureSchema,
+  stationCloud: z.number(),
+  blindSpot: blindSpotSchema.nullable(),
+  fog: z.boolean(),
+  precipitation: z.boolean(),
+});
+
+export const hourSchema = scoredHourSchema.extend({
+  utcOffsetMinutes: z.int(),
+  blend: blendSchema.optional().describe('Present when `cloudTotal` and `score` include a station'),
+});
+
+export type ModelCloud = z.infer<typeof modelCloudSchema>;
+export type WeatherHour = z.infer<typeof weatherHourSchema>;
+export type Darkness = z.infer<typeof darknessSchema>;
+export type ScoredHour = z.infer<typeof scoredHourSchema>;
+export type BlindSpot = z.infer<typeof blindSpotSchema>;
+export type Blend = z.infer<typeof blendSchema>;
+export type Hour = z.infer<typeof hourSchema>;

@@ -1,0 +1,3 @@
+export * from './instants';
+export * from './nights';
+export * from './zones';

@@ -1,0 +1,47 @@
+import type { IsoSpan } from '../schemas';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** From `start` up to, but not including, `end`, in milliseconds since the epoch. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+export const toIso = (time: number): string => new Date(time).toISOString();
+export const toMs = (iso: string): number => Date.parse(iso);
+export const toSpan = (span: IsoSpan): Span => ({ start: toMs(span.start), end: toMs(span.end) });
+
+export const floorToHour = (time: number): number => Math.floor(time / HOUR_MS) * HOUR_MS;
+export const ceilToHour = (time: number): number => Math.ceil(time / HOUR_MS) * HOUR_MS;
+
+export const spanHolds = (span: Span, time: number): boolean =>
+  time >= span.start && time < span.end;
+
+export function overlapOf(a: Span, b: Span): Span | null {
+  const [start, end] = [Math.max(a.start, b.start), Math.min(a.end, b.end)];
+  return start < end ? { start, end } : null;
+}
+
+/** Splits consecutive hours into the unbroken runs that pass a test. */
+export function runsOf<T>(hours: readonly T[], passes: (hour: T) => boolean): [T, ...T[]][] {
+  const runs: [T, ...T[]][] = [];
+  let run: [T, ...T[]] | null = null;
+  for (const hour of hours) {
+    if (!passes(hour)) {
+      run = null;
+    } else if (run) {
+      run.push(hour);
+    } else {
+      run = [hour];
+      runs.push(run);
+    }
+  }
+  return runs;
+}
+
+export function spanOfRun(run: readonly [{ time: string }, ...{ time: string }[]]): IsoSpan {
+  return { start: run[0].time, end: toIso(toMs(run[0].time) + run.length * HOUR_MS) };
+}
