@@ -36,7 +36,7 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['*.mjs'],
+      files: ['*.js', '*.cjs', '*.mjs'],
       parser: '@typescript-eslint/parser',
       parserOptions: { sourceType: 'module' },
     },
