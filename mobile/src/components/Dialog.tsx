@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { colors, layout, radii, spacing } from '@theme';
+import { Banner } from './Banner';
+import { Button, type ButtonProps } from './Button';
+import { Text } from './Text';
+
+interface DialogProps {
+  visible: boolean;
+  title: string;
+  message?: string;
+  /** Why the last action failed. */
+  error?: string | null;
+  /** Stacked above the closing button. */
+  actions?: ButtonProps[];
+  closeLabel?: string;
+  onClose: () => void;
+  /** iOS shows one dialog at a time: open the next from here. */
+  onHidden?: () => void;
+  children?: ReactNode;
+}
+
+export function Dialog({
+  visible,
+  title,
+  message,
+  error,
+  actions = [],
+  closeLabel = 'Cancel',
+  onClose,
+  onHidden,
+  children,
+}: DialogProps) {
+  const { width, height } = useWindowDimensions();
+  return (
+    <Modal
+      isVisible={visible}
+      aria-label={title}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden ?? (() => {})}
+      animationIn="fadeIn"
+      animationOut="fadeOut"
+      animationInTiming={150}
+      animationOutTiming={120}
+      backdropColor={colors.page}
+      backdropOpacity={0.8}
+      backdropTransitionOutTiming={1}
+      deviceWidth={width}
+      deviceHeight={height}
+      avoidKeyboard
+      style={styles.frame}>
+      <View style={styles.panel}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Text role="heading" aria-level={2} variant="section" tone="strong">
+            {title}
+          </Text>
+          {message ? <Text tone="soft">{message}</Text> : null}
+          {children}
+          {error ? <Banner kind="error" message={error} /> : null}
+          <View style={styles.actions}>
+            {actions.map(action => (
+              <Button key={action.label} {...action} />
+            ))}
+            <Button label={closeLabel} variant="plain" onPress={onClose} />
+          </View>
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', margin: layout.gutter },
+  panel: {
+    width: '100%',
+    maxWidth: layout.formWidth,
+    maxHeight: '90%',
+    backgroundColor: colors.surface,
+    borderColor: colors.edge,
+    borderWidth: 1,
+    borderRadius: radii.panel,
+  },
+  content: { padding: spacing.xl, paddingBottom: spacing.md, gap: spacing.md },
+  actions: { gap: spacing.sm, marginTop: spacing.xs },
+});

@@ -1,0 +1,18 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+import { colors } from '@theme';
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: number;
+  color?: string;
+}
+
+/** An ornament: screen readers skip it, so its meaning must also be given in words. */
+export function Icon({ icon: Glyph, size = 20, color = colors.textSoft }: IconProps) {
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={color} />
+    </View>
+  );
+}

@@ -1,0 +1,114 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, layout, spacing } from '@theme';
+import { Backdrop, type Sky } from './Backdrop';
+
+interface ScreenProps {
+  children: ReactNode;
+  sky?: Sky;
+  /** False for a screen that brings its own list. */
+  scroll?: boolean;
+  /** False drops the gutter and the gap between children. */
+  padded?: boolean;
+  maxWidth?: number;
+  /** For a screen with no header, which must clear the status bar itself. */
+  headerless?: boolean;
+  /** Pull to refresh. Browsers have no such gesture, so offer a button too. */
+  onRefresh?: () => unknown;
+  refreshing?: boolean;
+  /** Pinned below the content and above the keyboard. */
+  footer?: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+  scrollRef?: Ref<ScrollView>;
+}
+
+export function Screen({
+  children,
+  sky = 'milky-way',
+  scroll = true,
+  padded = true,
+  maxWidth = layout.maxWidth,
+  headerless = false,
+  onRefresh,
+  refreshing = false,
+  footer,
+  contentStyle,
+  scrollRef,
+}: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const overTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const page = useRef<View>(null);
+  const [distanceFromTop, setDistanceFromTop] = useState(0);
+
+  const safeArea = {
+    paddingTop: headerless ? insets.top : 0,
+    paddingBottom: overTabBar ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  const column = [styles.column, padded && styles.padded, { maxWidth }, contentStyle];
+
+  return (
+    <View
+      ref={page}
+      onLayout={() => page.current?.measureInWindow((_x, y) => setDistanceFromTop(y))}
+      style={styles.page}>
+      <Backdrop sky={sky} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={distanceFromTop}
+        style={styles.fill}>
+        <View style={[styles.fill, safeArea]}>
+          {scroll ? (
+            <ScrollView
+              ref={scrollRef}
+              tabIndex={0}
+              indicatorStyle="white"
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={column}
+              refreshControl={
+                onRefresh && (
+                  <RefreshControl
+                    refreshing={refreshing}
+                    onRefresh={() => void onRefresh()}
+                    tintColor={colors.textSoft}
+                    colors={[colors.accentText]}
+                    progressBackgroundColor={colors.muted}
+                  />
+                )
+              }>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.fill, column]}>{children}</View>
+          )}
+          {footer ? <View style={[styles.footer, { maxWidth }]}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  column: { flexGrow: 1, width: '100%', alignSelf: 'center' },
+  padded: { padding: layout.gutter, gap: layout.cardGap },
+  footer: {
+    width: '100%',
+    alignSelf: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: layout.gutter,
+    paddingVertical: spacing.md,
+  },
+});

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import { savedAs } from './savedAs';
+
+const preferencesSchema = z.object({
+  /** Mirrors the profile's setting, so that it also holds before sign-in. */
+  darkMode: z.boolean(),
+  detailLevel: z.enum(['casual', 'observer', 'photographer']),
+  onboarded: z.boolean(),
+});
+
+export type Preferences = z.infer<typeof preferencesSchema>;
+export type DetailLevel = Preferences['detailLevel'];
+
+export const usePreferences = create<Preferences>()(
+  persist(
+    (): Preferences => ({ darkMode: false, detailLevel: 'observer', onboarded: false }),
+    savedAs('preferences', preferencesSchema)
+  )
+);
+
+export function setPreferences(changes: Partial<Preferences>): void {
+  usePreferences.setState(changes);
+}
