@@ -1,0 +1,60 @@
+import { MINUTE_MS, type Span } from '../time';
+
+const SAMPLE_STEP_MS = 10 * MINUTE_MS;
+const PRECISION_MS = 1000;
+
+/** A body's altitude through a span, sampled once and then asked about several heights. */
+export interface AltitudeTrack {
+  lowest: number;
+  spansAbove(degrees: number): Span[];
+  spansBelow(degrees: number): Span[];
+}
+
+export function trackAltitude(altitudeAt: (time: number) => number, within: Span): AltitudeTrack {
+  const steps = Math.max(1, Math.ceil((within.end - within.start) / SAMPLE_STEP_MS));
+  const timeOf = (step: number) => within.start + ((within.end - within.start) * step) / steps;
+  const samples = Array.from({ length: steps + 1 }, (_, step) => altitudeAt(timeOf(step)));
+
+  function crossingBefore(step: number, passes: (altitude: number) => boolean, becomes: boolean) {
+    let early = timeOf(step - 1);
+    let late = timeOf(step);
+    while (late - early > PRECISION_MS) {
+      const middle = (early + late) / 2;
+      if (passes(altitudeAt(middle)) === becomes) {
+        late = middle;
+      } else {
+        early = middle;
+      }
+    }
+    return Math.round(late);
+  }
+
+  function spansWhere(passes: (altitude: number) => boolean): Span[] {
+    const spans: Span[] = [];
+    let open: Span | null = null;
+    samples.forEach((altitude, step) => {
+      if (passes(altitude) && !open) {
+        const start = step === 0 ? within.start : crossingBefore(step, passes, true);
+        open = { start, end: within.end };
+        spans.push(open);
+      } else if (!passes(altitude) && open) {
+        open.end = crossingBefore(step, passes, false);
+        open = null;
+      }
+    });
+    return spans;
+  }
+
+  return {
+    lowest: Math.min(...samples),
+    spansAbove: degrees => spansWhere(altitude => altitude > degrees),
+    spansBelow: degrees => spansWhere(altitude => altitude <= degrees),
+  };
+}
+
+export const longestOf = (spans: Span[]): Span | null =>
+  spans.reduce<Span | null>(
+    (longest, span) =>
+      !longest || span.end - span.start > longest.end - longest.start ? span : longest,
+    null
+  );

@@ -1,0 +1,5 @@
+export * from './moonPhase';
+export * from './nightSky';
+export { skyAt, type HourSky, type SkyPosition } from './positions';
+export * from './targets';
+export * from './tonight';
