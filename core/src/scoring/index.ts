@@ -1,0 +1,4 @@
+export * from './darkness';
+export * from './hours';
+export * from './score';
+export * from './statistics';

@@ -1,0 +1,32 @@
+type Values = readonly (number | null | undefined)[];
+
+const known = (values: Values) => values.filter(value => typeof value === 'number');
+
+/** These skip missing values, and are missing themselves when nothing is left. */
+export function meanOf(values: Values, decimals = 0): number | null {
+  const numbers = known(values);
+  const mean = numbers.reduce((sum, value) => sum + value, 0) / numbers.length;
+  return numbers.length > 0 ? Math.round(mean * 10 ** decimals) / 10 ** decimals || 0 : null;
+}
+
+export function highestOf(values: Values): number | null {
+  const numbers = known(values);
+  return numbers.length > 0 ? Math.max(...numbers) : null;
+}
+
+export function lowestOf(values: Values): number | null {
+  const numbers = known(values);
+  return numbers.length > 0 ? Math.min(...numbers) : null;
+}
+
+/** The item that ranks highest; the earliest of equals. */
+export function maxBy<T>(items: readonly T[], rank: (item: T) => number): T | undefined {
+  return items.reduce<T | undefined>(
+    (best, item) => (best === undefined || rank(item) > rank(best) ? item : best),
+    undefined
+  );
+}
+
+/** The models' cloud as one whole percentage. A value outside 0-100 is missing. */
+export const meanOfModels = (values: Values): number | null =>
+  meanOf(known(values).filter(value => value >= 0 && value <= 100));
