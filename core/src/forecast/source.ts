@@ -1,0 +1,57 @@
+import { bearing, distanceKm } from '../geo';
+import type { Coordinates, ScoredHour, Station, StationReport, UtcOffsets } from '../schemas';
+import { missingWeather, scoreHour } from '../scoring';
+import { blendEndOf, blendHour, blendStatusOf, cloudChecks, type BlendedHour } from '../stations';
+import { floorToHour, HOUR_MS, toIso, toMs } from '../time';
+
+/** Everything that a site's forecast is made from. */
+export interface ForecastSource {
+  site: Coordinates;
+  utcOffsets: UtcOffsets;
+  elevation: number | null;
+  fetchedAt: string;
+  /** Consecutive whole UTC hours. */
+  hours: readonly ScoredHour[];
+  /** The chosen station's reports, newest first. */
+  reports: readonly StationReport[];
+}
+
+/** The stored hour that starts at `time`; beyond the stored ones, an hour with no weather. */
+export function modelHourAt({ hours, site }: ForecastSource, time: number): ScoredHour {
+  const first = hours[0];
+  const stored = first && hours[(time - toMs(first.time)) / HOUR_MS];
+  return stored ?? scoreHour(missingWeather(toIso(time)), site);
+}
+
+export function currentHourOf(source: ForecastSource, now: number): BlendedHour {
+  const hour = modelHourAt(source, floorToHour(now));
+  const [report] = source.reports;
+  return report && blendStatusOf(report, distanceKm(source.site, report), now) === 'blended'
+    ? blendHour(hour, report, source.elevation)
+    : hour;
+}
+
+/** The stored hours, with the station blended into the current one. */
+export function blendedHours(source: ForecastSource, now: number): BlendedHour[] {
+  const current = currentHourOf(source, now);
+  return source.hours.map(hour => (current.blend && hour.time === current.time ? current : hour));
+}
+
+export function stationOf(source: ForecastSource, now: number): Station | null {
+  const [report] = source.reports;
+  if (!report) {
+    return null;
+  }
+  const distance = distanceKm(source.site, report);
+  const status = blendStatusOf(report, distance, now);
+  const blended = currentHourOf(source, now).blend !== undefined;
+  return {
+    ...report,
+    distanceKm: Math.round(distance * 10) / 10,
+    bearing: Math.round(bearing(source.site, report)),
+    blended,
+    blendStatus: status === 'blended' && !blended ? 'no-forecast' : status,
+    blendEndsAt: blended ? toIso(blendEndOf(report, now)) : null,
+    history: cloudChecks(source.reports, time => modelHourAt(source, time), source.elevation, now),
+  };
+}

@@ -1,0 +1,13 @@
+import type { Profile } from '../schemas';
+import { measureFormats } from './measures';
+import { timeFormats } from './times';
+
+export { figure, MISSING } from './measures';
+
+/** The one place where values become text in a person's units and clock. */
+export const createFormatter = ({ units, clock }: Pick<Profile, 'units' | 'clock'>) => ({
+  ...measureFormats(units),
+  ...timeFormats(clock),
+});
+
+export type Formatter = ReturnType<typeof createFormatter>;

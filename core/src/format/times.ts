@@ -1,0 +1,67 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import type { ClockStyle, IsoSpan } from '../schemas';
+import { MINUTE_MS, minuteOfDay, toMs, type OffsetAt, type Span } from '../time';
+
+type Instant = number | string;
+
+const asMs = (time: Instant) => (typeof time === 'string' ? toMs(time) : time);
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+// No-break, so that "9 pm" never splits across lines.
+const SPACE = '\u00a0';
+
+/** "just now", "12 min ago", "7 hours ago", "2 days ago". */
+function age(since: Instant, now: number): string {
+  const minutes = Math.floor((now - asMs(since)) / MINUTE_MS);
+  const hours = Math.floor(minutes / 60);
+  if (minutes < 1) {
+    return 'just now';
+  }
+  if (minutes < 120) {
+    return `${minutes} min ago`;
+  }
+  return hours < 48 ? `${hours} hours ago` : `${Math.floor(hours / 24)} days ago`;
+}
+
+/** "UTC+5:30". */
+function zone(offsetMinutes: number): string {
+  const size = Math.abs(offsetMinutes);
+  const minutes = size % 60 === 0 ? '' : `:${twoDigits(size % 60)}`;
+  return size === 0
+    ? 'UTC'
+    : `UTC${offsetMinutes < 0 ? '−' : '+'}${Math.floor(size / 60)}${minutes}`;
+}
+
+export function timeFormats(clock: ClockStyle) {
+  const datePart = (pattern: string) => (date: string) => format(parseISO(date), pattern);
+
+  /** Minutes since midnight as "21:40", "9:40 pm" or "9 pm". */
+  function clockTime(minutes: number): string {
+    const [hour, minute] = [Math.floor(minutes / 60) % 24, minutes % 60];
+    if (clock === 'h24') {
+      return `${twoDigits(hour)}:${twoDigits(minute)}`;
+    }
+    const minutePart = minute === 0 ? '' : `:${twoDigits(minute)}`;
+    return `${hour % 12 || 12}${minutePart}${SPACE}${hour < 12 ? 'am' : 'pm'}`;
+  }
+
+  const time = (instant: Instant, offsetAt: OffsetAt): string =>
+    clockTime(minuteOfDay(Math.round(asMs(instant) / MINUTE_MS) * MINUTE_MS, offsetAt));
+
+  return {
+    clockTime,
+    time,
+    timeRange: (span: Span | IsoSpan, offsetAt: OffsetAt): string =>
+      `${time(span.start, offsetAt)}–${time(span.end, offsetAt)}`,
+    age,
+    zone,
+    /** These take a calendar date such as 2027-01-06. */
+    weekday: datePart('EEE'),
+    weekdayInFull: datePart('EEEE'),
+    dayOfMonth: datePart('d'),
+    date: datePart(clock === 'h24' ? 'EEE d MMM' : 'EEE, MMM d'),
+    nightName: (date: string, tonight: string): string =>
+      date === tonight ? 'Tonight' : `${datePart('EEEE')(date)} night`,
+  };
+}
