@@ -1,0 +1,96 @@
+import { FOOT_M, KNOT_MS, MILE_M, PLAUSIBLE, type Plausible } from '../measures';
+
+export interface Variable {
+  name: string;
+  /** From each unit that the provider may label the column with, to ours. */
+  units: Record<string, (value: number) => number>;
+  plausible: Plausible;
+}
+
+const same = (value: number) => value;
+
+const SPEED_UNITS: Variable['units'] = {
+  'm/s': same,
+  'km/h': speed => speed / 3.6,
+  kn: speed => speed * KNOT_MS,
+  'mp/h': speed => (speed * MILE_M) / 3600,
+};
+
+const percent = (name: string): Variable => ({
+  name,
+  units: { '%': same },
+  plausible: PLAUSIBLE.percent,
+});
+
+const temperature = (name: string): Variable => ({
+  name,
+  units: { '°C': same, '°F': degrees => (degrees - 32) / 1.8 },
+  plausible: PLAUSIBLE.temperature,
+});
+
+const speed = (name: string, plausible: Plausible): Variable => ({
+  name,
+  units: SPEED_UNITS,
+  plausible,
+});
+
+/** In the order of core's `CLOUD_MODELS`. */
+export const MODEL_IDS = ['ecmwf_ifs', 'gfs_seamless', 'icon_seamless'] as const;
+
+/** In the order of core's `ModelCloud`. */
+export const CLOUD_VARIABLES = [
+  percent('cloud_cover'),
+  percent('cloud_cover_low'),
+  percent('cloud_cover_mid'),
+  percent('cloud_cover_high'),
+] as const;
+
+export const SURFACE_VARIABLES = {
+  temp: temperature('temperature_2m'),
+  dewPoint: temperature('dew_point_2m'),
+  humidity: percent('relative_humidity_2m'),
+  windSpeed: speed('wind_speed_10m', PLAUSIBLE.wind),
+  windGust: speed('wind_gusts_10m', PLAUSIBLE.wind),
+  windDirection: {
+    name: 'wind_direction_10m',
+    units: { '°': same },
+    plausible: PLAUSIBLE.direction,
+  },
+  precipProb: percent('precipitation_probability'),
+  precipitation: {
+    name: 'precipitation',
+    units: { mm: same, inch: depth => depth * 25.4 },
+    plausible: PLAUSIBLE.precipitation,
+  },
+  weatherCode: {
+    name: 'weather_code',
+    units: { 'wmo code': same },
+    plausible: PLAUSIBLE.weatherCode,
+  },
+  visibility: {
+    name: 'visibility',
+    units: { m: same, ft: distance => distance * FOOT_M },
+    plausible: PLAUSIBLE.visibility,
+  },
+} satisfies Record<string, Variable>;
+
+export const JET_VARIABLES = [300, 250, 200].map(level =>
+  speed(`wind_speed_${level}hPa`, PLAUSIBLE.jetWind)
+);
+
+export const WEATHER_VARIABLES = [...Object.values(SURFACE_VARIABLES), ...JET_VARIABLES];
+
+export const AEROSOL_VARIABLE: Variable = {
+  name: 'aerosol_optical_depth',
+  units: { '': same },
+  plausible: PLAUSIBLE.aerosolDepth,
+};
+
+/** What Open-Meteo counts a request of up to 14 days as. */
+export const requestWeight = (columns: number): number => Math.max(1, columns / 10);
+
+export const FORECAST_WEIGHT =
+  requestWeight(CLOUD_VARIABLES.length * MODEL_IDS.length) +
+  requestWeight(WEATHER_VARIABLES.length);
+
+export const AEROSOL_WEIGHT = requestWeight(1);
