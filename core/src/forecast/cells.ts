@@ -72,6 +72,6 @@ export function dayWeatherOf(hours: readonly Hour[]): DayWeather {
     low: lowestOf(hours.map(hour => hour.temp)),
     precipProb: highestOf(hours.map(hour => hour.precipProb)),
     weatherCode: highestOf(afternoon.map(hour => hour.weatherCode)),
-    cloudTotal: meanOf(afternoon.map(hour => hour.cloudTotal)),
+    cloudTotal: meanOf(afternoon.map(hour => withoutBlend(hour).cloudTotal)),
   };
 }

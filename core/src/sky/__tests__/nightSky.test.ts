@@ -1,0 +1,114 @@
+import { Body, Equator, Horizon, Observer } from 'astronomy-engine';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { BERLIN, localTime, PROPERTY_RUNS, zoneOf } from '../../__tests__/builders';
+import { HOUR_MS, MINUTE_MS, nightSpan } from '../../time';
+import { nightSky, nightTargets, skyAt, tonightDate } from '..';
+
+const skyOf = (lat, lon, zone, date) => nightSky({ lat, lon }, nightSpan(date, zoneOf(zone)));
+
+describe("a night's events", () => {
+  test.each([
+    [52.52, 13.41, 'Europe/Berlin', '2022-03-16', 'sunset', '2022-03-16 18:12'],
+    [52.52, 13.41, 'Europe/Berlin', '2022-03-16', 'dusk', '2022-03-16 20:08'],
+    [69.65, 18.96, 'Europe/Oslo', '2026-12-21', 'dusk', '2026-12-21 16:56'],
+    [69.65, 18.96, 'Europe/Oslo', '2026-12-21', 'dawn', '2026-12-22 06:29'],
+    [47.37, 8.54, 'Europe/Zurich', '2024-02-01', 'moonrise', '2024-02-02 00:34'],
+    [32.17, -107.8, 'America/Denver', '2026-03-07', 'dawn', '2026-03-08 06:09'],
+    [32.78, 78.96, 'Asia/Kolkata', '2026-10-10', 'sunset', '2026-10-10 17:48'],
+    [-44, -176.58, 'Pacific/Chatham', '2024-06-12', 'sunset', '2024-06-12 16:59'],
+    [-35.3, 149.1, 'Australia/Sydney', '2025-06-07', 'dusk', '2025-06-07 18:28'],
+    [-35.3, 149.1, 'Australia/Sydney', '2025-06-07', 'dawn', '2025-06-08 05:37'],
+  ])('%d, %d (%s), night of %s: %s at %s', (lat, lon, zone, date, event, expected) => {
+    const error = skyOf(lat, lon, zone, date)[event] - localTime(expected, zone);
+    expect(Math.abs(error)).toBeLessThan(2 * MINUTE_MS);
+  });
+
+  test('Berlin has no full darkness at midsummer', () => {
+    const sky = skyOf(52.52, 13.41, 'Europe/Berlin', '2026-06-21');
+    expect(sky).toMatchObject({ dusk: null, dawn: null, stages: { night: null } });
+    expect(sky.sunLowest).toBeCloseTo(-14.0, 1);
+  });
+
+  test('in Tromsø the sun stays up in June and down in December', () => {
+    const june = skyOf(69.65, 18.96, 'Europe/Oslo', '2026-06-21');
+    const december = skyOf(69.65, 18.96, 'Europe/Oslo', '2026-12-21');
+    expect(june).toMatchObject({ sunset: null, sunrise: null, stages: { civil: null } });
+    expect(december).toMatchObject({ sunset: null, sunrise: null });
+    expect(december.stages.civil).toEqual(december.span);
+  });
+
+  test('the moon can be down all night', () => {
+    const sky = skyOf(65.06, 25.55, 'Europe/Helsinki', '2024-10-09');
+    expect(sky).toMatchObject({ moonrise: null, moonset: null, moonUp: [] });
+  });
+
+  test('a waxing moon is lit on the left in the south and on the right in the north', () => {
+    const { moon } = skyOf(-44, 170.48, 'Pacific/Auckland', '2026-06-20');
+    expect(moon).toMatchObject({ name: 'Waxing crescent', litSide: 'left' });
+    expect(Math.abs(moon.illumination - 35)).toBeLessThanOrEqual(2);
+    expect(skyOf(44, 170.48, 'Pacific/Auckland', '2026-06-20').moon.litSide).toBe('right');
+  });
+
+  test('a clock change makes a night of 23 hours', () => {
+    const { start, end } = nightSpan('2026-03-07', zoneOf('America/Denver'));
+    expect(end - start).toBe(23 * HOUR_MS);
+  });
+});
+
+describe('tonight', () => {
+  test.each([
+    [41.88, -87.63, 'America/Chicago', '2026-01-18 22:00', '2026-01-18'],
+    [41.88, -87.63, 'America/Chicago', '2026-01-19 01:30', '2026-01-18'],
+    [41.88, -87.63, 'America/Chicago', '2026-01-19 07:00', '2026-01-18'],
+    [41.88, -87.63, 'America/Chicago', '2026-01-19 07:30', '2026-01-19'],
+    [69.65, 18.96, 'Europe/Oslo', '2026-12-22 11:59', '2026-12-21'],
+    [69.65, 18.96, 'Europe/Oslo', '2026-06-22 11:59', '2026-06-21'],
+    [69.65, 18.96, 'Europe/Oslo', '2026-06-22 12:00', '2026-06-22'],
+    // The sun rises after noon here, which must not end the night that has just begun.
+    [71.29, -156.79, 'America/Anchorage', '2026-01-25 20:00', '2026-01-25'],
+  ])('at %d, %d (%s) on %s is %s', (lat, lon, zone, now, expected) => {
+    expect(tonightDate({ lat, lon }, localTime(now, zone), zoneOf(zone))).toBe(expected);
+  });
+});
+
+describe('what to look at', () => {
+  test('Jupiter at opposition stands high in the south at midnight', () => {
+    const sky = nightSky(BERLIN, nightSpan('2026-01-10', zoneOf(BERLIN.zone)));
+    const { planets, milkyWayCore } = nightTargets(BERLIN, sky);
+    expect(planets.map(planet => planet.name)).toEqual(['Jupiter', 'Saturn']);
+    const { altitude, azimuth } = planets[0].positionAt(localTime('2026-01-11 00:10', BERLIN.zone));
+    expect(Math.abs(altitude - 59.7)).toBeLessThan(1);
+    expect(Math.abs(azimuth - 180)).toBeLessThan(3);
+    expect(milkyWayCore.up).toBeNull();
+  });
+
+  test("the Milky Way's core passes overhead in the Atacama in June", () => {
+    const site = { lat: -29, lon: -70.7 };
+    const sky = nightSky(site, nightSpan('2026-06-15', zoneOf('America/Santiago')));
+    const { milkyWayCore } = nightTargets(site, sky);
+    expect(milkyWayCore.up.end - milkyWayCore.up.start).toBeGreaterThan(10 * HOUR_MS);
+    expect(milkyWayCore.positionAt(Date.parse('2026-06-16T04:52Z')).altitude).toBeGreaterThan(88);
+  });
+});
+
+test('interpolated altitudes agree with the full theory anywhere', () => {
+  const site = fc.record({
+    lat: fc.integer({ min: -900, max: 900 }).map(tenths => tenths / 10),
+    lon: fc.integer({ min: -1800, max: 1800 }).map(tenths => tenths / 10),
+  });
+  const time = fc.integer({ min: Date.parse('2020-01-01'), max: Date.parse('2060-01-01') });
+  fc.assert(
+    fc.property(site, time, ({ lat, lon }, at) => {
+      const observer = new Observer(lat, lon, 0);
+      const exact = body => {
+        const { ra, dec } = Equator(body, new Date(at), observer, true, true);
+        return Horizon(new Date(at), observer, ra, dec).altitude;
+      };
+      const { sunAlt, moonAlt } = skyAt({ lat, lon }, at);
+      expect(Math.abs(sunAlt - exact(Body.Sun))).toBeLessThan(0.007);
+      expect(Math.abs(moonAlt - exact(Body.Moon))).toBeLessThan(0.007);
+    }),
+    PROPERTY_RUNS
+  );
+});
