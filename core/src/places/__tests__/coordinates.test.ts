@@ -1,0 +1,102 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { formatCoordinates, looksLikeCoordinates, parseCoordinates, wrapLongitude } from '..';
+
+const near = (lat, lon, digits = 6) => ({
+  coordinates: { lat: expect.closeTo(lat, digits), lon: expect.closeTo(lon, digits) },
+});
+
+describe('typed coordinates', () => {
+  it.each([
+    '48.85, 2.35',
+    '48.85,2.35',
+    '  48.85   2.35 ',
+    '48,85 2,35',
+    '48,85, 2,35',
+    '48,85; 2,35',
+    '48,85,2,35',
+    '48.85N 2.35E',
+    '48.85n2.35e',
+    'N48.85 E2.35',
+    '2.35E 48.85N',
+    '48.85° N, 2.35° E',
+    '48.85 north 2.35 east',
+    `48°51'N 2°21'E`,
+    '48° 51′ 0″ N, 2° 21′ 00.0″ E',
+    `48º51’ 2º21’0''`,
+    '48 51 N 2 21 E',
+    '48:51:00 2:21:00',
+    '(+48.85, +2.35)',
+    'lat: 48.85, lon: 2.35',
+    'lng=2.35 lat=48.85',
+    '４８．８５，２．３５',
+    'geo:48.85,2.35?z=10',
+    'https://maps.example/place/Paris/@48.85,2.35,12z',
+  ])('reads %s as Paris', typed => {
+    expect(looksLikeCoordinates(typed)).toBe(true);
+    expect(parseCoordinates(typed)).toEqual(near(48.85, 2.35));
+  });
+
+  it.each(['-33.5, -70.25', '−33.5, −70.25', '–33,5 –70,25', '- 33.5 - 70.25', `33°30'S 70°15'W`])(
+    'reads %s as south and west',
+    typed => expect(parseCoordinates(typed)).toEqual(near(-33.5, -70.25))
+  );
+
+  it('keeps the sign of an angle under one degree', () => {
+    expect(parseCoordinates(`51°30' -0°6'`)).toEqual(near(51.5, -0.1));
+  });
+
+  it.each([
+    ['91, 2', 'Latitude must be a number from -90 to 90'],
+    ['48, 181', 'Longitude must be a number from -180 to 180'],
+    ['48.85', 'Give a latitude and a longitude'],
+    ['48.85,', 'Give a latitude and a longitude'],
+    ['', 'Give a latitude and a longitude'],
+    ['48.85, 2.35, 7', 'Give just a latitude and a longitude'],
+    ['48.85 2.35 7.1 8.2', 'Give just a latitude and a longitude'],
+    [`48°61'N 2°21'E`, 'Minutes and seconds must be from 0 to 59'],
+    [`48'51°N 2°21'E`, 'Give degrees, then minutes, then seconds'],
+    ['48.85N 2.35S', 'one angle as N or S'],
+    ['-48.85N 2.35E', 'A minus sign contradicts N'],
+    ['48.85N 2.35O', "Can't read “o”"],
+    ['48.8.5, 2.35', "Can't read “48.8.5”"],
+  ])('refuses %s and names the cause', (typed, cause) => {
+    expect(parseCoordinates(typed)).toEqual({ problem: expect.stringContaining(cause) });
+  });
+
+  it.each(['Paris', 'n', 'Lat Krabang', '100 Mile House', '25 de Mayo'])(
+    'takes %s for a name',
+    typed => expect(looksLikeCoordinates(typed)).toBe(false)
+  );
+
+  it('reads back whatever it formats', () => {
+    const degrees = limit => fc.double({ min: -limit, max: limit, noNaN: true });
+    fc.assert(
+      fc.property(degrees(90), degrees(180), (lat, lon) => {
+        expect(parseCoordinates(formatCoordinates({ lat, lon }))).toEqual(near(lat, lon, 3));
+      }),
+      { seed: 1 }
+    );
+  });
+
+  it('answers any text with a place on Earth or a message', () => {
+    const unit = fc.constantFrom(...`0123456789.,-+ °'"NSEWx;`);
+    fc.assert(
+      fc.property(fc.string({ unit, maxLength: 16 }), typed => {
+        const { coordinates, problem } = parseCoordinates(typed);
+        return (
+          problem?.length > 0 ||
+          (Math.abs(coordinates.lat) <= 90 && Math.abs(coordinates.lon) <= 180)
+        );
+      }),
+      { seed: 1, numRuns: 2000 }
+    );
+  });
+});
+
+it.each([
+  [190, -170],
+  [-190, 170],
+  [540, -180],
+  [12, 12],
+])('wraps longitude %d to %d', (lon, wrapped) => expect(wrapLongitude(lon)).toBe(wrapped));

@@ -1,0 +1,6 @@
+export * from './coordinates';
+export * from './folding';
+export * from './gazetteer';
+export * from './gazetteerFile';
+export * from './nearby';
+export * from './search';
