@@ -1,0 +1,20 @@
+import { readFix, type PositionAccess } from './positionFix';
+
+declare const navigator: {
+  permissions: { query(what: { name: string }): Promise<{ state: string }> };
+};
+
+export async function getPositionAccess(): Promise<PositionAccess> {
+  const { state } = await navigator.permissions.query({ name: 'geolocation' });
+  return state === 'granted' || state === 'denied' ? state : 'unasked';
+}
+
+/** A browser asks only when a position is wanted. */
+export async function requestPositionAccess(): Promise<PositionAccess> {
+  if ((await getPositionAccess()) === 'granted') {
+    return 'granted';
+  }
+  return readFix().then(() => 'granted', getPositionAccess);
+}
+
+export const getCurrentPosition = readFix;
