@@ -64,7 +64,7 @@ function readRecord(record: string, now: number): Observation | RejectionReason 
     ...conditions,
     temp,
     dewPoint,
-    humidity: temp === null || dewPoint === null ? null : relativeHumidity(temp, dewPoint),
+    humidity: relativeHumidity(temp, dewPoint),
     raw,
   };
 }

@@ -1,5 +1,5 @@
 import type { ModelCloud, WeatherHour } from '@stargazing/core/schemas';
-import { meanOfModels } from '@stargazing/core/scoring';
+import { highestOf, meanOfModels } from '@stargazing/core/scoring';
 import { HOUR_MS, toIso } from '@stargazing/core/time';
 import { ProviderError } from '../providerError';
 import type { HourlyTable } from './hourlyTable';
@@ -37,7 +37,6 @@ export function mergeHours(cloud: HourlyTable, weather: HourlyTable): WeatherHou
     const modelCloud = models.map(model => model(time));
     const sources = named ? modelCloud : [unnamed(time)];
     const mean = (level: 0 | 1 | 2 | 3) => meanOfModels(sources.map(source => source[level]));
-    const jetWinds = jets.map(jet => jet(time)).filter(wind => wind !== null);
     // The provider stamps gusts and rain with the end of the hour that they describe.
     const end = time + HOUR_MS;
     return {
@@ -53,7 +52,7 @@ export function mergeHours(cloud: HourlyTable, weather: HourlyTable): WeatherHou
       windSpeed: windSpeed(time),
       windGust: windGust(end),
       windDirection: windDirection(time),
-      jetWind: jetWinds.length > 0 ? Math.max(...jetWinds) : null,
+      jetWind: highestOf(jets.map(jet => jet(time))),
       precipProb: precipProb(end),
       precipitation: precipitation(end),
       weatherCode: weatherCode(time),
