@@ -15,6 +15,7 @@ describe('the sky', () => {
     ['FEW010 BKN020CB SCT100', 75],
     ['FEW010 FEW020 SCT030 SCT040 OVC250', 100],
     ['BKN///', 75],
+    ['FEW020CBOVC080', 100],
     ['BKN009///', 75],
     ['FEW030 TEMPO OVC005', 19],
     ['SCT030 BECMG BKN010', 44],

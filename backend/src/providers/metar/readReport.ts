@@ -20,6 +20,7 @@ const PREFIX = /^(METAR|SPECI|COR|AMD)$/;
 const END_OF_OBSERVATION =
   /^(RMKS?|TEMPO|BECMG|NOSIG|INTER|PROB\d\d|FM\d{4,6}|(BLACK)?(BLU|WHT|GRN|YLO[12]?|AMB|RED)\+?)$/;
 const LAYER = /^(FEW|SCT|BKN|OVC|VV)(\d{3}|\/{3})(CB|TCU|\/{3})?$/;
+const RUN_TOGETHER_LAYERS = /(?<=\d{3}|CB|TCU)(?=(?:FEW|SCT|BKN|OVC)\d{3})/;
 const WIND = /^E?(\d{3}|VRB|\/{3})P?(\d{2,3})(?:GP?(\d{2,3}))?(KT|MPS|KMH)$/;
 const METRES = /^(\d{4})(NDV|[NS]?[EW]?)$/;
 const MILES = /^([MP])?(\d{1,3})(?:\/(\d{1,2}))?SM$/;
@@ -43,7 +44,8 @@ function firstMatch(groups: string[], pattern: RegExp): string[] {
 }
 
 function readSky(groups: string[]): Sky {
-  const layers = groups.flatMap((group): CloudLayer[] => {
+  const spaced = groups.flatMap(group => group.split(RUN_TOGETHER_LAYERS));
+  const layers = spaced.flatMap((group): CloudLayer[] => {
     const [, cover, hundredsOfFeet] = LAYER.exec(group) ?? [];
     const base = Math.round(Number(hundredsOfFeet) * 100 * FOOT_M);
     return cover ? [{ cover: cover as CloudLayer['cover'], base: isNaN(base) ? null : base }] : [];

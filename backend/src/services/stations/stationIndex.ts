@@ -1,0 +1,46 @@
+import { distanceKm } from '@stargazing/core/geo';
+import type { Coordinates, StationReport } from '@stargazing/core/schemas';
+import { BLEND_RADIUS_KM, blendStatusOf } from '@stargazing/core/stations';
+import { toMs } from '@stargazing/core/time';
+import { around } from 'geokdbush';
+import KDBush from 'kdbush';
+import { REPORTS_KEPT_MS } from '../../providers/metar/readCache';
+
+// The tree's distances may differ from core's in the last digit, and core's decide the edge.
+const SEARCH_RADIUS_KM = BLEND_RADIUS_KM + 0.01;
+
+export interface StationIndex {
+  size: number;
+  /** The nearest station that can be blended, else the nearest that has reported. */
+  chosenFor(site: Coordinates, now: number): StationReport | undefined;
+  hasStationInRange(site: Coordinates): boolean;
+}
+
+/** A k-d tree over each station's latest report, searched by great-circle distance. */
+export function indexStations(reports: readonly StationReport[]): StationIndex {
+  const tree = new KDBush(reports.length, 16);
+  reports.forEach(({ lat, lon }) => tree.add(lon, lat));
+  tree.finish();
+
+  function nearest(
+    site: Coordinates,
+    radiusKm: number,
+    passes: (report: StationReport) => boolean
+  ) {
+    const [id] = around(tree, site.lon, site.lat, 1, radiusKm, found => passes(reports[found]!));
+    return id === undefined ? undefined : reports[id];
+  }
+
+  return {
+    size: reports.length,
+    chosenFor(site, now) {
+      const canBlend = (report: StationReport) =>
+        blendStatusOf(report, distanceKm(site, report), now) === 'blended';
+      const closest = nearest(site, Infinity, r => now - toMs(r.observedAt) <= REPORTS_KEPT_MS);
+      return !closest || canBlend(closest) || distanceKm(site, closest) > BLEND_RADIUS_KM
+        ? closest
+        : (nearest(site, SEARCH_RADIUS_KM, canBlend) ?? closest);
+    },
+    hasStationInRange: site => nearest(site, SEARCH_RADIUS_KM, () => true) !== undefined,
+  };
+}
