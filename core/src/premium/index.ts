@@ -1,0 +1,3 @@
+export * from './entitlement';
+export * from './fit';
+export * from './week';
