@@ -1,0 +1,12 @@
+import accounts from './001_accounts';
+import weather from './002_weather';
+import alerts from './003_alerts';
+import chat from './004_chat';
+
+/** SQL for PostgreSQL 15, applied at start in the order of these names. Never edit a released one. */
+export const MIGRATIONS: Record<string, string> = {
+  '001_accounts': accounts,
+  '002_weather': weather,
+  '003_alerts': alerts,
+  '004_chat': chat,
+};

@@ -1,0 +1,87 @@
+import rateLimit from '@fastify/rate-limit';
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { MINUTE_MS } from '@stargazing/core/time';
+import { profileRequired, rateLimited, signInRequired } from '../errors';
+import type { Platform } from '../platform';
+import type { Person } from '../services/people';
+import type { Session } from '../services/sessions';
+
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on routes for `'account'` and `'person'`. */
+    session: Session;
+    /** Set on routes for `'person'`. */
+    person: Person;
+  }
+}
+
+/** `'account'` is signed in, perhaps with no profile yet. */
+type Audience = 'anyone' | 'account' | 'person';
+
+// Many people may share one address, so a low limit per person does not lower this one.
+const MIN_REQUESTS_PER_ADDRESS = 600;
+const BEARER = /^bearer +(\S+)$/i;
+const NO_LIMIT_HEADERS = {
+  'x-ratelimit-limit': false,
+  'x-ratelimit-remaining': false,
+  'x-ratelimit-reset': false,
+};
+
+/** Finds each request's sender, and counts the request against them or else their address. */
+export async function identifySenders(api: Api, { config, sessions, people }: Platform) {
+  api.decorateRequest('session');
+  api.decorateRequest('person');
+  api.addHook('onRequest', async request => {
+    const token = BEARER.exec(request.headers.authorization ?? '')?.[1];
+    const session = token && (await sessions.byToken(token));
+    if (session) {
+      request.session = session;
+      request.person = (await people.find(session.accountId)) as Person;
+    }
+  });
+
+  const perAddress = Math.max(config.rateLimitPerMinute, MIN_REQUESTS_PER_ADDRESS);
+  await api.register(rateLimit, {
+    timeWindow: MINUTE_MS,
+    cache: 50_000,
+    keyGenerator: request => request.session?.accountId ?? request.ip,
+    max: request => (request.session ? config.rateLimitPerMinute : perAddress),
+    addHeadersOnExceeding: NO_LIMIT_HEADERS,
+    errorResponseBuilder: (_request, { ttl }) =>
+      rateLimited('Too many requests. Try again in a minute', ttl),
+  });
+}
+
+export function routesFor(api: Api, audience: Audience, declare: (scope: Api) => void): void {
+  void api.register(async scope => {
+    if (audience !== 'anyone') {
+      scope.addHook('onRoute', route => {
+        route.schema = { ...route.schema, security: [{ session: [] }] };
+      });
+      // After the rate limit, so that refusals count too, and before the body is read.
+      scope.addHook('preParsing', (request, _reply, _payload, done) => {
+        if (!request.session) {
+          done(signInRequired());
+        } else {
+          done(audience === 'person' && !request.person ? profileRequired(403) : null);
+        }
+      });
+    }
+    declare(scope);
+  });
+}

@@ -1,0 +1,125 @@
+import type { AddressInfo } from 'node:net';
+import { routesFor } from './api/access';
+import { authRoutes } from './api/auth';
+import { createHttpServer } from './api/httpServer';
+import { locationRoutes } from './api/locations';
+import { entitlementRoutes, personalFitRoutes } from './api/premium';
+import { profileRoutes } from './api/profile';
+import { systemClock, type Clock } from './clock';
+import type { Config } from './config';
+import { openDatabase } from './db/database';
+import { createCodeSender, type Output } from './email/codeSender';
+import { StartupError } from './errors';
+import { createLocalBus } from './events/bus';
+import { connectPostgresBus } from './events/postgresBus';
+import { createAlerts } from './features/alerts';
+import { createChat } from './features/chat';
+import { createWeather } from './features/weather';
+import { housekeepingJobs } from './jobs/housekeeping';
+import { createScheduler } from './jobs/scheduler';
+import { statusRoutes } from './observability/health';
+import { createLogger } from './observability/logger';
+import type { Feature, Foundation, Platform } from './platform';
+import { createEntitlements } from './services/entitlements';
+import { createLocations } from './services/locations';
+import { createPeople } from './services/people';
+import { createPersonalFit } from './services/personalFit';
+import { createLocalVerifier, type ReceiptVerifier } from './services/receipts';
+import { createSessions } from './services/sessions';
+import { createSignIn } from './services/signIn';
+import { drainerOf, shutDown, type ShutdownStep } from './shutdown';
+import { createGateway } from './websocket/gateway';
+import { SOCKET_LIMITS, type SocketLimits } from './websocket/link';
+
+export interface BackendParts {
+  clock?: Clock;
+  /** Takes the log, and local mode's sign-in codes. */
+  output?: Output;
+  verifier?: ReceiptVerifier;
+  socketLimits?: Partial<SocketLimits>;
+}
+
+function createPlatform(foundation: Foundation, parts: BackendParts): Platform {
+  const verifier = parts.verifier ?? createLocalVerifier(foundation.config.allowTestPurchases);
+  const sessions = createSessions(foundation);
+  const entitlements = createEntitlements(foundation, verifier);
+  const people = createPeople(foundation, entitlements);
+  const limits = { ...SOCKET_LIMITS, ...parts.socketLimits };
+  const sockets = createGateway(foundation, { sessions, people }, limits);
+  return { ...foundation, sessions, entitlements, people, sockets };
+}
+
+function cannotListen({ host, port }: Config, error: NodeJS.ErrnoException) {
+  return new StartupError(
+    error.code === 'EADDRINUSE'
+      ? `Port ${port} is already in use. Stop what is using it, or set PORT`
+      : `Cannot listen on HOST ${host} and PORT ${port}: ${error.code ?? error.message}`
+  );
+}
+
+function urlOf({ address, family, port }: AddressInfo): string {
+  const isEveryAddress = address === '0.0.0.0' || address === '::';
+  const host = isEveryAddress ? 'localhost' : family === 'IPv6' ? `[${address}]` : address;
+  return `http://${host}:${port}`;
+}
+
+/** Builds every service, in this one place, and starts serving. */
+export async function startBackend(config: Config, parts: BackendParts = {}) {
+  const { clock = systemClock, output = process.stdout } = parts;
+  const log = createLogger(config.logLevel, output);
+
+  // What starts last stops first: requests, then background work, then the database.
+  const steps: ShutdownStep[] = [];
+  const onStop = (name: string, limitMs: number, run: ShutdownStep['run']) =>
+    steps.unshift({ name, limitMs, run });
+  let stopping: Promise<void> | undefined;
+  const stop = () => (stopping ??= shutDown(steps, log));
+
+  try {
+    const { db, close } = await openDatabase(config, log);
+    onStop('database', 10_000, close);
+    const bus = config.databaseUrl
+      ? await connectPostgresBus(config.databaseUrl, db, log)
+      : createLocalBus(log);
+    onStop('events', 5000, bus.close);
+
+    const platform = createPlatform({ config, clock, log, db, bus }, parts);
+    const weather = await createWeather(platform);
+    const alerts = await createAlerts(platform, weather);
+    const chat = await createChat(platform);
+    const features: Feature[] = [weather, alerts, chat];
+
+    const allJobs = [...features.flatMap(({ jobs = [] }) => jobs), ...housekeepingJobs(platform)];
+    const jobs = createScheduler(allJobs, config.disabledJobs, log);
+    onStop('jobs', 10_000, () =>
+      Promise.all([jobs.stop(), ...features.map(feature => feature.stop?.())])
+    );
+
+    const signIn = createSignIn(platform, createCodeSender(config.mail, output));
+    const app = await createHttpServer(platform, api => {
+      statusRoutes(api, platform, features);
+      authRoutes(api, signIn, platform.sessions);
+      profileRoutes(api, platform.people);
+      routesFor(api, 'person', scope => {
+        locationRoutes(scope, createLocations(platform, weather.siteForecasts));
+        entitlementRoutes(scope, platform.entitlements);
+        personalFitRoutes(scope, createPersonalFit(platform, weather.siteForecasts));
+        features.forEach(feature => feature.routes?.(scope));
+      });
+    });
+    onStop('requests', 30_000, drainerOf(app));
+    await app.ready();
+    await app.listen({ host: config.host, port: config.port }).catch(error => {
+      throw cannotListen(config, error);
+    });
+    jobs.start();
+
+    const url = urlOf(app.server.address() as AddressInfo);
+    return { url, app, platform, weather, alerts, chat, jobs, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
+
+export type Backend = Awaited<ReturnType<typeof startBackend>>;

@@ -1,0 +1,59 @@
+import type { Generated } from 'kysely';
+import type { ClockStyle, Thresholds, Tier, Units } from '@stargazing/core/schemas';
+
+export interface AccountTables {
+  accounts: { id: Generated<string>; email: string; createdAt: string };
+  signInCodes: {
+    id: string;
+    sequence: Generated<number>;
+    emailHash: string;
+    callerHash: string;
+    codeHash: string;
+    triesLeft: number;
+    createdAt: string;
+  };
+  sessions: {
+    id: Generated<string>;
+    accountId: string;
+    tokenHash: string;
+    createdAt: string;
+    lastUsedAt: string;
+  };
+  /** A profile shares its account's id. */
+  profiles: {
+    id: string;
+    displayName: string;
+    createdAt: string;
+    mutedUntil: string | null;
+    blockedIds: Generated<string[]>;
+    units: Generated<Units>;
+    clock: Generated<ClockStyle>;
+    darkMode: Generated<boolean>;
+    timezone: string;
+    pushToken: string | null;
+  };
+  locations: {
+    id: Generated<string>;
+    profileId: string;
+    name: string;
+    lat: number;
+    lon: number;
+    timezone: string;
+    bortle: number | null;
+    horizonNote: string | null;
+    isCurrent: boolean;
+    sortOrder: number;
+    createdAt: string;
+  };
+  entitlements: {
+    profileId: string;
+    tier: Tier;
+    expiresAt: string | null;
+    source: string;
+    verifiedAt: string;
+    receipt: string;
+  };
+  thresholds: Thresholds & { profileId: string };
+  usageCounters: { profileId: string; weekStart: string; personalizedUsed: number };
+  fitCharges: { locationId: string; hour: string; fetchedAt: string };
+}

@@ -1,0 +1,25 @@
+import { Migrator, sql, type Migration } from 'kysely';
+import { MIGRATIONS } from '../../migrations';
+import type { Db } from './database';
+
+const MIGRATION_LOCK = 7_201;
+
+const toMigration = (statements: string): Migration => ({
+  up: async db => void (await sql.raw(statements).execute(db)),
+});
+
+export async function migrate(db: Db): Promise<void> {
+  const migrations = Object.fromEntries(
+    Object.entries(MIGRATIONS).map(([name, statements]) => [name, toMigration(statements)])
+  );
+  // Kysely's own lock starts only after it has made its tables, where two new backends collide.
+  await db.connection().execute(async connection => {
+    await sql`select pg_advisory_lock(${MIGRATION_LOCK})`.execute(connection);
+    const provider = { getMigrations: async () => migrations };
+    const { error } = await new Migrator({ db: connection, provider }).migrateToLatest();
+    await sql`select pg_advisory_unlock(${MIGRATION_LOCK})`.execute(connection);
+    if (error) {
+      throw error;
+    }
+  });
+}
