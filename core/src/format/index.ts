@@ -4,6 +4,8 @@ import { timeFormats } from './times';
 
 export { figure, MISSING } from './measures';
 
+export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
 /** The one place where values become text in a person's units and clock. */
 export const createFormatter = ({ units, clock }: Pick<Profile, 'units' | 'clock'>) => ({
   ...measureFormats(units),

@@ -1,2 +1,3 @@
 export * from './blend';
 export * from './history';
+export * from './wording';

@@ -1,4 +1,7 @@
+export * from './advice';
 export * from './cautions';
-export { judgeHour, type JudgedHour } from './judgedHour';
+export * from './describeHour';
 export * from './judgeNight';
+export * from './sights';
 export * from './wording';
+export { judgeHour, type JudgedHour } from './judgedHour';

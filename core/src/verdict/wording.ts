@@ -1,3 +1,4 @@
+import { capitalised } from '../format';
 import type { Caution, Judgement, Reason, Verdict } from '../schemas';
 
 export const VERDICT_WORDS: Record<Verdict, string> = { go: 'Go', maybe: 'Maybe', no: 'No' };
@@ -39,8 +40,6 @@ const ANY_VERDICT: Record<Reason['cause'], string> = {
 
 const cloudWords = ({ cloudLevel }: Reason) =>
   cloudLevel ? `${cloudLevel === 'mid' ? 'mid-level' : cloudLevel} cloud` : 'cloud';
-
-const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 function goSentences(reason: Reason, { moonrise, moonset }: MoonTimes): Sentences {
   const cloud = cloudWords(reason);

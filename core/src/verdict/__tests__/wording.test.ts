@@ -1,0 +1,64 @@
+import { expect, test } from 'vitest';
+import { darkHour, reportOf } from '../../__tests__/builders';
+import { createFormatter } from '../../format';
+import { describeLayers, describePresentWeather, describeWhereabouts } from '../../stations';
+import { describeComfort, describeHour, describePosition, judgeHour, milkyWayChance } from '..';
+
+const format = createFormatter({ units: 'metric', clock: 'h24' });
+const utc = () => 0;
+
+test('the advice names the cold and the frost, or what to wear', () => {
+  const coldest = { feelsLike: -6.2, at: '2026-01-19T02:00:00Z' };
+  const windowDew = { from: '2026-01-18T23:00:00Z', frost: true };
+  expect(describeComfort({ coldest, windowDew }, format, utc)).toBe(
+    'Feels like −6° by 02:00. Frost from 23:00.'
+  );
+  expect(describeComfort({ coldest, windowDew: null }, format, utc)).toMatch(/hat and gloves/);
+  expect(describeComfort({ coldest: null, windowDew: null }, format, utc)).toBeNull();
+});
+
+test.each([
+  [{}, 'Clear and dark.'],
+  [{ sunAlt: -3 }, 'The sky is too bright for stars.'],
+  [{ cloudTotal: null }, 'No cloud forecast for this hour.'],
+  [{ cloudTotal: 90, cloudHigh: 90 }, 'High cloud hides the stars.'],
+  [{ precipProb: 40 }, 'Mostly clear, but rain or snow is possible.'],
+])('an hour of %o reads: %s', (changes, sentence) => {
+  expect(describeHour(judgeHour(darkHour(changes), 0))).toBe(sentence);
+});
+
+test.each([
+  [{}, 4, 'visible'],
+  [{}, 7, 'hidden'],
+  [{}, null, 'if-dark-site'],
+  [{ moonAlt: 40, moonIllum: 80 }, 1, 'hidden'],
+  [{ sunAlt: -15 }, 1, 'hidden'],
+  [{ cloudTotal: 80 }, 1, 'hidden'],
+])('with %o at Bortle %s the Milky Way is %s', (changes, bortle, expected) => {
+  expect(milkyWayChance(darkHour(changes), bortle)).toBe(expected);
+});
+
+test('positions are given without degrees', () => {
+  expect(describePosition({ altitude: 12, azimuth: 130 }, format)).toBe('low in the south-east');
+  expect(describePosition({ altitude: 80, azimuth: 130 }, format)).toBe('overhead');
+});
+
+test.each([
+  [['-SHRA', 'BR'], 'Light rain showers, mist'],
+  [['FZFG'], 'Freezing fog'],
+  [['+TSRAGR'], 'Thunderstorm with heavy rain and hail'],
+  [['VCSH'], 'Showers nearby'],
+  [[], ''],
+])("a station's %o reads %s", (weather, words) => {
+  expect(describePresentWeather({ weather })).toBe(words);
+});
+
+test("a station's layers and whereabouts are in plain words", () => {
+  const layers = [
+    { cover: 'FEW', base: 914 },
+    { cover: 'BKN', base: null },
+  ];
+  const station = { ...reportOf(0, { layers }), distanceKm: 5.2, bearing: 40 };
+  expect(describeLayers(station, format)).toBe('A few clouds at 910 m, broken cloud');
+  expect(describeWhereabouts(station, 2400, format)).toBe('5.2 km north-east, 2,370 m lower');
+});
