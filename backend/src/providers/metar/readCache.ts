@@ -38,7 +38,8 @@ function readRecord(record: string, now: number): Observation | RejectionReason 
     return 'malformed';
   }
   const [lat, lon] = [numberOf(record, 'latitude'), numberOf(record, 'longitude')];
-  if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180)) {
+  // An unknown position is given as -99.99 or as 0, 0.
+  if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180) || (lat === 0 && lon === 0)) {
     return 'no-position';
   }
   if (/\dZ (AUTO )?NIL\b/.test(raw)) {
