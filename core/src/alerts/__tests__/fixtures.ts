@@ -1,0 +1,57 @@
+import { fineWeather, zoneOf } from '../../__tests__/builders';
+import { HOUR_MS, toIso, toMs } from '../../time';
+import { DEFAULT_RULE } from '../schemas';
+
+/** A time on a day of March 2026, such as "10 22:30", in UTC. */
+export const at = dayAndTime => toMs(`2026-03-${dayAndTime.replace(' ', 'T')}Z`);
+
+/** Five days of hours that score 0, but for runs given as `{ '10 22:00': [80, 86, 80] }`. */
+export function hoursWith(runs, weather = {}) {
+  const scores = new Map(
+    Object.entries(runs).flatMap(([start, run]) =>
+      run.map((score, index) => [at(start) + index * HOUR_MS, score])
+    )
+  );
+  return Array.from({ length: 120 }, (_, index) => {
+    const time = at('09 12:00') + index * HOUR_MS;
+    return {
+      ...fineWeather(time, weather),
+      sunAlt: -30,
+      moonAlt: -10,
+      moonIllum: 0,
+      darkness: 'night',
+      score: scores.has(time) ? scores.get(time) : 0,
+    };
+  });
+}
+
+export const contextAt = (now, runs, { rule = {}, fetchedAt = now, weather, ...rest } = {}) => ({
+  rule: { ...DEFAULT_RULE, ...rule },
+  forecast: { hours: hoursWith(runs, weather), elevation: 100, fetchedAt: at(fetchedAt) },
+  siteOffsetAt: zoneOf('UTC'),
+  personOffsetAt: zoneOf('UTC'),
+  now: at(now),
+  ...rest,
+});
+
+export const siteAlert = ({ start = '10 22:00', end = '11 01:00', window = {}, ...rest } = {}) => ({
+  id: 'ridge-tonight',
+  locationId: 'ridge',
+  locationName: 'Ridge',
+  site: { lat: 51.5, lon: 0 },
+  utcOffsets: [{ from: toIso(at('01 00:00')), minutes: 0 }],
+  window: {
+    start: toIso(at(start)),
+    end: toIso(at(end)),
+    night: '2026-03-10',
+    peakScore: 86,
+    cautions: [],
+    dew: null,
+    ...window,
+  },
+  fetchedAt: toIso(at('10 15:00')),
+  heldUntil: null,
+  quietStart: null,
+  quietEnd: null,
+  ...rest,
+});
