@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-export const QUERY_KEY_PREFIX = 'query:';
+export const QUERY_KEY_PREFIX = 'query';
 
 export const savedQueryKeys = async (): Promise<string[]> =>
-  (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(QUERY_KEY_PREFIX));
+  (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(`${QUERY_KEY_PREFIX}-`));
 
 async function saveInPlaceOfQueries(key: string, value: string): Promise<void> {
   await AsyncStorage.multiRemove(await savedQueryKeys());

@@ -13,11 +13,14 @@ const preferencesSchema = z.object({
 export type Preferences = z.infer<typeof preferencesSchema>;
 export type DetailLevel = Preferences['detailLevel'];
 
+export const DEFAULT_PREFERENCES: Preferences = {
+  darkMode: false,
+  detailLevel: 'observer',
+  onboarded: false,
+};
+
 export const usePreferences = create<Preferences>()(
-  persist(
-    (): Preferences => ({ darkMode: false, detailLevel: 'observer', onboarded: false }),
-    savedAs('preferences', preferencesSchema)
-  )
+  persist(() => DEFAULT_PREFERENCES, savedAs('preferences', preferencesSchema))
 );
 
 export function setPreferences(changes: Partial<Preferences>): void {

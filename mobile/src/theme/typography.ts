@@ -1,11 +1,13 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
+
+const fallback = Platform.OS === 'web' ? ', system-ui, sans-serif' : '';
 
 /** Each weight is a family of its own, named as its file is, so one name serves every platform. */
 export const fonts = {
-  regular: 'Inter-Regular',
-  medium: 'Inter-Medium',
-  semibold: 'Inter-SemiBold',
-  bold: 'Inter-Bold',
+  regular: `Inter-Regular${fallback}`,
+  medium: `Inter-Medium${fallback}`,
+  semibold: `Inter-SemiBold${fallback}`,
+  bold: `Inter-Bold${fallback}`,
 } as const;
 
 const face = (fontFamily: string, fontSize: number, lineHeight: number): TextStyle => ({

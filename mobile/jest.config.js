@@ -1,0 +1,31 @@
+const shipsUncompiled =
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@notifee|@shopify|lucide-react-native|d3-|internmap|nanoid';
+
+function project(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    roots: ['<rootDir>/src', '<rootDir>/testing'],
+    testMatch: [`**/__tests__/**/*.test?(.${platform}).ts?(x)`],
+    resolver: 'react-native-worklets/jest/resolver',
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${shipsUncompiled})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    moduleNameMapper: {
+      // The compiled copy wrongly reports that only some of its callbacks are worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      ...preset.moduleNameMapper,
+    },
+    setupFiles: [
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/testing/nativeModules.js',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/testing/eachTest.ts'],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };

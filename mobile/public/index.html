@@ -1,0 +1,57 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, interactive-widget=resizes-content" />
+    <meta name="color-scheme" content="dark" />
+    <title>Stargazing Forecast</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        background: #020617;
+        color: #e2e8f0;
+      }
+      body {
+        overflow: hidden;
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid #a5b4fc;
+        outline-offset: -2px;
+      }
+      @font-face {
+        font-family: Inter-Regular;
+        src: url(/app/fonts/Inter-Regular.ttf);
+        font-display: swap;
+      }
+      @font-face {
+        font-family: Inter-Medium;
+        src: url(/app/fonts/Inter-Medium.ttf);
+        font-display: swap;
+      }
+      @font-face {
+        font-family: Inter-SemiBold;
+        src: url(/app/fonts/Inter-SemiBold.ttf);
+        font-display: swap;
+      }
+      @font-face {
+        font-family: Inter-Bold;
+        src: url(/app/fonts/Inter-Bold.ttf);
+        font-display: swap;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Stargazing Forecast needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

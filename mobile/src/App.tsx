@@ -1,0 +1,81 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AlertDelivery } from '@components/AlertDelivery';
+import { ChatConnection } from '@components/ChatConnection';
+import { ErrorBoundary } from '@components/ErrorBoundary';
+import { StatusStrip } from '@components/StatusStrip';
+import { APP_NAME } from '@config/release';
+import { ProfileContext } from '@hooks/useProfile';
+import { useSessionUpkeep } from '@hooks/useSessionUpkeep';
+import { navigationTheme } from '@navigation/appearance';
+import { linking } from '@navigation/linking';
+import { navigationRef, resumeNavigation } from '@navigation/navigationRef';
+import { TopStack } from '@navigation/TopStack';
+import { watchConnectivity } from '@services/connectivity';
+import { queryClient } from '@services/queryClient';
+import { restoreSession } from '@services/session';
+import { useSession } from '@store/session';
+import { colors } from '@theme';
+
+function WhileSignedIn() {
+  useSessionUpkeep();
+  return (
+    <>
+      <ChatConnection />
+      <AlertDelivery />
+    </>
+  );
+}
+
+const documentTitle = {
+  formatter: (options?: { title?: string }, route?: { name: string }) =>
+    [options?.title ?? route?.name, APP_NAME].filter(Boolean).join(' · '),
+};
+
+function Screens() {
+  const profile = useSession(session => session.profile);
+  return (
+    <ProfileContext value={profile}>
+      <StatusStrip />
+      {/* A provider of its own, so that headers take no top inset while the strip has it. */}
+      <SafeAreaProvider>
+        <NavigationContainer
+          ref={navigationRef}
+          theme={navigationTheme}
+          linking={linking}
+          documentTitle={documentTitle}
+          onReady={resumeNavigation}
+          onStateChange={resumeNavigation}>
+          <TopStack />
+        </NavigationContainer>
+        {profile && <WhileSignedIn />}
+      </SafeAreaProvider>
+    </ProfileContext>
+  );
+}
+
+export function App() {
+  const [restored, setRestored] = useState(false);
+
+  useEffect(() => {
+    void restoreSession().finally(() => setRestored(true));
+    return watchConnectivity();
+  }, []);
+
+  return (
+    <GestureHandlerRootView style={styles.page}>
+      <StatusBar barStyle="light-content" />
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <ErrorBoundary>{restored && <Screens />}</ErrorBoundary>
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1, backgroundColor: colors.page } });

@@ -1,0 +1,3 @@
+export function AlertDelivery() {
+  return null;
+}

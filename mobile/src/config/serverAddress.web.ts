@@ -1,0 +1,1 @@
+export const SERVER_ADDRESS = window.location.origin;

@@ -1,0 +1,1 @@
+export const useUnreadTotal = (): number => 0;

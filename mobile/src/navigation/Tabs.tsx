@@ -1,0 +1,50 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Settings from 'lucide-react-native/icons/settings';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@components/Icon';
+import { useUnreadTotal } from '@hooks/useUnreadTotal';
+import { colors, fonts, touch, typography } from '@theme';
+import type { TabRoutes } from './routes';
+import { AlertsStack, ChatStack, LocationsStack, SettingsStack } from './stacks';
+
+const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
+
+const tab = (title: string, icon: LucideIcon, unread = 0): BottomTabNavigationOptions => ({
+  title,
+  tabBarAccessibilityLabel: unread > 0 ? `${title}, ${unread} unread` : title,
+  tabBarBadge: unread > 99 ? '99+' : unread || undefined,
+  tabBarIcon: ({ color }) => <Icon icon={icon} size={22} color={color} />,
+});
+
+export function Tabs() {
+  const unread = useUnreadTotal();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.textFaint,
+        tabBarStyle: { height: touch.row + bottom },
+        tabBarLabelStyle: styles.label,
+        tabBarBadgeStyle: styles.badge,
+      }}>
+      <Screen name="LocationsTab" component={LocationsStack} options={tab('Locations', MapPin)} />
+      <Screen name="AlertsTab" component={AlertsStack} options={tab('Alerts', Bell)} />
+      <Screen name="ChatTab" component={ChatStack} options={tab('Chat', MessageCircle, unread)} />
+      <Screen name="SettingsTab" component={SettingsStack} options={tab('Settings', Settings)} />
+    </Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { ...typography.caption, fontFamily: fonts.medium },
+  badge: { fontFamily: fonts.semibold, fontSize: typography.micro.fontSize },
+});

@@ -1,0 +1,37 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { OnboardingScreen } from '@screens/auth/OnboardingScreen';
+import { SignInScreen } from '@screens/auth/SignInScreen';
+import { BadLinkScreen } from '@screens/main/BadLinkScreen';
+import { PaywallScreen } from '@screens/main/PaywallScreen';
+import { usePreferences } from '@store/preferences';
+import { useSession } from '@store/session';
+import { stackDefaults } from './appearance';
+import type { StackRoutes } from './routes';
+import { Tabs } from './Tabs';
+
+const { Navigator, Group, Screen } = createNativeStackNavigator<StackRoutes>();
+
+/** Picks Onboarding, Sign-in or the tabs. A link that is opened signed out resumes after sign-in. */
+export function TopStack() {
+  const signedIn = useSession(session => session.profile !== null);
+  const onboarded = usePreferences(preferences => preferences.onboarded);
+  return (
+    <Navigator {...stackDefaults} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
+      {signedIn ? (
+        <>
+          <Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+          <Screen name="Paywall" component={PaywallScreen} options={{ title: 'Premium' }} />
+          <Screen name="BadLink" component={BadLinkScreen} options={{ title: 'Link not found' }} />
+        </>
+      ) : (
+        <Group screenOptions={{ headerShown: false }}>
+          {onboarded ? (
+            <Screen name="SignIn" component={SignInScreen} options={{ title: 'Sign in' }} />
+          ) : (
+            <Screen name="Onboarding" component={OnboardingScreen} options={{ title: 'Welcome' }} />
+          )}
+        </Group>
+      )}
+    </Navigator>
+  );
+}

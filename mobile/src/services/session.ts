@@ -1,0 +1,51 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Profile, SignedIn } from '@stargazing/core/schemas';
+import { DEFAULT_PREFERENCES, setPreferences, usePreferences } from '@store/preferences';
+import { NO_SESSION, useSession } from '@store/session';
+import { forgetQueries } from './queryClient';
+
+export type SignOutReason = 'signedOut' | 'expired' | 'deleted';
+
+const NOTICES: Record<SignOutReason, string | null> = {
+  signedOut: null,
+  expired: 'Your session has ended. Sign in again.',
+  deleted: 'Your account has been deleted.',
+};
+
+const signOutHooks = new Set<(reason: SignOutReason) => unknown>();
+
+/** Registers clean-up to run once a session has ended. By then, requests carry no token. */
+export function onSignOut(hook: (reason: SignOutReason) => unknown): () => void {
+  signOutHooks.add(hook);
+  return () => void signOutHooks.delete(hook);
+}
+
+/** Reads the session and preferences from the device. Background tasks must await this too. */
+export async function restoreSession(): Promise<void> {
+  const stores = [useSession, usePreferences].filter(store => !store.persist.hasHydrated());
+  await Promise.all(stores.map(store => store.persist.rehydrate()));
+}
+
+export function keepProfile(fromServer: Profile): void {
+  const profile = { ...fromServer, ...useSession.getState().unsentChoices };
+  setPreferences({ darkMode: profile.darkMode });
+  useSession.setState({ profile });
+}
+
+export async function beginSession({ token, profile }: SignedIn): Promise<void> {
+  // If the last session's record was lost, its saved replies are still here.
+  await forgetQueries();
+  setPreferences({ onboarded: true, ...(profile && { darkMode: profile.darkMode }) });
+  useSession.setState({ ...NO_SESSION, token, profile });
+}
+
+export async function endSession(reason: SignOutReason): Promise<void> {
+  useSession.setState({ ...NO_SESSION, notice: NOTICES[reason] });
+  await Promise.allSettled([forgetQueries(), ...[...signOutHooks].map(async hook => hook(reason))]);
+  if (reason === 'deleted') {
+    // Sign-in is on screen by now, perhaps in a dark field, so its look stays until the app closes.
+    const { darkMode } = usePreferences.getState();
+    setPreferences({ ...DEFAULT_PREFERENCES, darkMode, onboarded: true });
+    await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
+  }
+}
