@@ -4,6 +4,6 @@ const { compilerOptions } = require('./tsconfig.json');
 module.exports = Object.fromEntries(
   Object.entries(compilerOptions.paths).map(([alias, [target]]) => [
     alias.replace('/*', ''),
-    require('node:path').resolve(__dirname, target.replace('/*', '')),
+    target.replace('/*', ''),
   ])
 );

@@ -21,7 +21,7 @@ module.exports = {
   overrides: [
     {
       exclude: file => Boolean(file?.includes('node_modules')),
-      plugins: [['module-resolver', { alias }]],
+      plugins: [['module-resolver', { alias, cwd: __dirname }]],
     },
   ],
 };

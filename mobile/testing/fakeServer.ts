@@ -88,7 +88,10 @@ export class FakeServer {
     this.on('POST /auth/sign-out', () => void (this.sessionValid = false));
     this.on('GET /profile', () => this.profile ?? noProfile);
     this.on('POST /profile', ({ body }) => (this.profile = aProfile(body)));
-    this.on('PATCH /profile', ({ body }) => (this.profile = aProfile({ ...this.profile, ...body })));
+    this.on(
+      'PATCH /profile',
+      ({ body }) => (this.profile = aProfile({ ...this.profile, ...body }))
+    );
     this.on('DELETE /profile', () => void (this.profile = null));
     this.on('GET /entitlement', () => this.entitlement);
     this.on('POST /entitlement', ({ body }) =>

@@ -40,7 +40,11 @@ export function LocationsStack() {
   return (
     <Navigator {...stackDefaults}>
       <Screen name="Locations" component={LocationsScreen} />
-      <Screen name="AddLocation" component={AddLocationScreen} options={{ title: 'Add Location' }} />
+      <Screen
+        name="AddLocation"
+        component={AddLocationScreen}
+        options={{ title: 'Add Location' }}
+      />
       <Screen
         name="EditLocation"
         component={EditLocationScreen}

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DAY_MS, MINUTE_MS } from '@stargazing/core/time';
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { QueryClient, type Query, type QueryPersister } from '@tanstack/react-query';
 import { experimental_createQueryPersister } from '@tanstack/react-query-persist-client';
 import { APP_VERSION } from '@config/release';
 import { useSession } from '@store/session';
@@ -42,7 +42,8 @@ const persister = experimental_createQueryPersister({
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
-      persister: persister.persisterFn,
+      // The persister is typed against its own copy of query-core, hence the casts.
+      persister: persister.persisterFn as unknown as QueryPersister,
       networkMode: 'always',
       refetchOnReconnect: true,
       retry: false,
@@ -58,7 +59,7 @@ queryClient.getQueryCache().subscribe(event => {
     return;
   }
   if (event.type === 'updated' && event.action.type === 'success' && event.action.manual) {
-    void persister.persistQuery(event.query);
+    void persister.persistQuery(event.query as never);
   } else if (event.type === 'removed') {
     AsyncStorage.removeItem(`${QUERY_KEY_PREFIX}-${event.query.queryHash}`).catch(ignoreFailure);
   }

@@ -4,7 +4,11 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { savedAs } from './savedAs';
 
-const displayChoicesSchema = profileChangesSchema.pick({ units: true, clock: true, darkMode: true });
+const displayChoicesSchema = profileChangesSchema.pick({
+  units: true,
+  clock: true,
+  darkMode: true,
+});
 
 const savedSessionSchema = z.object({
   token: z.string().nullable(),
