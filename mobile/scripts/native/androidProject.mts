@@ -2,17 +2,17 @@ import { existsSync, readFileSync } from 'node:fs';
 import { basename, dirname, join, parse } from 'node:path';
 import {
   appConfig,
+  configPlugins,
   filesUnder,
   fontFiles,
   fontFolder,
-  mobileRequire,
   mobileRoot,
   refuseAny,
   requireAll,
+  requireWellFormed,
 } from './workspace.mts';
 
-const { AndroidConfig, XML }: typeof import('expo/config-plugins') =
-  mobileRequire('expo/config-plugins');
+const { AndroidConfig } = configPlugins;
 
 const main = join(mobileRoot, 'android/app/src/main');
 const manifestPath = join(main, 'AndroidManifest.xml');
@@ -41,7 +41,7 @@ function shipsFont(font: string): boolean {
 export async function checkAndroidProject(): Promise<string> {
   const resourceFiles = filesUnder(join(main, 'res')).filter(file => parse(file).ext);
   const xmlFiles = [manifestPath, ...resourceFiles.filter(file => file.endsWith('.xml'))];
-  await Promise.all(xmlFiles.map(path => XML.readXMLAsync({ path })));
+  await requireWellFormed(xmlFiles);
 
   const defined = new Set(resourceFiles.flatMap(resourcesIn));
   // Only the script names the notification icon.

@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import { dirname, join, relative } from 'node:path';
 import {
   appConfig,
+  configPlugins,
   filesUnder,
   fontFiles,
   mobileRequire,
@@ -10,10 +11,10 @@ import {
   readJson,
   refuseAny,
   requireAll,
+  requireWellFormed,
 } from './workspace.mts';
 
-const { IOSConfig, XML }: typeof import('expo/config-plugins') =
-  mobileRequire('expo/config-plugins');
+const { IOSConfig } = configPlugins;
 // The parser with which Expo's own tools read these files.
 const plist = createRequire(mobileRequire.resolve('expo/config-plugins'))('@expo/plist').default;
 
@@ -54,7 +55,7 @@ export async function checkIosProject(): Promise<string> {
   const xmlFiles = filesUnder(appFolder).filter(file =>
     /\.(plist|xcprivacy|entitlements|storyboard)$/.test(file)
   );
-  await Promise.all(xmlFiles.map(path => XML.readXMLAsync({ path })));
+  await requireWellFormed(xmlFiles);
   const info = plist.parse(readFileSync(join(appFolder, 'Info.plist'), 'utf8'));
 
   const byId = readXcodeObjects();

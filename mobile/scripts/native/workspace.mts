@@ -10,6 +10,9 @@ export type Platform = (typeof PLATFORMS)[number];
 export const mobileRoot = fileURLToPath(new URL('../..', import.meta.url));
 export const mobileRequire = createRequire(join(mobileRoot, 'package.json'));
 
+export const configPlugins: typeof import('expo/config-plugins') =
+  mobileRequire('expo/config-plugins');
+
 export const readJson = <Shape,>(path: string): Shape => JSON.parse(readFileSync(path, 'utf8'));
 
 export const appConfig = readJson<{
@@ -60,6 +63,14 @@ export const runNode = (script: string, args: string[], scratch: string) =>
 export function refuseAny(fault: string, offenders: string[]): void {
   if (offenders.length > 0) {
     throw new Error(`${fault}: ${offenders.join(', ')}`);
+  }
+}
+
+export async function requireWellFormed(xmlFiles: string[]): Promise<void> {
+  for (const path of xmlFiles) {
+    await configPlugins.XML.readXMLAsync({ path }).catch((error: Error) => {
+      throw new Error(`${path} does not parse: ${error.message}`);
+    });
   }
 }
 
