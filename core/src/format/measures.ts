@@ -54,6 +54,7 @@ export function measureFormats(units: Units) {
     tempGap: orMissing(gap => `${figure(isMetric ? gap : gap * 1.8, 1)}°${isMetric ? 'C' : 'F'}`),
     windFigure: orMissing(speed => figure(speed * windPerMs)),
     wind: orMissing(speed => `${figure(speed * windPerMs)} ${windUnit}`),
+    whole: orMissing(value => figure(value)),
     percent: orMissing(value => `${figure(value)}%`),
     angle: orMissing(degrees => `${figure(degrees)}°`),
     distance: orMissing(distance),

@@ -22,3 +22,14 @@ export function cautionsOf(hour: BlendedHour, elevation: number | null): Caution
   };
   return CAUTIONS.filter(caution => applies[caution]);
 }
+
+const NOTABLE_GUST = 8;
+const NOTABLE_GUST_EXCESS = 4;
+
+/** Gusts are worth showing when they earn a caution, or are brisk and well above the wind. */
+export function gustsMatter({ windGust, windSpeed }: Pick<BlendedHour, 'windGust' | 'windSpeed'>) {
+  const gust = windGust ?? 0;
+  return (
+    gust > GUST_CAUTION || (gust >= NOTABLE_GUST && gust - (windSpeed ?? 0) >= NOTABLE_GUST_EXCESS)
+  );
+}
