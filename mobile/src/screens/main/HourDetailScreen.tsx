@@ -1,10 +1,44 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { AgeBanner } from '@components/forecast/AgeBanner';
+import { Explainer } from '@components/forecast/Explainer';
+import { ForecastUnavailable } from '@components/forecast/ForecastUnavailable';
+import { HourDetail } from '@components/forecast/hour/HourDetail';
+import { HourStepper } from '@components/forecast/hour/HourStepper';
 import { Screen } from '@components/Screen';
-import { Skeleton } from '@components/Skeleton';
+import { EmptyState } from '@components/StateViews';
+import { useHourDetailScreen } from '@hooks/useHourDetailScreen';
+import type { ScreenProps } from '@navigation/routes';
+import { useHeader } from '@navigation/useHeader';
 
-export function HourDetailScreen() {
+export function HourDetailScreen({ route }: ScreenProps<'HourDetail'>) {
+  const state = useHourDetailScreen(route.params);
+  const { site, view, open, stepTo, error, refresh, refreshing } = state;
+  useHeader({ title: site?.name });
+
+  if (!view) {
+    return <ForecastUnavailable {...state} />;
+  }
+  if (!open) {
+    return (
+      <Screen>
+        <EmptyState
+          icon={Clock}
+          title="This hour is not in the forecast"
+          message="It has passed, or lies beyond your forecast window."
+          action={{ label: 'See the forecast', onPress: state.backToForecast }}
+        />
+      </Screen>
+    );
+  }
   return (
-    <Screen>
-      <Skeleton />
-    </Screen>
+    <Explainer>
+      <Screen
+        onRefresh={refresh}
+        refreshing={refreshing}
+        footer={<HourStepper view={view} open={open} onStep={stepTo} />}>
+        <AgeBanner view={view} error={error} onRetry={refresh} retrying={refreshing} />
+        <HourDetail view={view} open={open} onStep={stepTo} />
+      </Screen>
+    </Explainer>
   );
 }

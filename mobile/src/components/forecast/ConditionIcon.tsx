@@ -1,0 +1,56 @@
+import type { Condition } from '@stargazing/core/estimates';
+import { MISSING } from '@stargazing/core/format';
+import type { LucideIcon } from 'lucide-react-native';
+import Cloud from 'lucide-react-native/icons/cloud';
+import CloudDrizzle from 'lucide-react-native/icons/cloud-drizzle';
+import CloudFog from 'lucide-react-native/icons/cloud-fog';
+import CloudHail from 'lucide-react-native/icons/cloud-hail';
+import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
+import CloudMoon from 'lucide-react-native/icons/cloud-moon';
+import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import CloudSun from 'lucide-react-native/icons/cloud-sun';
+import Snowflake from 'lucide-react-native/icons/snowflake';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Sun from 'lucide-react-native/icons/sun';
+import { chartColors, colors } from '@theme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+type Look = [LucideIcon, string];
+
+// A clear night is stars, not a moon: here the Moon means something else.
+const BY_NIGHT: Record<Condition, Look> = {
+  clear: [Sparkles, chartColors.moon],
+  'partly-cloudy': [CloudMoon, colors.textSoft],
+  overcast: [Cloud, colors.textFaint],
+  fog: [CloudFog, colors.textFaint],
+  drizzle: [CloudDrizzle, chartColors.rain],
+  rain: [CloudRain, chartColors.rain],
+  'freezing-rain': [CloudHail, chartColors.frost],
+  snow: [Snowflake, chartColors.snow],
+  thunder: [CloudLightning, colors.fair],
+};
+
+const BY_DAY: Record<Condition, Look> = {
+  ...BY_NIGHT,
+  clear: [Sun, chartColors.sun],
+  'partly-cloudy': [CloudSun, chartColors.sun],
+};
+
+interface ConditionIconProps {
+  condition: Condition | null;
+  isDay: boolean;
+  size: number;
+}
+
+export function ConditionIcon({ condition, isDay, size }: ConditionIconProps) {
+  if (!condition) {
+    return (
+      <Text aria-hidden variant="caption" tone="faint" maxFontSizeMultiplier={1}>
+        {MISSING}
+      </Text>
+    );
+  }
+  const [icon, color] = (isDay ? BY_DAY : BY_NIGHT)[condition];
+  return <Icon icon={icon} size={size} color={color} />;
+}

@@ -1,0 +1,20 @@
+import { useDetailLevel } from '@hooks/useDetailLevel';
+import { setPreferences } from '@store/preferences';
+import { SegmentedControl } from '../SegmentedControl';
+
+const LEVELS = [
+  { value: 'casual', label: 'Casual' },
+  { value: 'observer', label: 'Observer' },
+  { value: 'photographer', label: 'Astrophoto' },
+] as const;
+
+export function LevelPicker() {
+  return (
+    <SegmentedControl
+      label="Level of detail"
+      options={LEVELS}
+      value={useDetailLevel().level}
+      onChange={detailLevel => setPreferences({ detailLevel })}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { MISSING } from '@stargazing/core/format';
+import { StyleSheet } from 'react-native';
+import { radii, spacing, statusTint } from '@theme';
+import { scoreStatus } from '@utils/scoreColor';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { useExplain } from './Explainer';
+
+interface ScoreBoxProps {
+  score: number | null;
+  caption: string;
+  /** What a screen reader calls the figure. */
+  label: string;
+}
+
+export function ScoreBox({ score, caption, label }: ScoreBoxProps) {
+  const explain = useExplain();
+  const status = scoreStatus(score);
+  return (
+    <Touchable
+      aria-label={score === null ? `${label} unknown` : `${label} ${score} out of 100`}
+      onPress={() => explain('score')}
+      style={[styles.box, { backgroundColor: statusTint(status) }]}>
+      <Text testID="lead-score" variant="title" tone={status}>
+        {score ?? MISSING}
+      </Text>
+      <Text variant="micro" tone={status}>
+        {caption}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    minWidth: 68,
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    padding: spacing.sm,
+    borderRadius: radii.card,
+  },
+});

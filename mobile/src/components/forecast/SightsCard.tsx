@@ -1,0 +1,32 @@
+import Orbit from 'lucide-react-native/icons/orbit';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { DeviceSky } from '@hooks/useNightSky';
+import { chartColors, colors } from '@theme';
+import type { Sight } from '@utils/forecast/sights';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { CardTitle } from './Explainer';
+import { FactRow } from './FactRow';
+import { MoonDisc } from './MoonDisc';
+
+interface SightsCardProps {
+  title: string;
+  sights: Sight[];
+  sky: DeviceSky;
+}
+
+export function SightsCard({ title, sights, sky }: SightsCardProps) {
+  const pictures = {
+    moon: <MoonDisc moon={sky.moon} size={36} />,
+    planet: <Icon icon={Orbit} size={24} color={chartColors.sun} />,
+    'milky-way': <Icon icon={Sparkles} size={24} color={colors.accentText} />,
+  };
+  return (
+    <Card>
+      <CardTitle title={title} />
+      {sights.map(({ kind, ...words }) => (
+        <FactRow key={words.title} picture={pictures[kind]} {...words} />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,71 @@
+import {
+  CONDITION_WORDS,
+  conditionOf,
+  feelsLike,
+  precipitationKindOf,
+} from '@stargazing/core/estimates';
+import { capitalised } from '@stargazing/core/format';
+import type { Hour } from '@stargazing/core/schemas';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import { StyleSheet, View } from 'react-native';
+import type { SiteView } from '@hooks/useSiteView';
+import { colors, spacing } from '@theme';
+import { Badge } from '../Badge';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { MetricBlock } from '../MetricBlock';
+import { Text } from '../Text';
+import { ConditionIcon } from './ConditionIcon';
+
+interface WeatherCardProps {
+  view: SiteView;
+  hour: Hour;
+  title: string;
+  onPress?: () => void;
+}
+
+/** One hour's everyday weather. */
+export function WeatherCard({ view: { format }, hour, title, onPress }: WeatherCardProps) {
+  const condition = conditionOf(hour);
+  const felt = feelsLike(hour);
+  const summary = [
+    condition && CONDITION_WORDS[condition],
+    felt !== null && `feels like ${format.temp(felt)}`,
+  ];
+  return (
+    <Card testID="weather-card" onPress={onPress}>
+      <View style={styles.lead}>
+        <ConditionIcon condition={condition} isDay={hour.darkness === 'day'} size={36} />
+        <View style={styles.words}>
+          <Text variant="heading" tone="strong">
+            {title}
+          </Text>
+          <Text tone="soft">{capitalised(summary.filter(Boolean).join(', ')) || 'No data'}</Text>
+        </View>
+        <Text variant="title" tone="strong">
+          {format.temp(hour.temp)}
+        </Text>
+        {onPress && <Icon icon={ChevronRight} size={18} color={colors.textFaint} />}
+      </View>
+      <View style={styles.metrics}>
+        <MetricBlock label="Wind" value={format.wind(hour.windSpeed)} style={styles.wind} />
+        <MetricBlock label="Humidity" value={format.percent(hour.humidity)} />
+        <MetricBlock
+          label={capitalised(precipitationKindOf(hour))}
+          value={format.percent(hour.precipProb)}
+        />
+      </View>
+      {onPress && hour.blend && (
+        <Badge status="info" icon={RadioTower} label="Checked by a station" />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  lead: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  words: { flex: 1 },
+  metrics: { flexDirection: 'row', gap: spacing.sm },
+  wind: { flex: 1.25 },
+});

@@ -1,0 +1,99 @@
+import { cellSpan, weatherOf } from '@stargazing/core/forecast';
+import type { Cell, CloudLevel, Tier } from '@stargazing/core/schemas';
+import { HOUR_MS, overlapOf, type Span } from '@stargazing/core/time';
+import { area, curveMonotoneX, line } from 'd3-shape';
+import type { DeviceSky } from '@hooks/useNightSky';
+import { chartColors } from '@theme';
+
+export const CHART_HEIGHT = 156;
+export const CHART_TICKS = [0, 50, 100];
+
+const INSET = 4;
+const MOON_SAMPLES = 48;
+
+/** Everything that the canvas draws, as plain rectangles and SVG path strings. */
+export interface ChartShapes {
+  width: number;
+  bands: { x: number; width: number; colour: string }[];
+  grid: string;
+  clouds: Record<CloudLevel, string>;
+  moon: string;
+  score: string;
+  scoreFill: string;
+}
+
+export const yOf = (percent: number): number =>
+  CHART_HEIGHT - INSET - (percent / 100) * (CHART_HEIGHT - 2 * INSET);
+
+/** The cells from just before sunset to just after sunrise; all of them when the sun stays up. */
+export function chartCells(cells: Cell[], tier: Tier, { stages }: DeviceSky): Cell[] {
+  const shown = stages.civil && {
+    start: stages.civil.start - HOUR_MS,
+    end: stages.civil.end + HOUR_MS,
+  };
+  return shown ? cells.filter(cell => overlapOf(cellSpan(cell, tier), shown)) : cells;
+}
+
+export function chartShapes(
+  cells: Cell[],
+  tier: Tier,
+  span: Span,
+  sky: DeviceSky,
+  width: number
+): ChartShapes {
+  const xOf = (time: number) => ((time - span.start) / (span.end - span.start)) * width;
+  type Point = [x: number, value: number | null];
+  const hasValue = ([, value]: Point) => value !== null;
+  const pointX = ([x]: Point) => x;
+  const pointY = ([, value]: Point) => yOf(value ?? 0);
+  const curve = line(pointX, pointY).defined(hasValue).curve(curveMonotoneX);
+  const fill = area(pointX, yOf(0), pointY).defined(hasValue).curve(curveMonotoneX);
+
+  const series = (valueOf: (cell: Cell) => number | null) =>
+    cells.map((cell): Point => {
+      const { start, end } = cellSpan(cell, tier);
+      return [xOf((start + end) / 2), valueOf(cell)];
+    });
+  const cloudLine = (field: 'cloudLow' | 'cloudMid' | 'cloudHigh') =>
+    curve(series(cell => weatherOf(cell)[field])) ?? '';
+  const scores = series(cell => cell.score);
+
+  const moon = Array.from({ length: MOON_SAMPLES + 1 }, (_, step): Point => {
+    const time = span.start + ((span.end - span.start) * step) / MOON_SAMPLES;
+    const { altitude } = sky.targets.moon.positionAt(time);
+    return [xOf(time), altitude > 0 ? altitude : null];
+  });
+
+  const stages = [['day', span], ...Object.entries(sky.stages)] as [
+    keyof typeof chartColors.twilight,
+    Span | null,
+  ][];
+  const bands = stages.flatMap(([stage, stageSpan]) => {
+    const shown = stageSpan && overlapOf(stageSpan, span);
+    const colour = chartColors.twilight[stage];
+    return shown ? [{ x: xOf(shown.start), width: xOf(shown.end) - xOf(shown.start), colour }] : [];
+  });
+
+  return {
+    width,
+    bands,
+    grid: CHART_TICKS.map(tick => `M0 ${yOf(tick)}H${width}`).join(''),
+    clouds: {
+      low: cloudLine('cloudLow'),
+      mid: cloudLine('cloudMid'),
+      high: cloudLine('cloudHigh'),
+    },
+    moon: curve(moon) ?? '',
+    score: curve(scores) ?? '',
+    scoreFill: fill(scores) ?? '',
+  };
+}
+
+/** Dashes tell the lines apart without colour. */
+export const LINES = {
+  score: { label: 'Score', colour: chartColors.score, width: 2.5, dash: null },
+  low: { label: 'Low cloud', colour: chartColors.cloud.low, width: 1.25, dash: null },
+  mid: { label: 'Mid cloud', colour: chartColors.cloud.mid, width: 1.5, dash: [7, 3] },
+  high: { label: 'High cloud', colour: chartColors.cloud.high, width: 1.5, dash: [3, 3] },
+  moon: { label: 'Moon altitude, °', colour: chartColors.moon, width: 2.5, dash: [0.1, 5] },
+};

@@ -1,0 +1,142 @@
+import type { Night } from '@stargazing/core/schemas';
+import { Fragment, useEffect, useMemo, useRef, useState } from 'react';
+import { Animated, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import type { SiteView } from '@hooks/useSiteView';
+import { colors, spacing } from '@theme';
+import { CELL_GAP, TIME_WIDTH } from './geometry';
+import { LockedHeading, NightHeading, StripHeading } from './NightHeading';
+import { LockedColumn, ScoreColumn } from './ScoreColumn';
+import { TimeLabels } from './TimeLabels';
+import { useGridLayout } from './useGridLayout';
+import { WeatherStrip } from './WeatherStrip';
+
+interface ForecastGridProps {
+  view: SiteView;
+  chosen: Night;
+  lockedDates: string[];
+  sunset: number | null;
+  width: number;
+  onChoose: (date: string) => void;
+  onOpenHour: (start: string) => void;
+  onLocked: () => void;
+}
+
+/** Nights as columns. The headings stay above the rows, and the time labels follow them. */
+export function ForecastGrid(props: ForecastGridProps) {
+  const { view, lockedDates, onChoose, onOpenHour, onLocked, chosen } = props;
+  const { forecast, format, offsetAt, outlookFrom } = view;
+  const grid = useGridLayout({ ...props, lockedCount: lockedDates.length });
+  const { currentHour, rowTimes, stripWidth, scrollX, viewportHeight } = grid;
+
+  const across = useRef<ScrollView>(null);
+  const down = useRef<ScrollView>(null);
+  const hasOpened = useRef(false);
+  const [scrolledDown] = useState(() => new Animated.Value(0));
+  const labelsFollow = useMemo(
+    () => ({ transform: [{ translateY: Animated.multiply(scrolledDown, -1) }] }),
+    [scrolledDown]
+  );
+  const onScroll = useMemo(
+    () =>
+      Animated.event([{ nativeEvent: { contentOffset: { y: scrolledDown } } }], {
+        useNativeDriver: Platform.OS !== 'web',
+      }),
+    [scrolledDown]
+  );
+
+  const showChosen = () => across.current?.scrollTo({ x: scrollX, animated: false });
+  useEffect(showChosen, [scrollX, chosen.date]);
+
+  function openAtDusk() {
+    if (!hasOpened.current) {
+      hasOpened.current = true;
+      down.current?.scrollTo({ y: grid.openingY, animated: false });
+      showChosen();
+    }
+  }
+
+  const shared = { tier: forecast.tier, currentHour, format, offsetAt };
+  return (
+    <View style={styles.grid}>
+      <View aria-hidden style={[styles.labels, { height: viewportHeight }]}>
+        <Animated.View style={labelsFollow}>
+          <TimeLabels times={rowTimes} currentRow={grid.currentRow} />
+        </Animated.View>
+      </View>
+      <ScrollView ref={across} testID="grid-nights" horizontal indicatorStyle="white">
+        <View>
+          <View style={styles.headings}>
+            {forecast.nights.map((night, index) => (
+              <Fragment key={night.date}>
+                <NightHeading
+                  night={night}
+                  isChosen={night.date === chosen.date}
+                  format={format}
+                  onChoose={onChoose}
+                />
+                {grid.isOpen(index) && (
+                  <StripHeading
+                    night={night}
+                    isOutlook={night.date >= outlookFrom}
+                    width={stripWidth}
+                    format={format}
+                  />
+                )}
+              </Fragment>
+            ))}
+            {lockedDates.map(date => (
+              <LockedHeading key={date} date={date} format={format} onPress={onLocked} />
+            ))}
+          </View>
+          <Animated.ScrollView
+            ref={down}
+            testID="grid-rows"
+            nestedScrollEnabled
+            showsVerticalScrollIndicator={false}
+            scrollEventThrottle={1}
+            onScroll={onScroll}
+            onContentSizeChange={openAtDusk}
+            style={[styles.rows, { height: viewportHeight }]}
+            contentContainerStyle={styles.columns}>
+            {forecast.nights.map(({ date, cells }, index) => (
+              <Fragment key={date}>
+                <ScoreColumn
+                  {...shared}
+                  date={date}
+                  cells={cells}
+                  elevation={forecast.elevation}
+                  rowTimes={rowTimes}
+                  onOpen={onOpenHour}
+                />
+                {grid.isOpen(index) && (
+                  <WeatherStrip {...shared} cells={cells} width={stripWidth} />
+                )}
+              </Fragment>
+            ))}
+            {lockedDates.map(date => (
+              <LockedColumn
+                key={date}
+                weekday={format.weekdayInFull(date)}
+                rows={rowTimes.length}
+                onPress={onLocked}
+              />
+            ))}
+          </Animated.ScrollView>
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row' },
+  labels: { width: TIME_WIDTH, alignSelf: 'flex-end', overflow: 'hidden' },
+  headings: {
+    flexDirection: 'row',
+    paddingBottom: CELL_GAP,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  rows: { flexGrow: 0, flexShrink: 0 },
+  columns: { flexDirection: 'row', paddingRight: spacing.xs },
+});

@@ -1,0 +1,6 @@
+import { Text, type TextProps } from '../../Text';
+import { MAX_TEXT_SCALE } from './geometry';
+
+export function GridText(props: TextProps) {
+  return <Text variant="captionStrong" maxFontSizeMultiplier={MAX_TEXT_SCALE} {...props} />;
+}

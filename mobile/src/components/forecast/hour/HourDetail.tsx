@@ -1,0 +1,68 @@
+import { isDark } from '@stargazing/core/scoring';
+import { useDetailLevel } from '@hooks/useDetailLevel';
+import type { OpenHour } from '@hooks/useHourDetailScreen';
+import { useNightSky } from '@hooks/useNightSky';
+import type { SiteView } from '@hooks/useSiteView';
+import { conditionMetrics, estimateMetrics, imagingMetrics } from '@utils/forecast/metrics';
+import { sightsOfHour } from '@utils/forecast/sights';
+import { NightChartCard } from '../chart/NightChartCard';
+import { LevelPicker } from '../LevelPicker';
+import { SessionPlanCard } from '../night/SessionPlanCard';
+import { SightsCard } from '../SightsCard';
+import { StationCard } from '../station/StationCard';
+import { WeatherCard } from '../WeatherCard';
+import { WeatherCredit } from '../WeatherCredit';
+import { HourSummaryCard } from './HourSummaryCard';
+import { MetricCards } from './MetricCards';
+import { ModelsCard } from './ModelsCard';
+import { ScoreStepsCard } from './ScoreStepsCard';
+import { SiteNotesCard } from './SiteNotesCard';
+import { SkyLevelsCard } from './SkyLevelsCard';
+
+interface HourDetailProps {
+  view: SiteView;
+  open: OpenHour;
+  onStep: (start: string) => void;
+}
+
+/** Each level keeps what the one below shows and adds to it. */
+export function HourDetail({ view, open, onStep }: HourDetailProps) {
+  const { hour, night } = open;
+  const { format } = view;
+  const { isObserver, isPhotographer } = useDetailLevel();
+  const sky = useNightSky(view, open.date);
+  const station = <StationCard view={view} isCurrentHour={open.isCurrent} />;
+
+  return (
+    <>
+      <HourSummaryCard view={view} open={open} />
+      <LevelPicker />
+      {isPhotographer && night && (
+        <NightChartCard view={view} night={night} sky={sky} marked={hour.time} onPick={onStep} />
+      )}
+      {isObserver && (
+        <>
+          <ScoreStepsCard hour={hour} format={format} />
+          {open.isCurrent && station}
+          <SkyLevelsCard hour={hour} format={format} />
+          {isPhotographer && <ModelsCard hour={hour} format={format} />}
+          <MetricCards
+            metrics={[
+              ...estimateMetrics(view, hour),
+              ...conditionMetrics(view, hour),
+              ...(isPhotographer ? imagingMetrics(view, hour) : []),
+            ]}
+          />
+          <SiteNotesCard site={view.site} />
+        </>
+      )}
+      {isPhotographer && night && <SessionPlanCard view={view} night={night} sky={sky} />}
+      {isDark(hour) && (
+        <SightsCard title="What to look at" sights={sightsOfHour(view, hour, sky)} sky={sky} />
+      )}
+      <WeatherCard view={view} hour={hour} title="Weather" />
+      {!(isObserver && open.isCurrent) && station}
+      <WeatherCredit />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import type { Cell } from '@stargazing/core/schemas';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+import type { OpenHour } from '@hooks/useHourDetailScreen';
+import type { SiteView } from '@hooks/useSiteView';
+import { spacing } from '@theme';
+import { scoreStatus } from '@utils/scoreColor';
+import { IconButton } from '../../IconButton';
+import { Text } from '../../Text';
+
+interface HourStepperProps {
+  view: SiteView;
+  open: OpenHour;
+  onStep: (start: string) => void;
+}
+
+export function HourStepper({ view, open, onStep }: HourStepperProps) {
+  const { format, offsetAt, forecast } = view;
+  const { hour, date, previous, next } = open;
+  const unit = forecast.tier === 'free' ? 'block' : 'hour';
+  const stepping = (cell: Cell | undefined) => ({
+    variant: 'secondary' as const,
+    disabled: !cell,
+    onPress: () => cell && onStep(cell.start),
+    style: styles.button,
+  });
+  return (
+    <View style={styles.stepper}>
+      <IconButton icon={ChevronLeft} label={`Previous ${unit}`} {...stepping(previous)} />
+      <Text aria-live="polite" variant="figure" tone="strong" align="center" style={styles.place}>
+        {format.weekday(date)} night, {format.time(hour.time, offsetAt)}
+        {hour.score !== null && (
+          <Text variant="figure" tone={scoreStatus(hour.score)}>
+            {` · ${hour.score}`}
+          </Text>
+        )}
+      </Text>
+      <IconButton icon={ChevronRight} label={`Next ${unit}`} {...stepping(next)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
+  button: { width: 56 },
+  place: { flex: 1 },
+});

@@ -1,0 +1,65 @@
+import { cellSpan } from '@stargazing/core/forecast';
+import { isDark, scoreBand } from '@stargazing/core/scoring';
+import { HOUR_MS, toMs } from '@stargazing/core/time';
+import { describeHour, judgeHour } from '@stargazing/core/verdict';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import { StyleSheet, View } from 'react-native';
+import type { OpenHour } from '@hooks/useHourDetailScreen';
+import type { SiteView } from '@hooks/useSiteView';
+import { spacing } from '@theme';
+import { Badge } from '../../Badge';
+import { Card } from '../../Card';
+import { Text } from '../../Text';
+import { CautionBadges } from '../CautionBadges';
+import { ScoreBox } from '../ScoreBox';
+import { PersonalFitLine } from './PersonalFitLine';
+
+export function HourSummaryCard({ view, open }: { view: SiteView; open: OpenHour }) {
+  const { forecast, format, offsetAt, tonight, outlookFrom, now } = view;
+  const { hour, cell, date, isCurrent } = open;
+  const judged = judgeHour(hour, forecast.elevation);
+  const span = { start: toMs(hour.time), end: toMs(hour.time) + HOUR_MS };
+  const notes = [
+    isCurrent ? 'Now' : format.nightName(date, tonight),
+    span.end <= now && 'past',
+    date >= outlookFrom && 'outlook only',
+  ];
+  const caption = hour.score === null ? 'No data' : isDark(hour) ? scoreBand(hour.score) : 'Light';
+
+  return (
+    <Card testID="hour-summary">
+      <View style={styles.lead}>
+        <View style={styles.words}>
+          <Text variant="label" tone="faint">
+            {notes.filter(Boolean).join(' · ')}
+          </Text>
+          <Text role="heading" aria-level={2} variant="section" tone="strong">
+            {format.timeRange(span, offsetAt)}
+          </Text>
+          <Text>{describeHour(judged)}</Text>
+        </View>
+        <ScoreBox score={hour.score} caption={caption} label="Score" />
+      </View>
+      {cell?.block && (
+        <Text variant="caption" tone="faint">
+          The best hour of {format.timeRange(cellSpan(cell, forecast.tier), offsetAt)}
+          {cell.score ? `, which averages ${cell.score}.` : '.'}
+        </Text>
+      )}
+      <CautionBadges cautions={judged.cautions} />
+      {hour.blend && <Badge status="info" icon={RadioTower} label="Checked by a station" />}
+      {hour.blend?.blindSpot && (
+        <Text variant="caption" tone="faint">
+          The station cannot see this site's whole sky. On the models alone it scores{' '}
+          {hour.blend.modelScore}.
+        </Text>
+      )}
+      {forecast.tier === 'premium' && isDark(hour) && <PersonalFitLine view={view} hour={hour} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  lead: { flexDirection: 'row', gap: spacing.md },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,51 @@
+import Info from 'lucide-react-native/icons/info';
+import { StyleSheet, View } from 'react-native';
+import type { Term } from '@config/glossary';
+import { colors, layout, spacing } from '@theme';
+import { Card } from '../../Card';
+import { Icon } from '../../Icon';
+import { MetricBlock } from '../../MetricBlock';
+import type { Tone } from '../../Text';
+import { useExplain } from '../Explainer';
+
+export interface Metric {
+  term: Term;
+  label: string;
+  /** Null reads "Unknown". */
+  value: string | null;
+  note?: string;
+  tone?: Tone;
+}
+
+/** Cards in two columns, each of which explains its term when tapped. */
+export function MetricCards({ metrics }: { metrics: Metric[] }) {
+  const explain = useExplain();
+  return (
+    <View style={styles.cards}>
+      {metrics.map(({ term, value, tone, ...words }) => (
+        <Card
+          key={term}
+          testID={`metric-${term}`}
+          accessibilityHint="Explains the term"
+          onPress={() => explain(term)}
+          style={styles.card}>
+          <MetricBlock
+            large
+            {...words}
+            value={value ?? 'Unknown'}
+            tone={value === null ? 'faint' : tone}
+          />
+          <View style={styles.mark}>
+            <Icon icon={Info} size={13} color={colors.control} />
+          </View>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: layout.cardGap },
+  card: { flexGrow: 1, flexBasis: '45%', minWidth: 'auto', paddingHorizontal: spacing.md },
+  mark: { position: 'absolute', top: 6, right: 6 },
+});

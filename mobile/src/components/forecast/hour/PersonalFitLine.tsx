@@ -1,0 +1,70 @@
+import type { Formatter } from '@stargazing/core/format';
+import { WEEKLY_FIT_ALLOWANCE, type Fit, type Hour } from '@stargazing/core/schemas';
+import { StyleSheet, View } from 'react-native';
+import { usePersonalFit } from '@hooks/usePersonalFit';
+import type { SiteView } from '@hooks/useSiteView';
+import { describeError, isUnreachable } from '@services/requestError';
+import { colors, spacing } from '@theme';
+import { Text } from '../../Text';
+
+export const FIT_RESUMES = 'Personal fit resumes Monday';
+
+function describeMiss({ subject, value, limit }: Fit['checks'][number], format: Formatter) {
+  switch (subject) {
+    case 'cloud':
+      return `cloud ${format.percent(value)} (your limit ${format.percent(limit)})`;
+    case 'moon':
+      return `the Moon is ${format.percent(value)} lit (your limit ${format.percent(limit)})`;
+    case 'wind':
+      return `wind ${format.wind(value)} (your limit ${format.wind(limit)})`;
+    case 'darkness':
+      return 'not dark enough';
+  }
+}
+
+function describeFit({ fits, checks }: Fit, format: Formatter) {
+  const having = (passes: boolean | null) => checks.filter(check => check.passes === passes);
+  if (fits === null) {
+    return `unknown, with no ${having(null)
+      .map(check => check.subject)
+      .join(' or ')} forecast.`;
+  }
+  return fits
+    ? 'meets all your thresholds.'
+    : `no; ${having(false)
+        .map(check => describeMiss(check, format))
+        .join(', ')}.`;
+}
+
+export function PersonalFitLine({ view, hour }: { view: SiteView; hour: Hour }) {
+  const { data, error } = usePersonalFit(view, hour);
+  const waiting = isUnreachable(error)
+    ? 'needs a connection.'
+    : error
+      ? describeError(error)
+      : 'checking…';
+  const fits = data?.fit?.fits;
+  return (
+    <View testID="personal-fit" aria-live="polite" style={styles.line}>
+      {data?.fit === null ? (
+        <Text tone="soft">{FIT_RESUMES}</Text>
+      ) : (
+        <Text tone="soft">
+          <Text variant="bodyStrong" tone={fits ? 'good' : fits === false ? 'fair' : 'strong'}>
+            Personal fit:
+          </Text>{' '}
+          {data ? describeFit(data.fit, view.format) : waiting}
+        </Text>
+      )}
+      {data?.fit && (
+        <Text variant="caption" tone="faint">
+          {data.personalizedUsed} of {WEEKLY_FIT_ALLOWANCE} used this week
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { gap: 2, paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.divider },
+});

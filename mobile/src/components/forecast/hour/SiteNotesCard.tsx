@@ -1,0 +1,30 @@
+import type { Location } from '@stargazing/core/schemas';
+import { useAppNavigation } from '@navigation/routes';
+import { Button } from '../../Button';
+import { Card } from '../../Card';
+import { Text } from '../../Text';
+import { CardTitle } from '../Explainer';
+
+/** The site's horizon note, and the invitation to give it a Bortle class. */
+export function SiteNotesCard({ site }: { site: Location }) {
+  const navigation = useAppNavigation();
+  const editSite = () =>
+    navigation.navigate('LocationsTab', {
+      screen: 'EditLocation',
+      params: { locationId: site.id },
+      initial: false,
+    });
+  return (
+    <>
+      {site.horizonNote ? (
+        <Card>
+          <CardTitle title="Your horizon note" />
+          <Text>{site.horizonNote}</Text>
+        </Card>
+      ) : null}
+      {site.bortle === null && (
+        <Button variant="secondary" label="Set this site's Bortle class" onPress={editSite} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { StyleSheet, View } from 'react-native';
+import { useDetailLevel } from '@hooks/useDetailLevel';
+import type { DeviceSky } from '@hooks/useNightSky';
+import type { SiteView } from '@hooks/useSiteView';
+import { spacing } from '@theme';
+import { Card } from '../../Card';
+import { Text } from '../../Text';
+import { useExplain } from '../Explainer';
+import { MoonDisc } from '../MoonDisc';
+
+function describeEvents({ format, offsetAt }: SiteView, sky: DeviceSky) {
+  const at = (time: number | null, otherwise: string) =>
+    time === null ? otherwise : format.time(time, offsetAt);
+  const { sunset, sunrise, dusk, dawn, moonrise, moonset, stages, moonUp } = sky;
+  const noSunset = !stages.civil ? 'Stays up' : sunrise === null ? 'Stays down' : 'Before noon';
+  const moonNeverCrosses = moonrise === null && moonset === null;
+  return {
+    sunset: at(sunset, noSunset),
+    darkness: !stages.night
+      ? 'No full darkness'
+      : dusk === null && dawn === null
+        ? 'Day and night'
+        : format.timeRange(stages.night, offsetAt),
+    moonrise: at(moonrise, 'Already up'),
+    moonset: at(moonset, 'Stays up'),
+    moonAllNight: moonNeverCrosses && (moonUp.length > 0 ? 'Up all night' : 'Down all night'),
+  };
+}
+
+function SkyEvent({ label, value, wide }: { label: string; value: string; wide?: boolean }) {
+  return (
+    <View style={wide ? styles.wide : styles.event}>
+      <Text variant="caption" tone="faint">
+        {label}
+      </Text>
+      <Text variant="figure" tone="strong">
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+export function SunMoonCard({ view, sky }: { view: SiteView; sky: DeviceSky }) {
+  const explain = useExplain();
+  const { isObserver } = useDetailLevel();
+  const events = describeEvents(view, sky);
+  return (
+    <Card testID="sun-and-moon" onPress={() => explain('darkness')} style={styles.card}>
+      <View style={styles.row}>
+        <SkyEvent label="Sunset" value={events.sunset} />
+        <SkyEvent
+          wide
+          label={isObserver ? 'Fully dark (astro dusk–dawn)' : 'Fully dark'}
+          value={events.darkness}
+        />
+      </View>
+      <View style={styles.row}>
+        {events.moonAllNight ? (
+          <SkyEvent label="Moon" value={events.moonAllNight} />
+        ) : (
+          <SkyEvent label="Moonrise" value={events.moonrise} />
+        )}
+        <View style={[styles.wide, styles.row]}>
+          {!events.moonAllNight && <SkyEvent label="Moonset" value={events.moonset} />}
+          <View style={styles.phase}>
+            <MoonDisc moon={sky.moon} size={28} />
+            <Text variant="caption" tone="soft" style={styles.phaseName}>
+              {sky.moon.name} {sky.moon.illumination}%
+            </Text>
+          </View>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.md, gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  event: { flex: 1 },
+  wide: { flex: 2.6 },
+  phase: { flex: 1.6, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  phaseName: { flex: 1 },
+});

@@ -1,0 +1,104 @@
+import { bestNightOf } from '@stargazing/core/forecast';
+import type { Night } from '@stargazing/core/schemas';
+import { describeReason } from '@stargazing/core/verdict';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Info from 'lucide-react-native/icons/info';
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+import type { DeviceSky } from '@hooks/useNightSky';
+import type { SiteView } from '@hooks/useSiteView';
+import { colors, spacing, touch } from '@theme';
+import { Card } from '../../Card';
+import { Icon } from '../../Icon';
+import { Text } from '../../Text';
+import { Touchable } from '../../Touchable';
+import { CautionBadges } from '../CautionBadges';
+import { useExplain } from '../Explainer';
+import { ScoreBox } from '../ScoreBox';
+import { verdictStatus, verdictWord } from '../VerdictBadge';
+
+interface VerdictCardProps {
+  view: SiteView;
+  night: Night;
+  sky: DeviceSky;
+  onChoose: (date: string) => void;
+}
+
+function LinkLine({ words, icon, onPress }: { words: string; icon: LucideIcon; onPress(): void }) {
+  return (
+    <Touchable onPress={onPress} style={styles.link}>
+      <Text variant="bodyStrong" tone="link" style={styles.shrinks}>
+        {words}
+      </Text>
+      <Icon icon={icon} size={16} color={colors.link} />
+    </Touchable>
+  );
+}
+
+function BetterNight({ view, onChoose }: Pick<VerdictCardProps, 'view' | 'onChoose'>) {
+  const { forecast, format } = view;
+  const best = bestNightOf(forecast.nights);
+  return best ? (
+    <LinkLine
+      words={`Best night: ${format.weekdayInFull(best.date)} (${verdictWord(best.verdict)}, ${best.bestScore})`}
+      icon={ChevronRight}
+      onPress={() => onChoose(best.date)}
+    />
+  ) : (
+    <Text tone="faint">None of these {forecast.nights.length} nights looks worth it yet.</Text>
+  );
+}
+
+export function VerdictCard({ view, night, sky, onChoose }: VerdictCardProps) {
+  const { format, offsetAt, tonight, outlookFrom } = view;
+  const explain = useExplain();
+  const timeOf = (time: number | null) => (time === null ? undefined : format.time(time, offsetAt));
+  const reason = describeReason(night, {
+    moonrise: timeOf(sky.moonrise),
+    moonset: timeOf(sky.moonset),
+  });
+
+  return (
+    <Card testID="verdict" style={styles.card}>
+      <View style={styles.lead}>
+        <View style={styles.words}>
+          <Text variant="label" tone="faint">
+            {format.nightName(night.date, tonight)}
+          </Text>
+          <Text role="heading" aria-level={2} variant="section" tone="strong">
+            <Text variant="section" tone={verdictStatus(night.verdict)}>
+              {verdictWord(night.verdict)}
+            </Text>
+            {night.window && `, ${format.timeRange(night.window, offsetAt)}`}
+          </Text>
+          <Text>
+            {reason}
+            {night.hasGaps && ' Some hours have no data.'}
+          </Text>
+        </View>
+        <ScoreBox score={night.bestScore} caption="Best" label="Best score" />
+      </View>
+      <CautionBadges cautions={night.cautions} />
+      {night.date >= outlookFrom && (
+        <LinkLine words="Outlook only" icon={Info} onPress={() => explain('outlook')} />
+      )}
+      {night.date === tonight && night.verdict === 'no' && (
+        <BetterNight view={view} onChoose={onChoose} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  lead: { flexDirection: 'row', gap: spacing.md },
+  words: { flex: 1, gap: 2 },
+  shrinks: { flexShrink: 1 },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: touch.target,
+    marginVertical: -spacing.md,
+  },
+});

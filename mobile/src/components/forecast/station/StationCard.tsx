@@ -1,0 +1,76 @@
+import {
+  describeLayers,
+  describePresentWeather,
+  describeWhereabouts,
+} from '@stargazing/core/stations';
+import { StyleSheet, View } from 'react-native';
+import { useDetailLevel } from '@hooks/useDetailLevel';
+import type { SiteView } from '@hooks/useSiteView';
+import { colors, radii, spacing } from '@theme';
+import { Card } from '../../Card';
+import { Text } from '../../Text';
+import { CardTitle } from '../Explainer';
+import { BlendNote } from './BlendNote';
+import { HoldingChart } from './HoldingChart';
+import { StationReadings } from './StationReadings';
+
+interface StationCardProps {
+  view: SiteView;
+  isCurrentHour: boolean;
+}
+
+export function StationCard({ view, isCurrentHour }: StationCardProps) {
+  const { forecast, format, now } = view;
+  const { station } = forecast;
+  const { isObserver, isPhotographer } = useDetailLevel();
+  if (!station) {
+    return (
+      <Card testID="station">
+        <CardTitle title="Nearest station" term="station" />
+        <Text tone="soft">
+          No station reports right now, so this forecast is the models' alone.
+        </Text>
+      </Card>
+    );
+  }
+  const sky = [describeLayers(station, format), describePresentWeather(station)];
+
+  return (
+    <Card testID="station">
+      <CardTitle
+        title={isCurrentHour ? 'Nearest station' : 'Nearest station, now'}
+        term="station"
+      />
+      <View accessible style={styles.identity}>
+        <Text variant="bodyStrong" tone="strong">
+          {station.name}
+        </Text>
+        <Text variant="caption" tone="faint">
+          {describeWhereabouts(station, forecast.elevation, format)} · reported{' '}
+          {format.age(station.observedAt, now)}
+        </Text>
+      </View>
+      <Text>{sky.filter(Boolean).join('. ')}.</Text>
+      {isObserver && <StationReadings station={station} format={format} />}
+      <BlendNote view={view} station={station} isCurrentHour={isCurrentHour} />
+      {isObserver && station.blendStatus !== 'too-far' && (
+        <HoldingChart view={view} checks={station.history} />
+      )}
+      {isPhotographer && (
+        <View style={styles.raw}>
+          <Text selectable variant="caption" tone="soft">
+            {station.raw}
+          </Text>
+        </View>
+      )}
+      <Text variant="caption" tone="faint">
+        Station data: NOAA Aviation Weather Center
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { gap: 2 },
+  raw: { padding: spacing.md, borderRadius: radii.control, backgroundColor: colors.page },
+});

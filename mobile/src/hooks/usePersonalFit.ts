@@ -1,0 +1,40 @@
+import {
+  fitReplySchema,
+  usageSchema,
+  WEEKLY_FIT_ALLOWANCE,
+  type Hour,
+} from '@stargazing/core/schemas';
+import { toMs } from '@stargazing/core/time';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { api } from '@services/http';
+import type { SiteView } from './useSiteView';
+
+export function useIsAllowanceUsedUp({ forecast, now }: SiteView): boolean {
+  const isPremium = forecast.tier === 'premium';
+  const { data: usage } = useQuery({
+    queryKey: ['usage'],
+    queryFn: () => api.get('/usage', usageSchema),
+    enabled: isPremium,
+  });
+  return (
+    isPremium &&
+    usage !== undefined &&
+    usage.personalizedUsed >= WEEKLY_FIT_ALLOWANCE &&
+    now < toMs(usage.resetsAt)
+  );
+}
+
+/** Asking is what spends the allowance; the server charges once per site, hour and fetch. */
+export function usePersonalFit({ site, forecast }: SiteView, hour: Hour) {
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: ['personalFit', site.id, hour.time, forecast.fetchedAt, hour.cloudTotal],
+    async queryFn() {
+      const body = { locationId: site.id, time: hour.time };
+      const { fit, ...usage } = await api.post('/personal-fit', body, fitReplySchema);
+      queryClient.setQueryData(['usage'], usage);
+      return { fit, personalizedUsed: usage.personalizedUsed };
+    },
+    staleTime: query => (query.state.data?.fit ? Infinity : 0),
+  });
+}
