@@ -1,19 +1,63 @@
-import { ApiError } from '../errors';
+import { setMaxListeners } from 'node:events';
+import { HOUR_MS, MINUTE_MS } from '@stargazing/core/time';
+import { forecastRoutes } from '../api/forecast';
 import type { Feature, Platform } from '../platform';
+import { createStationFeed } from '../providers/metar/client';
+import { createOpenMeteo } from '../providers/openMeteo/client';
+import { hostFor, isFreeHost } from '../providers/openMeteo/hosts';
+import type { WeatherProvider } from '../providers/types';
+import { createForecastService, type ForecastService } from '../services/forecasts/forecastService';
+import { createForecastViews } from '../services/forecasts/forecastViews';
+import { FREE_HOST_PACING, OWN_HOST_PACING, type Pacing } from '../services/forecasts/pacing';
 import type { SiteForecasts } from '../services/siteForecasts';
+import { createStationService, type StationService } from '../services/stations/stationService';
 
 export interface Weather extends Feature {
   siteForecasts: SiteForecasts;
+  forecasts: ForecastService;
+  stations: StationService;
 }
 
-export async function createWeather(_platform: Platform): Promise<Weather> {
+export async function createWeather(
+  platform: Platform,
+  parts: { provider?: WeatherProvider; pacing?: Pacing } = {}
+): Promise<Weather> {
+  const { config, clock } = platform;
+  const shutdown = new AbortController();
+  const { signal } = shutdown;
+  // Each download in progress listens.
+  setMaxListeners(0, signal);
+
+  const apiKey = config.openMeteoKey;
+  const url = hostFor(config.openMeteoUrl, apiKey);
+  const airUrl = hostFor(config.openMeteoAirUrl, apiKey);
+  const {
+    provider = createOpenMeteo({ url, airUrl, apiKey, clock, signal }),
+    pacing = isFreeHost(url) ? FREE_HOST_PACING : OWN_HOST_PACING,
+  } = parts;
+
+  const feed = createStationFeed({ url: config.stationsUrl, signal });
+  const stations = await createStationService(platform, feed);
+  const forecasts = createForecastService(platform, stations, { provider, pacing, signal });
+  const views = createForecastViews(platform, forecasts, stations);
+
   return {
+    forecasts,
+    stations,
     siteForecasts: {
-      tonightAt: async sites => sites.map(() => null),
-      prepare() {},
-      async hoursAt() {
-        throw new ApiError(503, 'forecast_unavailable', 'No forecast is stored for this site yet');
-      },
+      tonightAt: views.tonightAt,
+      hoursAt: views.hoursAt,
+      prepare: forecasts.prepare,
+    },
+    routes: api => forecastRoutes(api, views),
+    jobs: [
+      { name: 'import-stations', everyMs: MINUTE_MS, run: stations.importIfDue },
+      { name: 'prune-forecasts', everyMs: HOUR_MS, run: forecasts.prune },
+    ],
+    health: stations.health,
+    async stop() {
+      shutdown.abort();
+      await Promise.all([forecasts.settle(), stations.settle()]);
     },
   };
 }

@@ -51,7 +51,7 @@ export function createStationFeed(options: StationFeedOptions): StationProvider 
     maxBytes: number,
     read: (chunks: AsyncIterable<string>) => Promise<T>
   ): Promise<T> {
-    const url = new URL(options.url.replace(/\/+$/, '') + path);
+    const url = new URL(options.url + path);
     const limits = { timeoutMs, maxBytes: MAX_DOWNLOAD_BYTES, signal };
     const { status, body } = await download(url, limits);
     if (status !== 200) {

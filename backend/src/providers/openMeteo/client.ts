@@ -72,8 +72,8 @@ export function createOpenMeteo(options: OpenMeteoOptions): WeatherProvider {
     return table;
   }
 
-  const forecastEndpoint = `${options.url.replace(/\/+$/, '')}/v1/forecast`;
-  const airEndpoint = `${options.airUrl.replace(/\/+$/, '')}/v1/air-quality`;
+  const forecastEndpoint = `${options.url}/v1/forecast`;
+  const airEndpoint = `${options.airUrl}/v1/air-quality`;
 
   return {
     async forecast(place) {

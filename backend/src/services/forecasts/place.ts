@@ -1,7 +1,7 @@
 import type { Coordinates } from '@stargazing/core/schemas';
 
 /** Where a forecast is wanted. */
-export interface Site extends Coordinates {
+export interface ForecastSite extends Coordinates {
   timezone: string;
 }
 

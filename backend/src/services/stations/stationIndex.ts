@@ -9,8 +9,14 @@ import { REPORTS_KEPT_MS } from '../../providers/metar/readCache';
 // The tree's distances may differ from core's in the last digit, and core's decide the edge.
 const SEARCH_RADIUS_KM = BLEND_RADIUS_KM + 0.01;
 
+type Identified = Pick<StationReport, 'stationId' | 'observedAt' | 'raw'>;
+
+export const isSameReport = (a?: Identified, b?: Identified): boolean =>
+  a?.stationId === b?.stationId && a?.observedAt === b?.observedAt && a?.raw === b?.raw;
+
 export interface StationIndex {
-  size: number;
+  /** By station id. */
+  latest: ReadonlyMap<string, StationReport>;
   /** The nearest station that can be blended, else the nearest that has reported. */
   chosenFor(site: Coordinates, now: number): StationReport | undefined;
   hasStationInRange(site: Coordinates): boolean;
@@ -32,7 +38,7 @@ export function indexStations(reports: readonly StationReport[]): StationIndex {
   }
 
   return {
-    size: reports.length,
+    latest: new Map(reports.map(report => [report.stationId, report])),
     chosenFor(site, now) {
       const canBlend = (report: StationReport) =>
         blendStatusOf(report, distanceKm(site, report), now) === 'blended';

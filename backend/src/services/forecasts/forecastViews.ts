@@ -1,0 +1,132 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import {
+  blendedHours,
+  buildForecast,
+  rebuildAt,
+  summariseTonight,
+  type ForecastSource,
+} from '@stargazing/core/forecast';
+import type { Forecast, Tier, Tonight } from '@stargazing/core/schemas';
+import { toMs } from '@stargazing/core/time';
+import type { Foundation } from '../../platform';
+import type { StationService } from '../stations/stationService';
+import { createBuiltCache, type Built } from './builtCache';
+import { encodeReply, type EncodedReply, type Encoding } from './encodedReply';
+import { forecastUnavailable, type ForecastService } from './forecastService';
+import type { ForecastSite } from './place';
+
+const MEGABYTE = 1024 * 1024;
+const TONIGHT_BYTES = 1000;
+
+export interface ReplyRequest {
+  tier: Tier;
+  encoding: Encoding;
+  isPull: boolean;
+}
+
+// By the exact position, since the distance to a station decides the blend.
+const keyOf = ({ lat, lon, timezone }: ForecastSite, tier: Tier) =>
+  `${lat} ${lon} ${timezone} ${tier}`;
+
+const builtFrom = <Value>(
+  source: ForecastSource,
+  forecast: Forecast,
+  now: number,
+  value: Value
+): Built<Value> => ({
+  value,
+  fetchedAt: toMs(source.fetchedAt),
+  report: source.reports[0],
+  valid: { start: now, end: rebuildAt(forecast, source.site, now) },
+});
+
+/** What the API shows of stored forecasts, each built once for as long as it holds. */
+export function createForecastViews(
+  { clock }: Foundation,
+  forecasts: ForecastService,
+  stations: StationService
+) {
+  const replies = createBuiltCache<EncodedReply>(64 * MEGABYTE, ({ body }) => body.length);
+  const tonights = createBuiltCache<Tonight | null>(48 * MEGABYTE, () => TONIGHT_BYTES);
+  const building = new Map<string, Promise<EncodedReply>>();
+
+  async function storedSource(site: ForecastSite): Promise<ForecastSource> {
+    const source = await forecasts.sourceOf(site);
+    if (!source) {
+      throw forecastUnavailable();
+    }
+    return source;
+  }
+
+  async function buildReply(key: string, site: ForecastSite, { tier, encoding }: ReplyRequest) {
+    const source = await storedSource(site);
+    const now = clock.now();
+    const latest = stations.chosenFor(site, now);
+    source.reports = latest ? await stations.withHistory(latest, now) : [];
+    const forecast = buildForecast(source, tier, now);
+    const reply = await encodeReply(forecast, encoding);
+    replies.set(key, builtFrom(source, forecast, now, reply));
+    return reply;
+  }
+
+  function buildTonight(site: ForecastSite, source: ForecastSource, tier: Tier) {
+    const now = clock.now();
+    const latest = stations.chosenFor(site, now);
+    source.reports = latest ? [latest] : [];
+    const forecast = buildForecast(source, tier, now);
+    const tonight = summariseTonight(forecast, site, now);
+    tonights.set(keyOf(site, tier), builtFrom(source, forecast, now, tonight));
+    return tonight;
+  }
+
+  return {
+    async replyFor(site: ForecastSite, request: ReplyRequest): Promise<EncodedReply> {
+      const fetchedAt = await forecasts.freshen(site, request);
+      const now = clock.now();
+      const report = stations.chosenFor(site, now);
+      const key = `${keyOf(site, request.tier)} ${request.encoding}`;
+      const built = replies.get(key, { fetchedAt, report }, now);
+      if (built) {
+        return built.value;
+      }
+      const work = `${key} ${fetchedAt} ${report?.raw}`;
+      const reply =
+        building.get(work) ?? buildReply(key, site, request).finally(() => building.delete(work));
+      building.set(work, reply);
+      return reply;
+    },
+
+    async tonightAt(sites: readonly ForecastSite[], tier: Tier): Promise<(Tonight | null)[]> {
+      const fetchTimes = await Promise.all(sites.map(forecasts.glance));
+      const now = clock.now();
+      const results = sites.map((site, index) => {
+        const fetchedAt = fetchTimes[index];
+        if (fetchedAt === undefined) {
+          return null;
+        }
+        const report = stations.chosenFor(site, now);
+        return tonights.get(keyOf(site, tier), { fetchedAt, report }, now)?.value;
+      });
+
+      const unbuilt = sites.filter((_, index) => results[index] === undefined);
+      const sources = unbuilt.length > 0 ? await forecasts.sourcesOf(unbuilt) : [];
+      for (const [index, site] of unbuilt.entries()) {
+        const source = sources[index];
+        results[results.indexOf(undefined)] = source ? buildTonight(site, source, tier) : null;
+        await yieldToRequests();
+      }
+      return results.map(tonight => tonight ?? null);
+    },
+
+    async hoursAt(site: ForecastSite) {
+      let source = await forecasts.sourceOf(site);
+      if (!source) {
+        await forecasts.freshen(site);
+        source = await storedSource(site);
+      }
+      return { fetchedAt: source.fetchedAt, hours: blendedHours(source, clock.now()) };
+    },
+  };
+}
+
+export type ForecastViews = ReturnType<typeof createForecastViews>;

@@ -1,0 +1,91 @@
+import { DAY_MS, MINUTE_MS } from '@stargazing/core/time';
+import {
+  claimFeed,
+  deleteObservationsBefore,
+  recordImport,
+  saveObservations,
+  saveStationNames,
+} from '../../db/stations';
+import type { StationFeed } from '../../db/weatherTables';
+import type { Foundation } from '../../platform';
+import { REPORTS_KEPT_MS } from '../../providers/metar/readCache';
+import { ProviderError } from '../../providers/providerError';
+import type { Observation, StationProvider } from '../../providers/types';
+import { within } from '../within';
+
+// Half a minute early, so that a check on the minute never finds it just short of due.
+const REPORTS_EVERY_MS = 4.5 * MINUTE_MS;
+const REPORTS_RETRY_MS = 1.5 * MINUTE_MS;
+const NAMES_EVERY_MS = DAY_MS;
+const NAMES_RETRY_MS = 14.5 * MINUTE_MS;
+const NAMES_PATIENCE_MS = 3000;
+
+interface ImportHooks {
+  isStored(observation: Observation): boolean;
+  /** Makes what has been saved visible. */
+  publish(): Promise<void>;
+}
+
+/** Downloads both station files into the database, when they are due. One backend does each. */
+export function createImporter(
+  { db, clock, log }: Foundation,
+  provider: StationProvider,
+  { isStored, publish }: ImportHooks
+) {
+  const skipFault = (feed: StationFeed) => (error: unknown) => {
+    if (!(error instanceof ProviderError)) {
+      throw error;
+    }
+    log.warn({ feed, reason: error.message }, 'A station download failed, and changed nothing');
+  };
+
+  /** Gives how many stations were unknown. The whole file is read before anything is saved. */
+  async function importReports(startedAt: number): Promise<number> {
+    const { observations, rejected } = await provider.observations(startedAt);
+    if (observations.length === 0) {
+      throw new ProviderError('malformed', 'The station file holds no usable report');
+    }
+    const unseen = observations.filter(observation => !isStored(observation));
+    const newStations = await saveObservations(db, unseen);
+    await recordImport(db, 'reports', {
+      importedAt: clock.now(),
+      dueAt: startedAt + REPORTS_EVERY_MS,
+      changed: unseen.length > 0,
+      rejected,
+    });
+    log.debug({ read: observations.length, saved: unseen.length, rejected }, 'Imported reports');
+    return newStations;
+  }
+
+  async function importNames() {
+    await saveStationNames(db, await provider.names());
+    const importedAt = clock.now();
+    await recordImport(db, 'names', {
+      importedAt,
+      dueAt: importedAt + NAMES_EVERY_MS,
+      changed: true,
+    });
+  }
+
+  return async function importDue({ anyway }: { anyway: boolean }): Promise<void> {
+    const now = clock.now();
+    if (!(await claimFeed(db, 'reports', anyway ? 'anyway' : now, now + REPORTS_RETRY_MS))) {
+      return;
+    }
+    const newStations = await importReports(now).catch(skipFault('reports'));
+    await deleteObservationsBefore(db, now - REPORTS_KEPT_MS);
+
+    const wantsNames =
+      newStations !== undefined &&
+      (await claimFeed(db, 'names', newStations > 0 ? 'anyway' : now, now + NAMES_RETRY_MS));
+    if (wantsNames) {
+      // New stations appear with their names, unless the names are slow to come.
+      const naming = importNames().catch(skipFault('names'));
+      if (!(await within(NAMES_PATIENCE_MS, Promise.all([naming])))) {
+        await publish();
+        await naming;
+      }
+    }
+    await publish();
+  };
+}
