@@ -5,7 +5,7 @@ import {
   type ServerInfo,
   type Tier,
 } from '@stargazing/core/schemas';
-import { DAY_MS, toIso } from '@stargazing/core/time';
+import { toIso } from '@stargazing/core/time';
 import { AxiosError, type AxiosAdapter } from 'axios';
 import type { Frame, Transport, TransportEvents } from '@services/socket';
 
@@ -51,7 +51,7 @@ export const aProfile = (fields: Partial<Profile> = {}): Profile => ({
 export const anEntitlement = (tier: Tier, verifiedAt = Date.now()): Entitlement => ({
   tier,
   source: tier === 'premium' ? 'test' : 'none',
-  expiresAt: tier === 'premium' ? toIso(verifiedAt + 30 * DAY_MS) : null,
+  expiresAt: null,
   verifiedAt: toIso(verifiedAt),
 });
 
@@ -76,14 +76,14 @@ export class FakeServer {
   private readonly sockets = new Set<TransportEvents>();
 
   constructor() {
-    const noProfile = refuse(404, 'not_found', 'No profile yet');
+    const noProfile = refuse(404, 'profile_required', 'No profile yet');
     this.on('GET /about', () => this.about);
     this.on('POST /auth/code', () => ({}));
     this.on('POST /auth/verify', ({ body }) => {
       this.sessionValid = body.code === '000000';
       return this.sessionValid
         ? { token: TEST_TOKEN, profile: this.profile }
-        : refuse(401, 'wrong_code', 'That code is wrong or has expired');
+        : refuse(401, 'invalid_code', 'That code is wrong or has expired');
     });
     this.on('POST /auth/sign-out', () => void (this.sessionValid = false));
     this.on('GET /profile', () => this.profile ?? noProfile);
@@ -97,15 +97,16 @@ export class FakeServer {
     this.on('POST /entitlement', ({ body }) =>
       body.receipt === LOCAL_TEST_RECEIPT && this.about.testPurchases
         ? (this.entitlement = anEntitlement('premium'))
-        : refuse(402, 'receipt_refused', 'This receipt was not accepted')
+        : refuse(400, 'receipt_refused', 'This receipt was not accepted')
     );
     this.on('DELETE /entitlement', () => (this.entitlement = anEntitlement('free')));
     for (const list of ['locations', 'alerts', 'rooms']) {
       this.on(`GET /${list}`, () => []);
     }
     this.onFrame('auth', () =>
-      this.emit(this.sessionValid ? { type: 'ready' } : { type: 'error', code: 'unauthorized' })
+      this.sessionValid ? this.emit({ type: 'ready' }) : this.dropSockets(4401)
     );
+    this.onFrame('ping', () => this.emit({ type: 'pong' }));
   }
 
   /** Adds or replaces a route, such as `PATCH /locations/:id`. Its handler may be async. */
@@ -128,8 +129,8 @@ export class FakeServer {
     this.sockets.forEach(events => events.onText(JSON.stringify(frame)));
   }
 
-  dropSockets(): void {
-    [...this.sockets].forEach(events => events.onClose());
+  dropSockets(code?: number): void {
+    [...this.sockets].forEach(events => events.onClose(code));
   }
 
   readonly adapter: AxiosAdapter = async config => {

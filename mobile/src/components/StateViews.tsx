@@ -3,10 +3,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 import { describeError, isUnreachable } from '@services/requestError';
-import { layout, radii, spacing, statusColors, statusTint, type Status } from '@theme';
+import { layout, spacing, type Status } from '@theme';
 import type { Action } from './Banner';
 import { Button } from './Button';
-import { Icon } from './Icon';
+import { Emblem } from './Emblem';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -20,9 +20,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, action, status = 'accent' }: EmptyStateProps) {
   return (
     <View style={styles.state}>
-      <View style={[styles.disc, { backgroundColor: statusTint(status) }]}>
-        <Icon icon={icon} size={32} color={statusColors[status]} />
-      </View>
+      <Emblem icon={icon} status={status} size={72} />
       <View role={status === 'poor' ? 'alert' : undefined} style={styles.words}>
         <Text role="heading" aria-level={2} variant="section" tone="strong" align="center">
           {title}
@@ -92,7 +90,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxxl,
   },
-  disc: { padding: spacing.xl, borderRadius: radii.pill },
   words: { alignSelf: 'stretch', gap: spacing.sm },
   action: { minWidth: 160, marginTop: spacing.sm },
 });

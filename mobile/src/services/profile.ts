@@ -5,7 +5,7 @@ import { useSession, type DisplayChoices } from '@store/session';
 import { deviceTimezone, regionalChoices } from './device';
 import { api } from './http';
 import { queryClient } from './queryClient';
-import { hasStatus, RequestError } from './requestError';
+import { RequestError } from './requestError';
 import { keepProfile } from './session';
 
 let lastRequest: Promise<unknown> = Promise.resolve();
@@ -58,10 +58,7 @@ export function createProfile(displayName: string): Promise<Profile> {
   const { darkMode } = usePreferences.getState();
   const fields = { displayName, darkMode, ...regionalChoices() };
   return inTurn(() =>
-    withDeviceZone(zone => api.post('/profile', { ...fields, ...zone }, profileSchema)).catch(
-      // An earlier try made the profile, though its reply was lost.
-      error => (hasStatus(error, 409) ? patch({ displayName }) : Promise.reject(error))
-    )
+    withDeviceZone(zone => api.post('/profile', { ...fields, ...zone }, profileSchema))
   );
 }
 

@@ -4,12 +4,14 @@ import { SERVER_ADDRESS } from '@config/serverAddress';
 
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 30_000;
-const READY_TIMEOUT_MS = 8000;
+const ANSWER_TIMEOUT_MS = 8000;
+const QUIET_BEFORE_PING_MS = 30_000;
+const TOKEN_REFUSED = 4401;
 
 export interface TransportEvents {
   onOpen(): void;
   onText(text: string): void;
-  onClose(): void;
+  onClose(code?: number): void;
 }
 
 export interface Connection {
@@ -30,7 +32,7 @@ const webSocketTransport: Transport = events => {
   const link = new WebSocket(`${SERVER_ADDRESS.replace(/^http/, 'ws')}/ws`);
   link.onopen = events.onOpen;
   link.onmessage = ({ data }) => events.onText(String(data));
-  link.onclose = events.onClose;
+  link.onclose = ({ code }) => events.onClose(code);
   return link;
 };
 
@@ -49,13 +51,15 @@ class ServerSocket {
   transport = webSocketTransport;
 
   private token: string | null = null;
+  private onRefused = () => {};
   private connection: Connection | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failures = 0;
   private readonly listeners = new Set<(frame: Frame) => void>();
 
-  start(token: string): void {
+  start(token: string, onRefused = () => {}): void {
     this.token = token;
+    this.onRefused = onRefused;
     this.reconnect();
   }
 
@@ -68,6 +72,15 @@ class ServerSocket {
   reconnect(): void {
     this.failures = 0;
     this.connect();
+  }
+
+  /** A phone is not told when its connection dies, so it asks, and replaces one that is silent. */
+  check(): void {
+    if (useSocketStatus.getState() === 'closed') {
+      this.reconnect();
+    } else if (this.send({ type: 'ping' })) {
+      this.after(ANSWER_TIMEOUT_MS, () => this.reconnect());
+    }
   }
 
   /** False if the frame was not sent. Nothing is queued. */
@@ -109,10 +122,17 @@ class ServerSocket {
     const connection: Connection = this.transport({
       onOpen: () => isCurrent() && connection.send(JSON.stringify({ type: 'auth', token })),
       onText: text => isCurrent() && this.receive(parseFrame(text)),
-      onClose: () => isCurrent() && this.retryLater(),
+      onClose: code => {
+        if (isCurrent()) {
+          this.retryLater();
+          if (code === TOKEN_REFUSED) {
+            this.onRefused();
+          }
+        }
+      },
     });
     this.connection = connection;
-    this.timer = setTimeout(() => this.retryLater(), READY_TIMEOUT_MS);
+    this.after(ANSWER_TIMEOUT_MS, () => this.retryLater());
     useSocketStatus.setState('connecting', true);
   }
 
@@ -122,9 +142,11 @@ class ServerSocket {
     }
     const listeners = [...this.listeners];
     if (frame.type === 'ready') {
-      clearTimeout(this.timer);
       this.failures = 0;
       useSocketStatus.setState('ready', true);
+    }
+    if (useSocketStatus.getState() === 'ready') {
+      this.after(QUIET_BEFORE_PING_MS, () => this.check());
     }
     listeners.forEach(listener => listener(frame));
   }
@@ -133,7 +155,12 @@ class ServerSocket {
     this.drop();
     const wait = Math.min(FIRST_RETRY_MS * 2 ** this.failures++, LONGEST_RETRY_MS);
     // The spread keeps every phone from returning at once after a server restart.
-    this.timer = setTimeout(() => this.connect(), wait * (0.5 + Math.random() / 2));
+    this.after(wait * (0.5 + Math.random() / 2), () => this.connect());
+  }
+
+  private after(delayMs: number, step: () => void): void {
+    clearTimeout(this.timer);
+    this.timer = setTimeout(step, delayMs);
   }
 
   private drop(): void {

@@ -1,10 +1,142 @@
+import type { LucideIcon } from 'lucide-react-native';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MoonStar from 'lucide-react-native/icons/moon-star';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '@components/Banner';
+import { Button } from '@components/Button';
+import { Emblem } from '@components/Emblem';
 import { Screen } from '@components/Screen';
-import { Skeleton } from '@components/Skeleton';
+import { Text } from '@components/Text';
+import { TextField } from '@components/TextField';
+import { useCodeStep, useEmailStep, useNameStep, useSignInScreen } from '@hooks/useSignInScreen';
+import { signOut } from '@services/account';
+import { fonts, layout, spacing, typography } from '@theme';
+
+function Intro({ icon, title, message }: { icon: LucideIcon; title: string; message: string }) {
+  return (
+    <View style={styles.intro}>
+      <Emblem icon={icon} />
+      <Text role="heading" aria-level={1} variant="display" tone="strong">
+        {title}
+      </Text>
+      <Text variant="large" tone="soft">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+function EmailStep({ email, onCodeSent }: { email: string; onCodeSent: (email: string) => void }) {
+  const { control, submit, busy, failure, notice } = useEmailStep(email, onCodeSent);
+  return (
+    <>
+      <Intro
+        icon={MoonStar}
+        title="Sign in"
+        message="Enter your email to get a one-time code. If you are new, this also makes your account."
+      />
+      {notice && <Banner message={notice} />}
+      <TextField
+        control={control}
+        name="email"
+        label="Email"
+        placeholder="you@example.org"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={submit}
+      />
+      {failure && <Banner {...failure} />}
+      <Button label="Send code" onPress={submit} busy={busy} />
+    </>
+  );
+}
+
+function CodeStep({ email, onDone }: { email: string; onDone: () => void }) {
+  const step = useCodeStep(email, onDone);
+  return (
+    <>
+      <Intro icon={KeyRound} title="Enter your code" message={step.explanation} />
+      <TextField
+        control={step.control}
+        name="code"
+        label="Code"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        enterKeyHint="done"
+        onChangeText={step.submitIfComplete}
+        onSubmitEditing={step.submit}
+        style={styles.code}
+      />
+      {step.failure && <Banner {...step.failure} />}
+      {step.resendFailure && <Banner kind="error" message={step.resendFailure} />}
+      {step.resent && <Banner kind="success" message="A new code is on its way. Use that one." />}
+      <Button label="Sign in" onPress={step.submit} busy={step.busy} />
+      <View style={styles.links}>
+        <Button
+          label="Send a new code"
+          variant="plain"
+          compact
+          onPress={step.resend}
+          busy={step.resending}
+        />
+        <Button label="Change email" variant="plain" compact onPress={onDone} />
+      </View>
+    </>
+  );
+}
+
+function NameStep() {
+  const { control, submit, busy, failure } = useNameStep();
+  return (
+    <>
+      <Intro
+        icon={UserRound}
+        title="Choose a name"
+        message="Other stargazers see it beside your chat messages. They never see your email."
+      />
+      <TextField
+        control={control}
+        name="displayName"
+        label="Display name"
+        hint="3–24 characters. You can change it later."
+        autoComplete="nickname"
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoFocus
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+      />
+      {failure && <Banner {...failure} />}
+      <Button label="Continue" onPress={submit} busy={busy} />
+      <Button label="Use another email" variant="plain" compact onPress={signOut} />
+    </>
+  );
+}
 
 export function SignInScreen() {
+  const { step, email, onCodeSent, startOver } = useSignInScreen();
   return (
-    <Screen>
-      <Skeleton />
+    <Screen headerless sky="ridge" maxWidth={layout.formWidth} contentStyle={styles.form}>
+      {step === 'email' && <EmailStep email={email} onCodeSent={onCodeSent} />}
+      {step === 'code' && <CodeStep email={email} onDone={startOver} />}
+      {step === 'name' && <NameStep />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { justifyContent: 'center', padding: spacing.xxl, gap: spacing.lg },
+  intro: { alignItems: 'flex-start', gap: spacing.md, marginBottom: spacing.sm },
+  code: {
+    fontFamily: fonts.semibold,
+    fontSize: typography.value.fontSize,
+    letterSpacing: spacing.sm,
+    textAlign: 'center',
+  },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

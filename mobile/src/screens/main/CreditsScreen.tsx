@@ -1,10 +1,27 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { Linking } from 'react-native';
 import { Screen } from '@components/Screen';
-import { Skeleton } from '@components/Skeleton';
+import { SettingsGroup } from '@components/SettingsGroup';
+import { SettingsRow } from '@components/SettingsRow';
+import { CREDITS } from '@config/credits';
 
 export function CreditsScreen() {
   return (
-    <Screen>
-      <Skeleton />
+    <Screen sky="trails">
+      {CREDITS.map(({ title, sources }) => (
+        <SettingsGroup key={title} title={title}>
+          {sources.map(({ name, use, url }) => (
+            <SettingsRow
+              key={name}
+              role="link"
+              label={name}
+              description={use}
+              endIcon={ExternalLink}
+              onPress={() => Linking.openURL(url)}
+            />
+          ))}
+        </SettingsGroup>
+      ))}
     </Screen>
   );
 }

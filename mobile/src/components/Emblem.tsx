@@ -1,0 +1,23 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+import { radii, statusColors, statusTint, type Status } from '@theme';
+import { Icon } from './Icon';
+
+interface EmblemProps {
+  icon: LucideIcon;
+  status?: Status;
+  size?: number;
+}
+
+/** An icon on a tinted disc. */
+export function Emblem({ icon, status = 'accent', size = 56 }: EmblemProps) {
+  return (
+    <View style={[styles.disc, { width: size, height: size, backgroundColor: statusTint(status) }]}>
+      <Icon icon={icon} size={size / 2} color={statusColors[status]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+});

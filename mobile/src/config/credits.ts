@@ -1,0 +1,58 @@
+export const CREDITS = [
+  {
+    title: 'Weather',
+    sources: [
+      {
+        name: 'Open-Meteo.com',
+        use: 'Forecasts from ECMWF, NOAA, DWD and other weather services, and aerosol data from Copernicus (CAMS). We change the data: we average models, blend in station reports and work out scores.',
+        url: 'https://open-meteo.com/',
+      },
+      {
+        name: 'CC BY 4.0',
+        use: 'The licence of the Open-Meteo and GeoNames data.',
+        url: 'https://creativecommons.org/licenses/by/4.0/',
+      },
+      {
+        name: 'NOAA Aviation Weather Center',
+        use: 'Reports from weather stations worldwide. Public domain.',
+        url: 'https://aviationweather.gov/',
+      },
+    ],
+  },
+  {
+    title: 'Places',
+    sources: [
+      {
+        name: 'GeoNames',
+        use: 'Place names, filtered and packed for search on your device. CC BY 4.0.',
+        url: 'https://www.geonames.org/',
+      },
+      {
+        name: 'Natural Earth',
+        use: 'Map outlines. Public domain.',
+        url: 'https://www.naturalearthdata.com/',
+      },
+      {
+        name: 'OpenStreetMap',
+        use: 'Time zone boundaries, © OpenStreetMap contributors. Open Database License.',
+        url: 'https://www.openstreetmap.org/copyright',
+      },
+    ],
+  },
+  {
+    title: 'Sky and design',
+    sources: [
+      {
+        name: 'Astronomy Engine',
+        use: 'Positions of the Sun, Moon and planets, by Don Cross. MIT License.',
+        url: 'https://github.com/cosinekitty/astronomy',
+      },
+      {
+        name: 'Inter',
+        use: 'The typeface, by Rasmus Andersson. SIL Open Font License 1.1.',
+        url: 'https://rsms.me/inter/',
+      },
+      { name: 'Lucide', use: 'The icons. ISC License.', url: 'https://lucide.dev/' },
+    ],
+  },
+];

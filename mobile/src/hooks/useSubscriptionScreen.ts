@@ -1,0 +1,52 @@
+import { usageSchema, WEEKLY_FIT_ALLOWANCE } from '@stargazing/core/schemas';
+import { toMs } from '@stargazing/core/time';
+import { useQuery } from '@tanstack/react-query';
+import { format as formatDate } from 'date-fns/format';
+import { useState } from 'react';
+import { entitlementQuery, isTestPurchase } from '@services/billing';
+import { api } from '@services/http';
+import { describeError } from '@services/requestError';
+import { useEntitlement } from './useEntitlement';
+import { useFormatter } from './useFormatter';
+import { useNow } from './useNow';
+import { usePurchases } from './usePurchases';
+
+export function useSubscriptionScreen() {
+  const format = useFormatter();
+  const now = useNow();
+  const check = useQuery({ ...entitlementQuery, refetchOnMount: 'always' });
+  const { entitlement, isPremium } = useEntitlement();
+  const [confirmingEnd, setConfirmingEnd] = useState(false);
+  const purchases = usePurchases(() => setConfirmingEnd(false));
+  const { data: usage } = useQuery({
+    queryKey: ['usage'],
+    queryFn: () => api.get('/usage', usageSchema),
+    enabled: isPremium,
+    staleTime: 0,
+  });
+
+  // Once its Monday has passed, a saved count belongs to another week.
+  const used = usage && toMs(usage.resetsAt) > now ? usage.personalizedUsed : null;
+  const consequence = isPremium
+    ? 'Premium holds for 72 hours after it was last checked.'
+    : entitlement?.tier === 'premium'
+      ? 'Premium has not been checked for over 72 hours, so it is paused until you connect.'
+      : 'This is your last known plan.';
+
+  return {
+    ...purchases,
+    loadError: check.error,
+    recheck: () => check.refetch(),
+    checking: check.isFetching,
+    confirmingEnd,
+    setConfirmingEnd,
+    plan: entitlement && {
+      isPremium,
+      isTest: isTestPurchase(entitlement),
+      checked: format.age(entitlement.verifiedAt, now),
+      paidUntil: entitlement.expiresAt && formatDate(toMs(entitlement.expiresAt), 'd MMM yyyy'),
+      allowance: used === null ? '–' : `${used} of ${WEEKLY_FIT_ALLOWANCE}`,
+      warning: check.error && { title: describeError(check.error), message: consequence },
+    },
+  };
+}
