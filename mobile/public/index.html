@@ -7,7 +7,6 @@
       content="width=device-width, initial-scale=1, interactive-widget=resizes-content" />
     <meta name="color-scheme" content="dark" />
     <title>Stargazing Forecast</title>
-    <link rel="icon" href="data:," />
     <style>
       html,
       body,

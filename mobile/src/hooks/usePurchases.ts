@@ -32,6 +32,6 @@ export function usePurchases(onDone?: (entitlement: Entitlement) => void) {
       disabled: isPending,
     }),
     failure: error && describeError(error),
-    notice: data?.tier === 'free' ? NOT_PREMIUM[variables] : undefined,
+    notice: variables && data?.tier === 'free' ? NOT_PREMIUM[variables] : undefined,
   };
 }

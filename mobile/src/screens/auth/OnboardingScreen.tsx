@@ -79,7 +79,12 @@ export function OnboardingScreen() {
           {APP_NAME}
         </Text>
         {index > 0 && (
-          <IconButton icon={ChevronLeft} label="Back" onPress={() => move(-1)} style={styles.back} />
+          <IconButton
+            icon={ChevronLeft}
+            label="Back"
+            onPress={() => move(-1)}
+            style={styles.back}
+          />
         )}
       </View>
       <GestureDetector gesture={swipe} touchAction="pan-y">
