@@ -8,7 +8,7 @@ import {
   Vector as AstronomyVector,
 } from 'astronomy-engine';
 import type { Coordinates } from '../schemas';
-import type { Span } from '../time';
+import { overlapOf, type Span } from '../time';
 import { longestOf, trackAltitude } from './altitudeTrack';
 import { apparentVector, vectorOf, type Vector } from './ephemeris';
 import type { NightSky } from './nightSky';
@@ -50,11 +50,11 @@ export function nightTargets(site: Coordinates, sky: NightSky): NightTargets {
 
   function target(
     name: string,
-    vectorAt: (time: number) => Vector,
+    vector: Vector,
     minAltitude: number,
     darkEnough: Span | null
   ): SkyTarget {
-    const positionAt = (time: number) => view(vectorAt(time), time);
+    const positionAt = (time: number) => view(vector, time);
     const track = darkEnough && trackAltitude(time => positionAt(time).altitude, darkEnough);
     return { name, positionAt, up: track && longestOf(track.spansAbove(minAltitude)) };
   }
@@ -62,7 +62,7 @@ export function nightTargets(site: Coordinates, sky: NightSky): NightTargets {
   // A planet moves under a degree between midnight and either end of the night.
   const planets = BRIGHT_PLANETS.map(body => {
     const vector = apparentVector(body, middle);
-    return { body, ...target(body, () => vector, PLANET_MIN_ALTITUDE, sky.stages.nautical) };
+    return { body, ...target(body, vector, PLANET_MIN_ALTITUDE, sky.stages.nautical) };
   })
     .filter(planet => planet.up)
     .map(({ body, ...planet }) => ({
@@ -72,10 +72,18 @@ export function nightTargets(site: Coordinates, sky: NightSky): NightTargets {
     .filter(planet => planet.magnitude <= FAINTEST_PLANET_MAGNITUDE)
     .sort((a, b) => a.magnitude - b.magnitude);
 
+  const afterSunset = sky.stages.civil;
+  const moonAfterSunset = sky.moonUp.flatMap(
+    up => (afterSunset && overlapOf(up, afterSunset)) ?? []
+  );
   const centre = galacticCentre(middle);
   return {
-    moon: target('Moon', time => vectorOf('moon', time), 0, sky.stages.civil),
+    moon: {
+      name: 'Moon',
+      positionAt: time => view(vectorOf('moon', time), time),
+      up: longestOf(moonAfterSunset),
+    },
     planets,
-    milkyWayCore: target('Milky Way core', () => centre, CORE_MIN_ALTITUDE, sky.stages.night),
+    milkyWayCore: target('Milky Way core', centre, CORE_MIN_ALTITUDE, sky.stages.night),
   };
 }

@@ -26,7 +26,7 @@ export function describeLayers({ clearCode, layers }: StationReport, format: For
   const words = layers.map(({ cover, base }) =>
     base === null || cover === 'VV'
       ? COVER_WORDS[cover]
-      : `${COVER_WORDS[cover]} at ${format.height(base)}`
+      : `${COVER_WORDS[cover]} at ${format.height(base).replace(' ', '\u00a0')}`
   );
   return capitalised(words.join(', '));
 }

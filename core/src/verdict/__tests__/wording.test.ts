@@ -59,6 +59,6 @@ test("a station's layers and whereabouts are in plain words", () => {
     { cover: 'BKN', base: null },
   ];
   const station = { ...reportOf(0, { layers }), distanceKm: 5.2, bearing: 40 };
-  expect(describeLayers(station, format)).toBe('A few clouds at 910 m, broken cloud');
+  expect(describeLayers(station, format)).toBe('A few clouds at 910\u00a0m, broken cloud');
   expect(describeWhereabouts(station, 2400, format)).toBe('5.2 km north-east, 2,370 m lower');
 });

@@ -57,7 +57,7 @@ export function sightsOfNight(view: SiteView, night: Night, sky: DeviceSky): Sig
     const best = (night.window && overlapOf(up, toSpan(night.window))) ?? up;
     const moment = roundMomentIn(best);
     const where = describePosition(target.positionAt(moment), format);
-    return `${where} at ${format.time(moment, offsetAt)}. Up ${format.timeRange(target.up, offsetAt)}.`;
+    return `${where} at ${format.time(moment, offsetAt)}.\nVisible ${format.timeRange(target.up, offsetAt)}.`;
   }
 
   const { moon, planets, milkyWayCore } = sky.targets;
@@ -68,7 +68,7 @@ export function sightsOfNight(view: SiteView, night: Night, sky: DeviceSky): Sig
     {
       kind: 'moon',
       title: moonTitle(sky.moon.name, sky.moon.illumination),
-      detail: capitalised(whenAndWhere(moon) ?? 'not up in the dark hours to come.'),
+      detail: capitalised(whenAndWhere(moon) ?? 'down for the rest of the night.'),
     },
     ...planets.flatMap((planet): Sight[] => {
       const detail = whenAndWhere(planet);

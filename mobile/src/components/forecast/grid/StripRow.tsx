@@ -15,6 +15,7 @@ import { GridText } from './GridText';
 /** The temperature's figure; its line takes the rest of that column. */
 export const TEMPERATURE_FIGURE_WIDTH = 32;
 
+const CHANCE_WORTH_A_BAR = 5;
 const DEW_TINTS = { low: 0, moderate: 0.16, high: 0.38 };
 
 interface StripRowProps {
@@ -88,12 +89,12 @@ export function StripRow({ cell, when, isPast, format }: StripRowProps) {
       </View>
       <View style={stripColumns.rain}>
         <GridText tone={precipProb ? tone : 'faint'}>{format.whole(precipProb)}</GridText>
-        {precipProb ? (
+        {precipProb !== null && precipProb >= CHANCE_WORTH_A_BAR ? (
           <View style={styles.track}>
             <View
               style={[
                 isSnow ? styles.snow : styles.rain,
-                { width: `${Math.max(12, precipProb)}%` },
+                { width: `${Math.max(18, precipProb)}%` },
               ]}
             />
           </View>

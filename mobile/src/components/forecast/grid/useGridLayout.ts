@@ -6,7 +6,7 @@ import { useWindowDimensions } from 'react-native';
 import type { SiteView } from '@hooks/useSiteView';
 import { COLUMN_WIDTH, fitStrips, ROW_HEIGHT, TIME_WIDTH } from './geometry';
 
-const SHARE_OF_WINDOW = 0.56;
+const SHARE_OF_WINDOW = 0.52;
 const MIN_ROWS_IN_VIEW = 4;
 
 interface GridInputs {
@@ -55,6 +55,6 @@ export function useGridLayout({ view, chosen, lockedCount, sunset, width }: Grid
     isOpen: (index: number) => index >= firstOpen && index < firstOpen + count,
     scrollX: count > 1 ? 0 : Math.max(0, chosenIndex - Math.max(0, columnsBefore)) * COLUMN_WIDTH,
     openingY: Math.max(0, currentRow, duskRow >= 0 ? duskRow : firstDarkRow) * ROW_HEIGHT,
-    viewportHeight: (rowCount <= rowsInView + 1 ? rowCount : rowsInView - 0.5) * ROW_HEIGHT,
+    viewportHeight: (rowCount <= rowsInView ? rowCount : rowsInView - 0.5) * ROW_HEIGHT,
   };
 }

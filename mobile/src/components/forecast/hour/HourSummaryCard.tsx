@@ -3,15 +3,13 @@ import { isDark, scoreBand } from '@stargazing/core/scoring';
 import { HOUR_MS, toMs } from '@stargazing/core/time';
 import { describeHour, judgeHour } from '@stargazing/core/verdict';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
-import { StyleSheet, View } from 'react-native';
 import type { OpenHour } from '@hooks/useHourDetailScreen';
 import type { SiteView } from '@hooks/useSiteView';
-import { spacing } from '@theme';
 import { Badge } from '../../Badge';
 import { Card } from '../../Card';
 import { Text } from '../../Text';
 import { CautionBadges } from '../CautionBadges';
-import { ScoreBox } from '../ScoreBox';
+import { Lead } from '../Lead';
 import { PersonalFitLine } from './PersonalFitLine';
 
 export function HourSummaryCard({ view, open }: { view: SiteView; open: OpenHour }) {
@@ -28,18 +26,16 @@ export function HourSummaryCard({ view, open }: { view: SiteView; open: OpenHour
 
   return (
     <Card testID="hour-summary">
-      <View style={styles.lead}>
-        <View style={styles.words}>
-          <Text variant="label" tone="faint">
-            {notes.filter(Boolean).join(' · ')}
-          </Text>
-          <Text role="heading" aria-level={2} variant="section" tone="strong">
-            {format.timeRange(span, offsetAt)}
-          </Text>
-          <Text>{describeHour(judged)}</Text>
-        </View>
-        <ScoreBox score={hour.score} caption={caption} label="Score" />
-      </View>
+      <Lead
+        overline={notes.filter(Boolean).join(' · ')}
+        sentence={describeHour(judged)}
+        score={hour.score}
+        caption={caption}
+        label="Score">
+        <Text variant="section" tone="strong">
+          {format.timeRange(span, offsetAt)}
+        </Text>
+      </Lead>
       {cell?.block && (
         <Text variant="caption" tone="faint">
           The best hour of {format.timeRange(cellSpan(cell, forecast.tier), offsetAt)}
@@ -58,8 +54,3 @@ export function HourSummaryCard({ view, open }: { view: SiteView; open: OpenHour
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  lead: { flexDirection: 'row', gap: spacing.md },
-  words: { flex: 1, gap: 2 },
-});

@@ -14,11 +14,11 @@ function describeMiss({ subject, value, limit }: Fit['checks'][number], format: 
     case 'cloud':
       return `cloud ${format.percent(value)} (your limit ${format.percent(limit)})`;
     case 'moon':
-      return `the Moon is ${format.percent(value)} lit (your limit ${format.percent(limit)})`;
+      return `moonlight ${format.percent(value)} (your limit ${format.percent(limit)})`;
     case 'wind':
       return `wind ${format.wind(value)} (your limit ${format.wind(limit)})`;
     case 'darkness':
-      return 'not dark enough';
+      return 'darkness';
   }
 }
 
@@ -31,7 +31,7 @@ function describeFit({ fits, checks }: Fit, format: Formatter) {
   }
   return fits
     ? 'meets all your thresholds.'
-    : `no; ${having(false)
+    : `misses on ${having(false)
         .map(check => describeMiss(check, format))
         .join(', ')}.`;
 }

@@ -35,7 +35,7 @@ interface LevelProps {
 }
 
 function Level({ level, name, cover, format }: LevelProps) {
-  const filled = cover ? Math.max(1, Math.round((cover / 100) * SLOTS)) : 0;
+  const filled = Math.round(((cover ?? 0) / 100) * SLOTS);
   const clouds = FILL_ORDER.slice(0, filled).map(slot => `M${slot * SLOT_WIDTH} 0${SHAPES[level]}`);
   return (
     <View

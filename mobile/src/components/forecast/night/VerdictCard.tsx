@@ -4,7 +4,7 @@ import { describeReason } from '@stargazing/core/verdict';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { DeviceSky } from '@hooks/useNightSky';
 import type { SiteView } from '@hooks/useSiteView';
 import { colors, spacing, touch } from '@theme';
@@ -14,7 +14,7 @@ import { Text } from '../../Text';
 import { Touchable } from '../../Touchable';
 import { CautionBadges } from '../CautionBadges';
 import { useExplain } from '../Explainer';
-import { ScoreBox } from '../ScoreBox';
+import { Lead } from '../Lead';
 import { verdictStatus, verdictWord } from '../VerdictBadge';
 
 interface VerdictCardProps {
@@ -60,24 +60,21 @@ export function VerdictCard({ view, night, sky, onChoose }: VerdictCardProps) {
 
   return (
     <Card testID="verdict" style={styles.card}>
-      <View style={styles.lead}>
-        <View style={styles.words}>
-          <Text variant="label" tone="faint">
-            {format.nightName(night.date, tonight)}
+      <Lead
+        overline={format.nightName(night.date, tonight)}
+        sentence={night.hasGaps ? `${reason} Some hours have no data.` : reason}
+        score={night.bestScore}
+        caption="Best"
+        label="Best score">
+        <Text variant="section" tone={verdictStatus(night.verdict)}>
+          {verdictWord(night.verdict) + (night.window ? ', ' : '')}
+        </Text>
+        {night.window && (
+          <Text variant="section" tone="strong">
+            {format.timeRange(night.window, offsetAt)}
           </Text>
-          <Text role="heading" aria-level={2} variant="section" tone="strong">
-            <Text variant="section" tone={verdictStatus(night.verdict)}>
-              {verdictWord(night.verdict)}
-            </Text>
-            {night.window && `, ${format.timeRange(night.window, offsetAt)}`}
-          </Text>
-          <Text>
-            {reason}
-            {night.hasGaps && ' Some hours have no data.'}
-          </Text>
-        </View>
-        <ScoreBox score={night.bestScore} caption="Best" label="Best score" />
-      </View>
+        )}
+      </Lead>
       <CautionBadges cautions={night.cautions} />
       {night.date >= outlookFrom && (
         <LinkLine words="Outlook only" icon={Info} onPress={() => explain('outlook')} />
@@ -91,8 +88,6 @@ export function VerdictCard({ view, night, sky, onChoose }: VerdictCardProps) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  lead: { flexDirection: 'row', gap: spacing.md },
-  words: { flex: 1, gap: 2 },
   shrinks: { flexShrink: 1 },
   link: {
     flexDirection: 'row',

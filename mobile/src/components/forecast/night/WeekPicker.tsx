@@ -2,7 +2,7 @@ import { MISSING } from '@stargazing/core/format';
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, View } from 'react-native';
 import type { SiteView } from '@hooks/useSiteView';
-import { colors, radii, spacing, statusTint, touch } from '@theme';
+import { colors, radii, spacing, touch } from '@theme';
 import { Icon } from '../../Icon';
 import { Touchable } from '../../Touchable';
 import { GridText } from '../grid/GridText';
@@ -34,7 +34,6 @@ export function WeekPicker({ view, chosenDate, lockedDates, onChoose, onLocked }
             <View
               style={[
                 styles.night,
-                { backgroundColor: statusTint(status) },
                 isOutlook && styles.dashed,
                 date === chosenDate && styles.chosen,
               ]}>
@@ -70,7 +69,7 @@ export function WeekPicker({ view, chosenDate, lockedDates, onChoose, onLocked }
 const styles = StyleSheet.create({
   // Seven thumb-sized slots need part of the gutter on the narrowest phones.
   week: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -2 },
-  slot: { flex: 1, minWidth: touch.target, paddingHorizontal: 2 },
+  slot: { flex: 1, minWidth: touch.target, paddingHorizontal: 1.5 },
   night: {
     flexGrow: 1,
     minHeight: touch.button,
@@ -80,9 +79,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
     borderWidth: 1,
-    borderColor: colors.transparent,
+    borderColor: colors.edge,
+    backgroundColor: colors.card,
   },
   dashed: { borderStyle: 'dashed', borderColor: colors.control },
-  chosen: { borderStyle: 'solid', borderColor: colors.textStrong },
-  verdict: { fontSize: 11, letterSpacing: -0.2 },
+  chosen: { borderStyle: 'solid', borderColor: colors.accentText, backgroundColor: colors.muted },
+  verdict: { fontSize: 11, letterSpacing: -0.3 },
 });

@@ -49,6 +49,7 @@ export function HoldingChart({ view, checks }: { view: SiteView; checks: CloudCh
           <Key>
             <KeyEntry mark={<View style={[styles.swatch, styles.seen]} />} label="Cloud seen" />
             <KeyEntry mark={<View style={[styles.swatch, styles.expected]} />} label="Forecast" />
+            <KeyEntry label="Top line: 100%" />
           </Key>
         </>
       )}
@@ -73,7 +74,7 @@ const styles = StyleSheet.create({
     gap: 2,
     borderTopWidth: 1,
     borderStyle: 'dashed',
-    borderTopColor: colors.muted,
+    borderTopColor: colors.raised,
   },
   bar: { width: 12, borderRadius: 2 },
   seen: { backgroundColor: colors.link },

@@ -46,8 +46,10 @@ export function StationCard({ view, isCurrentHour }: StationCardProps) {
           {station.name}
         </Text>
         <Text variant="caption" tone="faint">
-          {describeWhereabouts(station, forecast.elevation, format)} · reported{' '}
-          {format.age(station.observedAt, now)}
+          {describeWhereabouts(station, forecast.elevation, format)}
+        </Text>
+        <Text variant="caption" tone="faint">
+          Reported {format.age(station.observedAt, now)}
         </Text>
       </View>
       <Text>{sky.filter(Boolean).join('. ')}.</Text>
