@@ -35,8 +35,7 @@ create table profiles (
   units text not null default 'metric' check (units in ('metric', 'imperial')),
   clock text not null default 'h24' check (clock in ('h24', 'h12')),
   dark_mode boolean not null default false,
-  timezone text not null,
-  push_token text
+  timezone text not null
 );
 
 create table locations (

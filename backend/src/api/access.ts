@@ -1,7 +1,8 @@
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
+  FastifyRequest,
   RawReplyDefaultExpression,
   RawRequestDefaultExpression,
   RawServerDefault,
@@ -42,6 +43,9 @@ const NO_LIMIT_HEADERS = {
   'x-ratelimit-reset': false,
 };
 
+/** The caller's address. With IPv6 it is their whole /64, in which they can pick any address. */
+export const callerOf = (request: FastifyRequest): string => normalizeIP(request.ip, 64);
+
 /** Finds each request's sender, and counts the request against them or else their address. */
 export async function identifySenders(api: Api, { config, sessions, people }: Platform) {
   api.decorateRequest('session');
@@ -59,7 +63,7 @@ export async function identifySenders(api: Api, { config, sessions, people }: Pl
   await api.register(rateLimit, {
     timeWindow: MINUTE_MS,
     cache: 50_000,
-    keyGenerator: request => request.session?.accountId ?? request.ip,
+    keyGenerator: request => request.session?.accountId ?? callerOf(request),
     max: request => (request.session ? config.rateLimitPerMinute : perAddress),
     addHeadersOnExceeding: NO_LIMIT_HEADERS,
     errorResponseBuilder: (_request, { ttl }) =>

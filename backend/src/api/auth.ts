@@ -1,15 +1,15 @@
 import { codeRequestSchema, signedInSchema, verifyRequestSchema } from '@stargazing/core/schemas';
 import type { Sessions } from '../services/sessions';
 import type { SignIn } from '../services/signIn';
-import { routesFor, type Api } from './access';
+import { callerOf, routesFor, type Api } from './access';
 import { NO_CONTENT } from './replies';
 
 export function authRoutes(api: Api, signIn: SignIn, sessions: Sessions): void {
   api.post(
     '/auth/code',
     { schema: { summary: 'Send a sign-in code', body: codeRequestSchema, response: NO_CONTENT } },
-    async ({ body, ip }, reply) => {
-      await signIn.requestCode(body.email, ip);
+    async (request, reply) => {
+      await signIn.requestCode(request.body.email, callerOf(request));
       return reply.code(204).send();
     }
   );

@@ -72,7 +72,7 @@ export async function createHttpServer(platform: Platform, declareRoutes: (api: 
   }
   await describeApi(app);
   await app.register(websocket, {
-    options: { maxPayload: sockets.limits.frameBytes },
+    options: { maxPayload: sockets.limits.readableBytes },
     preClose: sockets.close,
     // `ws` has already sent the close frame that names the fault.
     errorHandler: err => log.debug({ err }, 'A socket broke the protocol'),

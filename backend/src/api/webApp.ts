@@ -37,7 +37,7 @@ export async function serveWebApp(app: FastifyInstance, { webDir }: { webDir: st
     const path = request.params['*'];
     // A path with no extension is one of the app's own screens.
     const file = extname(path) ? path : 'index.html';
-    if (file.includes('\0') || !existsSync(join(webDir, file))) {
+    if (file.includes('..') || !existsSync(join(webDir, file))) {
       throw file === 'index.html'
         ? new ApiError(404, 'not_built', 'The app is not built yet. Run npm run build')
         : notFound('That file');

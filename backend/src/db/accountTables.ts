@@ -30,7 +30,6 @@ export interface AccountTables {
     clock: Generated<ClockStyle>;
     darkMode: Generated<boolean>;
     timezone: string;
-    pushToken: string | null;
   };
   locations: {
     id: Generated<string>;

@@ -8,6 +8,12 @@ export interface Output {
   write(text: string): unknown;
 }
 
+/** The mail server is up, and will not deliver to that address. */
+export function isRecipientRefusal(error: unknown): boolean {
+  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
+  return command === 'RCPT TO' && responseCode >= 500;
+}
+
 // Under the app's 8 s, so that it can say the mail failed rather than that the server is away.
 const MAIL_TIMEOUT_MS = 6000;
 

@@ -6,7 +6,10 @@ export type ReceiptVerdict =
   | { status: 'active' | 'expired'; source: string; expiresAt: string | null }
   | { status: 'refused'; reason: string };
 
-/** Where a store's receipt check plugs in. It rejects only when the store cannot be reached. */
+/**
+ * Where a store's receipt check plugs in. It rejects only when the store cannot be reached, and
+ * must do so within a few seconds, as a request may be waiting.
+ */
 export interface ReceiptVerifier {
   verify(receipt: string, profileId: string): Promise<ReceiptVerdict>;
 }

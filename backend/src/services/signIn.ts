@@ -3,8 +3,8 @@ import { SIGN_IN_CODE_MINUTES, type SignedIn } from '@stargazing/core/schemas';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toIso, toMs } from '@stargazing/core/time';
 import { ensureAccount } from '../db/accounts';
 import * as codes from '../db/signInCodes';
-import type { CodeSender } from '../email/codeSender';
-import { ApiError, rateLimited } from '../errors';
+import { isRecipientRefusal, type CodeSender } from '../email/codeSender';
+import { ApiError, invalidInput, rateLimited } from '../errors';
 import type { Platform } from '../platform';
 import { digest } from './sessions';
 
@@ -72,6 +72,10 @@ export function createSignIn(platform: Platform, sendCode: CodeSender) {
       await sendCode(email, code);
     } catch (err) {
       log.error({ err }, 'A sign-in code could not be mailed');
+      if (isRecipientRefusal(err)) {
+        const message = "Mail can't be sent to that address. Check it for typing slips";
+        throw invalidInput([{ path: ['email'], message }]);
+      }
       // The code before it works again, and an outage uses up no one's limit. A code that has been
       // guessed at stays, or failing mail would give guesses without end.
       await codes.deleteUntriedCode(db, id, TRIES_PER_CODE);

@@ -1,7 +1,13 @@
 import type { WebSocket } from 'ws';
 import { z } from 'zod';
-import { ApiError, invalidInput, profileRequired, rateLimited } from '../errors';
-import { signInRequired, toApiError } from '../errors';
+import {
+  ApiError,
+  invalidInput,
+  profileRequired,
+  rateLimited,
+  signInRequired,
+  toApiError,
+} from '../errors';
 import { accountDeleted, sessionEnded } from '../events/topics';
 import type { Foundation } from '../platform';
 import type { People, Person } from '../services/people';
@@ -120,6 +126,10 @@ export function createGateway(
       try {
         if (overLimitMs > 0) {
           throw rateLimited('Too many frames. Slow down', overLimitMs);
+        }
+        if (Buffer.byteLength(text) > limits.frameBytes) {
+          const message = `A frame must be at most ${limits.frameBytes / 1024} KB`;
+          throw new ApiError(413, 'too_large', message);
         }
         if (connection) {
           await dispatch(connection, frame);

@@ -2,6 +2,8 @@ import type { WebSocket } from 'ws';
 
 export const SOCKET_LIMITS = {
   frameBytes: 16 * 1024,
+  /** A frame between the two sizes is answered with an error. A larger one closes the socket unread. */
+  readableBytes: 256 * 1024,
   framesPerWindow: 100,
   windowMs: 10_000,
   backlogBytes: 1024 * 1024,
