@@ -23,9 +23,27 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid #a5b4fc;
         outline-offset: -2px;
+      }
+      /* The slider: a thumb cannot be styled inline. Its colours come from the theme. */
+      input[type='range'] {
+        appearance: none;
+      }
+      input[type='range']::-webkit-slider-thumb {
+        appearance: none;
+        width: 24px;
+        height: 24px;
+        border-radius: 50%;
+        background: var(--thumb);
+      }
+      input[type='range']::-moz-range-thumb {
+        width: 24px;
+        height: 24px;
+        border: 0;
+        border-radius: 50%;
+        background: var(--thumb);
       }
       @font-face {
         font-family: Inter-Regular;

@@ -74,7 +74,7 @@ export function AlertPicture() {
 
 const TALK = [
   { own: true, text: 'First telescope! What should I look at?' },
-  { own: false, text: 'Start with the Moon, then find Saturn.' },
+  { own: false, text: 'The Moon, then Saturn.' },
   { own: true, text: 'I can see the rings!' },
 ];
 

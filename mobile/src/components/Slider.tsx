@@ -20,12 +20,12 @@ export function Slider({ hint, style, step = 1, ...track }: SliderProps) {
           {track.valueText}
         </Text>
       </View>
-      <SliderTrack {...track} step={step} />
       {hint ? (
         <Text variant="caption" tone="faint">
           {hint}
         </Text>
       ) : null}
+      <SliderTrack {...track} step={step} />
     </View>
   );
 }

@@ -3,6 +3,8 @@ import type { SliderTrackProps } from './SliderTrack';
 
 // The library's web slider has no keyboard control and tells screen readers no value.
 export function SliderTrack({ label, valueText, onChange, ...props }: SliderTrackProps) {
+  const filled = `${(100 * (props.value - props.min)) / (props.max - props.min)}%`;
+  const track = `linear-gradient(to right, ${colors.accent} ${filled}, ${colors.control} ${filled})`;
   return (
     <input
       {...props}
@@ -10,9 +12,9 @@ export function SliderTrack({ label, valueText, onChange, ...props }: SliderTrac
       aria-label={label}
       aria-valuetext={valueText}
       onChange={event => onChange(event.target.valueAsNumber)}
-      style={style}
+      style={{ ...style, background: `${track} center / 100% 4px no-repeat` }}
     />
   );
 }
 
-const style = { height: touch.target, margin: 0, accentColor: colors.accent, cursor: 'pointer' };
+const style = { height: touch.target, margin: 0, '--thumb': colors.textStrong, cursor: 'pointer' };

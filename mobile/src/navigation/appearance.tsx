@@ -1,8 +1,12 @@
 import { DarkTheme, type Theme } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { ErrorBoundary } from '@components/ErrorBoundary';
-import { colors, fonts, typography } from '@theme';
+import { IconButton } from '@components/IconButton';
+import { colors, fonts, spacing, typography } from '@theme';
+import { useAppNavigation } from './routes';
 
 // Each weight is its own family, so asking for a bolder one would thicken it twice.
 const face = (fontFamily: string) => ({ fontFamily, fontWeight: 'normal' as const });
@@ -25,7 +29,18 @@ export const navigationTheme: Theme = {
   },
 };
 
+// Phones draw their own Back button. The one that browsers get is too small for a thumb.
+function BrowserBackButton() {
+  const navigation = useAppNavigation();
+  return (
+    <IconButton icon={ArrowLeft} label="Go back" onPress={navigation.goBack} style={styles.back} />
+  );
+}
+
+const styles = StyleSheet.create({ back: { marginLeft: spacing.xs, marginRight: spacing.xs } });
+
 const screenOptions: NativeStackNavigationOptions = {
+  headerLeft: Platform.OS === 'web' ? ({ canGoBack }) => canGoBack && <BrowserBackButton /> : undefined,
   headerBackButtonDisplayMode: 'minimal',
   headerTintColor: colors.textStrong,
   headerTitleStyle: { ...face(fonts.bold), fontSize: typography.metric.fontSize },

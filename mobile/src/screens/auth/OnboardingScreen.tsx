@@ -26,7 +26,7 @@ const PANELS = [
     Picture: AlertPicture,
     title: 'Catch the clear nights',
     message:
-      'Choose how good a sky must be at each of your sites, and get an alert up to two days ahead.',
+      'Choose how good the sky must be at each of your sites. An alert tells you up to two days before it is.',
   },
   {
     Picture: ChatPicture,

@@ -1,6 +1,6 @@
+import { Image } from 'expo-image';
 import type { LucideIcon } from 'lucide-react-native';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import MoonStar from 'lucide-react-native/icons/moon-star';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@components/Banner';
@@ -9,14 +9,28 @@ import { Emblem } from '@components/Emblem';
 import { Screen } from '@components/Screen';
 import { Text } from '@components/Text';
 import { TextField } from '@components/TextField';
+import { APP_NAME } from '@config/release';
 import { useCodeStep, useEmailStep, useNameStep, useSignInScreen } from '@hooks/useSignInScreen';
 import { signOut } from '@services/account';
 import { fonts, layout, spacing, typography } from '@theme';
 
-function Intro({ icon, title, message }: { icon: LucideIcon; title: string; message: string }) {
+const mark = require('../../../assets/icons/mark.png');
+
+function AppName() {
+  return (
+    <View style={styles.appName}>
+      <Image source={mark} accessibilityLabel="" aria-hidden style={styles.mark} />
+      <Text variant="overline" tone="soft">
+        {APP_NAME}
+      </Text>
+    </View>
+  );
+}
+
+function Intro({ icon, title, message }: { icon?: LucideIcon; title: string; message: string }) {
   return (
     <View style={styles.intro}>
-      <Emblem icon={icon} />
+      {icon ? <Emblem icon={icon} /> : <AppName />}
       <Text role="heading" aria-level={1} variant="display" tone="strong">
         {title}
       </Text>
@@ -32,7 +46,6 @@ function EmailStep({ email, onCodeSent }: { email: string; onCodeSent: (email: s
   return (
     <>
       <Intro
-        icon={MoonStar}
         title="Sign in"
         message="Enter your email to get a one-time code. If you are new, this also makes your account."
       />
@@ -132,6 +145,8 @@ export function SignInScreen() {
 const styles = StyleSheet.create({
   form: { justifyContent: 'center', padding: spacing.xxl, gap: spacing.lg },
   intro: { alignItems: 'flex-start', gap: spacing.md, marginBottom: spacing.sm },
+  appName: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  mark: { width: 56, height: 56 },
   code: {
     fontFamily: fonts.semibold,
     fontSize: typography.value.fontSize,

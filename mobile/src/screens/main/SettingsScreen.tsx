@@ -102,7 +102,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         />
       </SettingsGroup>
 
-      <SettingsGroup title="Chat">
+      <SettingsGroup title="More">
         <SettingsRow
           icon={UserX}
           label="Blocked people"
@@ -117,9 +117,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             onPress={() => navigation.navigate('Reports')}
           />
         )}
-      </SettingsGroup>
-
-      <SettingsGroup title="About">
         <SettingsRow
           icon={BookOpen}
           label="Credits"
