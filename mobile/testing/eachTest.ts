@@ -3,13 +3,19 @@ import { cleanup, configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+function leaveOut(level: 'error' | 'warn', noise: string) {
+  const report = console[level];
+  console[level] = (message, ...rest) => {
+    if (!String(message).includes(noise)) {
+      report(message, ...rest);
+    }
+  };
+}
+
 // The whole app runs here, with timers and sockets that no test can wrap in act().
-const reportError = console.error;
-console.error = (message, ...rest) => {
-  if (!String(message).includes('not wrapped in act(')) {
-    reportError(message, ...rest);
-  }
-};
+leaveOut('error', 'not wrapped in act(');
+// From react-native-modal.
+leaveOut('warn', 'InteractionManager has been deprecated');
 
 // The app is loaded only here, after a test file's own `jest.mock` calls have taken effect.
 afterEach(async () => {

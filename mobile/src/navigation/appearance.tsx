@@ -40,7 +40,8 @@ function BrowserBackButton() {
 const styles = StyleSheet.create({ back: { marginLeft: spacing.xs, marginRight: spacing.xs } });
 
 const screenOptions: NativeStackNavigationOptions = {
-  headerLeft: Platform.OS === 'web' ? ({ canGoBack }) => canGoBack && <BrowserBackButton /> : undefined,
+  headerLeft:
+    Platform.OS === 'web' ? ({ canGoBack }) => canGoBack && <BrowserBackButton /> : undefined,
   headerBackButtonDisplayMode: 'minimal',
   headerTintColor: colors.textStrong,
   headerTitleStyle: { ...face(fonts.bold), fontSize: typography.metric.fontSize },

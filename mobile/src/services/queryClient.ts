@@ -13,6 +13,10 @@ const KEEP_SAVED_MS = 14 * DAY_MS;
 const isSaved = (query: Pick<Query, 'meta'>) => query.meta?.persist !== false;
 const ignoreFailure = () => {};
 
+/** False for a query that was removed while its write was waiting. */
+const isInMemory = (key: string): boolean =>
+  queryClient.getQueryCache().get(key.slice(QUERY_KEY_PREFIX.length + 1)) !== undefined;
+
 // One entry per query, read only when a screen first asks for it. The cache is a convenience, so
 // an entry that cannot be read or written is done without.
 const persister = experimental_createQueryPersister({
@@ -26,7 +30,7 @@ const persister = experimental_createQueryPersister({
     getItem: key => AsyncStorage.getItem(key),
     removeItem: key => AsyncStorage.removeItem(key),
     setItem: async (key, value) => {
-      if (useSession.getState().token) {
+      if (useSession.getState().token && isInMemory(key)) {
         await AsyncStorage.setItem(key, value).catch(ignoreFailure);
       }
     },

@@ -19,12 +19,15 @@ test('a reply of the wrong shape is an error, not data', async () => {
   await expect(getScore()).rejects.toMatchObject({ code: 'unreadable_reply' });
 });
 
-test.each([401, 502])("a proxy's %i page counts as unreachable, and keeps the session", async status => {
-  await connectTo();
-  http.defaults.adapter = async config => ({ status, config, headers: {}, data: '<h1>No</h1>' });
-  await expect(getScore()).rejects.toMatchObject({ status: null, code: 'unreachable' });
-  expect(useSession.getState().token).toBe(TEST_TOKEN);
-});
+test.each([401, 502])(
+  "a proxy's %i page counts as unreachable, and keeps the session",
+  async status => {
+    await connectTo();
+    http.defaults.adapter = async config => ({ status, config, headers: {}, data: '<h1>No</h1>' });
+    await expect(getScore()).rejects.toMatchObject({ status: null, code: 'unreachable' });
+    expect(useSession.getState().token).toBe(TEST_TOKEN);
+  }
+);
 
 test.each([
   ['reply', { score: 80 }],

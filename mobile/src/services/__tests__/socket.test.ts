@@ -16,6 +16,9 @@ beforeEach(async () => {
 });
 
 test('signs in first, and sends nothing until it is ready', async () => {
+  socket.stop();
+  server.frames.length = 0;
+  socket.start(TEST_TOKEN);
   expect(socket.send({ type: 'join' })).toBe(false);
   await pass(0);
   expect(socket.send({ type: 'join' })).toBe(true);
