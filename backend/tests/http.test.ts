@@ -88,15 +88,18 @@ describe('the request rate', () => {
 });
 
 describe('the web app', () => {
-  it.each(['/', '/app', '/app/', '/app/locations/7/night'])('opens from %s', async path => {
-    const response = await fetch(server.url + path);
-    expect(response.url).toContain('/app/');
-    expect(await response.text()).toBe('<title>Sky</title>');
-    expect(response.headers.get('cache-control')).toBe('no-cache');
-    const policy = response.headers.get('content-security-policy');
-    expect(policy).toContain("script-src 'self' 'wasm-unsafe-eval';");
-    expect(policy).not.toContain('upgrade-insecure-requests');
-  });
+  it.each(['/', '/app', '/app/', '/app/sites/7/hours/2026-11-11T20:00:00.000Z'])(
+    'opens from %s',
+    async path => {
+      const response = await fetch(server.url + path, { headers: { accept: 'text/html' } });
+      expect(response.url).toContain('/app/');
+      expect(await response.text()).toBe('<title>Sky</title>');
+      expect(response.headers.get('cache-control')).toBe('no-cache');
+      const policy = response.headers.get('content-security-policy');
+      expect(policy).toContain("script-src 'self' 'wasm-unsafe-eval';");
+      expect(policy).not.toContain('upgrade-insecure-requests');
+    }
+  );
 
   it.each(['br', 'gzip', 'identity'])('sends a hashed file as %s, to be kept', async encoding => {
     const response = await fetch(`${server.url}/app/${SCRIPT}`, {

@@ -35,12 +35,14 @@ export async function serveWebApp(app: FastifyInstance, { webDir }: { webDir: st
   app.get('/app', hidden, (_request, reply) => reply.redirect('/app/'));
   app.get<{ Params: { '*': string } }>('/app/*', hidden, (request, reply) => {
     const path = request.params['*'];
-    // A path with no extension is one of the app's own screens.
-    const file = extname(path) ? path : 'index.html';
-    if (file.includes('..') || !existsSync(join(webDir, file))) {
-      throw file === 'index.html'
-        ? new ApiError(404, 'not_built', 'The app is not built yet. Run npm run build')
-        : notFound('That file');
+    const isFile = extname(path) !== '' && !path.includes('..') && existsSync(join(webDir, path));
+    // Any other address that a browser opens is one of the app's own screens.
+    if (!isFile && extname(path) && !request.headers.accept?.includes('text/html')) {
+      throw notFound('That file');
+    }
+    const file = isFile ? path : 'index.html';
+    if (!isFile && !existsSync(join(webDir, file))) {
+      throw new ApiError(404, 'not_built', 'The app is not built yet. Run npm run build');
     }
     const caching = HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache';
     return reply.header('cache-control', caching).sendFile(file);
