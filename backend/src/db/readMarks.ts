@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
-import { MAX_UNREAD_COUNT, type RoomId } from '@stargazing/core/chat';
+import { MAX_UNREAD_COUNT, type Room, type RoomId } from '@stargazing/core/chat';
 import type { Profile } from '@stargazing/core/schemas';
 import type { Db } from './database';
 import { notBlockedBy } from './messages';
 
-/** By room. Until someone has read a room, what was said before they joined counts as read. */
-export async function countUnread(db: Db, reader: Profile): Promise<Map<RoomId, number>> {
-  const { rows } = await sql<{ id: RoomId; unread: number }>`
-    select id, (
+/** Until someone has read a room, what was said before they joined counts as read. */
+export async function countUnread(db: Db, reader: Profile) {
+  const { rows } = await sql<Pick<Room, 'id' | 'lastPosition' | 'unreadCount'>>`
+    select id, last_position, (
       select count(*) from (
         select from messages
         where room_id = rooms.id
@@ -21,9 +21,9 @@ export async function countUnread(db: Db, reader: Profile): Promise<Map<RoomId, 
           and not hidden and sender_id is distinct from ${reader.id} and ${notBlockedBy(reader)}
         order by position desc limit ${MAX_UNREAD_COUNT}
       ) as unread
-    ) as unread
+    ) as unread_count
     from rooms`.execute(db);
-  return new Map(rows.map(room => [room.id, room.unread]));
+  return rows;
 }
 
 /** A mark never moves back, nor past the room's last message. */

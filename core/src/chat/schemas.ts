@@ -25,6 +25,8 @@ export const roomSchema = z.object({
   title: z.string(),
   order: z.int(),
   unreadCount: z.int(),
+  /** The newest position when the count was made, or 0 in an empty room. */
+  lastPosition: z.int(),
 });
 
 export const messageTextSchema = typedText('A message', 1, MAX_MESSAGE_LENGTH);

@@ -34,12 +34,14 @@ async function checkMaySend(tx: Db, sender: Profile, now: number): Promise<void>
 export function createRooms({ db, bus, clock }: Foundation) {
   return {
     async list(reader: Profile): Promise<Room[]> {
-      const unread = await countUnread(db, reader);
+      const counted = await countUnread(db, reader);
       return ROOM_IDS.map((id, index) => ({
         id,
         title: ROOM_TITLES[id],
         order: index + 1,
-        unreadCount: unread.get(id) ?? 0,
+        unreadCount: 0,
+        lastPosition: 0,
+        ...counted.find(room => room.id === id),
       }));
     },
 

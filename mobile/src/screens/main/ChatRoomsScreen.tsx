@@ -1,10 +1,54 @@
+import { unreadLabel, type RoomId } from '@stargazing/core/chat';
+import type { LucideIcon } from 'lucide-react-native';
+import Camera from 'lucide-react-native/icons/camera';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import MoonStar from 'lucide-react-native/icons/moon-star';
+import Sprout from 'lucide-react-native/icons/sprout';
+import Telescope from 'lucide-react-native/icons/telescope';
+import UserX from 'lucide-react-native/icons/user-x';
+import { Badge } from '@components/Badge';
+import { QueryStates } from '@components/chat/QueryStates';
 import { Screen } from '@components/Screen';
-import { Skeleton } from '@components/Skeleton';
+import { SettingsGroup } from '@components/SettingsGroup';
+import { SettingsRow } from '@components/SettingsRow';
+import { useChatRoomsScreen } from '@hooks/useChatRoomsScreen';
+
+const ROOM_LOOKS: Record<RoomId, { icon: LucideIcon; description: string }> = {
+  general: { icon: MessagesSquare, description: 'Anything under the stars' },
+  beginners: { icon: Sprout, description: 'No question is too simple' },
+  astrophotography: { icon: Camera, description: 'Capturing and processing' },
+  equipment: { icon: Telescope, description: 'Scopes, mounts and eyepieces' },
+  'tonights-sky': { icon: MoonStar, description: 'What is up, and who is out' },
+};
 
 export function ChatRoomsScreen() {
+  const { rooms, openRoom, openBlockedPeople } = useChatRoomsScreen();
   return (
-    <Screen>
-      <Skeleton />
+    <Screen sky="trails">
+      <QueryStates query={rooms}>
+        {list => (
+          <>
+            {list.map(({ id, title, unreadCount }) => (
+              <SettingsGroup key={id}>
+                <SettingsRow
+                  {...ROOM_LOOKS[id]}
+                  label={title}
+                  aria-label={
+                    unreadCount > 0 ? `${title}, ${unreadLabel(unreadCount)} unread` : title
+                  }
+                  onPress={() => openRoom(id)}>
+                  {unreadCount > 0 && (
+                    <Badge label={`${unreadLabel(unreadCount)} new`} status="accent" />
+                  )}
+                </SettingsRow>
+              </SettingsGroup>
+            ))}
+            <SettingsGroup footer="Hold a message, or tap the dots beside it, to report it or block its sender.">
+              <SettingsRow icon={UserX} label="Blocked people" onPress={openBlockedPeople} />
+            </SettingsGroup>
+          </>
+        )}
+      </QueryStates>
     </Screen>
   );
 }

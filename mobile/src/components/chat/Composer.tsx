@@ -1,0 +1,76 @@
+import { ROOM_TITLES, SEND_INTERVAL_RULE, type RoomId } from '@stargazing/core/chat';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import { Platform, StyleSheet, View } from 'react-native';
+import type { TextInputKeyPressEvent, TextStyle } from 'react-native';
+import { useComposer } from '@hooks/useComposer';
+import { spacing, touch } from '@theme';
+import { Banner } from '../Banner';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { Input } from '../TextField';
+
+const inBrowser = Platform.OS === 'web';
+
+// A phone's field grows with its text unasked.
+const growing = inBrowser && ({ fieldSizing: 'content' } as TextStyle);
+
+export function Composer({ roomId, onSent }: { roomId: RoomId; onSent: () => void }) {
+  const composer = useComposer(roomId);
+  const send = () => composer.send() && onSent();
+
+  function sendOnEnter(event: TextInputKeyPressEvent) {
+    const press: { key: string; shiftKey?: boolean; isComposing?: boolean } = event.nativeEvent;
+    if (press.key === 'Enter' && !press.shiftKey && !press.isComposing) {
+      event.preventDefault();
+      send();
+    }
+  }
+
+  return (
+    <>
+      {composer.muteEnds && (
+        <Banner kind="warning" message={`A moderator has muted you until ${composer.muteEnds}.`} />
+      )}
+      {composer.isPaced && (
+        <Text role="status" aria-live="polite" variant="caption" tone="soft">
+          {SEND_INTERVAL_RULE}. Yours is in line.
+        </Text>
+      )}
+      {composer.counter && (
+        <Text variant="captionStrong" tone={composer.error ? 'poor' : 'soft'} align="right">
+          {composer.counter}
+        </Text>
+      )}
+      <View style={styles.line}>
+        <View style={styles.field}>
+          <Input
+            label="Message"
+            hideLabel
+            multiline
+            placeholder={`Message ${ROOM_TITLES[roomId]}`}
+            value={composer.draft}
+            error={composer.error}
+            onChangeText={composer.setDraft}
+            onKeyPress={inBrowser ? sendOnEnter : undefined}
+            style={[styles.input, growing]}
+          />
+        </View>
+        <IconButton
+          icon={SendHorizontal}
+          label="Send"
+          variant="primary"
+          disabled={!composer.canSend}
+          onPress={send}
+          style={styles.send}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  field: { flex: 1 },
+  input: { minHeight: touch.button, maxHeight: 2.5 * touch.button },
+  send: { width: touch.button, height: touch.button },
+});

@@ -1,0 +1,107 @@
+import type { Message } from '@stargazing/core/chat';
+import Clock from 'lucide-react-native/icons/clock';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { memo } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useProfile } from '@hooks/useProfile';
+import { removeUnsent, returnToDraft, setRefusal, type Unsent } from '@store/outbox';
+import { colors, spacing, touch } from '@theme';
+import { Badge } from '../Badge';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+
+interface MessageRowProps {
+  message: Message;
+  time: string;
+  onOpenMenu: (message: Message) => void;
+}
+
+export const MessageRow = memo(function SentMessage({
+  message,
+  time,
+  onOpenMenu,
+}: MessageRowProps) {
+  const { id, isModerator } = useProfile();
+  const isOwn = message.senderId === id;
+  const openMenu = isOwn && !isModerator ? undefined : () => onOpenMenu(message);
+  const nameTone = isOwn ? 'accent' : message.senderId ? 'strong' : 'faint';
+  return (
+    <View style={[styles.row, isOwn && styles.ownRow]}>
+      <Pressable onLongPress={openMenu} tabIndex={-1} style={styles.holder}>
+        <Card style={[styles.bubble, isOwn && styles.ownBubble]}>
+          <View style={styles.byline}>
+            <Text variant="bodyStrong" tone={nameTone} numberOfLines={1} style={styles.name}>
+              {message.senderName}
+            </Text>
+            <Text variant="caption" tone="faint">
+              {time}
+            </Text>
+          </View>
+          <Text variant="large">{message.text}</Text>
+          {message.state === 'hidden' && <Badge label="Hidden" status="poor" icon={EyeOff} />}
+        </Card>
+      </Pressable>
+      {openMenu ? (
+        <IconButton
+          icon={Ellipsis}
+          color={colors.textFaint}
+          label={`Options for ${message.senderName}'s message at ${time}`}
+          onPress={openMenu}
+        />
+      ) : (
+        <View style={styles.gap} />
+      )}
+    </View>
+  );
+});
+
+export function UnsentRow({ entry }: { entry: Unsent }) {
+  const { clientId, text, refusal } = entry;
+  return (
+    <View style={[styles.row, styles.ownRow]}>
+      <Card style={[styles.holder, styles.bubble, styles.ownBubble]}>
+        <Text variant="large">{text}</Text>
+        {refusal === null ? (
+          <Badge label="pending" icon={Clock} />
+        ) : (
+          <>
+            <Text role="alert" variant="label" tone="poor">
+              Not sent. {refusal}.
+            </Text>
+            <View style={styles.choices}>
+              <Button
+                compact
+                variant="plain"
+                label="Retry"
+                onPress={() => setRefusal(clientId, null)}
+              />
+              <Button compact variant="plain" label="Edit" onPress={() => returnToDraft(entry)} />
+              <Button
+                compact
+                variant="plain"
+                label="Delete"
+                onPress={() => removeUnsent(clientId)}
+              />
+            </View>
+          </>
+        )}
+      </Card>
+      <View style={styles.gap} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', paddingVertical: spacing.xs },
+  ownRow: { flexDirection: 'row-reverse' },
+  holder: { flexShrink: 1, cursor: 'auto' },
+  bubble: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, gap: spacing.xs },
+  ownBubble: { backgroundColor: colors.muted },
+  byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  name: { flexShrink: 1 },
+  gap: { width: touch.target },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.md },
+});

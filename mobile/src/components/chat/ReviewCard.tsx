@@ -1,0 +1,82 @@
+import { isMuted, ROOM_TITLES, type ReviewItem } from '@stargazing/core/chat';
+import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '@hooks/useFormatter';
+import type { ReportsScreenModel } from '@hooks/useReportsScreen';
+import { spacing } from '@theme';
+import { chatTime, describeReports } from '@utils/chatWording';
+import { Badge } from '../Badge';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Text } from '../Text';
+
+interface ReviewCardProps {
+  item: ReviewItem;
+  model: ReportsScreenModel;
+  now: number;
+}
+
+export function ReviewCard({ item, model, now }: ReviewCardProps) {
+  const { message, reports, senderMutedUntil } = item;
+  const format = useFormatter();
+  const isHidden = message.state === 'hidden';
+  const error = model.errorFor(message);
+  return (
+    <Card>
+      <View style={styles.top}>
+        <View style={styles.grow}>
+          <Text variant="heading" tone="strong">
+            {message.senderName}
+          </Text>
+          <Text variant="caption" tone="faint">
+            {ROOM_TITLES[message.roomId]} · {chatTime(format, message.createdAt, now)}
+          </Text>
+        </View>
+        <Badge label={isHidden ? 'Hidden' : 'Visible'} status={isHidden ? 'poor' : 'fair'} />
+      </View>
+      <Text variant="large">{message.text}</Text>
+      <Text variant="label" tone="soft">
+        {reports.length > 0
+          ? `Reports: ${describeReports(reports)}`
+          : 'Its reporters have deleted their accounts'}
+      </Text>
+      {isMuted(senderMutedUntil, now) && (
+        <Badge label={`Muted until ${chatTime(format, senderMutedUntil, now)}`} />
+      )}
+      {error && <Banner kind="error" message={error} />}
+      <View style={styles.actions}>
+        <Button
+          compact
+          variant="secondary"
+          label={isHidden ? 'Restore' : 'Dismiss'}
+          style={styles.action}
+          {...model.decisionButton(message, 'restore')}
+        />
+        <Button
+          compact
+          variant="danger"
+          label={isHidden ? 'Keep hidden' : 'Hide'}
+          style={styles.action}
+          {...model.decisionButton(message, 'hide')}
+        />
+        {model.canMute(message) && (
+          <Button
+            compact
+            variant="secondary"
+            label="Mute"
+            aria-label={`Mute ${message.senderName}`}
+            style={styles.action}
+            onPress={() => model.menu.open(message, 'mute')}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', gap: spacing.md },
+  grow: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
+});

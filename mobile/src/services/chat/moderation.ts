@@ -1,0 +1,54 @@
+import { blockedPersonSchema, muteSchema, reviewItemSchema } from '@stargazing/core/chat';
+import type { ReportReason } from '@stargazing/core/chat';
+import { queryOptions } from '@tanstack/react-query';
+import { api } from '../http';
+import { refreshProfile } from '../profile';
+import { RequestError, unreachableError } from '../requestError';
+import { ANSWER_TIMEOUT_MS, onChatEvent, sendChatFrame } from './events';
+import { fetchAgain } from './liveQueries';
+
+export const blockedPeopleQuery = queryOptions({
+  queryKey: ['chat', 'blocked'],
+  queryFn: () => api.get('/blocks', blockedPersonSchema.array()),
+  staleTime: 0,
+});
+
+export const reviewQueueQuery = queryOptions({
+  queryKey: ['chat', 'reports'],
+  queryFn: () => api.get('/moderation/reports', reviewItemSchema.array()),
+  staleTime: 0,
+});
+
+/** Brings everything about chat that is on screen up to date. The rest is fetched when opened. */
+export const refreshChat = (): Promise<unknown> =>
+  Promise.all([refreshProfile(), fetchAgain(['chat'])]);
+
+export const block = (profileId: string) => api.put(`/blocks/${profileId}`);
+export const unblock = (profileId: string) => api.delete(`/blocks/${profileId}`);
+
+export const review = (messageId: string, decision: 'hide' | 'restore') =>
+  api.post(`/moderation/messages/${messageId}/${decision}`);
+
+export const mute = (profileId: string, hours: number) =>
+  api.put(`/moderation/mutes/${profileId}`, { hours }, muteSchema);
+
+export const unmute = (profileId: string) => api.delete(`/moderation/mutes/${profileId}`);
+
+/** Resolves once the server has taken the report. */
+export function report(messageId: string, reason: ReportReason): Promise<void> {
+  if (!sendChatFrame({ type: 'report', messageId, reason })) {
+    return Promise.reject(unreachableError());
+  }
+  let stops: (() => void)[] = [];
+  return new Promise<void>((resolve, reject) => {
+    const timer = setTimeout(() => reject(unreachableError()), ANSWER_TIMEOUT_MS);
+    stops = [
+      () => clearTimeout(timer),
+      onChatEvent('reported', event => event.messageId === messageId && resolve()),
+      onChatEvent(
+        'error',
+        error => error.about === 'report' && reject(new RequestError(400, error))
+      ),
+    ];
+  }).finally(() => stops.forEach(stop => stop()));
+}
