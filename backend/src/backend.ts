@@ -20,6 +20,7 @@ import { createScheduler } from './jobs/scheduler';
 import { statusRoutes } from './observability/health';
 import { createLogger } from './observability/logger';
 import type { Feature, Foundation, Platform } from './platform';
+import type { PushSender } from './services/alerts/pushSender';
 import { createEntitlements } from './services/entitlements';
 import { createLocations } from './services/locations';
 import { createPeople } from './services/people';
@@ -36,6 +37,7 @@ export interface BackendParts {
   /** Takes the log, and local mode's sign-in codes. */
   output?: Output;
   verifier?: ReceiptVerifier;
+  pushSender?: PushSender;
   socketLimits?: Partial<SocketLimits>;
 }
 
@@ -85,7 +87,7 @@ export async function startBackend(config: Config, parts: BackendParts = {}) {
 
     const platform = createPlatform({ config, clock, log, db, bus }, parts);
     const weather = await createWeather(platform);
-    const alerts = await createAlerts(platform, weather);
+    const alerts = await createAlerts(platform, weather, parts.pushSender);
     const chat = await createChat(platform);
     const features: Feature[] = [weather, alerts, chat];
 

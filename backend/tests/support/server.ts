@@ -21,7 +21,10 @@ export const TEST_ENV: Environment = {
   RATE_LIMIT_PER_MINUTE: '100000000',
 };
 
-export interface TestServerOptions extends Pick<BackendParts, 'verifier' | 'socketLimits'> {
+export interface TestServerOptions extends Pick<
+  BackendParts,
+  'verifier' | 'pushSender' | 'socketLimits'
+> {
   env?: Environment;
   clock?: TestClock;
   demo?: boolean;
@@ -31,7 +34,7 @@ export interface TestServerOptions extends Pick<BackendParts, 'verifier' | 'sock
 
 /** The real backend on a free port and a database of its own, with its jobs off. */
 export async function startTestServer(options: TestServerOptions = {}) {
-  const { clock = createTestClock(), demo, verifier, socketLimits } = options;
+  const { clock = createTestClock(), demo, verifier, pushSender, socketLimits } = options;
   const database = options.database ?? (await createTestDatabase());
   let printed = '';
   const output = {
@@ -48,6 +51,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
       clock,
       output,
       verifier,
+      pushSender,
       socketLimits,
     });
   let backend: Backend = await start();

@@ -1,0 +1,21 @@
+export function groupedBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key) {
+  const groups = new Map<Key, [Item, ...Item[]]>();
+  for (const item of items) {
+    const group = groups.get(keyOf(item));
+    group ? group.push(item) : groups.set(keyOf(item), [item]);
+  }
+  return groups;
+}
+
+/** Batches of about `size` that keep a person's sites together, so that they share a notification. */
+export function batchesByPerson<Site extends { profileId: string }>(
+  sites: readonly Site[],
+  size: number
+): Site[][] {
+  const batches: Site[][] = [];
+  for (const own of groupedBy(sites, site => site.profileId).values()) {
+    const last = batches.at(-1);
+    last && last.length < size ? last.push(...own) : batches.push(own);
+  }
+  return batches;
+}

@@ -1,0 +1,101 @@
+import { toIso } from '@stargazing/core/time';
+import { listSitesToRefresh, listWatchedSites, markRulesDue } from '../../db/alertRules';
+import { siteChanged } from '../../events/topics';
+import type { Weather } from '../../features/weather';
+import type { Platform } from '../../platform';
+import { batchesByPerson } from './batches';
+import type { Dispatch } from './dispatch';
+import { createEvaluator } from './evaluator';
+
+// Small enough that, at the provider's pace, no alert waits long for the rest of its batch.
+const SWEEP_BATCH_SIZE = 50;
+
+/** Everything that leads to an evaluation: the sweep, the clock, and news of places and stations. */
+export function createWatcher(platform: Platform, weather: Weather, dispatch: Dispatch) {
+  const { db, bus, clock, log } = platform;
+  const evaluateDue = createEvaluator(platform, weather, dispatch);
+  const underWay = new Set<Promise<unknown>>();
+  const shutdown = new AbortController();
+  // These places are evaluated together once the sweep has refreshed them all.
+  let sweeping = new Set<number>();
+
+  const checkAll = () =>
+    evaluateDue('all', { signal: shutdown.signal, waits: placeKey => sweeping.has(placeKey) });
+
+  function inBackground(work: () => Promise<unknown>) {
+    if (!shutdown.signal.aborted) {
+      const done = work()
+        .catch(err => log.error({ err }, 'Alert rules could not be evaluated, and stay due'))
+        .finally(() => underWay.delete(done));
+      underWay.add(done);
+    }
+  }
+
+  weather.forecasts.onRefreshed(placeKey => {
+    if (!sweeping.has(placeKey)) {
+      inBackground(() => evaluateDue({ placeKeys: [placeKey] }));
+    }
+  });
+
+  weather.stations.onChanged(isAffected =>
+    inBackground(async () => {
+      const affected = (await listWatchedSites(db)).filter(isAffected);
+      await markRulesDue(
+        db,
+        affected.map(site => site.locationId),
+        toIso(clock.now())
+      );
+      await checkAll();
+    })
+  );
+
+  bus.subscribe(siteChanged, ({ profileId, locationId, change }, { local }) => {
+    if (local && change !== 'added') {
+      inBackground(async () => {
+        if (change === 'moved') {
+          await markRulesDue(db, [locationId], toIso(clock.now()));
+          await evaluateDue({ locationId });
+        } else {
+          await dispatch.announceChange([profileId]);
+        }
+      });
+    }
+  });
+
+  async function settle() {
+    while (underWay.size > 0) {
+      await Promise.all(underWay);
+    }
+  }
+
+  return {
+    checkAll,
+    checkSite: (locationId: string) => evaluateDue({ locationId }),
+
+    /** Refreshes every place that has an enabled rule and is due, and evaluates its rules. */
+    async sweep(): Promise<void> {
+      const { signal } = shutdown;
+      const due = await listSitesToRefresh(db, toIso(clock.now()));
+      for (const batch of batchesByPerson(due, SWEEP_BATCH_SIZE)) {
+        if (signal.aborted) {
+          return;
+        }
+        const placeKeys = batch.map(site => site.placeKey);
+        sweeping = new Set(placeKeys);
+        await Promise.allSettled(batch.map(site => weather.forecasts.refresh(site)));
+        sweeping = new Set();
+        await evaluateDue({ placeKeys }, { signal });
+      }
+    },
+
+    /** Resolves when the evaluations that news has started have ended. */
+    settle,
+
+    stop() {
+      shutdown.abort();
+      return settle();
+    },
+  };
+}
+
+export type Watcher = ReturnType<typeof createWatcher>;
