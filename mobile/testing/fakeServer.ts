@@ -100,9 +100,11 @@ export class FakeServer {
         : refuse(400, 'receipt_refused', 'This receipt was not accepted')
     );
     this.on('DELETE /entitlement', () => (this.entitlement = anEntitlement('free')));
-    for (const list of ['locations', 'alerts', 'rooms']) {
+    for (const list of ['locations', 'alerts', 'alert-rules', 'rooms']) {
       this.on(`GET /${list}`, () => []);
     }
+    this.on('GET /push/inbox', () => ({ alerts: [] }));
+    this.on('PUT /push/device', () => {});
     this.onFrame('auth', () =>
       this.sessionValid ? this.emit({ type: 'ready' }) : this.dropSockets(4401)
     );

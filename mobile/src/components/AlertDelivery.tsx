@@ -1,3 +1,70 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAlertDelivery } from '@hooks/useAlertDelivery';
+import { useNow } from '@hooks/useNow';
+import { openForecast } from '@navigation/navigationRef';
+import { dismissAlertBanner, useAlertBanners } from '@store/alertBanner';
+import { colors, layout, radii, spacing, tint } from '@theme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Keeps alerts coming while someone is signed in, and shows the newest over the screens. */
 export function AlertDelivery() {
-  return null;
+  useAlertDelivery();
+  const now = useNow();
+  const notice = useAlertBanners(({ notices }) => notices.find(({ endsAt }) => endsAt > now));
+  const insets = useSafeAreaInsets();
+  if (!notice) {
+    return null;
+  }
+  const dismiss = () => dismissAlertBanner(notice.id);
+  return (
+    <View style={[styles.overlay, { top: insets.top + spacing.sm }]}>
+      <View role="alert" aria-live="assertive" style={styles.banner}>
+        <Touchable
+          accessibilityHint="Opens that night's forecast"
+          onPress={() => {
+            dismiss();
+            openForecast(notice.target);
+          }}
+          style={styles.message}>
+          <Icon icon={Sparkles} color={colors.good} />
+          <View style={styles.words}>
+            <Text variant="heading" tone="strong">
+              {notice.title}
+            </Text>
+            <Text>{notice.body}</Text>
+          </View>
+        </Touchable>
+        <IconButton icon={X} label="Dismiss alert" color={colors.textSoft} onPress={dismiss} />
+      </View>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    left: spacing.sm,
+    right: spacing.sm,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    width: '100%',
+    maxWidth: layout.formWidth,
+    backgroundColor: colors.muted,
+    borderColor: tint(colors.good, 0.4),
+    borderWidth: 1,
+    borderRadius: radii.panel,
+    boxShadow: `0 8px 32px ${colors.scrim}`,
+  },
+  message: { flex: 1, flexDirection: 'row', gap: spacing.md, padding: spacing.md, paddingRight: 0 },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,96 @@
+import { describeHours, MIN_SCORE_RANGE, RUN_HOURS_RANGE } from '@stargazing/core/alerts';
+import type { AlertRule } from '@stargazing/core/alerts';
+import type { Location } from '@stargazing/core/schemas';
+import { Banner } from '@components/Banner';
+import { Button } from '@components/Button';
+import { Card } from '@components/Card';
+import { DiscardGuard } from '@components/DiscardGuard';
+import { Screen } from '@components/Screen';
+import { SectionHeading } from '@components/SectionHeading';
+import { SettingsGroup } from '@components/SettingsGroup';
+import { Skeleton } from '@components/Skeleton';
+import { Slider } from '@components/Slider';
+import { SwitchRow } from '@components/SwitchRow';
+import { useRuleEditor } from '@hooks/useAlertRuleScreen';
+import { describeError } from '@services/requestError';
+import { RulePreviewCard } from './RulePreviewCard';
+import { TimeField } from './TimeField';
+
+export function RuleEditor({ site, stored }: { site: Location; stored: AlertRule | undefined }) {
+  const editor = useRuleEditor(site.id, stored);
+  const { settings, errors, change, preview } = editor;
+  const { quietStart, quietEnd } = settings;
+  const problem = (errors.quietStart ?? errors.quietEnd ?? errors.root)?.message;
+
+  return (
+    <Screen
+      sky="trails"
+      footer={
+        <>
+          {problem ? <Banner kind="error" message={problem} /> : null}
+          <Button label="Save rule" onPress={editor.save} busy={editor.saving} />
+        </>
+      }>
+      <SettingsGroup>
+        <SwitchRow
+          label={`Alerts for ${site.name}`}
+          description="At most one for each night"
+          value={settings.enabled}
+          onChange={enabled => change({ enabled })}
+        />
+      </SettingsGroup>
+      <Card>
+        <Slider
+          label="Minimum score"
+          {...MIN_SCORE_RANGE}
+          value={settings.minScore}
+          valueText={String(settings.minScore)}
+          onChange={minScore => change({ minScore })}
+        />
+        <Slider
+          label="Minimum run"
+          {...RUN_HOURS_RANGE}
+          value={settings.minRunHours}
+          valueText={describeHours(settings.minRunHours)}
+          onChange={minRunHours => change({ minRunHours })}
+        />
+      </Card>
+
+      <SectionHeading title="What it catches in the next 48 hours" small />
+      {preview.error ? (
+        <Banner
+          kind="warning"
+          title="No preview"
+          message={describeError(preview.error)}
+          action={{ label: 'Retry', onPress: preview.refetch, busy: preview.isFetching }}
+        />
+      ) : preview.data ? (
+        <RulePreviewCard site={site} preview={preview.data} />
+      ) : (
+        <Skeleton cards={1} lines={2} label="Checking the forecast" />
+      )}
+
+      <SettingsGroup
+        title="Do not disturb"
+        footer="By your own clock. An alert waits until quiet hours end, and is dropped if its window is over by then.">
+        <SwitchRow
+          label="Quiet hours"
+          value={quietStart !== null}
+          onChange={editor.setQuietHours}
+        />
+        {quietStart !== null && (
+          <TimeField
+            label="From"
+            value={quietStart}
+            onChange={time => change({ quietStart: time })}
+          />
+        )}
+        {quietEnd !== null && (
+          <TimeField label="Until" value={quietEnd} onChange={time => change({ quietEnd: time })} />
+        )}
+      </SettingsGroup>
+
+      <DiscardGuard when={editor.hasUnsavedChanges} />
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Cloudy from 'lucide-react-native/icons/cloudy';
+import Moon from 'lucide-react-native/icons/moon';
+import Sunset from 'lucide-react-native/icons/sunset';
+import { StyleSheet, View } from 'react-native';
+import { describeObstacle, describeWatchOuts } from '@stargazing/core/alerts';
+import type { RulePreview, RuleSettings } from '@stargazing/core/alerts';
+import type { Location } from '@stargazing/core/schemas';
+import { offsetLookup } from '@stargazing/core/time';
+import { Card } from '@components/Card';
+import { Icon } from '@components/Icon';
+import { Text } from '@components/Text';
+import { useFormatter } from '@hooks/useFormatter';
+import { useNow } from '@hooks/useNow';
+import { colors, spacing } from '@theme';
+import { WindowSummary } from './WindowSummary';
+import { fateOf, nightOf, timesOf } from './windowWords';
+
+export const OBSTACLE_LOOKS = {
+  darkness: { icon: Sunset, color: colors.fair },
+  moon: { icon: Moon, color: colors.fair },
+  weather: { icon: Cloudy, color: colors.textFaint },
+  'no-forecast': { icon: CloudOff, color: colors.textFaint },
+};
+
+interface RulePreviewCardProps {
+  site: Location;
+  preview: RulePreview & { settings: RuleSettings };
+}
+
+export function RulePreviewCard({ site, preview }: RulePreviewCardProps) {
+  const format = useFormatter();
+  const now = useNow();
+  const { catches, obstacle, settings } = preview;
+  const words = obstacle && describeObstacle(obstacle, settings, format);
+  return (
+    <Card aria-live="polite" style={styles.card}>
+      {catches.map(caught => (
+        <WindowSummary
+          key={caught.night}
+          title={nightOf(caught, site, format, now)}
+          details={[
+            timesOf(caught, site.utcOffsets, format),
+            describeWatchOuts(caught, offsetLookup(site.utcOffsets), format),
+          ]}
+          peakScore={caught.peakScore}
+          muted={caught.fate === 'quiet'}
+          badge={fateOf(caught, format)}
+        />
+      ))}
+      {obstacle && words && (
+        <View style={styles.obstacle}>
+          <Icon {...OBSTACLE_LOOKS[obstacle.cause]} size={22} />
+          <View style={styles.words}>
+            <Text variant="heading" tone="strong">
+              {words.title}
+            </Text>
+            <Text tone="soft">{words.message}</Text>
+          </View>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+  obstacle: { flexDirection: 'row', gap: spacing.md },
+  words: { flex: 1, gap: 2 },
+});

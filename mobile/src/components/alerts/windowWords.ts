@@ -1,0 +1,31 @@
+import type { AlertWindow, RuleCatch } from '@stargazing/core/alerts';
+import type { Formatter } from '@stargazing/core/format';
+import type { IsoSpan, Location, UtcOffsets } from '@stargazing/core/schemas';
+import { tonightDate } from '@stargazing/core/sky';
+import { offsetLookup, toMs } from '@stargazing/core/time';
+import { phoneOffsetAt } from '@services/alerts/delivery';
+
+/** "22:00–01:00", marked when the site's clock differs from the phone's. */
+export function timesOf(span: IsoSpan, utcOffsets: UtcOffsets, format: Formatter): string {
+  const [offsetAt, start] = [offsetLookup(utcOffsets), toMs(span.start)];
+  const mark = offsetAt(start) === phoneOffsetAt(start) ? '' : ' site time';
+  return format.timeRange(span, offsetAt) + mark;
+}
+
+export const nightOf = (window: AlertWindow, site: Location, format: Formatter, now: number) =>
+  format.nightName(window.night, tonightDate(site, now, offsetLookup(site.utcOffsets)));
+
+/** Quiet hours are the person's own, so this time is the phone's. */
+export const heldUntilWords = (heldUntil: string | null, format: Formatter) =>
+  heldUntil ? `Held until ${format.time(heldUntil, phoneOffsetAt)}` : 'Held';
+
+/** Nothing for a catch that would simply be sent. */
+export const fateOf = ({ fate, heldUntil }: RuleCatch, format: Formatter) =>
+  (
+    ({
+      send: null,
+      hold: { label: heldUntilWords(heldUntil, format), status: 'info' },
+      quiet: { label: 'Lost to quiet hours', status: 'fair' },
+      'already-sent': { label: 'Already alerted', status: 'neutral' },
+    }) as const
+  )[fate];

@@ -1,0 +1,161 @@
+import notifee, { AlarmType, AuthorizationStatus } from '@notifee/react-native';
+import { AppState, Platform } from 'react-native';
+import { toIso } from '@stargazing/core/time';
+import { signOut } from '@services/account';
+import { useAlertBanners } from '@store/alertBanner';
+import { AlertServer, anAlert, idOf, onPhone, resetPhone, RIDGE } from '@testing/alertWorld';
+import { setTime, TONIGHT } from '@testing/alertWorld';
+import { refuse } from '@testing/fakeServer';
+import { closeApp, connectTo } from '@testing/renderApp';
+import { collectAlerts } from '../delivery';
+
+const QUIET = { quietStart: '14:00', quietEnd: '16:00' };
+const HELD = anAlert({ ...QUIET, heldUntil: toIso(onPhone(11, 16)) });
+const TEXT = 'Ridge: 22:00–01:00 tonight, peak 86. Dew from midnight.';
+
+let phone;
+let server;
+
+beforeEach(async () => {
+  phone = resetPhone();
+  server = await connectTo(new AlertServer());
+  useAlertBanners.setState({ notices: [] });
+});
+
+it('shows an alert, acknowledges it and registers the device once', async () => {
+  server.inbox = [anAlert()];
+  await collectAlerts();
+  await collectAlerts();
+  expect(phone.shown).toMatchObject([
+    {
+      title: 'Good skies ahead',
+      body: TEXT,
+      data: { locationId: RIDGE.id, night: '2026-11-11' },
+      android: { smallIcon: 'ic_notification', timeoutAfter: onPhone(12, 1) - onPhone(11, 15) },
+    },
+  ]);
+  expect(server.inbox).toEqual([]);
+  expect(server.requestsTo('PUT /push/device')).toHaveLength(1);
+});
+
+it('shows it once when collections overlap, the receipt is lost and the app restarts', async () => {
+  server.inbox = [anAlert()];
+  server.on('POST /push/receipts', () => refuse(503, 'unavailable', 'Try later'));
+  await Promise.allSettled([collectAlerts(), collectAlerts(), collectAlerts()]);
+  await closeApp();
+  await expect(collectAlerts()).rejects.toThrow('Try later');
+  expect(phone.shown).toHaveLength(1);
+});
+
+it('puts alerts that are collected together in one notification', async () => {
+  server.inbox = [anAlert(), anAlert({ id: idOf(2), locationName: 'Lake' })];
+  await collectAlerts();
+  expect(phone.shown).toHaveLength(1);
+  expect(phone.shown[0].body).toMatch(/^Ridge: .*Lake: /s);
+});
+
+it('never shows an alert after its window', async () => {
+  server.inbox = [anAlert()];
+  setTime(onPhone(12, 1));
+  await collectAlerts();
+  expect([phone.shown, phone.triggers.size]).toEqual([[], 0]);
+});
+
+it('tries again when the system refuses a notification to a closed app', async () => {
+  AppState.currentState = 'background';
+  server.inbox = [anAlert()];
+  notifee.displayNotification.mockRejectedValueOnce(new Error('Busy'));
+  await collectAlerts();
+  await collectAlerts();
+  expect(phone.shown).toHaveLength(1);
+});
+
+it("keeps a site's name as text where the system reads HTML", async () => {
+  server.inbox = [anAlert({ locationName: '<b>R&D' })];
+  await collectAlerts();
+  expect(phone.shown[0].body).toMatch(Platform.OS === 'android' ? /^&lt;b>R&amp;D:/ : /^<b>R&D:/);
+});
+
+describe('with notifications denied', () => {
+  it('waits for the app to open, then shows a banner', async () => {
+    phone.permission = AuthorizationStatus.DENIED;
+    AppState.currentState = 'background';
+    server.inbox = [anAlert()];
+    await collectAlerts();
+    expect(server.inbox).toHaveLength(1);
+
+    AppState.currentState = 'active';
+    await collectAlerts();
+    expect(useAlertBanners.getState().notices).toMatchObject([{ body: TEXT }]);
+    expect([phone.shown, server.inbox]).toEqual([[], []]);
+  });
+});
+
+describe('in quiet hours', () => {
+  it('schedules a held alert, and does not repeat it when the server releases it', async () => {
+    server.inbox = [HELD];
+    expect(await collectAlerts()).toBe(onPhone(11, 16));
+    await collectAlerts();
+    expect(phone.shown).toEqual([]);
+    expect([...phone.triggers.values()]).toMatchObject([
+      {
+        trigger: {
+          timestamp: onPhone(11, 16),
+          alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+        },
+      },
+    ]);
+
+    phone.waitUntil(onPhone(11, 16, 1));
+    server.inbox = [anAlert(QUIET)];
+    await collectAlerts();
+    expect(phone.shown).toMatchObject([{ body: TEXT }]);
+    expect(server.inbox).toEqual([]);
+  });
+
+  it('shows it itself when the system is late with the scheduled one', async () => {
+    server.inbox = [HELD];
+    await collectAlerts();
+    setTime(onPhone(11, 16, 5));
+    await collectAlerts();
+    phone.waitUntil(onPhone(11, 17));
+    expect(phone.shown).toHaveLength(1);
+  });
+
+  it('cancels a held alert that is withdrawn', async () => {
+    server.inbox = [HELD];
+    await collectAlerts();
+    server.inbox = [];
+    await collectAlerts();
+    phone.waitUntil(onPhone(11, 17));
+    expect(phone.shown).toEqual([]);
+  });
+
+  it('keeps the schedule when the server cannot be reached', async () => {
+    server.inbox = [HELD];
+    await collectAlerts();
+    server.reachable = false;
+    await expect(collectAlerts()).rejects.toThrow("Can't reach the server");
+    expect(phone.triggers.size).toBe(1);
+  });
+
+  it('puts off a sent alert, and words it for the moment when it will show', async () => {
+    const window = { ...TONIGHT, dew: null };
+    const fetchedAt = toIso(onPhone(10, 23));
+    server.inbox = [anAlert({ window, fetchedAt, quietStart: '23:00', quietEnd: '11:00' })];
+    setTime(onPhone(10, 23, 30));
+    await collectAlerts();
+    expect(phone.shown).toEqual([]);
+    phone.waitUntil(onPhone(11, 11));
+    expect(phone.shown[0].body).toMatch(/tonight, peak 86\..+From the forecast of 12 hours ago/s);
+  });
+});
+
+it('cancels everything at sign-out, and collects nothing after it', async () => {
+  server.inbox = [HELD];
+  await collectAlerts();
+  await signOut();
+  await collectAlerts();
+  expect(phone.triggers.size).toBe(0);
+  expect(server.requestsTo('GET /push/inbox')).toHaveLength(1);
+});

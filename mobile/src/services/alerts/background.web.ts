@@ -1,0 +1,2 @@
+// A closed page is never woken. An open one collects through `useAlertDelivery`.
+export {};
