@@ -103,3 +103,20 @@ test('a new account in the United States starts with its units and clock', async
   const { profile } = await stage.server.signIn({ email });
   expect(profile).toMatchObject({ units: 'imperial', clock: 'h12', timezone: 'America/Denver' });
 });
+
+test('Settings works by keyboard, and a dialog closes by Escape or a tap outside', async () => {
+  const user = await stage.server.signIn();
+  const { page, button, field } = await stage.open({ user, path: 'settings' });
+  await page.getByRole('radio', { name: '12h' }).press('Space');
+  await page.getByRole('switch', { name: 'Dark mode' }).press('Space');
+  await expect
+    .poll(async () => (await user.get('/profile')).body)
+    .toMatchObject({ clock: 'h12', darkMode: true });
+
+  for (const close of [() => page.keyboard.press('Escape'), () => page.mouse.click(195, 60)]) {
+    await button(/^Change display name/).press('Enter');
+    await field('Display name').click();
+    await close();
+    await field('Display name').waitFor({ state: 'detached' });
+  }
+});

@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { colors, layout, radii, spacing } from '@theme';
 import { Banner } from './Banner';
@@ -49,30 +55,33 @@ export function Dialog({
       backdropTransitionOutTiming={1}
       deviceWidth={width}
       deviceHeight={height}
-      avoidKeyboard
-      style={styles.frame}>
-      <View style={styles.panel}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <Text role="heading" aria-level={2} variant="section" tone="strong">
-            {title}
-          </Text>
-          {message ? <Text tone="soft">{message}</Text> : null}
-          {children}
-          {error ? <Banner kind="error" message={error} /> : null}
-          <View style={styles.actions}>
-            {actions.map(action => (
-              <Button key={action.label} {...action} />
-            ))}
-            <Button label={closeLabel} variant="plain" onPress={onClose} />
-          </View>
-        </ScrollView>
-      </View>
+      style={styles.modal}>
+      {/* The library's own `avoidKeyboard` does nothing on Android. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+        <View style={styles.panel}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Text role="heading" aria-level={2} variant="section" tone="strong">
+              {title}
+            </Text>
+            {message ? <Text tone="soft">{message}</Text> : null}
+            {children}
+            {error ? <Banner kind="error" message={error} /> : null}
+            <View style={styles.actions}>
+              {actions.map(action => (
+                <Button key={action.label} {...action} />
+              ))}
+              <Button label={closeLabel} variant="plain" onPress={onClose} />
+            </View>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', margin: layout.gutter },
+  modal: { marginHorizontal: layout.gutter, marginVertical: 0 },
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
   panel: {
     width: '100%',
     maxWidth: layout.formWidth,

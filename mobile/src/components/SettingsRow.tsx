@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, spacing, touch } from '@theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -31,10 +31,12 @@ export function SettingsRow({
   danger = false,
   ...props
 }: SettingsRowProps) {
+  // With large text, a control moves under its label when both no longer fit on a line.
+  const wraps = useWindowDimensions().fontScale > 1.2 && !onPress;
   const content = (
     <>
       {icon && <Icon icon={icon} color={danger ? colors.poor : colors.accentText} />}
-      <View style={styles.words}>
+      <View style={[styles.words, wraps && styles.wideWords]}>
         <Text variant="large" tone={danger ? 'poor' : 'strong'}>
           {label}
         </Text>
@@ -53,7 +55,7 @@ export function SettingsRow({
     </>
   );
   if (!onPress) {
-    return <View style={styles.row}>{content}</View>;
+    return <View style={[styles.row, wraps && styles.wrapping]}>{content}</View>;
   }
   return (
     <Touchable {...props} onPress={() => void onPress()} style={styles.row}>
@@ -73,5 +75,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   words: { flex: 1, gap: 2, paddingVertical: 6 },
+  wrapping: { flexWrap: 'wrap' },
+  wideWords: { minWidth: '50%' },
   value: { maxWidth: '45%' },
 });

@@ -1,6 +1,8 @@
 import {
+  Platform,
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -11,14 +13,26 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+// In a browser the space bar presses a switch or a radio too. react-native-web knows only buttons.
+function spaceBarProps({ role, onPress, disabled }: TouchableProps): object {
+  const isChoice = role === 'switch' || role === 'radio' || role === 'checkbox';
+  function onKeyDown(event: GestureResponderEvent & { key: string }) {
+    if (event.key === ' ') {
+      event.preventDefault();
+      onPress?.(event);
+    }
+  }
+  return Platform.OS === 'web' && isChoice && !disabled ? { onKeyDown } : {};
+}
+
 /** A button with no look of its own, which shows that it is pressed or disabled. */
-export function Touchable({ style, disabled, ...props }: TouchableProps) {
+export function Touchable({ style, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
-      disabled={disabled}
       {...props}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...spaceBarProps(props)}
+      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />
   );
 }

@@ -11,6 +11,7 @@ import { requestCode, verifyCode } from '@services/account';
 import { createProfile } from '@services/profile';
 import { describeError, hasStatus } from '@services/requestError';
 import { useSession } from '@store/session';
+import { useHardwareBack } from './useHardwareBack';
 import { useRequestForm } from './useRequestForm';
 import { useServerInfo } from './useServerInfo';
 
@@ -21,6 +22,8 @@ export function useSignInScreen() {
   const needsName = useSession(session => session.token !== null);
   const [email, setEmail] = useState('');
   const [codeSent, setCodeSent] = useState(false);
+  const startOver = () => setCodeSent(false);
+  useHardwareBack(codeSent, startOver);
   return {
     step: needsName ? 'name' : codeSent ? 'code' : 'email',
     email,
@@ -28,7 +31,7 @@ export function useSignInScreen() {
       setEmail(sentTo);
       setCodeSent(true);
     },
-    startOver: () => setCodeSent(false),
+    startOver,
   } as const;
 }
 

@@ -31,6 +31,7 @@ export function Tabs() {
     <Navigator
       screenOptions={{
         headerShown: false,
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textFaint,
         tabBarStyle: { height: touch.row + bottom },
         tabBarLabelStyle: styles.label,

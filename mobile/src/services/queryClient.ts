@@ -71,8 +71,9 @@ queryClient.getQueryCache().subscribe(event => {
 
 export const pruneSavedQueries = (): Promise<void> => persister.persisterGc().catch(ignoreFailure);
 
+/** Forgets every reply, but keeps in memory those that are the same for everyone. */
 export async function forgetQueries(): Promise<void> {
-  queryClient.clear();
+  queryClient.removeQueries({ predicate: query => query.meta?.public !== true });
   await savedQueryKeys()
     .then(keys => AsyncStorage.multiRemove(keys))
     .catch(ignoreFailure);

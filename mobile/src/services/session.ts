@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Profile, SignedIn } from '@stargazing/core/schemas';
 import { DEFAULT_PREFERENCES, setPreferences, usePreferences } from '@store/preferences';
 import { NO_SESSION, useSession } from '@store/session';
-import { forgetQueries } from './queryClient';
+import { forgetQueries, queryClient } from './queryClient';
 
 export type SignOutReason = 'signedOut' | 'expired' | 'deleted';
 
@@ -37,6 +37,8 @@ export async function beginSession({ token, profile }: SignedIn): Promise<void> 
   await forgetQueries();
   setPreferences({ onboarded: true, ...(profile && { darkMode: profile.darkMode }) });
   useSession.setState({ ...NO_SESSION, token, profile });
+  // Nothing was saved to the device while signed out.
+  void queryClient.invalidateQueries();
 }
 
 export async function endSession(reason: SignOutReason): Promise<void> {

@@ -20,13 +20,13 @@ const PANELS = [
     Picture: ScorePicture,
     title: 'Is tonight worth it?',
     message:
-      'Every hour gets a sky score from 0 to 100, made from cloud, moonlight, wind, dew and darkness. From 70 up, it is good.',
+      'Every hour gets a sky score from 0 to 100, made from cloud, moonlight, wind, dew and darkness.',
   },
   {
     Picture: AlertPicture,
     title: 'Catch the clear nights',
     message:
-      'Choose how good the sky must be at each of your sites. An alert tells you up to two days before it is.',
+      'Say how good the sky must be at each site, and get an alert when such a night is coming.',
   },
   {
     Picture: ChatPicture,

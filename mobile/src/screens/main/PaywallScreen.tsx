@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Telescope from 'lucide-react-native/icons/telescope';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Banner } from '@components/Banner';
 import { Button } from '@components/Button';
 import { Emblem } from '@components/Emblem';
@@ -33,7 +33,10 @@ const BENEFITS = [
   },
 ];
 
+const ROOMY_HEIGHT = 720;
+
 export function PaywallScreen() {
+  const { height } = useWindowDimensions();
   const { isPremium, forSale, button, failure, notice, leave } = usePaywallScreen();
 
   const footer = isPremium ? (
@@ -50,7 +53,7 @@ export function PaywallScreen() {
           icon={FlaskConical}
           message={
             forSale
-              ? 'This is a test purchase. Nothing is charged.'
+              ? 'Test purchase. Nothing is charged.'
               : 'Premium is not on sale on this server.'
           }
         />
@@ -63,7 +66,7 @@ export function PaywallScreen() {
   return (
     <Screen maxWidth={layout.formWidth} contentStyle={styles.page} footer={footer}>
       <View style={styles.intro}>
-        <Emblem icon={Telescope} />
+        {height >= ROOMY_HEIGHT && <Emblem icon={Telescope} />}
         <Text role="heading" aria-level={2} variant="title" tone="strong" align="center">
           Plan the whole week
         </Text>
@@ -81,6 +84,6 @@ export function PaywallScreen() {
 }
 
 const styles = StyleSheet.create({
-  page: { justifyContent: 'center', gap: spacing.xl },
+  page: { justifyContent: 'center', gap: spacing.lg },
   intro: { alignItems: 'center', gap: spacing.sm },
 });

@@ -26,7 +26,7 @@ describe('Paywall', () => {
     await screen.findByText('Free');
     queryClient.setQueryData(['forecast', 'ridge'], { tier: 'free' });
     await press(/Personal thresholds/);
-    expect(await screen.findByText(/test purchase. Nothing is charged/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Test purchase. Nothing is charged/)).toBeOnTheScreen();
     await press('Buy');
     await waitFor(() => expect(currentRoute().name).toBe('Settings'));
     await becomesStale(['forecast', 'ridge']);
