@@ -22,7 +22,7 @@ export function editQuery<Data>(
   // Data that is missing, or that failed to load, lacks more than this one edit.
   const isCurrent = query?.state.status === 'success';
   if (query?.state.fetchStatus === 'fetching') {
-    query.promise?.then<unknown>(isCurrent ? apply : refetch, () => {});
+    query.promise?.then<unknown, void>(isCurrent ? apply : refetch, () => {});
   } else if (!isCurrent) {
     void refetch();
   }
