@@ -1,0 +1,18 @@
+import { scoreHours } from '@stargazing/core/scoring';
+import { HOUR_MS, toIso } from '@stargazing/core/time';
+import { expect, it } from 'vitest';
+import { sampleConditions } from '../../../demo/sampleWeather';
+import { packHours, unpackHours } from '../packedHours';
+
+it('keeps every field of every hour, in under a third of the space', () => {
+  const place = { lat: 52.52, lon: 13.41 };
+  const weather = Array.from({ length: 240 }, (_, row) => {
+    const time = Date.parse('2026-03-10T00:00:00Z') + row * HOUR_MS;
+    const modelCloud = [[row % 100, null, 0, 5]];
+    return { ...sampleConditions(place, time), time: toIso(time), modelCloud, jetWind: null };
+  });
+  const hours = scoreHours(weather, place);
+  const packed = packHours(hours);
+  expect(JSON.stringify(unpackHours(packed))).toBe(JSON.stringify(hours));
+  expect(packed.length).toBeLessThan(JSON.stringify(hours).length / 3);
+});
