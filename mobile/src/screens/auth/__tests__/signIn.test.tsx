@@ -1,6 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
 import { screen, waitFor } from '@testing-library/react-native';
-import { PermissionsAndroid, Platform } from 'react-native';
 import { setPreferences } from '@store/preferences';
 import { FakeServer, refuse } from '@testing/fakeServer';
 import { press, type } from '@testing/gestures';
@@ -19,12 +18,7 @@ async function askForCode(email = 'ana@example.org') {
 }
 
 describe('Onboarding', () => {
-  const askForLocation = () =>
-    Platform.OS === 'ios'
-      ? Geolocation.requestAuthorization
-      : jest.spyOn(PermissionsAndroid, 'requestMultiple').mockResolvedValue({});
-
-  beforeEach(() => askForLocation().mockClear());
+  beforeEach(() => Geolocation.requestAuthorization.mockClear());
 
   test('shows three panels, asks for location access, and goes on when it is refused', async () => {
     await renderApp({ signedIn: false });
@@ -32,10 +26,10 @@ describe('Onboarding', () => {
       expect(await screen.findByText(title)).toBeOnTheScreen();
       await press('Continue');
     }
-    expect(askForLocation()).not.toHaveBeenCalled();
+    expect(Geolocation.requestAuthorization).not.toHaveBeenCalled();
     await press('Allow location access');
     expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
-    expect(askForLocation()).toHaveBeenCalledTimes(1);
+    expect(Geolocation.requestAuthorization).toHaveBeenCalledTimes(1);
   });
 
   test('can be skipped without a prompt, and is shown only once', async () => {
@@ -45,7 +39,7 @@ describe('Onboarding', () => {
     await closeApp();
     await renderApp({ signedIn: false });
     expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
-    expect(askForLocation()).not.toHaveBeenCalled();
+    expect(Geolocation.requestAuthorization).not.toHaveBeenCalled();
   });
 });
 
