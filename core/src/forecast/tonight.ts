@@ -33,7 +33,9 @@ export function summariseTonight(
 }
 
 /** The night most worth going out for, if any is. */
-export function bestNightOf(nights: readonly Night[]): Night | undefined {
+export function bestNightOf<T extends Pick<Night, 'verdict' | 'bestScore'>>(
+  nights: readonly T[]
+): T | undefined {
   return maxBy(
     nights.filter(night => night.verdict === 'go' || night.verdict === 'maybe'),
     night => (night.verdict === 'go' ? 1000 : 0) + (night.bestScore ?? 0)

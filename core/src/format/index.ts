@@ -2,7 +2,7 @@ import type { Profile } from '../schemas';
 import { measureFormats } from './measures';
 import { timeFormats } from './times';
 
-export { figure, MISSING } from './measures';
+export { figure, KM_PER_MILE, MISSING } from './measures';
 
 export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 

@@ -4,7 +4,7 @@ export const MISSING = '–';
 
 type Value = number | null | undefined;
 
-const KM_PER_MILE = 1.609344;
+export const KM_PER_MILE = 1.609344;
 const FEET_PER_METRE = 3.28084;
 
 /** With thousands separators, a real minus sign and never "-0". */

@@ -9,16 +9,14 @@ import { useExplain } from './Explainer';
 interface ScoreBoxProps {
   score: number | null;
   caption: string;
-  /** What a screen reader calls the figure. */
-  label: string;
 }
 
-export function ScoreBox({ score, caption, label }: ScoreBoxProps) {
+export function ScoreBox({ score, caption }: ScoreBoxProps) {
   const explain = useExplain();
   const status = scoreStatus(score);
   return (
     <Touchable
-      aria-label={score === null ? `${label} unknown` : `${label} ${score} out of 100`}
+      aria-label={`Score ${score ?? MISSING} ${caption}`}
       onPress={() => explain('score')}
       style={[styles.box, { backgroundColor: statusTint(status) }]}>
       <Text testID="lead-score" variant="title" tone={status}>

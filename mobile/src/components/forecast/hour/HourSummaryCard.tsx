@@ -30,8 +30,7 @@ export function HourSummaryCard({ view, open }: { view: SiteView; open: OpenHour
         overline={notes.filter(Boolean).join(' · ')}
         sentence={describeHour(judged)}
         score={hour.score}
-        caption={caption}
-        label="Score">
+        caption={caption}>
         <Text variant="section" tone="strong">
           {format.timeRange(span, offsetAt)}
         </Text>

@@ -64,8 +64,7 @@ export function VerdictCard({ view, night, sky, onChoose }: VerdictCardProps) {
         overline={format.nightName(night.date, tonight)}
         sentence={night.hasGaps ? `${reason} Some hours have no data.` : reason}
         score={night.bestScore}
-        caption="Best"
-        label="Best score">
+        caption="Best">
         <Text variant="section" tone={verdictStatus(night.verdict)}>
           {verdictWord(night.verdict) + (night.window ? ', ' : '')}
         </Text>
