@@ -64,9 +64,15 @@ function rowsIn(gazetteer: Gazetteer, bounds: Bounds, limit: number): number[] {
 }
 
 /** The most prominent places within bounds, the largest first. */
-export function placesIn(gazetteer: Gazetteer, bounds: Bounds, limit: number): Place[] {
+export function placesIn(
+  gazetteer: Gazetteer,
+  bounds: Bounds,
+  limit: number,
+  smallestSize = 0
+): Place[] {
   return rowsIn(gazetteer, bounds, limit)
     .map(row => ({ row, size: sizeOfRow(gazetteer.file.rows, row) }))
+    .filter(({ size }) => size >= smallestSize)
     .sort((a, b) => b.size - a.size || a.row - b.row)
     .slice(0, limit)
     .map(({ row }) => gazetteer.place(row));

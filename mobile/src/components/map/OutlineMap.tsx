@@ -1,0 +1,123 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+import { Banner } from '@components/Banner';
+import { IconButton } from '@components/IconButton';
+import { useGazetteer, useOutlines } from '@hooks/useBundledData';
+import { colors, spacing, tint } from '@theme';
+import { Graticule } from './Graticule';
+import { mapColors } from './mapColors';
+import { PlaceLabels } from './PlaceLabels';
+import { ScaleBar } from './ScaleBar';
+import { Terrain } from './Terrain';
+import type { SiteMapProps } from './types';
+import { useViewport } from './useViewport';
+import { useWheelZoom } from './useWheelZoom';
+import { isInView, MAX_ZOOM, minZoom, toScreen, type Point, type Size } from './viewport';
+
+const BUTTON_ZOOM_STEPS = 1.5;
+
+function Pin({ x, y }: Point) {
+  return (
+    <G testID="map-pin" transform={`translate(${x} ${y})`}>
+      <Circle r={10} fill={tint(colors.accent, 0.3)} />
+      <Path
+        d="M0 0C-3-7-12-14-12-23a12 12 0 0 1 24 0C12-14 3-7 0 0z"
+        fill={colors.accent}
+        stroke={colors.textStrong}
+        strokeWidth={1.5}
+        strokeLinejoin="round"
+      />
+      <Circle cy={-23} r={4} fill={colors.textStrong} />
+    </G>
+  );
+}
+
+function SizedMap({ size, ...props }: SiteMapProps & { size: Size }) {
+  const outlines = useOutlines();
+  const gazetteer = useGazetteer();
+  const { view, zoomBy, gesture } = useViewport(size, props);
+  const surface = useRef<View>(null);
+  useWheelZoom(surface, zoomBy);
+
+  const pin = props.pin && toScreen(view, props.pin);
+  const anchor = pin && isInView(view, pin) ? pin : { x: view.width / 2, y: view.height / 2 };
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View
+          ref={surface}
+          collapsable={false}
+          accessible
+          role="img"
+          aria-label="Map. Tap it to drop a pin, or type a town or coordinates above.">
+          <Svg {...size} pointerEvents="none" aria-hidden>
+            {outlines.data && <Terrain levels={outlines.data} view={view} />}
+            <Graticule view={view} />
+            {gazetteer.data && <PlaceLabels gazetteer={gazetteer.data} view={view} />}
+            {pin && <Pin {...pin} />}
+          </Svg>
+        </View>
+      </GestureDetector>
+      <View style={styles.scale}>
+        <ScaleBar view={view} />
+      </View>
+      <View style={styles.zoom}>
+        <IconButton
+          icon={Plus}
+          label="Zoom in"
+          variant="secondary"
+          disabled={view.zoom >= MAX_ZOOM}
+          onPress={() => zoomBy(BUTTON_ZOOM_STEPS, anchor)}
+          style={styles.button}
+        />
+        <IconButton
+          icon={Minus}
+          label="Zoom out"
+          variant="secondary"
+          disabled={view.zoom <= minZoom(view)}
+          onPress={() => zoomBy(-BUTTON_ZOOM_STEPS, anchor)}
+          style={styles.button}
+        />
+      </View>
+      {outlines.hasFailed && (
+        <Banner
+          kind="error"
+          message="The map did not load."
+          action={{ label: 'Retry', onPress: outlines.retry }}
+          style={styles.failure}
+        />
+      )}
+    </>
+  );
+}
+
+/** A map drawn from bundled outlines and place names. It needs no key and no network. */
+export function OutlineMap(props: SiteMapProps) {
+  const [size, setSize] = useState<Size | null>(null);
+  return (
+    <View
+      testID="outline-map"
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A hidden map measures nothing, and must keep its view for when it shows again.
+        if (layout.height > 0) {
+          setSize({ width: layout.width, height: layout.height });
+        }
+      }}
+      style={styles.frame}>
+      {size && <SizedMap size={size} {...props} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { ...StyleSheet.absoluteFill, overflow: 'hidden', backgroundColor: mapColors.sea },
+  scale: { position: 'absolute', left: spacing.sm, bottom: spacing.sm, pointerEvents: 'none' },
+  zoom: { position: 'absolute', right: spacing.sm, bottom: spacing.sm, gap: spacing.sm },
+  button: { backgroundColor: colors.surface, borderColor: colors.raised, borderWidth: 1 },
+  failure: { position: 'absolute', top: spacing.sm, left: spacing.sm, right: spacing.sm },
+});

@@ -1,0 +1,34 @@
+import { KM_PER_MILE } from '@stargazing/core/format';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@components/Text';
+import { useFormatter } from '@hooks/useFormatter';
+import { useProfile } from '@hooks/useProfile';
+import { colors, radii, spacing } from '@theme';
+import { kmPerPoint, roundNumberBelow, type Viewport } from './viewport';
+
+const MAX_LENGTH = 96;
+
+export function ScaleBar({ view }: { view: Viewport }) {
+  const format = useFormatter();
+  const kmPerUnit = useProfile().units === 'metric' ? 1 : KM_PER_MILE;
+  const longestKm = MAX_LENGTH * kmPerPoint(view);
+  const km = roundNumberBelow(longestKm / kmPerUnit) * kmPerUnit;
+  return (
+    <View style={styles.backing}>
+      <Text testID="map-scale" variant="captionStrong" tone="soft">
+        {format.distance(km)}
+      </Text>
+      <View style={[styles.bar, { width: km / kmPerPoint(view) }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backing: {
+    alignSelf: 'flex-start',
+    padding: spacing.xs,
+    borderRadius: radii.bar,
+    backgroundColor: colors.veil,
+  },
+  bar: { height: 5, borderColor: colors.textSoft, borderWidth: 1.5, borderTopWidth: 0 },
+});

@@ -1,0 +1,13 @@
+import type { Coordinates } from '@stargazing/core/schemas';
+
+export interface MapFocus extends Coordinates {
+  /** As on web maps: 0 is the whole world, and each step halves what shows. */
+  zoom: number;
+}
+
+export interface SiteMapProps {
+  pin: Coordinates | null;
+  /** The map moves here each time that it is given a new object. */
+  focus: MapFocus;
+  onPick: (point: Coordinates) => void;
+}
