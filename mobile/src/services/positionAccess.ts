@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import Geolocation from '@react-native-community/geolocation';
 import { PermissionsAndroid, Platform } from 'react-native';
 import type { Coordinates } from '@stargazing/core/schemas';
+import { deviceStorage } from './deviceStorage';
 import { isDenial, readFix, type PositionAccess } from './positionFix';
 
 // The library cannot read iOS's permission, nor Android tell "denied" from "never asked".
@@ -15,12 +15,10 @@ const configure = () =>
     enableBackgroundLocationUpdates: false,
   });
 
-// Forgetting the answer only means asking again.
-const remember = (answer: PositionAccess) =>
-  AsyncStorage.setItem(LAST_ANSWER_KEY, answer).catch(() => {});
+const remember = (answer: PositionAccess) => deviceStorage.setItem(LAST_ANSWER_KEY, answer);
 
 export async function getPositionAccess(): Promise<PositionAccess> {
-  const lastAnswer = await AsyncStorage.getItem(LAST_ANSWER_KEY);
+  const lastAnswer = await deviceStorage.getItem(LAST_ANSWER_KEY);
   const isGranted =
     Platform.OS === 'android'
       ? await PermissionsAndroid.check('android.permission.ACCESS_COARSE_LOCATION')

@@ -1,9 +1,5 @@
 import { readFix, type PositionAccess } from './positionFix';
 
-declare const navigator: {
-  permissions: { query(what: { name: string }): Promise<{ state: string }> };
-};
-
 export async function getPositionAccess(): Promise<PositionAccess> {
   const { state } = await navigator.permissions.query({ name: 'geolocation' });
   return state === 'granted' || state === 'denied' ? state : 'unasked';

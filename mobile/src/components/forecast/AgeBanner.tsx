@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SiteView } from '@hooks/useSiteView';
 import { describeError } from '@services/requestError';
 import { colors, spacing } from '@theme';
+import { siteTimeNote } from '@utils/siteTime';
 import { Banner } from '../Banner';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -20,8 +21,7 @@ export function AgeBanner({ view, error, onRetry, retrying }: AgeBannerProps) {
   const { forecast, format, now, offsetAt } = view;
   const updated = `Updated ${format.age(forecast.fetchedAt, now)}`;
   const stale = isStale(forecast.fetchedAt, now);
-  const isAway = offsetAt(now) !== -new Date(now).getTimezoneOffset();
-  const siteTime = isAway ? `Site time (${format.zone(offsetAt(now))})` : null;
+  const siteTime = siteTimeNote(offsetAt, now, format);
 
   if (stale || error) {
     return (

@@ -1,0 +1,73 @@
+import { formatCoordinates } from '@stargazing/core/places';
+import type { Coordinates } from '@stargazing/core/schemas';
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import type { SiteForm } from '@hooks/useSiteForm';
+import { spacing } from '@theme';
+import { Banner, type Action } from '../Banner';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Screen } from '../Screen';
+import { TextField } from '../TextField';
+import { BortleField } from './BortleField';
+import { SpotLine } from './SpotLine';
+
+interface SiteFormScreenProps {
+  form: SiteForm;
+  point: Coordinates;
+  placeName: string;
+  /** Offered beside the place. */
+  placeAction?: Action;
+  children?: ReactNode;
+}
+
+export function SiteFormScreen(props: SiteFormScreenProps) {
+  const { form, point, placeName, placeAction, children } = props;
+  const { control, failure, submit, busy } = form;
+  return (
+    <Screen
+      sky="ridge"
+      contentStyle={styles.fields}
+      footer={
+        <>
+          {failure && <Banner {...failure} />}
+          <Button label="Save" busy={busy} onPress={submit} />
+        </>
+      }>
+      <Card>
+        <SpotLine title={placeName} detail={formatCoordinates(point)}>
+          {placeAction && <Button variant="plain" compact {...placeAction} style={styles.action} />}
+        </SpotLine>
+      </Card>
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Back garden"
+        autoCapitalize="words"
+        selectTextOnFocus
+        returnKeyType="done"
+      />
+      <Controller
+        control={control}
+        name="bortle"
+        render={({ field }) => <BortleField value={field.value} onChange={field.onChange} />}
+      />
+      <TextField
+        control={control}
+        name="horizonNote"
+        label="Horizon note"
+        hint="Optional. What blocks the view, and in which direction."
+        placeholder="Trees hide the south-west"
+        multiline
+      />
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.xl },
+  action: { marginRight: -spacing.sm },
+});

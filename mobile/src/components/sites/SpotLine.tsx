@@ -1,0 +1,37 @@
+import type { LucideIcon } from 'lucide-react-native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '@theme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+interface SpotLineProps {
+  title: string;
+  detail: string;
+  icon?: LucideIcon;
+  /** Shown at the right. */
+  children?: ReactNode;
+}
+
+export function SpotLine({ title, detail, icon = MapPin, children }: SpotLineProps) {
+  return (
+    <View style={styles.line}>
+      <Icon icon={icon} color={colors.accentText} />
+      <View accessible aria-live="polite" style={styles.words}>
+        <Text variant="heading" tone="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text testID="spot-detail" variant="caption" tone="soft">
+          {detail}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,121 @@
+import { formatCoordinates, MAX_QUERY_LENGTH } from '@stargazing/core/places';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Pointer from 'lucide-react-native/icons/pointer';
+import X from 'lucide-react-native/icons/x';
+import { lazy, Suspense } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { AddLocationState } from '@hooks/useAddLocationScreen';
+import { colors, radii, spacing, touch } from '@theme';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { ErrorBoundary } from '../ErrorBoundary';
+import { IconButton } from '../IconButton';
+import { Screen } from '../Screen';
+import { Input } from '../TextField';
+import { SearchResults } from './SearchResults';
+import { SpotLine } from './SpotLine';
+
+const SiteMap = lazy(() => import('../map/SiteMap'));
+
+export function SpotPicker({ screen }: { screen: AddLocationState }) {
+  const { search, spot, focus, positionProblem } = screen;
+  const { outcome } = search;
+  const showsMap = outcome.kind === 'idle' || outcome.kind === 'unreadable';
+
+  return (
+    <Screen scroll={false} sky="ridge">
+      <View>
+        <Input
+          label="Town or coordinates"
+          hideLabel
+          placeholder="Town or coordinates"
+          value={search.text}
+          onChangeText={search.setText}
+          onSubmitEditing={() =>
+            'spots' in outcome && outcome.spots[0] && screen.goTo(outcome.spots[0])
+          }
+          error={'problem' in outcome ? outcome.problem : undefined}
+          maxLength={MAX_QUERY_LENGTH}
+          autoCorrect={false}
+          autoComplete="off"
+          returnKeyType="search"
+          style={styles.input}
+        />
+        {search.text !== '' && (
+          <IconButton
+            icon={X}
+            label="Clear the search"
+            color={colors.textFaint}
+            onPress={() => search.setText('')}
+            style={styles.clear}
+          />
+        )}
+      </View>
+      <View style={styles.frame}>
+        <View style={[styles.fill, !showsMap && styles.hidden]}>
+          <ErrorBoundary
+            fallback={
+              <Banner kind="warning" message="The map did not load. Search still works." />
+            }>
+            <Suspense>
+              <SiteMap pin={spot} focus={focus} onPick={screen.drop} />
+            </Suspense>
+          </ErrorBoundary>
+          <Button
+            label="Use my position"
+            icon={LocateFixed}
+            variant="secondary"
+            compact
+            busy={screen.isLocating}
+            onPress={screen.locate}
+            style={styles.locate}
+          />
+        </View>
+        <SearchResults search={search} onChoose={screen.goTo} />
+      </View>
+      {showsMap && (
+        <>
+          {positionProblem && <Banner kind="error" message={positionProblem} />}
+          <View style={styles.choice}>
+            {spot ? (
+              <SpotLine title={screen.title} detail={formatCoordinates(spot)}>
+                <Button label="Next" onPress={screen.next} />
+              </SpotLine>
+            ) : (
+              <SpotLine
+                icon={Pointer}
+                title="Tap the map to drop a pin"
+                detail="Or type a town, or coordinates like 48.85, 2.35"
+              />
+            )}
+          </View>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { paddingRight: touch.target },
+  clear: { position: 'absolute', top: 2, right: 2 },
+  frame: {
+    flex: 1,
+    overflow: 'hidden',
+    borderColor: colors.edge,
+    borderWidth: 1,
+    borderRadius: radii.card,
+    backgroundColor: colors.page,
+  },
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
+  locate: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    backgroundColor: colors.surface,
+    borderColor: colors.raised,
+    borderWidth: 1,
+  },
+  // Room for two lines of title, so that the map keeps its size as the pin moves.
+  choice: { minHeight: 62, justifyContent: 'center' },
+});
