@@ -20,7 +20,8 @@ function hourCell(hour: Hour): Cell {
 
 function blockCell(hours: Hours): Cell {
   const dark = hours.filter(isDark);
-  const column = (field: keyof BlockWeather | keyof CellWeather) => hours.map(hour => hour[field]);
+  const column = (field: Exclude<keyof BlockWeather | keyof CellWeather, 'darkness'>) =>
+    hours.map(hour => hour[field]);
   return {
     start: hours[0].time,
     score: dark.length > 0 ? meanOf(dark.map(hour => hour.score)) : 0,
@@ -32,6 +33,7 @@ function blockCell(hours: Hours): Cell {
       precipProb: highestOf(column('precipProb')),
     },
     block: {
+      darkness: (hours[1] ?? hours[0]).darkness,
       dewPoint: meanOf(column('dewPoint'), 1),
       windGust: highestOf(column('windGust')),
       windDirection: maxBy(hours, hour => hour.windSpeed ?? -1)?.windDirection ?? null,

@@ -24,6 +24,7 @@ const cellWeatherSchema = z.object({
 });
 
 const blockWeatherSchema = hourSchema.pick({
+  darkness: true,
   dewPoint: true,
   windGust: true,
   windDirection: true,

@@ -60,6 +60,9 @@ export function reasonForMaybe(window: readonly JudgedHour[]): Reason {
 }
 
 export function reasonForNo(ahead: readonly JudgedHour[]): Reason {
-  const ruledOutBy = ahead.find(hour => hour.isPromising)?.ruledOutBy;
-  return ruledOutBy ? { cause: ruledOutBy } : costliestFactor(ahead);
+  const costliest = costliestFactor(ahead);
+  // Nobody stays in for the Moon or dew on a night of rain or gales.
+  const isStormy = costliest.cause !== 'cloud' && ahead.every(hour => hour.ruledOutBy);
+  const ruledOutBy = ahead.find(hour => hour.isPromising || isStormy)?.ruledOutBy;
+  return ruledOutBy ? { cause: ruledOutBy } : costliest;
 }

@@ -23,6 +23,7 @@ test.each([
   [{ cloudTotal: 5, precipProb: 80 }, 'no', 'Rain or snow is likely.', ['rain']],
   [{ precipProb: 30 }, 'maybe', 'Mostly clear, but rain or snow is possible.', ['rain']],
   [{ windSpeed: 30 }, 'no', 'Too windy to set up.', []],
+  [{ ...MOONLIT, windSpeed: 30 }, 'no', 'Too windy to set up.', []],
   [{ windGust: 12.1 }, 'maybe', 'Mostly clear, but gusty.', ['gusts']],
   [{ visibility: 999 }, 'maybe', 'Mostly clear above, but fog may hide it.', ['fog']],
   [{ aerosolDepth: 0.8 }, 'maybe', 'Mostly clear, but haze dims the stars.', ['haze']],

@@ -49,14 +49,16 @@ export function chartShapes(
   const curve = line(pointX, pointY).defined(hasValue).curve(curveMonotoneX);
   const fill = area(pointX, yOf(0), pointY).defined(hasValue).curve(curveMonotoneX);
 
-  const series = (valueOf: (cell: Cell) => number | null) =>
-    cells.map((cell): Point => {
-      const { start, end } = cellSpan(cell, tier);
-      return [xOf((start + end) / 2), valueOf(cell)];
-    });
+  const middleX = ({ start, end }: Span) => xOf((start + end) / 2);
   const cloudLine = (field: 'cloudLow' | 'cloudMid' | 'cloudHigh') =>
-    curve(series(cell => weatherOf(cell)[field])) ?? '';
-  const scores = series(cell => cell.score);
+    curve(cells.map(cell => [middleX(cellSpan(cell, tier)), weatherOf(cell)[field]])) ?? '';
+
+  // A block's score speaks only for its dark part.
+  const scores = cells.map((cell): Point => {
+    const whole = cellSpan(cell, tier);
+    const dark = cell.score && sky.stages.nautical && overlapOf(whole, sky.stages.nautical);
+    return [middleX(dark || whole), cell.score];
+  });
 
   const moon = Array.from({ length: MOON_SAMPLES + 1 }, (_, step): Point => {
     const time = span.start + ((span.end - span.start) * step) / MOON_SAMPLES;

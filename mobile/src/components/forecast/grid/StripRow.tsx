@@ -58,7 +58,7 @@ export function StripRow({ cell, when, isPast, format }: StripRowProps) {
       <View style={stripColumns.condition}>
         <ConditionIcon
           condition={conditionOf(weather)}
-          isDay={cell.hour.darkness === 'day'}
+          isDay={weather.darkness === 'day'}
           size={17}
         />
       </View>

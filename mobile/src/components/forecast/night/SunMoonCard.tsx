@@ -13,7 +13,10 @@ function describeEvents({ format, offsetAt }: SiteView, sky: DeviceSky) {
     time === null ? otherwise : format.time(time, offsetAt);
   const { sunset, sunrise, dusk, dawn, moonrise, moonset, stages, moonUp } = sky;
   const noSunset = !stages.civil ? 'Stays up' : sunrise === null ? 'Stays down' : 'Before noon';
-  const moonNeverCrosses = moonrise === null && moonset === null;
+  const rise = { label: 'Moonrise', value: at(moonrise, 'Already up') };
+  const set = { label: 'Moonset', value: at(moonset, 'Stays up') };
+  const setsFirst = moonrise !== null && moonset !== null && moonset < moonrise;
+  const allNight = { label: 'Moon', value: moonUp.length > 0 ? 'Up all night' : 'Down all night' };
   return {
     sunset: at(sunset, noSunset),
     darkness: !stages.night
@@ -21,9 +24,8 @@ function describeEvents({ format, offsetAt }: SiteView, sky: DeviceSky) {
       : dusk === null && dawn === null
         ? 'Day and night'
         : format.timeRange(stages.night, offsetAt),
-    moonrise: at(moonrise, 'Already up'),
-    moonset: at(moonset, 'Stays up'),
-    moonAllNight: moonNeverCrosses && (moonUp.length > 0 ? 'Up all night' : 'Down all night'),
+    moon:
+      moonrise === null && moonset === null ? [allNight] : setsFirst ? [set, rise] : [rise, set],
   };
 }
 
@@ -44,6 +46,7 @@ export function SunMoonCard({ view, sky }: { view: SiteView; sky: DeviceSky }) {
   const explain = useExplain();
   const { isObserver } = useDetailLevel();
   const events = describeEvents(view, sky);
+  const [firstMoonEvent, secondMoonEvent] = events.moon;
   return (
     <Card testID="sun-and-moon" onPress={() => explain('darkness')} style={styles.card}>
       <View style={styles.row}>
@@ -55,13 +58,9 @@ export function SunMoonCard({ view, sky }: { view: SiteView; sky: DeviceSky }) {
         />
       </View>
       <View style={styles.row}>
-        {events.moonAllNight ? (
-          <SkyEvent label="Moon" value={events.moonAllNight} />
-        ) : (
-          <SkyEvent label="Moonrise" value={events.moonrise} />
-        )}
+        {firstMoonEvent && <SkyEvent {...firstMoonEvent} />}
         <View style={[styles.wide, styles.row]}>
-          {!events.moonAllNight && <SkyEvent label="Moonset" value={events.moonset} />}
+          {secondMoonEvent && <SkyEvent {...secondMoonEvent} />}
           <View style={styles.phase}>
             <MoonDisc moon={sky.moon} size={28} />
             <Text variant="caption" tone="soft" style={styles.phaseName}>
