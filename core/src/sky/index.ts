@@ -1,3 +1,4 @@
+export * from './darkSeason';
 export * from './moonPhase';
 export * from './nightSky';
 export { skyAt, type HourSky, type SkyPosition } from './positions';

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { BERLIN, localTime, PROPERTY_RUNS, zoneOf } from '../../__tests__/builders';
 import { HOUR_MS, MINUTE_MS, nightSpan } from '../../time';
-import { nightSky, nightTargets, skyAt, tonightDate } from '..';
+import { nextDarkNight, nightSky, nightTargets, skyAt, tonightDate } from '..';
 
 const skyOf = (lat, lon, zone, date) => nightSky({ lat, lon }, nightSpan(date, zoneOf(zone)));
 
@@ -36,6 +36,12 @@ describe("a night's events", () => {
     expect(june).toMatchObject({ sunset: null, sunrise: null, stages: { civil: null } });
     expect(december).toMatchObject({ sunset: null, sunrise: null });
     expect(december.stages.civil).toEqual(december.span);
+  });
+
+  test('dark hours return to Tromsø in the middle of August', () => {
+    const tromso = { lat: 69.65, lon: 18.96 };
+    const date = nextDarkNight(tromso, Date.parse('2026-06-21'), zoneOf('Europe/Oslo'));
+    expect(date).toMatch(/^2026-08-1[45]$/);
   });
 
   test('the moon can be down all night', () => {

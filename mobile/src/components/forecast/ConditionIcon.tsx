@@ -1,6 +1,6 @@
 import type { Condition } from '@stargazing/core/estimates';
-import { MISSING } from '@stargazing/core/format';
 import type { LucideIcon } from 'lucide-react-native';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudDrizzle from 'lucide-react-native/icons/cloud-drizzle';
 import CloudFog from 'lucide-react-native/icons/cloud-fog';
@@ -14,7 +14,6 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sun from 'lucide-react-native/icons/sun';
 import { chartColors, colors } from '@theme';
 import { Icon } from '../Icon';
-import { Text } from '../Text';
 
 type Look = [LucideIcon, string];
 
@@ -37,6 +36,9 @@ const BY_DAY: Record<Condition, Look> = {
   'partly-cloudy': [CloudSun, chartColors.sun],
 };
 
+// Not a dash, which beside a temperature would read as a minus.
+const UNKNOWN: Look = [CircleDashed, colors.control];
+
 interface ConditionIconProps {
   condition: Condition | null;
   isDay: boolean;
@@ -44,13 +46,6 @@ interface ConditionIconProps {
 }
 
 export function ConditionIcon({ condition, isDay, size }: ConditionIconProps) {
-  if (!condition) {
-    return (
-      <Text aria-hidden variant="caption" tone="faint" maxFontSizeMultiplier={1}>
-        {MISSING}
-      </Text>
-    );
-  }
-  const [icon, color] = (isDay ? BY_DAY : BY_NIGHT)[condition];
+  const [icon, color] = condition ? (isDay ? BY_DAY : BY_NIGHT)[condition] : UNKNOWN;
   return <Icon icon={icon} size={size} color={color} />;
 }

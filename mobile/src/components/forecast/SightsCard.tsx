@@ -10,12 +10,12 @@ import { FactRow } from './FactRow';
 import { MoonDisc } from './MoonDisc';
 
 interface SightsCardProps {
-  title: string;
+  isHidden: boolean;
   sights: Sight[];
   sky: DeviceSky;
 }
 
-export function SightsCard({ title, sights, sky }: SightsCardProps) {
+export function SightsCard({ isHidden, sights, sky }: SightsCardProps) {
   const pictures = {
     moon: <MoonDisc moon={sky.moon} size={36} />,
     planet: <Icon icon={Orbit} size={24} color={chartColors.sun} />,
@@ -23,7 +23,7 @@ export function SightsCard({ title, sights, sky }: SightsCardProps) {
   };
   return (
     <Card>
-      <CardTitle title={title} />
+      <CardTitle title={isHidden ? 'Up there, should it clear' : 'What to look at'} />
       {sights.map(({ kind, ...words }) => (
         <FactRow key={words.title} picture={pictures[kind]} {...words} />
       ))}

@@ -57,7 +57,7 @@ export function sightsOfNight(view: SiteView, night: Night, sky: DeviceSky): Sig
     const best = (night.window && overlapOf(up, toSpan(night.window))) ?? up;
     const moment = roundMomentIn(best);
     const where = describePosition(target.positionAt(moment), format);
-    return `${where} at ${format.time(moment, offsetAt)}.\nVisible ${format.timeRange(target.up, offsetAt)}.`;
+    return `${where} at ${format.time(moment, offsetAt)}.\nUp ${format.timeRange(target.up, offsetAt)}.`;
   }
 
   const { moon, planets, milkyWayCore } = sky.targets;

@@ -8,6 +8,7 @@ import type { DeviceSky } from '@hooks/useNightSky';
 import type { SiteView } from '@hooks/useSiteView';
 import { chartColors, colors, radii, spacing, tint } from '@theme';
 import { Card } from '../../Card';
+import { Text } from '../../Text';
 import { CardTitle } from '../Explainer';
 import { GridText } from '../grid/GridText';
 import { Key, KeyEntry } from '../Key';
@@ -102,6 +103,9 @@ export function NightChartCard({ view, night, sky, marked, onPick }: NightChartC
           )}
         </View>
       </View>
+      {cells.some(cell => cell.score === null) && (
+        <Text tone="faint">Where the lines stop, there is no cloud forecast.</Text>
+      )}
       <Key>
         {Object.values(LINES).map(({ label, colour, width: stroke, dash }) => (
           <KeyEntry

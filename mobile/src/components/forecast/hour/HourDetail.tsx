@@ -1,3 +1,4 @@
+import { conditionOf } from '@stargazing/core/estimates';
 import { isDark } from '@stargazing/core/scoring';
 import { useDetailLevel } from '@hooks/useDetailLevel';
 import type { OpenHour } from '@hooks/useHourDetailScreen';
@@ -58,7 +59,11 @@ export function HourDetail({ view, open, onStep }: HourDetailProps) {
       )}
       {isPhotographer && night && <SessionPlanCard view={view} night={night} sky={sky} />}
       {isDark(hour) && (
-        <SightsCard title="What to look at" sights={sightsOfHour(view, hour, sky)} sky={sky} />
+        <SightsCard
+          isHidden={conditionOf({ ...hour, weatherCode: null }) === 'overcast'}
+          sights={sightsOfHour(view, hour, sky)}
+          sky={sky}
+        />
       )}
       <WeatherCard view={view} hour={hour} title="Weather" />
       {!(isObserver && open.isCurrent) && station}

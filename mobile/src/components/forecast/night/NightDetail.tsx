@@ -1,5 +1,6 @@
 import type { Night } from '@stargazing/core/schemas';
 import { bestOf } from '@stargazing/core/scoring';
+import { HOUR_MS, toMs } from '@stargazing/core/time';
 import { memo } from 'react';
 import { useDetailLevel } from '@hooks/useDetailLevel';
 import { useNightSky } from '@hooks/useNightSky';
@@ -14,6 +15,7 @@ import { MetricCards } from '../hour/MetricCards';
 import { SkyLevelsCard } from '../hour/SkyLevelsCard';
 import { LevelPicker } from '../LevelPicker';
 import { SightsCard } from '../SightsCard';
+import { LightSeasonCard } from './LightSeasonCard';
 import { SessionPlanCard } from './SessionPlanCard';
 
 interface NightDetailProps {
@@ -28,13 +30,16 @@ export const NightDetail = memo(function NightDetailView(props: NightDetailProps
   const { format, offsetAt, tonight } = view;
   const { isObserver, isPhotographer } = useDetailLevel();
   const sky = useNightSky(view, night.date);
-  const hours = night.cells.map(cell => cell.hour);
+  const hours = night.cells
+    .map(cell => cell.hour)
+    .filter(hour => toMs(hour.time) + HOUR_MS > view.now);
   const sample = hours.find(hour => hour.time === night.bestHour) ?? bestOf(hours);
 
   return (
     <>
       <SectionHeading title={`${format.nightName(night.date, tonight)} in detail`} />
       <LevelPicker />
+      {night.reason.cause === 'daylight' && <LightSeasonCard view={view} from={sky.span.end} />}
       {isPhotographer && (
         <>
           <NightChartCard view={view} night={night} sky={sky} onPick={onOpenHour} />
@@ -60,7 +65,7 @@ export const NightDetail = memo(function NightDetailView(props: NightDetailProps
       )}
       {sky.stages.civil && (
         <SightsCard
-          title={night.verdict === 'no' ? 'Up there, should it clear' : 'What to look at'}
+          isHidden={night.verdict === 'no' && ['cloud', 'rain'].includes(night.reason.cause)}
           sights={sightsOfNight(view, night, sky)}
           sky={sky}
         />

@@ -1,0 +1,22 @@
+import { nextDarkNight } from '@stargazing/core/sky';
+import Sun from 'lucide-react-native/icons/sun';
+import { useMemo } from 'react';
+import type { SiteView } from '@hooks/useSiteView';
+import { chartColors } from '@theme';
+import { Card } from '../../Card';
+import { Icon } from '../../Icon';
+import { FactRow } from '../FactRow';
+
+export function LightSeasonCard({ view, from }: { view: SiteView; from: number }) {
+  const { site, format, offsetAt } = view;
+  const date = useMemo(() => nextDarkNight(site, from, offsetAt), [site, from, offsetAt]);
+  return (
+    <Card>
+      <FactRow
+        picture={<Icon icon={Sun} size={28} color={chartColors.sun} />}
+        title="Too light for stars at this season"
+        detail={date ? `Dark hours return on ${format.date(date)}.` : 'No dark hours for months.'}
+      />
+    </Card>
+  );
+}
