@@ -27,7 +27,10 @@ export interface DeviceOptions extends BrowserContextOptions {
   time?: number;
 }
 
-function savedSession(origin: string, { token, profile }: NonNullable<DeviceOptions['user']>) {
+export function savedSession(
+  origin: string,
+  { token, profile }: NonNullable<DeviceOptions['user']>
+) {
   const states = {
     session: { token, profile, unsentChoices: {} },
     preferences: { darkMode: profile.darkMode, detailLevel: 'observer', onboarded: true },
