@@ -17,7 +17,6 @@ export interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress'
   onPress: () => unknown;
   variant?: keyof typeof looks;
   icon?: LucideIcon;
-  busy?: boolean;
   compact?: boolean;
 }
 
@@ -28,7 +27,6 @@ export function Button({
   icon,
   busy = false,
   compact = false,
-  disabled,
   style,
   ...props
 }: ButtonProps) {
@@ -36,8 +34,7 @@ export function Button({
   return (
     <Touchable
       aria-label={label}
-      aria-busy={busy}
-      disabled={disabled || busy}
+      busy={busy}
       onPress={() => void onPress()}
       {...props}
       style={[styles.button, compact && styles.compact, { backgroundColor: fill }, style]}>

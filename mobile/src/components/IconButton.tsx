@@ -13,7 +13,6 @@ export interface IconButtonProps extends Omit<TouchableProps, 'children' | 'onPr
   onPress: () => unknown;
   variant?: keyof typeof fills;
   color?: string;
-  busy?: boolean;
 }
 
 export function IconButton({
@@ -23,15 +22,13 @@ export function IconButton({
   variant = 'plain',
   color = colors.textStrong,
   busy = false,
-  disabled,
   style,
   ...props
 }: IconButtonProps) {
   return (
     <Touchable
       aria-label={label}
-      aria-busy={busy}
-      disabled={disabled || busy}
+      busy={busy}
       onPress={() => void onPress()}
       {...props}
       style={[styles.button, { backgroundColor: fills[variant] }, style]}>

@@ -11,6 +11,8 @@ import { opacity } from '@theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** At work on the last press, and so not to be pressed again. */
+  busy?: boolean;
 }
 
 // In a browser the space bar presses a switch or a radio too. react-native-web knows only buttons.
@@ -26,7 +28,12 @@ function spaceBarProps({ role, onPress, disabled }: TouchableProps): object {
 }
 
 /** A button with no look of its own, which shows that it is pressed or disabled. */
-export function Touchable({ style, ...props }: TouchableProps) {
+export function Touchable({ style, busy, ...given }: TouchableProps) {
+  const props = {
+    ...given,
+    'aria-busy': busy ?? given['aria-busy'],
+    disabled: given.disabled || busy,
+  };
   return (
     <Pressable
       role="button"
