@@ -13,6 +13,7 @@ jest.mock(
 );
 jest.mock('react-native-config', () => ({ API_URL: 'https://stargazing.test' }));
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 // Location access starts out denied.
 jest.mock('@react-native-community/geolocation', () => {

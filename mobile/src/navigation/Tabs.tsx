@@ -2,6 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import { unreadLabel } from '@stargazing/core/chat';
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -19,8 +20,9 @@ const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
 
 const tab = (title: string, icon: LucideIcon, unread = 0): BottomTabNavigationOptions => ({
   title,
-  tabBarAccessibilityLabel: unread > 0 ? `${title}, ${unread} unread` : title,
-  tabBarBadge: unread > 99 ? '99+' : unread || undefined,
+  // Voice control needs the name to hold the visible text in order: the badge, then the title.
+  tabBarAccessibilityLabel: unread > 0 ? `${unreadLabel(unread)} ${title} unread` : title,
+  tabBarBadge: unread > 0 ? unreadLabel(unread) : undefined,
   tabBarIcon: ({ color }) => <Icon icon={icon} size={22} color={color} />,
 });
 

@@ -39,9 +39,15 @@ function BrowserBackButton() {
 
 const styles = StyleSheet.create({ back: { marginLeft: spacing.xs, marginRight: spacing.xs } });
 
+const browserHeader = {
+  headerLeft: ({ canGoBack }: { canGoBack?: boolean }) => canGoBack && <BrowserBackButton />,
+  // Left alone, a long title makes room for only one button.
+  headerTitleContainerStyle: { flex: 1 },
+  headerRightContainerStyle: { flexGrow: 0, flexBasis: 'auto', paddingRight: spacing.xs },
+};
+
 const screenOptions: NativeStackNavigationOptions = {
-  headerLeft:
-    Platform.OS === 'web' ? ({ canGoBack }) => canGoBack && <BrowserBackButton /> : undefined,
+  ...(Platform.OS === 'web' && browserHeader),
   headerBackButtonDisplayMode: 'minimal',
   headerTintColor: colors.textStrong,
   headerTitleStyle: { ...face(fonts.bold), fontSize: typography.metric.fontSize },
