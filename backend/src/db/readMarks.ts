@@ -4,6 +4,9 @@ import type { Profile } from '@stargazing/core/schemas';
 import type { Db } from './database';
 import { notBlockedBy } from './messages';
 
+// With no lower bound to go by, the planner sorts a whole backlog to find the newest hundred.
+const NEWEST_CONSIDERED = 1000;
+
 /** Until someone has read a room, what was said before they joined counts as read. */
 export async function countUnread(db: Db, reader: Profile) {
   const { rows } = await sql<Pick<Room, 'id' | 'lastPosition' | 'unreadCount'>>`
@@ -11,6 +14,7 @@ export async function countUnread(db: Db, reader: Profile) {
       select count(*) from (
         select from messages
         where room_id = rooms.id
+          and position between last_position - ${NEWEST_CONSIDERED} + 1 and last_position
           and position > coalesce(
             (select position from read_marks where profile_id = ${reader.id} and room_id = rooms.id),
             (select position from messages
@@ -19,7 +23,7 @@ export async function countUnread(db: Db, reader: Profile) {
             0
           )
           and not hidden and sender_id is distinct from ${reader.id} and ${notBlockedBy(reader)}
-        order by position desc limit ${MAX_UNREAD_COUNT}
+        limit ${MAX_UNREAD_COUNT}
       ) as unread
     ) as unread_count
     from rooms`.execute(db);

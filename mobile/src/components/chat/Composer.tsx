@@ -31,13 +31,14 @@ export function Composer({ roomId, onSent }: { roomId: RoomId; onSent: () => voi
       {composer.muteEnds && (
         <Banner kind="warning" message={`A moderator has muted you until ${composer.muteEnds}.`} />
       )}
+      {composer.error && <Banner kind="error" message={composer.error} />}
       {composer.isPaced && (
         <Text role="status" aria-live="polite" variant="caption" tone="soft">
           {SEND_INTERVAL_RULE}. Yours is in line.
         </Text>
       )}
       {composer.counter && (
-        <Text variant="captionStrong" tone={composer.error ? 'poor' : 'soft'} align="right">
+        <Text variant="captionStrong" tone="strong" align="right">
           {composer.counter}
         </Text>
       )}
@@ -49,7 +50,7 @@ export function Composer({ roomId, onSent }: { roomId: RoomId; onSent: () => voi
             multiline
             placeholder={`Message ${ROOM_TITLES[roomId]}`}
             value={composer.draft}
-            error={composer.error}
+            aria-invalid={Boolean(composer.error)}
             onChangeText={composer.setDraft}
             onKeyPress={inBrowser ? sendOnEnter : undefined}
             style={[styles.input, growing]}

@@ -1,4 +1,4 @@
-import { unreadLabel, type RoomId } from '@stargazing/core/chat';
+import { unreadLabel, type Room, type RoomId } from '@stargazing/core/chat';
 import type { LucideIcon } from 'lucide-react-native';
 import Camera from 'lucide-react-native/icons/camera';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
@@ -28,20 +28,8 @@ export function ChatRoomsScreen() {
       <QueryStates query={rooms}>
         {list => (
           <>
-            {list.map(({ id, title, unreadCount }) => (
-              <SettingsGroup key={id}>
-                <SettingsRow
-                  {...ROOM_LOOKS[id]}
-                  label={title}
-                  aria-label={
-                    unreadCount > 0 ? `${title}, ${unreadLabel(unreadCount)} unread` : title
-                  }
-                  onPress={() => openRoom(id)}>
-                  {unreadCount > 0 && (
-                    <Badge label={`${unreadLabel(unreadCount)} new`} status="accent" />
-                  )}
-                </SettingsRow>
-              </SettingsGroup>
+            {list.map(room => (
+              <RoomCard key={room.id} room={room} onPress={() => openRoom(room.id)} />
             ))}
             <SettingsGroup footer="Hold a message, or tap the dots beside it, to report it or block its sender.">
               <SettingsRow icon={UserX} label="Blocked people" onPress={openBlockedPeople} />
@@ -50,5 +38,23 @@ export function ChatRoomsScreen() {
         )}
       </QueryStates>
     </Screen>
+  );
+}
+
+function RoomCard({ room, onPress }: { room: Room; onPress: () => void }) {
+  const { icon, description } = ROOM_LOOKS[room.id];
+  const unread = room.unreadCount > 0 ? unreadLabel(room.unreadCount) : null;
+  return (
+    <SettingsGroup>
+      <SettingsRow
+        icon={icon}
+        label={room.title}
+        description={description}
+        aria-label={`${room.title}. ${description}${unread ? `. ${unread} unread` : ''}`}
+        endIcon={unread ? null : undefined}
+        onPress={onPress}>
+        {unread && <Badge label={unread} status="accent" />}
+      </SettingsRow>
+    </SettingsGroup>
   );
 }
