@@ -1,6 +1,6 @@
 import type { Night } from '@stargazing/core/schemas';
-import { Fragment, useEffect, useMemo, useRef, useState } from 'react';
-import { Animated, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Fragment } from 'react';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import type { SiteView } from '@hooks/useSiteView';
 import { colors, spacing } from '@theme';
 import { CELL_GAP, TIME_WIDTH } from './geometry';
@@ -8,6 +8,7 @@ import { LockedHeading, NightHeading, StripHeading } from './NightHeading';
 import { LockedColumn, ScoreColumn } from './ScoreColumn';
 import { TimeLabels } from './TimeLabels';
 import { useGridLayout } from './useGridLayout';
+import { useGridScrolling } from './useGridScrolling';
 import { WeatherStrip } from './WeatherStrip';
 
 interface ForecastGridProps {
@@ -26,44 +27,19 @@ export function ForecastGrid(props: ForecastGridProps) {
   const { view, lockedDates, onChoose, onOpenHour, onLocked, chosen } = props;
   const { forecast, format, offsetAt, outlookFrom } = view;
   const grid = useGridLayout({ ...props, lockedCount: lockedDates.length });
-  const { currentHour, rowTimes, stripWidth, scrollX, viewportHeight } = grid;
+  const { currentHour, rowTimes, stripWidth, viewportHeight } = grid;
 
-  const across = useRef<ScrollView>(null);
-  const down = useRef<ScrollView>(null);
-  const hasOpened = useRef(false);
-  const [scrolledDown] = useState(() => new Animated.Value(0));
-  const labelsFollow = useMemo(
-    () => ({ transform: [{ translateY: Animated.multiply(scrolledDown, -1) }] }),
-    [scrolledDown]
-  );
-  const onScroll = useMemo(
-    () =>
-      Animated.event([{ nativeEvent: { contentOffset: { y: scrolledDown } } }], {
-        useNativeDriver: Platform.OS !== 'web',
-      }),
-    [scrolledDown]
-  );
-
-  const showChosen = () => across.current?.scrollTo({ x: scrollX, animated: false });
-  useEffect(showChosen, [scrollX, chosen.date]);
-
-  function openAtDusk() {
-    if (!hasOpened.current) {
-      hasOpened.current = true;
-      down.current?.scrollTo({ y: grid.openingY, animated: false });
-      showChosen();
-    }
-  }
+  const scrolling = useGridScrolling(grid, chosen.date);
 
   const shared = { tier: forecast.tier, currentHour, format, offsetAt };
   return (
     <View style={styles.grid}>
       <View aria-hidden style={[styles.labels, { height: viewportHeight }]}>
-        <Animated.View style={labelsFollow}>
+        <Animated.View style={scrolling.labelsFollow}>
           <TimeLabels times={rowTimes} currentRow={grid.currentRow} />
         </Animated.View>
       </View>
-      <ScrollView ref={across} testID="grid-nights" horizontal indicatorStyle="white">
+      <ScrollView ref={scrolling.across} testID="grid-nights" horizontal indicatorStyle="white">
         <View>
           <View style={styles.headings}>
             {forecast.nights.map((night, index) => (
@@ -89,13 +65,13 @@ export function ForecastGrid(props: ForecastGridProps) {
             ))}
           </View>
           <Animated.ScrollView
-            ref={down}
+            ref={scrolling.down}
             testID="grid-rows"
             nestedScrollEnabled
             showsVerticalScrollIndicator={false}
             scrollEventThrottle={1}
-            onScroll={onScroll}
-            onContentSizeChange={openAtDusk}
+            onScroll={scrolling.onScroll}
+            onContentSizeChange={scrolling.openAtDusk}
             style={[styles.rows, { height: viewportHeight }]}
             contentContainerStyle={styles.columns}>
             {forecast.nights.map(({ date, cells }, index) => (
@@ -109,7 +85,12 @@ export function ForecastGrid(props: ForecastGridProps) {
                   onOpen={onOpenHour}
                 />
                 {grid.isOpen(index) && (
-                  <WeatherStrip {...shared} cells={cells} width={stripWidth} />
+                  <WeatherStrip
+                    {...shared}
+                    cells={cells}
+                    width={stripWidth}
+                    isRowInView={scrolling.isRowInView}
+                  />
                 )}
               </Fragment>
             ))}

@@ -4,6 +4,7 @@ import type { Formatter } from '@stargazing/core/format';
 import type { Cell } from '@stargazing/core/schemas';
 import { CALM_WIND } from '@stargazing/core/scoring';
 import { GUST_CAUTION, gustsMatter } from '@stargazing/core/verdict';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { chartColors, colors, radii, tint } from '@theme';
@@ -20,6 +21,7 @@ const DEW_TINTS = { low: 0, moderate: 0.16, high: 0.38 };
 
 interface StripRowProps {
   cell: Cell;
+  row: number;
   when: string;
   isPast: boolean;
   format: Formatter;
@@ -36,7 +38,8 @@ function WindArrow({ from, color }: { from: number; color: string }) {
   );
 }
 
-export function StripRow({ cell, when, isPast, format }: StripRowProps) {
+export const StripRow = memo(function StripRowView(props: StripRowProps) {
+  const { cell, row, when, isPast, format } = props;
   const weather = weatherOf(cell);
   const { temp, windSpeed, windGust, windDirection, humidity, precipProb } = weather;
   const dew = dewRiskOf(weather);
@@ -54,7 +57,7 @@ export function StripRow({ cell, when, isPast, format }: StripRowProps) {
       role="img"
       testID={`strip-${cell.start}`}
       aria-label={speakWeather(cell, when, format)}
-      style={styles.row}>
+      style={[styles.row, { top: row * ROW_HEIGHT }]}>
       <View style={stripColumns.condition}>
         <ConditionIcon
           condition={conditionOf(weather)}
@@ -102,7 +105,7 @@ export function StripRow({ cell, when, isPast, format }: StripRowProps) {
       </View>
     </View>
   );
-}
+});
 
 export const stripColumns = StyleSheet.create({
   condition: { width: STRIP_COLUMNS.condition, alignItems: 'flex-end' },
@@ -113,6 +116,8 @@ export const stripColumns = StyleSheet.create({
 
 const styles = StyleSheet.create({
   row: {
+    position: 'absolute',
+    width: '100%',
     height: ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',

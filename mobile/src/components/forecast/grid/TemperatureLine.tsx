@@ -1,7 +1,9 @@
 import { dewRiskOf } from '@stargazing/core/estimates';
-import type { BlockWeather, CellWeather } from '@stargazing/core/schemas';
+import { weatherOf } from '@stargazing/core/forecast';
+import type { Cell } from '@stargazing/core/schemas';
 import { highestOf, lowestOf } from '@stargazing/core/scoring';
 import { curveMonotoneY, line } from 'd3-shape';
+import { memo } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { chartColors, colors } from '@theme';
@@ -13,13 +15,15 @@ const INSET = 6;
 const MIN_RANGE_DEGREES = 6;
 
 interface TemperatureLineProps {
-  rows: (CellWeather & BlockWeather)[];
+  cells: Cell[];
   width: number;
   style: StyleProp<ViewStyle>;
 }
 
 /** Runs down the strip, warmer to the right. A dashed line is freezing; a ring is near dew. */
-export function TemperatureLine({ rows, width, style }: TemperatureLineProps) {
+export const TemperatureLine = memo(function TemperatureLineView(props: TemperatureLineProps) {
+  const { cells, width, style } = props;
+  const rows = cells.map(weatherOf);
   const temps = rows.map(row => row.temp);
   const [low, high] = [lowestOf(temps), highestOf(temps)];
   if (low === null || high === null) {
@@ -72,4 +76,4 @@ export function TemperatureLine({ rows, width, style }: TemperatureLineProps) {
       </Svg>
     </View>
   );
-}
+});

@@ -1,10 +1,11 @@
-import { cellSpan, weatherOf } from '@stargazing/core/forecast';
+import { cellSpan } from '@stargazing/core/forecast';
 import type { Formatter } from '@stargazing/core/format';
 import type { Cell, Tier } from '@stargazing/core/schemas';
 import type { OffsetAt } from '@stargazing/core/time';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { STRIP_COLUMNS, temperatureWidth } from './geometry';
+import { useHasPainted } from '@hooks/useHasPainted';
+import { ROW_HEIGHT, STRIP_COLUMNS, temperatureWidth } from './geometry';
 import { StripRow, TEMPERATURE_FIGURE_WIDTH } from './StripRow';
 import { TemperatureLine } from './TemperatureLine';
 
@@ -15,26 +16,32 @@ interface WeatherStripProps {
   currentHour: number;
   format: Formatter;
   offsetAt: OffsetAt;
+  isRowInView: (row: number) => boolean;
 }
 
 export const WeatherStrip = memo(function WeatherStripView(props: WeatherStripProps) {
-  const { cells, tier, width, currentHour, format, offsetAt } = props;
+  const { cells, tier, width, currentHour, format, offsetAt, isRowInView } = props;
+  const hasPainted = useHasPainted();
   return (
-    <View style={{ width }}>
+    <View style={{ width, height: cells.length * ROW_HEIGHT }}>
       <TemperatureLine
-        rows={cells.map(weatherOf)}
+        cells={cells}
         width={temperatureWidth(width) - TEMPERATURE_FIGURE_WIDTH}
         style={styles.line}
       />
-      {cells.map(cell => (
-        <StripRow
-          key={cell.start}
-          cell={cell}
-          when={format.time(cell.start, offsetAt)}
-          isPast={cellSpan(cell, tier).end <= currentHour}
-          format={format}
-        />
-      ))}
+      {cells.map(
+        (cell, row) =>
+          (hasPainted || isRowInView(row)) && (
+            <StripRow
+              key={cell.start}
+              row={row}
+              cell={cell}
+              when={format.time(cell.start, offsetAt)}
+              isPast={cellSpan(cell, tier).end <= currentHour}
+              format={format}
+            />
+          )
+      )}
     </View>
   );
 });

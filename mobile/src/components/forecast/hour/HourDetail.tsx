@@ -1,6 +1,7 @@
 import { conditionOf } from '@stargazing/core/estimates';
 import { isDark } from '@stargazing/core/scoring';
 import { useDetailLevel } from '@hooks/useDetailLevel';
+import { useHasPainted } from '@hooks/useHasPainted';
 import type { OpenHour } from '@hooks/useHourDetailScreen';
 import { useNightSky } from '@hooks/useNightSky';
 import type { SiteView } from '@hooks/useSiteView';
@@ -32,6 +33,7 @@ export function HourDetail({ view, open, onStep }: HourDetailProps) {
   const { format } = view;
   const { isObserver, isPhotographer } = useDetailLevel();
   const sky = useNightSky(view, open.date);
+  const hasPainted = useHasPainted();
   const station = <StationCard view={view} isCurrentHour={open.isCurrent} />;
 
   return (
@@ -41,9 +43,9 @@ export function HourDetail({ view, open, onStep }: HourDetailProps) {
       {isPhotographer && night && (
         <NightChartCard view={view} night={night} sky={sky} marked={hour.time} onPick={onStep} />
       )}
-      {isObserver && (
+      {isObserver && <ScoreStepsCard hour={hour} format={format} />}
+      {isObserver && hasPainted && (
         <>
-          <ScoreStepsCard hour={hour} format={format} />
           {open.isCurrent && station}
           <SkyLevelsCard hour={hour} format={format} />
           {isPhotographer && <ModelsCard hour={hour} format={format} />}
@@ -57,17 +59,21 @@ export function HourDetail({ view, open, onStep }: HourDetailProps) {
           <SiteNotesCard site={view.site} />
         </>
       )}
-      {isPhotographer && night && <SessionPlanCard view={view} night={night} sky={sky} />}
-      {isDark(hour) && (
-        <SightsCard
-          isHidden={conditionOf({ ...hour, weatherCode: null }) === 'overcast'}
-          sights={sightsOfHour(view, hour, sky)}
-          sky={sky}
-        />
+      {(hasPainted || !isObserver) && (
+        <>
+          {isPhotographer && night && <SessionPlanCard view={view} night={night} sky={sky} />}
+          {isDark(hour) && (
+            <SightsCard
+              isHidden={conditionOf({ ...hour, weatherCode: null }) === 'overcast'}
+              sights={sightsOfHour(view, hour, sky)}
+              sky={sky}
+            />
+          )}
+          <WeatherCard view={view} hour={hour} title="Weather" />
+          {!(isObserver && open.isCurrent) && station}
+          <WeatherCredit />
+        </>
       )}
-      <WeatherCard view={view} hour={hour} title="Weather" />
-      {!(isObserver && open.isCurrent) && station}
-      <WeatherCredit />
     </>
   );
 }
