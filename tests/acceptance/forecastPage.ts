@@ -13,7 +13,7 @@ export async function openForecast(
   const device = await stage.open({ user, path: `sites/${id}`, ...options });
   const { page } = device;
   const cells = page.locator('[data-testid^="cell-"]');
-  await cells.first().waitFor();
+  await device.text(/ in detail$/).waitFor();
   const showing = testId => page.getByTestId(testId).filter({ visible: true });
   return {
     ...device,
