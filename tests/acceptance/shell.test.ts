@@ -42,6 +42,8 @@ describe.each([PHONE, SMALL_PHONE])('at $width by $height', viewport => {
     await button('Delete for good').waitFor();
     await expectAccessible(device, named('delete-account'));
     await button('Cancel').click();
+    // Focus returns to the row, which may scroll it into view.
+    await button('Delete account').and(page.locator(':focus')).waitFor();
 
     await button(/^Credits/).click();
     await text('We change the data').waitFor();
