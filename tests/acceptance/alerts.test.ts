@@ -1,0 +1,144 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+import { HOUR_MS, MINUTE_MS } from '@stargazing/core/time';
+import { TEST_START } from '../../backend/tests/support';
+import { clearFrom, historyOf, inboxOf, putRule } from '../../backend/tests/support/alerts';
+import { runAlertJobs, settleAlerts } from '../../backend/tests/support/alerts';
+import { TOMORROW_NIGHT, TONIGHT } from '../../backend/tests/support/alerts';
+import { forecastOf } from '../../backend/tests/support/weather';
+import { expectAccessible, PHONE, SMALL_PHONE, stageForFile, type Device } from './support';
+
+const stage = stageForFile();
+const TEXT = 'Ridge: 22:00–01:00 tonight, peak 80.';
+
+beforeEach(async () => {
+  await stage.setTime(TEST_START);
+  stage.providers.setWeather(clearFrom(TONIGHT));
+});
+
+let places = 0;
+
+async function observer() {
+  const user = await stage.server.signIn();
+  const site = await user.addSite({ name: 'Ridge', lat: 52 + ++places / 100 });
+  await settleAlerts(stage.server);
+  return { user, site };
+}
+
+/** Headless Chromium has no notification tray, so this stands in for it and for the prompt. */
+async function openWithTray(user, path = 'alerts') {
+  const device = await stage.open({ user, path: 'settings' });
+  const tray = { shown: [] as string[], prompts: 0 };
+  await device.page.exposeFunction('noteShown', (body: string) => tray.shown.push(body));
+  await device.page.exposeFunction('notePrompt', () => tray.prompts++);
+  await device.page.addInitScript(`
+    window.Notification = class {
+      static get permission() { return localStorage.notifications ?? 'default'; }
+      static async requestPermission() {
+        notePrompt();
+        return (localStorage.notifications = 'granted');
+      }
+      constructor(title, { body }) { noteShown(body); }
+      close() {}
+    };`);
+  await device.goto(path);
+  return { ...device, tray };
+}
+
+const switchOf = ({ page }: Device, name: string) => page.getByRole('switch', { name });
+
+test('7. Alert fires', async () => {
+  stage.providers.setWeather(clearFrom());
+  const { user, site } = await observer();
+  const device = await openWithTray(user);
+  const { page, text, button, tray } = device;
+  await text('75 or more for 2 hours').waitFor();
+  expect(tray.prompts).toBe(0);
+  await switchOf(device, 'Alerts for Ridge').click();
+  await text('Nothing in the next 48 hours').waitFor();
+  expect(tray.prompts).toBe(1);
+
+  async function refresh() {
+    await stage.advance(2 * MINUTE_MS);
+    await forecastOf(user, site, { pull: true });
+    await settleAlerts(stage.server);
+  }
+  stage.providers.setWeather(clearFrom(TONIGHT));
+  await refresh();
+  await expect.poll(() => tray.shown).toEqual([TEXT]);
+  await text(TEXT).click();
+  await page.waitForURL(`**/sites/${site.id}?night=2026-11-11`);
+  await expect.poll(() => inboxOf(user)).toEqual([]);
+
+  await refresh();
+  const collected = page.waitForResponse('**/push/inbox');
+  await device.goto('alerts');
+  await collected;
+  await text(/^Sent /).waitFor();
+  expect(await historyOf(user)).toHaveLength(1);
+  expect([tray.shown, await button('Dismiss alert').count()]).toEqual([[TEXT], 0]);
+});
+
+test('an alert sent to a closed app is shown when it opens', async () => {
+  const { user, site } = await observer();
+  await putRule(user, site);
+  const { text, button } = await stage.open({ user, path: 'alerts' });
+  await text(TEXT).waitFor();
+  await button('Dismiss alert').click();
+  await text('Notifications off').waitFor();
+});
+
+test('quiet hours set in the editor hold an alert until they end', async () => {
+  const { user, site } = await observer();
+  const device = await stage.open({ user, path: `sites/${site.id}/alert` });
+  const { page, text, button } = device;
+  await switchOf(device, 'Quiet hours').click();
+  await page.getByLabel('From', { exact: true }).fill('14:00');
+  await page.getByLabel('Until', { exact: true }).fill('17:00');
+  await text('Held until 17:00').waitFor();
+  await button('Save rule').click();
+  await expect.poll(() => historyOf(user)).toMatchObject([{ state: 'held' }]);
+  expect(await button('Dismiss alert').count()).toBe(0);
+
+  await stage.advance(2 * HOUR_MS);
+  await runAlertJobs(stage.server);
+  await text(TEXT).waitFor();
+});
+
+describe.each([PHONE, SMALL_PHONE])('at $width by $height', viewport => {
+  const named = (screen: string) => `${screen}-${viewport.width}`;
+
+  test('Alerts and Alert Rule are accessible', async () => {
+    stage.providers.setWeather(query => ({
+      ...clearFrom(TONIGHT, TOMORROW_NIGHT)(query),
+      precipProb: query.lon > 20 ? 40 : 0,
+      dewPoint: query.lon > 20 ? -1 : 0,
+      temp: query.lon > 20 ? 2 : 10,
+    }));
+    const { user, site } = await observer();
+    const name = 'Observatory meadow above the old quarry';
+    const far = await user.addSite({ name, lat: 42 + viewport.width / 1000, lon: 24.7 });
+    await user.addSite({ name: 'Back garden' });
+    await settleAlerts(stage.server);
+    await putRule(user, site, { quietStart: '14:00', quietEnd: '18:00' });
+    await putRule(user, far);
+
+    const device = await stage.open({ user, viewport, path: 'alerts' });
+    const { page, text, button } = device;
+    await text('Rain or snow possible').waitFor();
+    await text('Tonight, 22:00–01:00').waitFor();
+    await expectAccessible(device, named('alert-banner'));
+    await button('Dismiss alert').click();
+    await expectAccessible(device, named('alerts'));
+    await text('Held until 18:00').scrollIntoViewIfNeeded();
+    await expectAccessible(device, named('alerts-history'));
+
+    await button(/^Edit rule for Ridge/).click();
+    await text('Thursday night').waitFor();
+    await expectAccessible(device, named('alert-rule'));
+    await page.getByRole('slider', { name: 'Minimum score' }).fill('90');
+    await text('The best stretch of 2 hours holds a score of 80.').waitFor();
+    await page.getByLabel('Until', { exact: true }).fill('14:00');
+    await text('Quiet end must differ from quiet start').waitFor();
+    await expectAccessible(device, named('alert-rule-nothing'));
+  });
+});
