@@ -12,12 +12,22 @@ export function packHours(hours: readonly ScoredHour[]): string {
   return JSON.stringify({ start: hours[0]?.time, ...Object.fromEntries(columns) });
 }
 
+// Every place fetched on the same day has the same times, and writing them out is slow.
+let lastTimes: string[] = [];
+
+function timesFrom(start: string, length: number): string[] {
+  if (lastTimes[0] !== start || lastTimes.length !== length) {
+    lastTimes = Array.from({ length }, (_, row) => toIso(toMs(start) + row * HOUR_MS));
+  }
+  return lastTimes;
+}
+
 export function unpackHours(text: string): ScoredHour[] {
   const packed = JSON.parse(text) as PackedHours;
-  const start = toMs(packed.start);
+  const times = timesFrom(packed.start, packed.darkness.length);
   // Spelled out because an object this wide is several times slower to fill and read by key.
   return packed.darkness.map((darkness, row) => ({
-    time: toIso(start + row * HOUR_MS),
+    time: times[row]!,
     cloudTotal: packed.cloudTotal[row] ?? null,
     cloudLow: packed.cloudLow[row] ?? null,
     cloudMid: packed.cloudMid[row] ?? null,
