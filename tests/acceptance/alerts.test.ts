@@ -136,7 +136,7 @@ describe.each([PHONE, SMALL_PHONE])('at $width by $height', viewport => {
     await text('Thursday night').waitFor();
     await expectAccessible(device, named('alert-rule'));
     await page.getByRole('slider', { name: 'Minimum score' }).fill('90');
-    await text('The best stretch of 2 hours holds a score of 80.').waitFor();
+    await text('The best run of 2 hours scores 80.').waitFor();
     await page.getByLabel('Until', { exact: true }).fill('14:00');
     await text('Quiet end must differ from quiet start').waitFor();
     await expectAccessible(device, named('alert-rule-nothing'));

@@ -105,8 +105,8 @@ export function describeObstacle(
       title: 'Nothing in the next 48 hours',
       message:
         obstacle.reachable > 0
-          ? `The best stretch of ${run} holds a score of ${obstacle.reachable}.`
-          : 'The weather rules out both nights.',
+          ? `The best run of ${run} scores ${obstacle.reachable}.`
+          : 'The weather rules out every night in reach.',
     };
   }
   const cause =

@@ -37,7 +37,11 @@ export function AlertDelivery() {
             <Text variant="heading" tone="strong">
               {notice.title}
             </Text>
-            <Text>{notice.body}</Text>
+            {notice.body.split('\n').map((line, index) => (
+              <Text key={index} numberOfLines={4}>
+                {line}
+              </Text>
+            ))}
           </View>
         </Touchable>
         <IconButton icon={X} label="Dismiss alert" color={colors.textSoft} onPress={dismiss} />
@@ -66,5 +70,5 @@ const styles = StyleSheet.create({
     boxShadow: `0 8px 32px ${colors.scrim}`,
   },
   message: { flex: 1, flexDirection: 'row', gap: spacing.md, padding: spacing.md, paddingRight: 0 },
-  words: { flex: 1, gap: 2 },
+  words: { flex: 1, gap: 6 },
 });

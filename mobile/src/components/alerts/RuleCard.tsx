@@ -107,7 +107,7 @@ export function RuleCard({ site, rule, notificationsOff, onEdit }: RuleCardProps
 const row = { flexDirection: 'row', alignItems: 'center', gap: spacing.md } as const;
 
 const styles = StyleSheet.create({
-  top: { ...row, minHeight: 56, paddingHorizontal: spacing.lg, paddingVertical: 6 },
+  top: { ...row, minHeight: 56, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   inset: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
   edit: {
     ...row,

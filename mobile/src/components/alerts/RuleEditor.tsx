@@ -56,7 +56,7 @@ export function RuleEditor({ site, stored }: { site: Location; stored: AlertRule
         />
       </Card>
 
-      <SectionHeading title="What it catches in the next 48 hours" small />
+      <SectionHeading title="In the next 48 hours" small />
       {preview.error ? (
         <Banner
           kind="warning"

@@ -3,12 +3,12 @@ import type { Formatter } from '@stargazing/core/format';
 import type { IsoSpan, Location, UtcOffsets } from '@stargazing/core/schemas';
 import { tonightDate } from '@stargazing/core/sky';
 import { offsetLookup, toMs } from '@stargazing/core/time';
-import { phoneOffsetAt } from '@services/alerts/delivery';
+import { phoneOffsetAt } from '@utils/phoneZone';
 
 /** "22:00–01:00", marked when the site's clock differs from the phone's. */
 export function timesOf(span: IsoSpan, utcOffsets: UtcOffsets, format: Formatter): string {
   const [offsetAt, start] = [offsetLookup(utcOffsets), toMs(span.start)];
-  const mark = offsetAt(start) === phoneOffsetAt(start) ? '' : ' site time';
+  const mark = offsetAt(start) === phoneOffsetAt(start) ? '' : ' site\u00a0time';
   return format.timeRange(span, offsetAt) + mark;
 }
 

@@ -7,6 +7,7 @@ import { DAY_MS, toMs } from '@stargazing/core/time';
 import { onSignOut } from '@services/session';
 import { raiseAlertBanner, useAlertBanners } from '@store/alertBanner';
 import { useSession } from '@store/session';
+import { phoneOffsetAt } from '@utils/phoneZone';
 import { acknowledge, fetchInbox, registerDevice } from './alertsApi';
 import { clearLedger, readLedger, writeLedger, type Ledger } from './ledger';
 import { notifier } from './notifier';
@@ -14,8 +15,6 @@ import type { DeviceNotice } from './notifierTypes';
 
 // Longer than a night's window can still move.
 const REMEMBER_SHOWN_MS = 3 * DAY_MS;
-
-export const phoneOffsetAt = (time: number) => -new Date(time).getTimezoneOffset();
 
 const windowEnds = ({ alerts }: Showing) =>
   Object.fromEntries(alerts.map(alert => [alert.id, toMs(alert.window.end)]));

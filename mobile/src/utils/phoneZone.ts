@@ -1,0 +1,3 @@
+import type { OffsetAt } from '@stargazing/core/time';
+
+export const phoneOffsetAt: OffsetAt = time => -new Date(time).getTimezoneOffset();
