@@ -1,4 +1,4 @@
-import { ROOM_TITLES, SEND_INTERVAL_RULE, type RoomId } from '@stargazing/core/chat';
+import { SEND_INTERVAL_RULE, type RoomId } from '@stargazing/core/chat';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { TextInputKeyPressEvent, TextStyle } from 'react-native';
@@ -48,7 +48,7 @@ export function Composer({ roomId, onSent }: { roomId: RoomId; onSent: () => voi
             label="Message"
             hideLabel
             multiline
-            placeholder={`Message ${ROOM_TITLES[roomId]}`}
+            placeholder="Write a message"
             value={composer.draft}
             aria-invalid={Boolean(composer.error)}
             onChangeText={composer.setDraft}
