@@ -1,4 +1,4 @@
-import { previewRule, siteHoursOf } from '@stargazing/core/alerts';
+import { previewRule } from '@stargazing/core/alerts';
 import type { AlertEvent, AlertRule, RulePreview, RuleSettings } from '@stargazing/core/alerts';
 import type { Profile } from '@stargazing/core/schemas';
 import { toIso } from '@stargazing/core/time';
@@ -9,10 +9,10 @@ import { acknowledge, listWaiting, type Device } from '../../db/pushDeliveries';
 import { ApiError, notFound } from '../../errors';
 import type { Weather } from '../../features/weather';
 import type { Platform } from '../../platform';
-import { offsetAtIn } from '../zones';
 import type { Dispatch } from './dispatch';
 import { offsetsAround, toSiteAlert } from './notices';
 import type { PushSender } from './pushSender';
+import { ruleContext } from './ruleContext';
 import type { Watcher } from './watcher';
 
 const HISTORY_LIMIT = 200;
@@ -58,13 +58,12 @@ export function createAlertService({ db, clock, log }: Platform, parts: Parts) {
       });
       const source = await weather.forecasts.sourceOf(site);
       const now = clock.now();
-      const context = {
+      const context = ruleContext(
         rule,
-        forecast: source && siteHoursOf(source, now),
-        siteOffsetAt: offsetAtIn(site.timezone),
-        personOffsetAt: offsetAtIn(profile.timezone),
-        now,
-      };
+        source,
+        { site: site.timezone, person: profile.timezone },
+        now
+      );
       return previewRule(context, site, await listNightsSent(db, site.id));
     },
 

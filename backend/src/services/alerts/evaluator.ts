@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { evaluateRule, siteHoursOf } from '@stargazing/core/alerts';
+import { evaluateRule } from '@stargazing/core/alerts';
 import type { ForecastSource } from '@stargazing/core/forecast';
 import { DAY_MS, toIso } from '@stargazing/core/time';
 import { listOpenEvents, saveEvents, type StoredEvent } from '../../db/alertEvents';
@@ -9,11 +9,11 @@ import type { DueRule, RuleCheck, RuleScope, WatchedSite } from '../../db/alertR
 import type { Db } from '../../db/database';
 import type { Weather } from '../../features/weather';
 import type { Platform } from '../../platform';
-import { offsetAtIn } from '../zones';
 import { batchesByPerson, groupedBy } from './batches';
 import type { Dispatch, Outgoing } from './dispatch';
 import { toSiteAlert } from './notices';
 import { toRecord, toStoredEvent } from './records';
+import { ruleContext } from './ruleContext';
 
 // Keeps each transaction short, and a batch's profile ids within one bus event.
 const BATCH_SIZE = 100;
@@ -34,13 +34,12 @@ function outcomeOf(
   known: StoredEvent[],
   now: number
 ): Outcome {
-  const context = {
+  const context = ruleContext(
     rule,
-    forecast: source && siteHoursOf(source, now),
-    siteOffsetAt: offsetAtIn(rule.timezone),
-    personOffsetAt: offsetAtIn(rule.personTimezone),
-    now,
-  };
+    source,
+    { site: rule.timezone, person: rule.personTimezone },
+    now
+  );
   const { records, nightsToSend, nextCheckAt } = evaluateRule(context, known.map(toRecord));
   const changed = records.flatMap(record => {
     const before = known.find(event => event.night === record.night);

@@ -56,7 +56,7 @@ export function RuleEditor({ site, stored }: { site: Location; stored: AlertRule
         />
       </Card>
 
-      <SectionHeading title="In the next 48 hours" small />
+      <SectionHeading title="What it would catch" small />
       {preview.error ? (
         <Banner
           kind="warning"
