@@ -1,13 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DAY_MS, MINUTE_MS } from '@stargazing/core/time';
-import { QueryClient, type Query, type QueryPersister } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 import { experimental_createQueryPersister } from '@tanstack/react-query-persist-client';
-import { APP_VERSION } from '@config/release';
 import { useSession } from '@store/session';
 import { QUERY_KEY_PREFIX, savedQueryKeys } from './deviceStorage';
 
-/** Raise this when the shape of a cached reply changes within a release. */
-const CACHE_FORMAT = 1;
+/** Raise this only when saved replies can no longer be read: it drops them all. */
+const CACHE_FORMAT = '1';
 const KEEP_SAVED_MS = 14 * DAY_MS;
 
 const isSaved = (query: Pick<Query, 'meta'>) => query.meta?.persist !== false;
@@ -21,7 +20,7 @@ const isInMemory = (key: string): boolean =>
 // an entry that cannot be read or written is done without.
 const persister = experimental_createQueryPersister({
   prefix: QUERY_KEY_PREFIX,
-  buster: `${APP_VERSION}/${CACHE_FORMAT}`,
+  buster: CACHE_FORMAT,
   maxAge: KEEP_SAVED_MS,
   // An entry that was not in memory has missed every invalidation.
   refetchOnRestore: 'always',
@@ -46,8 +45,7 @@ const persister = experimental_createQueryPersister({
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
-      // The persister is typed against its own copy of query-core, hence the casts.
-      persister: persister.persisterFn as unknown as QueryPersister,
+      persister: persister.persisterFn,
       networkMode: 'always',
       refetchOnReconnect: true,
       retry: false,
@@ -63,7 +61,7 @@ queryClient.getQueryCache().subscribe(event => {
     return;
   }
   if (event.type === 'updated' && event.action.type === 'success' && event.action.manual) {
-    void persister.persistQuery(event.query as never);
+    void persister.persistQuery(event.query);
   } else if (event.type === 'removed') {
     AsyncStorage.removeItem(`${QUERY_KEY_PREFIX}-${event.query.queryHash}`).catch(ignoreFailure);
   }
