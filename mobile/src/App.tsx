@@ -41,18 +41,20 @@ function Screens() {
   return (
     <ProfileContext value={profile}>
       <StatusStrip />
-      {/* A provider of its own, so that headers take no top inset while the strip has it. */}
+      {/* Providers of their own, so that only the topmost of these takes the top inset. */}
       <SafeAreaProvider>
-        <NavigationContainer
-          ref={navigationRef}
-          theme={navigationTheme}
-          linking={linking}
-          documentTitle={documentTitle}
-          onReady={resumeNavigation}
-          onStateChange={resumeNavigation}>
-          <TopStack />
-        </NavigationContainer>
         {profile && <WhileSignedIn />}
+        <SafeAreaProvider>
+          <NavigationContainer
+            ref={navigationRef}
+            theme={navigationTheme}
+            linking={linking}
+            documentTitle={documentTitle}
+            onReady={resumeNavigation}
+            onStateChange={resumeNavigation}>
+            <TopStack />
+          </NavigationContainer>
+        </SafeAreaProvider>
       </SafeAreaProvider>
     </ProfileContext>
   );

@@ -12,7 +12,7 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Keeps alerts coming while someone is signed in, and shows the newest over the screens. */
+/** Keeps alerts coming while someone is signed in, and shows the newest above the screens. */
 export function AlertDelivery() {
   useAlertDelivery();
   const now = useNow();
@@ -23,7 +23,7 @@ export function AlertDelivery() {
   }
   const dismiss = () => dismissAlertBanner(notice.id);
   return (
-    <View style={[styles.overlay, { top: insets.top + spacing.sm }]}>
+    <View style={[styles.strip, { paddingTop: insets.top + spacing.sm }]}>
       <View role="alert" aria-live="assertive" style={styles.banner}>
         <Touchable
           accessibilityHint="Opens that night's forecast"
@@ -51,13 +51,7 @@ export function AlertDelivery() {
 }
 
 const styles = StyleSheet.create({
-  overlay: {
-    position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
+  strip: { alignItems: 'center', paddingHorizontal: spacing.sm },
   banner: {
     flexDirection: 'row',
     alignItems: 'flex-start',
@@ -67,7 +61,6 @@ const styles = StyleSheet.create({
     borderColor: tint(colors.good, 0.4),
     borderWidth: 1,
     borderRadius: radii.panel,
-    boxShadow: `0 8px 32px ${colors.scrim}`,
   },
   message: { flex: 1, flexDirection: 'row', gap: spacing.md, padding: spacing.md, paddingRight: 0 },
   words: { flex: 1, gap: 6 },

@@ -61,7 +61,7 @@ export function AlertHistory({ events, onOpen }: AlertHistoryProps) {
       <WindowSummary
         title={event.locationName}
         details={[
-          `${format.date(event.night)}, ${timesOf({ start, end }, utcOffsets, format)}`,
+          `Night of ${format.date(event.night)}, ${timesOf({ start, end }, utcOffsets, format)}`,
           hasMoved ? `Now expected ${timesOf(outlook, utcOffsets, format)}` : '',
         ]}
         peakScore={event.peakScore}
