@@ -4,7 +4,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Telescope from 'lucide-react-native/icons/telescope';
-import { useCallback } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Banner } from '@components/Banner';
 import { Button } from '@components/Button';
@@ -24,6 +24,8 @@ import { useHeader } from '@navigation/useHeader';
 import { haptics } from '@services/haptics';
 import { spacing } from '@theme';
 import type { SiteSummary } from '@utils/sites/summary';
+
+const FIRST_ROWS = 5;
 
 function Row({ summary, screen }: { summary: SiteSummary; screen: LocationsScreenState }) {
   const { site } = summary;
@@ -54,6 +56,8 @@ export function LocationsScreen() {
   const screen = useLocationsScreen();
   const { summaries, currentRow, savedCount, request, add, compare, refresh, refreshing } = screen;
   const rows = summaries ?? [];
+  // The first screenful is painted before the rest is drawn.
+  const drawnRows = useDeferredValue(rows.length > 0, false) ? rows : rows.slice(0, FIRST_ROWS);
 
   useHeader({
     headerRight: useCallback(
@@ -84,7 +88,7 @@ export function LocationsScreen() {
           action={{ label: 'Retry', onPress: currentRow.locate }}
         />
       )}
-      {rows.map(summary => (
+      {drawnRows.map(summary => (
         <Row key={summary.site.id} summary={summary} screen={screen} />
       ))}
       {summaries && savedCount === 0 && (
