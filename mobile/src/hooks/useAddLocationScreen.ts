@@ -7,6 +7,7 @@ import { useAppNavigation } from '@navigation/routes';
 import { haptics } from '@services/haptics';
 import { getCurrentPosition, PositionError } from '@services/position';
 import { addSite } from '@services/sites';
+import { phoneOffsetAt } from '@utils/phoneZone';
 import { describeSpot, type Spot } from '@utils/sites/spot';
 import { useGazetteer } from './useBundledData';
 import { useFormatter } from './useFormatter';
@@ -24,7 +25,7 @@ const tidied = (degrees: number) => Number(degrees.toFixed(5));
 /** With nothing else to go on, the phone's time zone tells roughly which side of the world. */
 const worldView = (): MapFocus => ({
   lat: 20,
-  lon: -new Date().getTimezoneOffset() * DEGREES_PER_CLOCK_MINUTE,
+  lon: phoneOffsetAt(Date.now()) * DEGREES_PER_CLOCK_MINUTE,
   zoom: ZOOM.world,
 });
 

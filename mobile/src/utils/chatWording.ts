@@ -3,6 +3,7 @@ import type { Formatter } from '@stargazing/core/format';
 import { minuteOfDay, toMs } from '@stargazing/core/time';
 import { formatISO } from 'date-fns/formatISO';
 import { isSameDay } from 'date-fns/isSameDay';
+import { phoneOffsetAt } from './phoneZone';
 
 const EXCERPT_LENGTH = 120;
 
@@ -28,7 +29,7 @@ export const describeReports = (reports: Report[]): string =>
 /** By the phone's clock: "21:40" today, else "Tue 5 Jan, 21:40". */
 export function chatTime(format: Formatter, instant: string, now: number): string {
   const at = toMs(instant);
-  const time = format.clockTime(minuteOfDay(at, () => -new Date(at).getTimezoneOffset()));
+  const time = format.clockTime(minuteOfDay(at, phoneOffsetAt));
   const date = format.date(formatISO(at, { representation: 'date' }));
   return isSameDay(at, now) ? time : `${date}, ${time}`;
 }

@@ -1,8 +1,7 @@
 import type { Formatter } from '@stargazing/core/format';
 import type { OffsetAt } from '@stargazing/core/time';
+import { phoneOffsetAt } from './phoneZone';
 
 /** "Site time (UTC+10)", or null where the site's clocks agree with the phone's. */
 export const siteTimeNote = (offsetAt: OffsetAt, now: number, format: Formatter): string | null =>
-  offsetAt(now) === -new Date(now).getTimezoneOffset()
-    ? null
-    : `Site time (${format.zone(offsetAt(now))})`;
+  offsetAt(now) === phoneOffsetAt(now) ? null : `Site time (${format.zone(offsetAt(now))})`;
