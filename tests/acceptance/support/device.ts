@@ -6,6 +6,7 @@ import type { TestUser } from '../../../backend/tests/support';
 export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 320, height: 640 };
 
+const TALL = 3600;
 const WAIT_MS = 45_000;
 
 const HARMLESS_ERRORS = [
@@ -101,9 +102,12 @@ export async function openDevice(browser: Browser, origin: string, options: Devi
       }
     },
 
-    /** What axe rates serious or critical on the screen as it stands. */
+    /** What axe rates serious or critical. It skips some rules off screen, hence the tall window. */
     async accessibilityFaults() {
+      const viewport = page.viewportSize() ?? PHONE;
+      await page.setViewportSize({ ...viewport, height: TALL });
       const { violations } = await new AxeBuilder({ page }).analyze();
+      await page.setViewportSize(viewport);
       return violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')
         .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(0, 300)}`));

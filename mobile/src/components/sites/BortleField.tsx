@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { haptics } from '@services/haptics';
 import { colors, radii, spacing, statusTint, touch } from '@theme';
+import { buttonName } from '@utils/buttonName';
 import { BORTLE_CLASSES } from '@utils/sites/bortle';
 import { Dialog } from '../Dialog';
 import { Icon } from '../Icon';
@@ -44,7 +45,7 @@ export function BortleField({ value, onChange }: BortleFieldProps) {
         Bortle class
       </Text>
       <Touchable
-        aria-label={`Bortle class: ${titleOf(chosen)}`}
+        aria-label={buttonName([titleOf(chosen), chosen.sign], `Bortle class: ${titleOf(chosen)}`)}
         onPress={() => {
           Keyboard.dismiss();
           setIsOpen(true);

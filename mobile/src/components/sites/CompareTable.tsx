@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import type { CompareScreenState } from '@hooks/useCompareScreen';
 import { useFormatter } from '@hooks/useFormatter';
 import { colors, radii, spacing, statusColors, statusTint } from '@theme';
+import { buttonName } from '@utils/buttonName';
 import type { ComparedNight, Outing } from '@utils/sites/comparison';
 import { Card } from '../Card';
 import { verdictStatus, verdictWord } from '../forecast/VerdictBadge';
@@ -38,7 +39,10 @@ function Cell({ outing, isBest, onOpen }: CellProps) {
   ];
   return (
     <Touchable
-      aria-label={spoken.filter(Boolean).join(', ')}
+      aria-label={buttonName(
+        [bestScore ?? MISSING, verdictWord(verdict)],
+        spoken.filter(Boolean).join(', ')
+      )}
       onPress={() => onOpen(outing)}
       style={[
         styles.centred,

@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import Navigation from 'lucide-react-native/icons/navigation';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useFormatter } from '@hooks/useFormatter';
 import { colors, spacing, touch } from '@theme';
 import { scoreStatus } from '@utils/scoreColor';
@@ -26,9 +26,11 @@ interface SiteCardProps {
 export function SiteCard({ summary, list, caption, onPress, onLongPress, onMenu }: SiteCardProps) {
   const { site, tonight } = summary;
   const words = wordRow(summary, list, useFormatter());
+  // In a browser, voice control needs a button's name to be the text that it shows.
+  const spoken = Platform.OS === 'web' ? undefined : words.spoken;
   return (
     <View testID={`site-${site.id}`}>
-      <Card aria-label={words.spoken} onPress={onPress} onLongPress={onLongPress}>
+      <Card aria-label={spoken} onPress={onPress} onLongPress={onLongPress}>
         <View style={[styles.heading, onMenu && styles.besideMenu]}>
           <View style={styles.titles}>
             <View style={styles.name}>

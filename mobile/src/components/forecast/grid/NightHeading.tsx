@@ -5,6 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, tint } from '@theme';
+import { buttonName } from '@utils/buttonName';
 import { speakDayWeather } from '@utils/forecast/speech';
 import { Icon } from '../../Icon';
 import { Touchable } from '../../Touchable';
@@ -23,10 +24,16 @@ interface NightHeadingProps {
 export const NightHeading = memo(function NightHeadingView(props: NightHeadingProps) {
   const { night, isChosen, format, onChoose } = props;
   const { high, low, precipProb } = night.weather;
+  const shown = [
+    format.weekday(night.date),
+    format.temp(high),
+    format.temp(low),
+    format.percent(precipProb),
+  ];
   return (
     <Touchable
       testID={`heading-${night.date}`}
-      aria-label={`${speakDayWeather(night, format)} Show its weather.`}
+      aria-label={buttonName(shown, `${speakDayWeather(night, format)} Show its weather.`)}
       onPress={() => onChoose(night.date)}
       style={[styles.heading, isChosen && styles.chosen]}>
       <GridText tone="strong">{format.weekday(night.date)}</GridText>
@@ -53,7 +60,7 @@ interface LockedHeadingProps {
 export function LockedHeading({ date, format, onPress }: LockedHeadingProps) {
   return (
     <Touchable
-      aria-label={`${format.weekdayInFull(date)}, locked`}
+      aria-label={buttonName([format.weekday(date)], `${format.weekdayInFull(date)}, locked`)}
       onPress={onPress}
       style={styles.heading}>
       <GridText tone="faint">{format.weekday(date)}</GridText>

@@ -5,6 +5,7 @@ import RadioTower from 'lucide-react-native/icons/radio-tower';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, statusColors, statusTint } from '@theme';
+import { buttonName } from '@utils/buttonName';
 import { scoreStatus } from '@utils/scoreColor';
 import { Icon } from '../../Icon';
 import { Touchable } from '../../Touchable';
@@ -46,7 +47,7 @@ export const ScoreCell = memo(function ScoreCellView(props: ScoreCellProps) {
   return (
     <Touchable
       testID={`cell-${cell.start}`}
-      aria-label={label}
+      aria-label={ownTime ? buttonName([cell.score ?? MISSING, ownTime], label) : label}
       onPress={() => onOpen(cell.start)}
       style={[
         cellStyles.cell,

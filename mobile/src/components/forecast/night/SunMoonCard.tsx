@@ -25,7 +25,11 @@ function describeEvents({ format, offsetAt }: SiteView, sky: DeviceSky) {
         ? 'Day and night'
         : format.timeRange(stages.night, offsetAt),
     moon:
-      moonrise === null && moonset === null ? [allNight] : setsFirst ? [set, rise] : [rise, set],
+      moonrise === null && moonset === null
+        ? ([allNight] as const)
+        : setsFirst
+          ? ([set, rise] as const)
+          : ([rise, set] as const),
   };
 }
 
@@ -58,9 +62,9 @@ export function SunMoonCard({ view, sky }: { view: SiteView; sky: DeviceSky }) {
         />
       </View>
       <View style={styles.row}>
-        {firstMoonEvent && <SkyEvent {...firstMoonEvent} />}
+        {secondMoonEvent && <SkyEvent {...firstMoonEvent} />}
         <View style={[styles.wide, styles.row]}>
-          {secondMoonEvent && <SkyEvent {...secondMoonEvent} />}
+          <SkyEvent {...(secondMoonEvent ?? firstMoonEvent)} />
           <View style={styles.phase}>
             <MoonDisc moon={sky.moon} size={28} />
             <Text variant="caption" tone="soft" style={styles.phaseName}>

@@ -3,6 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, View } from 'react-native';
 import type { SiteView } from '@hooks/useSiteView';
 import { colors, radii, spacing, touch } from '@theme';
+import { buttonName } from '@utils/buttonName';
 import { Icon } from '../../Icon';
 import { Touchable } from '../../Touchable';
 import { GridText } from '../grid/GridText';
@@ -28,7 +29,10 @@ export function WeekPicker({ view, chosenDate, lockedDates, onChoose, onLocked }
           <Touchable
             key={date}
             testID={`night-${date}`}
-            aria-label={`${format.nightName(date, tonight)}: ${verdictWord(verdict)}${isOutlook ? ', outlook only' : ''}${date === chosenDate ? '. Shown below' : ''}`}
+            aria-label={buttonName(
+              [format.weekday(date), verdict ? verdictWord(verdict) : MISSING],
+              `${format.nightName(date, tonight)}: ${verdictWord(verdict)}${isOutlook ? ', outlook only' : ''}${date === chosenDate ? '. Shown below' : ''}`
+            )}
             onPress={() => onChoose(date)}
             style={styles.slot}>
             <View
@@ -51,7 +55,10 @@ export function WeekPicker({ view, chosenDate, lockedDates, onChoose, onLocked }
         <Touchable
           key={date}
           testID={`night-${date}`}
-          aria-label={`${format.nightName(date, tonight)}: locked. See Premium`}
+          aria-label={buttonName(
+            [format.weekday(date)],
+            `${format.nightName(date, tonight)}: locked. See Premium`
+          )}
           onPress={onLocked}
           style={styles.slot}>
           <View style={[styles.night, styles.dashed]}>
