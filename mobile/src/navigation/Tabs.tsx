@@ -48,6 +48,6 @@ export function Tabs() {
 }
 
 const styles = StyleSheet.create({
-  label: { ...typography.caption, fontFamily: fonts.medium },
+  label: { ...typography.caption, fontFamily: fonts.medium, letterSpacing: -0.3 },
   badge: { fontFamily: fonts.semibold, fontSize: typography.micro.fontSize },
 });

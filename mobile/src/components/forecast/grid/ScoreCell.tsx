@@ -97,7 +97,7 @@ export const cellStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   current: { borderWidth: 2, borderStyle: 'solid', borderColor: colors.textStrong },
   ownTime: { fontSize: 9, lineHeight: 10 },
-  topRight: { position: 'absolute', top: 4, right: 4 },
+  topRight: { position: 'absolute', top: 2, right: 3 },
   topLeft: { position: 'absolute', top: 1, left: 2 },
   caution: {
     borderLeftWidth: 4,

@@ -14,7 +14,7 @@ import { ROW_HEIGHT, STRIP_COLUMNS } from './geometry';
 import { GridText } from './GridText';
 
 /** The temperature's figure; its line takes the rest of that column. */
-export const TEMPERATURE_FIGURE_WIDTH = 32;
+export const TEMPERATURE_FIGURE_WIDTH = 39;
 
 const CHANCE_WORTH_A_BAR = 5;
 const DEW_TINTS = { low: 0, moderate: 0.16, high: 0.38 };
@@ -62,7 +62,7 @@ export const StripRow = memo(function StripRowView(props: StripRowProps) {
         <ConditionIcon
           condition={conditionOf(weather)}
           isDay={weather.darkness === 'day'}
-          size={17}
+          size={16}
         />
       </View>
       <View style={styles.temperature}>
@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.divider,
   },
   temperature: { width: TEMPERATURE_FIGURE_WIDTH, marginRight: 'auto', alignItems: 'flex-end' },
-  degrees: { flexShrink: 0 },
+  degrees: { flexShrink: 0, letterSpacing: -0.4 },
   wind: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   humidity: {
     alignSelf: 'stretch',

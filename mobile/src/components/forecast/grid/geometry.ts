@@ -13,7 +13,7 @@ const MIN_STRIP_WIDTH = 190;
 const MAX_STRIP_WIDTH = 280;
 
 /** The strip's columns. The temperature takes whatever is left. */
-export const STRIP_COLUMNS = { condition: 22, wind: 42, humidity: 34, rain: 38 } as const;
+export const STRIP_COLUMNS = { condition: 20, wind: 42, humidity: 34, rain: 34 } as const;
 
 export const temperatureWidth = (stripWidth: number): number =>
   stripWidth - Object.values<number>(STRIP_COLUMNS).reduce((sum, width) => sum + width);

@@ -32,7 +32,7 @@ export function HourStepper({ view, open, onStep }: HourStepperProps) {
         {format.weekday(date)} night, {format.time(hour.time, offsetAt)}
         {hour.score !== null && (
           <Text variant="figure" tone={scoreStatus(hour.score)}>
-            {` · ${hour.score}`}
+            {`\u00a0·\u00a0${hour.score}`}
           </Text>
         )}
       </Text>

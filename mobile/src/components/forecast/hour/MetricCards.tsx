@@ -1,5 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Term } from '@config/glossary';
 import { colors, layout, spacing } from '@theme';
 import { Card } from '../../Card';
@@ -7,6 +7,8 @@ import { Icon } from '../../Icon';
 import { MetricBlock } from '../../MetricBlock';
 import type { Tone } from '../../Text';
 import { useExplain } from '../Explainer';
+
+const TWO_COLUMNS_FROM = 300;
 
 export interface Metric {
   term: Term;
@@ -20,6 +22,8 @@ export interface Metric {
 /** Cards in two columns, each of which explains its term when tapped. */
 export function MetricCards({ metrics }: { metrics: Metric[] }) {
   const explain = useExplain();
+  const { width, fontScale } = useWindowDimensions();
+  const isOneColumn = width / fontScale < TWO_COLUMNS_FROM;
   return (
     <View style={styles.cards}>
       {metrics.map(({ term, value, tone, ...words }) => (
@@ -28,7 +32,7 @@ export function MetricCards({ metrics }: { metrics: Metric[] }) {
           testID={`metric-${term}`}
           accessibilityHint="Explains the term"
           onPress={() => explain(term)}
-          style={styles.card}>
+          style={[styles.card, isOneColumn && styles.whole]}>
           <MetricBlock
             large
             {...words}
@@ -47,5 +51,6 @@ export function MetricCards({ metrics }: { metrics: Metric[] }) {
 const styles = StyleSheet.create({
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: layout.cardGap },
   card: { flexGrow: 1, flexBasis: '45%', minWidth: 'auto', paddingHorizontal: spacing.md },
+  whole: { flexBasis: '100%' },
   mark: { position: 'absolute', top: 6, right: 6 },
 });
