@@ -44,8 +44,8 @@ describe('each strip row is level with its cell and its time', () => {
     const view = await openForecast(stage, { premium: tier === 'premium', site });
     const { page } = view;
     await expect.poll(async () => worstMisalignment(await stripRows(page))).toBeLessThan(1);
+    await expect.poll(() => stripRows(page)).toHaveLength(rowCount);
     const rows = await stripRows(page);
-    expect(rows).toHaveLength(rowCount);
     expect(rows.map(row => row.time).join(' ')).toContain(neighbours.join(' '));
     await view.screenshot(`strip-${scene}-${tier}`);
 
@@ -145,7 +145,7 @@ test.each([
     };
     await expect.poll(fitsOnScreen).toBe(true);
   }
-  expect((await stripRows(page)).length).toBeGreaterThanOrEqual(strips * 23);
+  await expect.poll(async () => (await stripRows(page)).length).toBeGreaterThanOrEqual(strips * 23);
   expect(await crowdedTexts(page)).toEqual([]);
 
   await enlargeText(page, 1.3);

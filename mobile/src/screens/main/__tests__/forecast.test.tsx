@@ -47,7 +47,7 @@ test('pulling down asks the server to fetch again', async () => {
 test('a link to a night opens that night, with its strip', async () => {
   await renderApp({ server: serverWithForecast(), path: `${FORECAST}?night=2026-11-13` });
   expect(within(await screen.findByTestId('verdict')).getByText('Friday night')).toBeOnTheScreen();
-  expect(screen.getByTestId('strip-2026-11-13T20:00:00.000Z')).toBeOnTheScreen();
+  expect(await screen.findByTestId('strip-2026-11-13T20:00:00.000Z')).toBeOnTheScreen();
   expect(screen.queryByTestId('strip-2026-11-11T20:00:00.000Z')).toBeNull();
 });
 
@@ -82,7 +82,7 @@ test('the moon is drawn lit on the left when it waxes in the south', async () =>
 
 test('an estimate without its inputs reads Unknown', async () => {
   await renderApp({ server: serverWithForecast({ dewPoint: null }), path: MIDNIGHT });
-  await screen.findByTestId('hour-summary');
+  await screen.findByTestId('metric-seeing');
   for (const term of ['seeing', 'dew', 'faintestStar']) {
     expect(within(screen.getByTestId(`metric-${term}`)).getByText('Unknown')).toBeOnTheScreen();
   }
