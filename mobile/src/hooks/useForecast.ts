@@ -10,6 +10,7 @@ import {
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { api } from '@services/http';
+import { USAGE_KEY } from './useFitUsed';
 import { LOCATIONS_KEY } from './useLocations';
 
 // As often as station reports arrive. The server decides when the models are fetched again.
@@ -51,7 +52,7 @@ export function useForecast(locationId: string, site: Coordinates | undefined) {
     onMutate: () => queryClient.cancelQueries({ queryKey: forecastQuery(locationId).queryKey }),
     onSuccess: () => {
       void queryClient.invalidateQueries({ queryKey: LOCATIONS_KEY });
-      void queryClient.invalidateQueries({ queryKey: ['usage'] });
+      void queryClient.invalidateQueries({ queryKey: USAGE_KEY });
     },
   });
 

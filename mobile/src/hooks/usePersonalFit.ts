@@ -1,27 +1,13 @@
-import {
-  fitReplySchema,
-  usageSchema,
-  WEEKLY_FIT_ALLOWANCE,
-  type Hour,
-} from '@stargazing/core/schemas';
-import { toMs } from '@stargazing/core/time';
+import { fitReplySchema, WEEKLY_FIT_ALLOWANCE, type Hour } from '@stargazing/core/schemas';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { api } from '@services/http';
+import { USAGE_KEY, useFitUsed } from './useFitUsed';
 import type { SiteView } from './useSiteView';
 
 export function useIsAllowanceUsedUp({ forecast, now }: SiteView): boolean {
   const isPremium = forecast.tier === 'premium';
-  const { data: usage } = useQuery({
-    queryKey: ['usage'],
-    queryFn: () => api.get('/usage', usageSchema),
-    enabled: isPremium,
-  });
-  return (
-    isPremium &&
-    usage !== undefined &&
-    usage.personalizedUsed >= WEEKLY_FIT_ALLOWANCE &&
-    now < toMs(usage.resetsAt)
-  );
+  const used = useFitUsed(now, { enabled: isPremium });
+  return isPremium && used !== null && used >= WEEKLY_FIT_ALLOWANCE;
 }
 
 /** Asking is what spends the allowance; the server charges once per site, hour and fetch. */
@@ -32,7 +18,7 @@ export function usePersonalFit({ site, forecast }: SiteView, hour: Hour) {
     async queryFn() {
       const body = { locationId: site.id, time: hour.time };
       const { fit, ...usage } = await api.post('/personal-fit', body, fitReplySchema);
-      queryClient.setQueryData(['usage'], usage);
+      queryClient.setQueryData(USAGE_KEY, usage);
       return { fit, personalizedUsed: usage.personalizedUsed };
     },
     staleTime: query => (query.state.data?.fit ? Infinity : 0),

@@ -1,12 +1,12 @@
-import { usageSchema, WEEKLY_FIT_ALLOWANCE } from '@stargazing/core/schemas';
+import { WEEKLY_FIT_ALLOWANCE } from '@stargazing/core/schemas';
 import { toMs } from '@stargazing/core/time';
 import { useQuery } from '@tanstack/react-query';
 import { format as formatDate } from 'date-fns/format';
 import { useState } from 'react';
 import { entitlementQuery, isTestPurchase } from '@services/billing';
-import { api } from '@services/http';
 import { describeError } from '@services/requestError';
 import { useEntitlement } from './useEntitlement';
+import { useFitUsed } from './useFitUsed';
 import { useFormatter } from './useFormatter';
 import { useNow } from './useNow';
 import { usePurchases } from './usePurchases';
@@ -18,15 +18,7 @@ export function useSubscriptionScreen() {
   const { entitlement, isPremium } = useEntitlement();
   const [confirmingEnd, setConfirmingEnd] = useState(false);
   const purchases = usePurchases(() => setConfirmingEnd(false));
-  const { data: usage } = useQuery({
-    queryKey: ['usage'],
-    queryFn: () => api.get('/usage', usageSchema),
-    enabled: isPremium,
-    staleTime: 0,
-  });
-
-  // Once its Monday has passed, a saved count belongs to another week.
-  const used = usage && toMs(usage.resetsAt) > now ? usage.personalizedUsed : null;
+  const used = useFitUsed(now, { enabled: isPremium, staleTime: 0 });
   const consequence = isPremium
     ? 'Premium holds for 72 hours after it was last checked.'
     : entitlement?.tier === 'premium'
