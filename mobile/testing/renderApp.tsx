@@ -1,17 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
-import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { focusManager, QueryClientProvider } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 import { act, cleanup, render, waitFor } from '@testing-library/react-native';
-import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { Linking } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { LINK_PREFIX } from '@config/release';
-import { ProfileContext } from '@hooks/useProfile';
-import { useSessionUpkeep } from '@hooks/useSessionUpkeep';
 import { navigationRef } from '@navigation/navigationRef';
-import { watchConnectivity } from '@services/connectivity';
 import { http } from '@services/http';
 import { queryClient } from '@services/queryClient';
 import { beginSession } from '@services/session';
@@ -67,38 +61,6 @@ export async function forgetEverything() {
   usePreferences.setState(DEFAULT_PREFERENCES);
   queryClient.clear();
   await AsyncStorage.clear();
-}
-
-const Stack = createNativeStackNavigator();
-
-function OneScreen({ component, params }: { component: ComponentType; params?: object }) {
-  useSessionUpkeep();
-  useEffect(watchConnectivity, []);
-  return (
-    <ProfileContext value={useSession(session => session.profile)}>
-      <NavigationContainer ref={navigationRef}>
-        <Stack.Navigator>
-          <Stack.Screen name="UnderTest" component={component} initialParams={params} />
-        </Stack.Navigator>
-      </NavigationContainer>
-    </ProfileContext>
-  );
-}
-
-/** Draws one screen or part, signed in and with real hooks. To follow a move, use `renderApp`. */
-export async function renderScreen(
-  component: ComponentType<never>,
-  { server, params }: { server?: FakeServer; params?: object } = {}
-) {
-  const connected = await connectTo(server);
-  await show(
-    <GestureHandlerRootView>
-      <QueryClientProvider client={queryClient}>
-        <OneScreen component={component as ComponentType} params={params} />
-      </QueryClientProvider>
-    </GestureHandlerRootView>
-  );
-  return connected;
 }
 
 export const currentRoute = () => navigationRef.getCurrentRoute();
