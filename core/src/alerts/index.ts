@@ -4,5 +4,5 @@ export * from './preview';
 export * from './quietHours';
 export { siteHoursOf } from './runs';
 export * from './schemas';
-export * from './showings';
+export * from './plannedNotices';
 export * from './wording';

@@ -1,8 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { OnboardingScreen } from '@screens/auth/OnboardingScreen';
 import { SignInScreen } from '@screens/auth/SignInScreen';
-import { BadLinkScreen } from '@screens/main/BadLinkScreen';
-import { PaywallScreen } from '@screens/main/PaywallScreen';
+import { BadLinkScreen } from '@screens/links/BadLinkScreen';
+import { PaywallScreen } from '@screens/premium/PaywallScreen';
 import { usePreferences } from '@store/preferences';
 import { useSession } from '@store/session';
 import { stackDefaults } from './appearance';

@@ -3,8 +3,8 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { ErrorBoundary } from '@components/ErrorBoundary';
-import { IconButton } from '@components/IconButton';
+import { ErrorBoundary } from '@components/feedback/ErrorBoundary';
+import { IconButton } from '@components/controls/IconButton';
 import { colors, fonts, spacing, typography } from '@theme';
 import { useAppNavigation } from './routes';
 

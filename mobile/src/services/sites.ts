@@ -5,8 +5,8 @@ import {
   type LocationChanges,
   type NewLocation,
 } from '@stargazing/core/schemas';
-import { forecastQuery } from '@hooks/useForecast';
-import { LOCATIONS_KEY } from '@hooks/useLocations';
+import { forecastQuery } from '@hooks/forecast/useForecast';
+import { LOCATIONS_KEY } from '@hooks/sites/useLocations';
 import { api } from './http';
 import { queryClient } from './queryClient';
 import { hasStatus } from './requestError';

@@ -1,4 +1,4 @@
-import { planShowings } from '@stargazing/core/alerts';
+import { planNotices } from '@stargazing/core/alerts';
 import {
   listWaiting,
   markAnnounced,
@@ -33,12 +33,12 @@ export function createSocketSender({ db, bus, clock, people, sockets }: Platform
       .filter(({ id, state }) => state === 'sent' && !heard.has(id))
       .filter(({ id, announced, pushToken }) => pushToken || !announced || newIds.includes(id));
     const now = clock.now();
-    const [showing] = planShowings(unheard.map(toSiteAlert), now, offsetAtIn(profile.timezone));
-    if (showing?.at !== now) {
+    const [planned] = planNotices(unheard.map(toSiteAlert), now, offsetAtIn(profile.timezone));
+    if (planned?.at !== now) {
       return;
     }
-    const ids = showing.alerts.map(alert => alert.id);
-    if (connection.send({ type: 'alert', ...noticeFor(profile, showing.alerts, now) })) {
+    const ids = planned.alerts.map(alert => alert.id);
+    if (connection.send({ type: 'alert', ...noticeFor(profile, planned.alerts, now) })) {
       ids.forEach(id => heard.add(id));
       await markAnnounced(db, session.id, ids);
     }

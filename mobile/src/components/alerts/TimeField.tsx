@@ -2,9 +2,9 @@ import { useState } from 'react';
 import DateTimePicker from 'react-native-modal-datetime-picker';
 import { format } from 'date-fns/format';
 import { minutesOf } from '@stargazing/core/alerts';
-import { SettingsRow } from '@components/SettingsRow';
-import { useFormatter } from '@hooks/useFormatter';
-import { useProfile } from '@hooks/useProfile';
+import { SettingsRow } from '@components/controls/SettingsRow';
+import { useFormatter } from '@hooks/settings/useFormatter';
+import { useProfile } from '@hooks/account/useProfile';
 
 export interface TimeFieldProps {
   label: string;

@@ -1,4 +1,4 @@
-import { SettingsRow } from '@components/SettingsRow';
+import { SettingsRow } from '@components/controls/SettingsRow';
 import { colors, fonts, radii, spacing, touch } from '@theme';
 import type { TimeFieldProps } from './TimeField';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '@components/Badge';
-import { Text } from '@components/Text';
+import { Badge } from '@components/content/Badge';
+import { Text } from '@components/content/Text';
 import { colors, radii, spacing, touch, type Status } from '@theme';
 import { scoreColor } from '@utils/scoreColor';
 

@@ -2,12 +2,12 @@ import { SEND_INTERVAL_RULE, type RoomId } from '@stargazing/core/chat';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { TextInputKeyPressEvent, TextStyle } from 'react-native';
-import { useComposer } from '@hooks/useComposer';
+import { useComposer } from '@hooks/chat/useComposer';
 import { spacing, touch } from '@theme';
-import { Banner } from '../Banner';
-import { IconButton } from '../IconButton';
-import { Text } from '../Text';
-import { Input } from '../TextField';
+import { Banner } from '@components/feedback/Banner';
+import { IconButton } from '@components/controls/IconButton';
+import { Text } from '@components/content/Text';
+import { Input } from '@components/controls/TextField';
 
 const inBrowser = Platform.OS === 'web';
 

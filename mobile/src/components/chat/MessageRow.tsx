@@ -4,14 +4,14 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useProfile } from '@hooks/useProfile';
+import { useProfile } from '@hooks/account/useProfile';
 import { removeUnsent, returnToDraft, setRefusal, type Unsent } from '@store/outbox';
 import { colors, spacing, touch } from '@theme';
-import { Badge } from '../Badge';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import { Badge } from '@components/content/Badge';
+import { Button } from '@components/controls/Button';
+import { Card } from '@components/layout/Card';
+import { IconButton } from '@components/controls/IconButton';
+import { Text } from '@components/content/Text';
 
 interface MessageRowProps {
   message: Message;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { describeError } from '@services/requestError';
-import { Banner } from '../Banner';
-import { Skeleton } from '../Skeleton';
-import { ErrorState } from '../StateViews';
+import { Banner } from '@components/feedback/Banner';
+import { Skeleton } from '@components/feedback/Skeleton';
+import { ErrorState } from '@components/feedback/StateViews';
 
 interface Loadable<Data> {
   data: Data | undefined;

@@ -1,14 +1,14 @@
 import { isMuted, ROOM_TITLES, type ReviewItem } from '@stargazing/core/chat';
 import { StyleSheet, View } from 'react-native';
-import { useFormatter } from '@hooks/useFormatter';
-import type { ReportsScreenModel } from '@hooks/useReportsScreen';
+import { useFormatter } from '@hooks/settings/useFormatter';
+import type { ReportsScreenModel } from '@hooks/chat/useReportsScreen';
 import { spacing } from '@theme';
 import { chatTime, describeReports } from '@utils/chatWording';
-import { Badge } from '../Badge';
-import { Banner } from '../Banner';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { Text } from '../Text';
+import { Badge } from '@components/content/Badge';
+import { Banner } from '@components/feedback/Banner';
+import { Button } from '@components/controls/Button';
+import { Card } from '@components/layout/Card';
+import { Text } from '@components/content/Text';
 
 interface ReviewCardProps {
   item: ReviewItem;

@@ -1,13 +1,13 @@
 import { isStale } from '@stargazing/core/forecast';
 import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet, View } from 'react-native';
-import type { SiteView } from '@hooks/useSiteView';
+import type { SiteView } from '@hooks/forecast/useSiteView';
 import { describeError } from '@services/requestError';
 import { colors, spacing } from '@theme';
 import { siteTimeNote } from '@utils/siteTime';
-import { Banner } from '../Banner';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
+import { Banner } from '@components/feedback/Banner';
+import { Icon } from '@components/content/Icon';
+import { Text } from '@components/content/Text';
 
 interface AgeBannerProps {
   view: SiteView;

@@ -8,7 +8,7 @@ import Split from 'lucide-react-native/icons/split';
 import Wind from 'lucide-react-native/icons/wind';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@theme';
-import { Badge } from '../Badge';
+import { Badge } from '@components/content/Badge';
 
 const ICONS: Record<Caution, LucideIcon> = {
   rain: CloudRain,

@@ -13,7 +13,7 @@ import Snowflake from 'lucide-react-native/icons/snowflake';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sun from 'lucide-react-native/icons/sun';
 import { chartColors, colors } from '@theme';
-import { Icon } from '../Icon';
+import { Icon } from '@components/content/Icon';
 
 type Look = [LucideIcon, string];
 

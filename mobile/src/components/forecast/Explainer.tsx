@@ -3,9 +3,9 @@ import { createContext, use, useCallback, useState, type ReactNode } from 'react
 import { StyleSheet, View } from 'react-native';
 import { GLOSSARY, type Term } from '@config/glossary';
 import { colors, spacing } from '@theme';
-import { Dialog } from '../Dialog';
-import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import { Dialog } from '@components/feedback/Dialog';
+import { IconButton } from '@components/controls/IconButton';
+import { Text } from '@components/content/Text';
 
 const ExplainContext = createContext<(term: Term) => void>(() => {});
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@theme';
-import { Text } from '../Text';
+import { Text } from '@components/content/Text';
 
 interface FactRowProps {
   picture: ReactNode;

@@ -1,10 +1,10 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import type { SiteViewState } from '@hooks/useSiteView';
+import type { SiteViewState } from '@hooks/forecast/useSiteView';
 import { useAppNavigation } from '@navigation/routes';
 import { isUnreachable } from '@services/requestError';
-import { Screen } from '../Screen';
-import { Skeleton } from '../Skeleton';
-import { EmptyState, ErrorState, OfflineState } from '../StateViews';
+import { Screen } from '@components/layout/Screen';
+import { Skeleton } from '@components/feedback/Skeleton';
+import { EmptyState, ErrorState, OfflineState } from '@components/feedback/StateViews';
 
 /** What Forecast and Hour Detail show while they have no forecast. */
 export function ForecastUnavailable({ isGone, error, refresh, refreshing }: SiteViewState) {

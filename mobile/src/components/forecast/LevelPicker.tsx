@@ -1,6 +1,6 @@
-import { useDetailLevel } from '@hooks/useDetailLevel';
+import { useDetailLevel } from '@hooks/forecast/useDetailLevel';
 import { setPreferences } from '@store/preferences';
-import { SegmentedControl } from '../SegmentedControl';
+import { SegmentedControl } from '@components/controls/SegmentedControl';
 
 const LEVELS = [
   { value: 'casual', label: 'Casual' },

@@ -2,8 +2,8 @@ import { MISSING } from '@stargazing/core/format';
 import { StyleSheet } from 'react-native';
 import { radii, spacing, statusTint } from '@theme';
 import { scoreStatus } from '@utils/scoreColor';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { Text } from '@components/content/Text';
+import { Touchable } from '@components/controls/Touchable';
 import { useExplain } from './Explainer';
 
 interface ScoreBoxProps {

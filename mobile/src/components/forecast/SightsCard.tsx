@@ -1,10 +1,10 @@
 import Orbit from 'lucide-react-native/icons/orbit';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import type { DeviceSky } from '@hooks/useNightSky';
+import type { DeviceSky } from '@hooks/forecast/useNightSky';
 import { chartColors, colors } from '@theme';
 import type { Sight } from '@utils/forecast/sights';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
+import { Card } from '@components/layout/Card';
+import { Icon } from '@components/content/Icon';
 import { CardTitle } from './Explainer';
 import { FactRow } from './FactRow';
 import { MoonDisc } from './MoonDisc';

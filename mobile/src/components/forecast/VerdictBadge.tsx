@@ -2,7 +2,7 @@ import type { Verdict } from '@stargazing/core/schemas';
 import { VERDICT_WORDS } from '@stargazing/core/verdict';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { Status } from '@theme';
-import { Badge } from '../Badge';
+import { Badge } from '@components/content/Badge';
 
 const STATUSES: Record<Verdict, Status> = { go: 'good', maybe: 'fair', no: 'poor' };
 

@@ -9,13 +9,13 @@ import type { Hour } from '@stargazing/core/schemas';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import { StyleSheet, View } from 'react-native';
-import type { SiteView } from '@hooks/useSiteView';
+import type { SiteView } from '@hooks/forecast/useSiteView';
 import { colors, spacing } from '@theme';
-import { Badge } from '../Badge';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
-import { MetricBlock } from '../MetricBlock';
-import { Text } from '../Text';
+import { Badge } from '@components/content/Badge';
+import { Card } from '@components/layout/Card';
+import { Icon } from '@components/content/Icon';
+import { MetricBlock } from '@components/content/MetricBlock';
+import { Text } from '@components/content/Text';
 import { ConditionIcon } from './ConditionIcon';
 
 interface WeatherCardProps {

@@ -1,7 +1,7 @@
 import { Linking, StyleSheet } from 'react-native';
 import { touch } from '@theme';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { Text } from '@components/content/Text';
+import { Touchable } from '@components/controls/Touchable';
 
 export function WeatherCredit() {
   return (

@@ -1,8 +1,8 @@
 import { KM_PER_MILE } from '@stargazing/core/format';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@components/Text';
-import { useFormatter } from '@hooks/useFormatter';
-import { useProfile } from '@hooks/useProfile';
+import { Text } from '@components/content/Text';
+import { useFormatter } from '@hooks/settings/useFormatter';
+import { useProfile } from '@hooks/account/useProfile';
 import { colors, radii, spacing } from '@theme';
 import { kmPerPoint, roundNumberBelow, type Viewport } from './viewport';
 

@@ -6,10 +6,10 @@ import { haptics } from '@services/haptics';
 import { colors, radii, spacing, statusTint, touch } from '@theme';
 import { buttonName } from '@utils/buttonName';
 import { BORTLE_CLASSES } from '@utils/sites/bortle';
-import { Dialog } from '../Dialog';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { Dialog } from '@components/feedback/Dialog';
+import { Icon } from '@components/content/Icon';
+import { Text } from '@components/content/Text';
+import { Touchable } from '@components/controls/Touchable';
 
 const UNKNOWN = { value: null, name: 'Not sure', sign: 'Optional. You can set it after a visit.' };
 const CHOICES = [UNKNOWN, ...BORTLE_CLASSES];

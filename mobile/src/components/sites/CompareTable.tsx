@@ -1,15 +1,15 @@
 import { MISSING } from '@stargazing/core/format';
 import Star from 'lucide-react-native/icons/star';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { CompareScreenState } from '@hooks/useCompareScreen';
-import { useFormatter } from '@hooks/useFormatter';
+import type { CompareScreenState } from '@hooks/sites/useCompareScreen';
+import { useFormatter } from '@hooks/settings/useFormatter';
 import { colors, radii, spacing, statusColors, statusTint } from '@theme';
 import { buttonName } from '@utils/buttonName';
 import type { ComparedNight, Outing } from '@utils/sites/comparison';
-import { Card } from '../Card';
+import { Card } from '@components/layout/Card';
 import { verdictStatus, verdictWord } from '../forecast/VerdictBadge';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { Text } from '@components/content/Text';
+import { Touchable } from '@components/controls/Touchable';
 
 const CELL = { minWidth: 52, height: 52, headingHeight: 36 };
 const MAX_FONT_SCALE = 2;

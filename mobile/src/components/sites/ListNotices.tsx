@@ -1,8 +1,8 @@
-import type { SiteSummaries } from '@hooks/useSiteSummaries';
+import type { SiteSummaries } from '@hooks/sites/useSiteSummaries';
 import { describeError } from '@services/requestError';
-import { Banner } from '../Banner';
-import { Skeleton } from '../Skeleton';
-import { ErrorState } from '../StateViews';
+import { Banner } from '@components/feedback/Banner';
+import { Skeleton } from '@components/feedback/Skeleton';
+import { ErrorState } from '@components/feedback/StateViews';
 
 /** What stands in for the list of sites, or above it, while it is loading or cannot be updated. */
 export function ListNotices({ list }: { list: SiteSummaries }) {

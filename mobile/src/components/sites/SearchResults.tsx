@@ -2,13 +2,13 @@ import { formatCoordinates } from '@stargazing/core/places';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { ScrollView, StyleSheet } from 'react-native';
-import type { PlaceSearch } from '@hooks/usePlaceSearch';
+import type { PlaceSearch } from '@hooks/sites/usePlaceSearch';
 import { colors, spacing, touch } from '@theme';
 import type { Spot } from '@utils/sites/spot';
-import { Skeleton } from '../Skeleton';
-import { EmptyState, OfflineState } from '../StateViews';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { Skeleton } from '@components/feedback/Skeleton';
+import { EmptyState, OfflineState } from '@components/feedback/StateViews';
+import { Text } from '@components/content/Text';
+import { Touchable } from '@components/controls/Touchable';
 import { SpotLine } from './SpotLine';
 
 interface SearchResultsProps {

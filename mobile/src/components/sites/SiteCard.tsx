@@ -1,17 +1,17 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { Platform, StyleSheet, View } from 'react-native';
-import { useFormatter } from '@hooks/useFormatter';
+import { useFormatter } from '@hooks/settings/useFormatter';
 import { colors, spacing, touch } from '@theme';
 import { scoreStatus } from '@utils/scoreColor';
 import { wordRow, type ListState } from '@utils/sites/rowWording';
 import type { SiteSummary } from '@utils/sites/summary';
-import { Card } from '../Card';
+import { Card } from '@components/layout/Card';
 import { VerdictBadge } from '../forecast/VerdictBadge';
-import { Icon } from '../Icon';
-import { IconButton } from '../IconButton';
-import { MetricBlock } from '../MetricBlock';
-import { Text } from '../Text';
+import { Icon } from '@components/content/Icon';
+import { IconButton } from '@components/controls/IconButton';
+import { MetricBlock } from '@components/content/MetricBlock';
+import { Text } from '@components/content/Text';
 
 interface SiteCardProps {
   summary: SiteSummary;

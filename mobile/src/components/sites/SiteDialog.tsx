@@ -3,9 +3,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ComponentProps } from 'react';
-import { useSiteDialog, type SiteRequest, type SiteStep } from '@hooks/useSiteDialog';
-import { Dialog } from '../Dialog';
-import { TextField } from '../TextField';
+import { useSiteDialog, type SiteRequest, type SiteStep } from '@hooks/sites/useSiteDialog';
+import { Dialog } from '@components/feedback/Dialog';
+import { TextField } from '@components/controls/TextField';
 
 type Content = Omit<ComponentProps<typeof Dialog>, 'visible' | 'onClose'>;
 

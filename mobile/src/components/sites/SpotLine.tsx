@@ -3,8 +3,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@theme';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
+import { Icon } from '@components/content/Icon';
+import { Text } from '@components/content/Text';
 
 interface SpotLineProps {
   title: string;

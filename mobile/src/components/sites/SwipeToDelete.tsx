@@ -5,8 +5,8 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { haptics } from '@services/haptics';
 import { colors, radii, spacing, statusTint } from '@theme';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
+import { Icon } from '@components/content/Icon';
+import { Text } from '@components/content/Text';
 
 const ACTION_WIDTH = 96;
 

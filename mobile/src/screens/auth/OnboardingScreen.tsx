@@ -1,18 +1,18 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { Button } from '@components/Button';
-import { IconButton } from '@components/IconButton';
+import { Button } from '@components/controls/Button';
+import { IconButton } from '@components/controls/IconButton';
 import {
   AlertPicture,
   ChatPicture,
   PositionPicture,
   ScorePicture,
-} from '@components/OnboardingPictures';
-import { Screen } from '@components/Screen';
-import { Text } from '@components/Text';
+} from '@components/account/OnboardingPictures';
+import { Screen } from '@components/layout/Screen';
+import { Text } from '@components/content/Text';
 import { APP_NAME } from '@config/release';
-import { useOnboardingScreen } from '@hooks/useOnboardingScreen';
+import { useOnboardingScreen } from '@hooks/account/useOnboardingScreen';
 import { colors, layout, radii, spacing, touch } from '@theme';
 
 const PANELS = [

@@ -3,14 +3,19 @@ import type { LucideIcon } from 'lucide-react-native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '@components/Banner';
-import { Button } from '@components/Button';
-import { Emblem } from '@components/Emblem';
-import { Screen } from '@components/Screen';
-import { Text } from '@components/Text';
-import { TextField } from '@components/TextField';
+import { Banner } from '@components/feedback/Banner';
+import { Button } from '@components/controls/Button';
+import { Emblem } from '@components/content/Emblem';
+import { Screen } from '@components/layout/Screen';
+import { Text } from '@components/content/Text';
+import { TextField } from '@components/controls/TextField';
 import { APP_NAME } from '@config/release';
-import { useCodeStep, useEmailStep, useNameStep, useSignInScreen } from '@hooks/useSignInScreen';
+import {
+  useCodeStep,
+  useEmailStep,
+  useNameStep,
+  useSignInScreen,
+} from '@hooks/account/useSignInScreen';
 import { signOut } from '@services/account';
 import { fonts, layout, spacing, typography } from '@theme';
 

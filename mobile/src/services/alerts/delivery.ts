@@ -1,6 +1,6 @@
 import { nanoid } from 'nanoid/non-secure';
 import { AppState } from 'react-native';
-import { composeNotice, planShowings, type Showing } from '@stargazing/core/alerts';
+import { composeNotice, planNotices, type PlannedNotice } from '@stargazing/core/alerts';
 import { createFormatter } from '@stargazing/core/format';
 import type { Profile } from '@stargazing/core/schemas';
 import { DAY_MS, toMs } from '@stargazing/core/time';
@@ -16,15 +16,15 @@ import type { DeviceNotice } from './notifierTypes';
 // Longer than a night's window can still move.
 const REMEMBER_SHOWN_MS = 3 * DAY_MS;
 
-const windowEnds = ({ alerts }: Showing) =>
+const windowEnds = ({ alerts }: PlannedNotice) =>
   Object.fromEntries(alerts.map(alert => [alert.id, toMs(alert.window.end)]));
 
 /** Worded for the moment at which it will be shown. */
-function noticeOf(showing: Showing, profile: Profile): DeviceNotice {
-  const reader = { format: createFormatter(profile), offsetAt: phoneOffsetAt, now: showing.at };
-  const { title, body } = composeNotice(showing.alerts, reader);
-  const [{ id, locationId, window }] = showing.alerts;
-  const endsAt = Math.max(...Object.values(windowEnds(showing)));
+function noticeOf(planned: PlannedNotice, profile: Profile): DeviceNotice {
+  const reader = { format: createFormatter(profile), offsetAt: phoneOffsetAt, now: planned.at };
+  const { title, body } = composeNotice(planned.alerts, reader);
+  const [{ id, locationId, window }] = planned.alerts;
+  const endsAt = Math.max(...Object.values(windowEnds(planned)));
   return { id, title, body, endsAt, target: { locationId, night: window.night } };
 }
 
@@ -70,14 +70,14 @@ async function collect(): Promise<number | null> {
 
   const now = Date.now();
   const unseen = alerts.filter(alert => !(alert.id in ledger.shown));
-  const showings = planShowings(unseen, now, phoneOffsetAt);
-  for (const showing of showings) {
-    const notice = noticeOf(showing, profile);
-    if (showing.at <= Date.now()) {
-      Object.assign(ledger.shown, (await present(notice, isAllowed)) && windowEnds(showing));
+  const plannedNotices = planNotices(unseen, now, phoneOffsetAt);
+  for (const planned of plannedNotices) {
+    const notice = noticeOf(planned, profile);
+    if (planned.at <= Date.now()) {
+      Object.assign(ledger.shown, (await present(notice, isAllowed)) && windowEnds(planned));
     } else if (isAllowed) {
-      await notifier.schedule(notice, showing.at);
-      ledger.scheduled.push({ id: notice.id, at: showing.at, alerts: windowEnds(showing) });
+      await notifier.schedule(notice, planned.at);
+      ledger.scheduled.push({ id: notice.id, at: planned.at, alerts: windowEnds(planned) });
     }
     await writeLedger(ledger);
   }
@@ -90,7 +90,7 @@ async function collect(): Promise<number | null> {
     await registerDevice(nanoid());
     await writeLedger({ ...ledger, registered: true });
   }
-  return showings.find(showing => showing.at > now)?.at ?? null;
+  return plannedNotices.find(planned => planned.at > now)?.at ?? null;
 }
 
 let lastTurn: Promise<unknown> = Promise.resolve();

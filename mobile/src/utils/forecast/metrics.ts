@@ -11,7 +11,7 @@ import { capitalised, figure } from '@stargazing/core/format';
 import type { Darkness, Hour } from '@stargazing/core/schemas';
 import { GUST_CAUTION } from '@stargazing/core/verdict';
 import type { Metric } from '@components/forecast/hour/MetricCards';
-import type { SiteView } from '@hooks/useSiteView';
+import type { SiteView } from '@hooks/forecast/useSiteView';
 
 const RATING_TONES = {
   excellent: 'good',

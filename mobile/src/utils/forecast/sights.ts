@@ -11,8 +11,8 @@ import {
   type Span,
 } from '@stargazing/core/time';
 import { describePosition, milkyWayChance } from '@stargazing/core/verdict';
-import type { DeviceSky } from '@hooks/useNightSky';
-import type { SiteView } from '@hooks/useSiteView';
+import type { DeviceSky } from '@hooks/forecast/useNightSky';
+import type { SiteView } from '@hooks/forecast/useSiteView';
 
 export interface Sight {
   kind: 'moon' | 'planet' | 'milky-way';

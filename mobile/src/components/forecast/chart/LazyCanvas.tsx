@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors } from '@theme';
-import { Text } from '../../Text';
+import { Text } from '@components/content/Text';
 import { CHART_HEIGHT, type ChartShapes } from './chartShapes';
 import { loadCanvas } from './loadCanvas';
 

@@ -4,14 +4,14 @@ import { spanHolds, toMs } from '@stargazing/core/time';
 import { useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import type { DeviceSky } from '@hooks/useNightSky';
-import type { SiteView } from '@hooks/useSiteView';
+import type { DeviceSky } from '@hooks/forecast/useNightSky';
+import type { SiteView } from '@hooks/forecast/useSiteView';
 import { chartColors, colors, radii, spacing, tint } from '@theme';
-import { Card } from '../../Card';
-import { Text } from '../../Text';
+import { Card } from '@components/layout/Card';
+import { Text } from '@components/content/Text';
 import { CardTitle } from '../Explainer';
 import { GridText } from '../grid/GridText';
-import { Key, KeyEntry } from '../Key';
+import { Legend, LegendEntry } from '../Legend';
 import { CHART_HEIGHT, CHART_TICKS, chartCells, chartShapes, LINES, yOf } from './chartShapes';
 import { LazyCanvas } from './LazyCanvas';
 
@@ -106,9 +106,9 @@ export function NightChartCard({ view, night, sky, marked, onPick }: NightChartC
       {cells.some(cell => cell.score === null) && (
         <Text tone="faint">Where the lines stop, there is no cloud forecast.</Text>
       )}
-      <Key>
+      <Legend>
         {Object.values(LINES).map(({ label, colour, width: stroke, dash }) => (
-          <KeyEntry
+          <LegendEntry
             key={label}
             label={label}
             mark={
@@ -127,8 +127,8 @@ export function NightChartCard({ view, night, sky, marked, onPick }: NightChartC
             }
           />
         ))}
-        <KeyEntry mark={<View style={styles.twilight} />} label="Twilight" />
-      </Key>
+        <LegendEntry mark={<View style={styles.twilight} />} label="Twilight" />
+      </Legend>
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import { cellSpan, weatherOf } from '@stargazing/core/forecast';
 import type { Cell, CloudLevel, Tier } from '@stargazing/core/schemas';
 import { HOUR_MS, overlapOf, type Span } from '@stargazing/core/time';
 import { area, curveMonotoneX, line } from 'd3-shape';
-import type { DeviceSky } from '@hooks/useNightSky';
+import type { DeviceSky } from '@hooks/forecast/useNightSky';
 import { chartColors } from '@theme';
 
 export const CHART_HEIGHT = 156;

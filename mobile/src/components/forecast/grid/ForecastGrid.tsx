@@ -1,7 +1,7 @@
 import type { Night } from '@stargazing/core/schemas';
 import { Fragment } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
-import type { SiteView } from '@hooks/useSiteView';
+import type { SiteView } from '@hooks/forecast/useSiteView';
 import { colors, spacing } from '@theme';
 import { CELL_GAP, TIME_WIDTH } from './geometry';
 import { LockedHeading, NightHeading, StripHeading } from './NightHeading';

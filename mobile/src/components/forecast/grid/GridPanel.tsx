@@ -4,12 +4,12 @@ import type { ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { chartColors, layout, spacing } from '@theme';
-import { Card } from '../../Card';
-import { Icon } from '../../Icon';
-import { Text } from '../../Text';
+import { Card } from '@components/layout/Card';
+import { Icon } from '@components/content/Icon';
+import { Text } from '@components/content/Text';
 import { WeatherCredit } from '../WeatherCredit';
 import { ForecastGrid } from './ForecastGrid';
-import { ScoreKey, StripKey } from './GridKey';
+import { ScoreKey, StripKey } from './GridLegend';
 
 export const GRID_MAX_WIDTH = 1280;
 

@@ -1,4 +1,4 @@
-import { Text, type TextProps } from '../../Text';
+import { Text, type TextProps } from '@components/content/Text';
 import { MAX_TEXT_SCALE } from './geometry';
 
 export function GridText(props: TextProps) {

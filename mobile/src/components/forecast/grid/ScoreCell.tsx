@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, statusColors, statusTint } from '@theme';
 import { buttonName } from '@utils/buttonName';
 import { scoreStatus } from '@utils/scoreColor';
-import { Icon } from '../../Icon';
-import { Touchable } from '../../Touchable';
+import { Icon } from '@components/content/Icon';
+import { Touchable } from '@components/controls/Touchable';
 import { CELL_GAP, CELL_SIZE } from './geometry';
 import { GridText } from './GridText';
 

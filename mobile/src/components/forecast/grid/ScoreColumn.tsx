@@ -9,8 +9,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '@theme';
 import { speakCell } from '@utils/forecast/speech';
-import { Icon } from '../../Icon';
-import { Touchable } from '../../Touchable';
+import { Icon } from '@components/content/Icon';
+import { Touchable } from '@components/controls/Touchable';
 import { COLUMN_WIDTH } from './geometry';
 import { cellStyles, ScoreCell } from './ScoreCell';
 

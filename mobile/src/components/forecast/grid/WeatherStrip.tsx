@@ -4,7 +4,7 @@ import type { Cell, Tier } from '@stargazing/core/schemas';
 import type { OffsetAt } from '@stargazing/core/time';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useHasPainted } from '@hooks/useHasPainted';
+import { useHasPainted } from '@hooks/common/useHasPainted';
 import { ROW_HEIGHT, STRIP_COLUMNS, temperatureWidth } from './geometry';
 import { StripRow, TEMPERATURE_FIGURE_WIDTH } from './StripRow';
 import { TemperatureLine } from './TemperatureLine';

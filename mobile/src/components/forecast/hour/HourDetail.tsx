@@ -1,10 +1,10 @@
 import { conditionOf } from '@stargazing/core/estimates';
 import { isDark } from '@stargazing/core/scoring';
-import { useDetailLevel } from '@hooks/useDetailLevel';
-import { useHasPainted } from '@hooks/useHasPainted';
-import type { OpenHour } from '@hooks/useHourDetailScreen';
-import { useNightSky } from '@hooks/useNightSky';
-import type { SiteView } from '@hooks/useSiteView';
+import { useDetailLevel } from '@hooks/forecast/useDetailLevel';
+import { useHasPainted } from '@hooks/common/useHasPainted';
+import type { OpenHour } from '@hooks/forecast/useHourDetailScreen';
+import { useNightSky } from '@hooks/forecast/useNightSky';
+import type { SiteView } from '@hooks/forecast/useSiteView';
 import { conditionMetrics, estimateMetrics, imagingMetrics } from '@utils/forecast/metrics';
 import { sightsOfHour } from '@utils/forecast/sights';
 import { NightChartCard } from '../chart/NightChartCard';

@@ -2,12 +2,12 @@ import type { Cell } from '@stargazing/core/schemas';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
-import type { OpenHour } from '@hooks/useHourDetailScreen';
-import type { SiteView } from '@hooks/useSiteView';
+import type { OpenHour } from '@hooks/forecast/useHourDetailScreen';
+import type { SiteView } from '@hooks/forecast/useSiteView';
 import { spacing } from '@theme';
 import { scoreStatus } from '@utils/scoreColor';
-import { IconButton } from '../../IconButton';
-import { Text } from '../../Text';
+import { IconButton } from '@components/controls/IconButton';
+import { Text } from '@components/content/Text';
 
 interface HourStepperProps {
   view: SiteView;

@@ -3,13 +3,13 @@ import { isDark, scoreBand } from '@stargazing/core/scoring';
 import { HOUR_MS, toMs } from '@stargazing/core/time';
 import { describeHour, judgeHour } from '@stargazing/core/verdict';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
-import type { OpenHour } from '@hooks/useHourDetailScreen';
-import type { SiteView } from '@hooks/useSiteView';
-import { Badge } from '../../Badge';
-import { Card } from '../../Card';
-import { Text } from '../../Text';
+import type { OpenHour } from '@hooks/forecast/useHourDetailScreen';
+import type { SiteView } from '@hooks/forecast/useSiteView';
+import { Badge } from '@components/content/Badge';
+import { Card } from '@components/layout/Card';
+import { Text } from '@components/content/Text';
 import { CautionBadges } from '../CautionBadges';
-import { Lead } from '../Lead';
+import { HeadlineWithScore } from '../HeadlineWithScore';
 import { PersonalFitLine } from './PersonalFitLine';
 
 export function HourSummaryCard({ view, open }: { view: SiteView; open: OpenHour }) {
@@ -26,7 +26,7 @@ export function HourSummaryCard({ view, open }: { view: SiteView; open: OpenHour
 
   return (
     <Card testID="hour-summary">
-      <Lead
+      <HeadlineWithScore
         overline={notes.filter(Boolean).join(' · ')}
         sentence={describeHour(judged)}
         score={hour.score}
@@ -34,7 +34,7 @@ export function HourSummaryCard({ view, open }: { view: SiteView; open: OpenHour
         <Text variant="section" tone="strong">
           {format.timeRange(span, offsetAt)}
         </Text>
-      </Lead>
+      </HeadlineWithScore>
       {cell?.block && (
         <Text variant="caption" tone="faint">
           The best hour of {format.timeRange(cellSpan(cell, forecast.tier), offsetAt)}

@@ -2,10 +2,10 @@ import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Term } from '@config/glossary';
 import { colors, layout, spacing } from '@theme';
-import { Card } from '../../Card';
-import { Icon } from '../../Icon';
-import { MetricBlock } from '../../MetricBlock';
-import type { Tone } from '../../Text';
+import { Card } from '@components/layout/Card';
+import { Icon } from '@components/content/Icon';
+import { MetricBlock } from '@components/content/MetricBlock';
+import type { Tone } from '@components/content/Text';
 import { useExplain } from '../Explainer';
 
 const TWO_COLUMNS_FROM = 300;

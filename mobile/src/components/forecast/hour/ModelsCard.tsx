@@ -3,9 +3,9 @@ import type { Formatter } from '@stargazing/core/format';
 import { CLOUD_MODELS, type Hour } from '@stargazing/core/schemas';
 import { StyleSheet, View } from 'react-native';
 import { chartColors, colors, radii, spacing, tint, type Status } from '@theme';
-import { Badge } from '../../Badge';
-import { Card } from '../../Card';
-import { Text } from '../../Text';
+import { Badge } from '@components/content/Badge';
+import { Card } from '@components/layout/Card';
+import { Text } from '@components/content/Text';
 import { CardTitle } from '../Explainer';
 
 /** Top down, as in the sky. `at` is the position in a model's cloud values. */

@@ -1,11 +1,11 @@
 import type { Formatter } from '@stargazing/core/format';
 import { WEEKLY_FIT_ALLOWANCE, type Fit, type Hour } from '@stargazing/core/schemas';
 import { StyleSheet, View } from 'react-native';
-import { usePersonalFit } from '@hooks/usePersonalFit';
-import type { SiteView } from '@hooks/useSiteView';
+import { usePersonalFit } from '@hooks/premium/usePersonalFit';
+import type { SiteView } from '@hooks/forecast/useSiteView';
 import { describeError, isUnreachable } from '@services/requestError';
 import { colors, spacing } from '@theme';
-import { Text } from '../../Text';
+import { Text } from '@components/content/Text';
 
 export const FIT_RESUMES = 'Personal fit resumes Monday';
 

@@ -4,8 +4,8 @@ import { dewMarginOf, scoreSteps, type ScoreStep } from '@stargazing/core/scorin
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, tint } from '@theme';
 import { scoreColor, scoreStatus } from '@utils/scoreColor';
-import { Card } from '../../Card';
-import { Text } from '../../Text';
+import { Card } from '@components/layout/Card';
+import { Text } from '@components/content/Text';
 import { CardTitle } from '../Explainer';
 
 function describeStep({ factor, inputMissing }: ScoreStep, hour: Hour, format: Formatter) {

@@ -1,8 +1,8 @@
 import type { Location } from '@stargazing/core/schemas';
 import { useAppNavigation } from '@navigation/routes';
-import { Button } from '../../Button';
-import { Card } from '../../Card';
-import { Text } from '../../Text';
+import { Button } from '@components/controls/Button';
+import { Card } from '@components/layout/Card';
+import { Text } from '@components/content/Text';
 import { CardTitle } from '../Explainer';
 
 /** The site's horizon note, and the invitation to give it a Bortle class. */

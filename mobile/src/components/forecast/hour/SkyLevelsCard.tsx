@@ -3,8 +3,8 @@ import type { CloudLevel, Hour } from '@stargazing/core/schemas';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { chartColors, colors, radii, spacing } from '@theme';
-import { Card } from '../../Card';
-import { Text } from '../../Text';
+import { Card } from '@components/layout/Card';
+import { Text } from '@components/content/Text';
 import { CardTitle } from '../Explainer';
 
 const SLOTS = 10;

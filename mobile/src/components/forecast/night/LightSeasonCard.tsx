@@ -1,10 +1,10 @@
 import { nextDarkNight } from '@stargazing/core/sky';
 import Sun from 'lucide-react-native/icons/sun';
 import { useMemo } from 'react';
-import type { SiteView } from '@hooks/useSiteView';
+import type { SiteView } from '@hooks/forecast/useSiteView';
 import { chartColors } from '@theme';
-import { Card } from '../../Card';
-import { Icon } from '../../Icon';
+import { Card } from '@components/layout/Card';
+import { Icon } from '@components/content/Icon';
 import { FactRow } from '../FactRow';
 
 export function LightSeasonCard({ view, from }: { view: SiteView; from: number }) {

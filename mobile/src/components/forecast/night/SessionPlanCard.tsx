@@ -4,11 +4,11 @@ import { describeDew } from '@stargazing/core/verdict';
 import Camera from 'lucide-react-native/icons/camera';
 import Droplets from 'lucide-react-native/icons/droplets';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import type { DeviceSky } from '@hooks/useNightSky';
-import type { SiteView } from '@hooks/useSiteView';
+import type { DeviceSky } from '@hooks/forecast/useNightSky';
+import type { SiteView } from '@hooks/forecast/useSiteView';
 import { chartColors, colors } from '@theme';
-import { Card } from '../../Card';
-import { Icon } from '../../Icon';
+import { Card } from '@components/layout/Card';
+import { Icon } from '@components/content/Icon';
 import { CardTitle } from '../Explainer';
 import { FactRow } from '../FactRow';
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { useDetailLevel } from '@hooks/useDetailLevel';
-import type { DeviceSky } from '@hooks/useNightSky';
-import type { SiteView } from '@hooks/useSiteView';
+import { useDetailLevel } from '@hooks/forecast/useDetailLevel';
+import type { DeviceSky } from '@hooks/forecast/useNightSky';
+import type { SiteView } from '@hooks/forecast/useSiteView';
 import { spacing } from '@theme';
-import { Card } from '../../Card';
-import { Text } from '../../Text';
+import { Card } from '@components/layout/Card';
+import { Text } from '@components/content/Text';
 import { useExplain } from '../Explainer';
 import { MoonDisc } from '../MoonDisc';
 

@@ -5,16 +5,16 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
-import type { DeviceSky } from '@hooks/useNightSky';
-import type { SiteView } from '@hooks/useSiteView';
+import type { DeviceSky } from '@hooks/forecast/useNightSky';
+import type { SiteView } from '@hooks/forecast/useSiteView';
 import { colors, spacing, touch } from '@theme';
-import { Card } from '../../Card';
-import { Icon } from '../../Icon';
-import { Text } from '../../Text';
-import { Touchable } from '../../Touchable';
+import { Card } from '@components/layout/Card';
+import { Icon } from '@components/content/Icon';
+import { Text } from '@components/content/Text';
+import { Touchable } from '@components/controls/Touchable';
 import { CautionBadges } from '../CautionBadges';
 import { useExplain } from '../Explainer';
-import { Lead } from '../Lead';
+import { HeadlineWithScore } from '../HeadlineWithScore';
 import { verdictStatus, verdictWord } from '../VerdictBadge';
 
 interface VerdictCardProps {
@@ -60,7 +60,7 @@ export function VerdictCard({ view, night, sky, onChoose }: VerdictCardProps) {
 
   return (
     <Card testID="verdict" style={styles.card}>
-      <Lead
+      <HeadlineWithScore
         overline={format.nightName(night.date, tonight)}
         sentence={night.hasGaps ? `${reason} Some hours have no data.` : reason}
         score={night.bestScore}
@@ -73,7 +73,7 @@ export function VerdictCard({ view, night, sky, onChoose }: VerdictCardProps) {
             {format.timeRange(night.window, offsetAt)}
           </Text>
         )}
-      </Lead>
+      </HeadlineWithScore>
       <CautionBadges cautions={night.cautions} />
       {night.date >= outlookFrom && (
         <LinkLine words="Outlook only" icon={Info} onPress={() => explain('outlook')} />

@@ -1,11 +1,11 @@
 import { MISSING } from '@stargazing/core/format';
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, View } from 'react-native';
-import type { SiteView } from '@hooks/useSiteView';
+import type { SiteView } from '@hooks/forecast/useSiteView';
 import { colors, radii, spacing, touch } from '@theme';
 import { buttonName } from '@utils/buttonName';
-import { Icon } from '../../Icon';
-import { Touchable } from '../../Touchable';
+import { Icon } from '@components/content/Icon';
+import { Touchable } from '@components/controls/Touchable';
 import { GridText } from '../grid/GridText';
 import { verdictStatus, verdictWord } from '../VerdictBadge';
 

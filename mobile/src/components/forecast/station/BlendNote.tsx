@@ -2,9 +2,9 @@ import type { Station } from '@stargazing/core/schemas';
 import { isDark } from '@stargazing/core/scoring';
 import { describeBlend, describeBlindSpot, describeWhyNotBlended } from '@stargazing/core/stations';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
-import type { SiteView } from '@hooks/useSiteView';
-import { Banner } from '../../Banner';
-import { Text } from '../../Text';
+import type { SiteView } from '@hooks/forecast/useSiteView';
+import { Banner } from '@components/feedback/Banner';
+import { Text } from '@components/content/Text';
 
 interface BlendNoteProps {
   view: SiteView;

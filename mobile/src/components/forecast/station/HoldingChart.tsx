@@ -1,10 +1,10 @@
 import type { CloudCheck } from '@stargazing/core/schemas';
 import { describeCloudChecks } from '@stargazing/core/stations';
 import { StyleSheet, View } from 'react-native';
-import type { SiteView } from '@hooks/useSiteView';
+import type { SiteView } from '@hooks/forecast/useSiteView';
 import { colors, spacing } from '@theme';
-import { Text } from '../../Text';
-import { Key, KeyEntry } from '../Key';
+import { Text } from '@components/content/Text';
+import { Legend, LegendEntry } from '../Legend';
 
 const CHART_HEIGHT = 48;
 
@@ -46,11 +46,14 @@ export function HoldingChart({ view, checks }: { view: SiteView; checks: CloudCh
               </View>
             ))}
           </View>
-          <Key>
-            <KeyEntry mark={<View style={[styles.swatch, styles.seen]} />} label="Cloud seen" />
-            <KeyEntry mark={<View style={[styles.swatch, styles.expected]} />} label="Forecast" />
-            <KeyEntry label="Top line: 100%" />
-          </Key>
+          <Legend>
+            <LegendEntry mark={<View style={[styles.swatch, styles.seen]} />} label="Cloud seen" />
+            <LegendEntry
+              mark={<View style={[styles.swatch, styles.expected]} />}
+              label="Forecast"
+            />
+            <LegendEntry label="Top line: 100%" />
+          </Legend>
         </>
       )}
     </View>

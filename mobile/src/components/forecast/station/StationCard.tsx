@@ -4,11 +4,11 @@ import {
   describeWhereabouts,
 } from '@stargazing/core/stations';
 import { StyleSheet, View } from 'react-native';
-import { useDetailLevel } from '@hooks/useDetailLevel';
-import type { SiteView } from '@hooks/useSiteView';
+import { useDetailLevel } from '@hooks/forecast/useDetailLevel';
+import type { SiteView } from '@hooks/forecast/useSiteView';
 import { colors, radii, spacing } from '@theme';
-import { Card } from '../../Card';
-import { Text } from '../../Text';
+import { Card } from '@components/layout/Card';
+import { Text } from '@components/content/Text';
 import { CardTitle } from '../Explainer';
 import { BlendNote } from './BlendNote';
 import { HoldingChart } from './HoldingChart';

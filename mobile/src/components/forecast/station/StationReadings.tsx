@@ -2,7 +2,7 @@ import type { Formatter } from '@stargazing/core/format';
 import type { Station } from '@stargazing/core/schemas';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@theme';
-import { MetricBlock } from '../../MetricBlock';
+import { MetricBlock } from '@components/content/MetricBlock';
 
 export function StationReadings({ station, format }: { station: Station; format: Formatter }) {
   const { windSpeed, windGust, windDirection, visibility } = station;

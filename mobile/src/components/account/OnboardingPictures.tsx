@@ -1,0 +1,140 @@
+import Bell from 'lucide-react-native/icons/bell';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing, tint } from '@theme';
+import { scoreColor } from '@utils/scoreColor';
+import { Badge } from '@components/content/Badge';
+import { Card } from '@components/layout/Card';
+import { Emblem } from '@components/content/Emblem';
+import { Text } from '@components/content/Text';
+
+const NIGHTS = [
+  { name: 'Tonight', verdict: 'Go', status: 'good', scores: [74, 92, 86] },
+  { name: 'Friday', verdict: 'Maybe', status: 'fair', scores: [31, 52, 66] },
+  { name: 'Saturday', verdict: 'No', status: 'poor', scores: [24, 9, 12] },
+] as const;
+
+export function ScorePicture() {
+  return (
+    <Card style={styles.row}>
+      {NIGHTS.map(({ name, verdict, status, scores }) => (
+        <View key={name} style={styles.night}>
+          <Text variant="captionStrong" tone="strong" align="center">
+            {name}
+          </Text>
+          {scores.map(score => (
+            <View key={score} style={[styles.cell, { backgroundColor: scoreColor(score) }]}>
+              <Text variant="figure" tone="onStatus" align="center">
+                {score}
+              </Text>
+            </View>
+          ))}
+          <Badge label={verdict} status={status} style={styles.centred} />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const EVENING = [14, 26, 48, 78, 90, 94, 84, 55, 30];
+const ALERT_LEVEL = 75;
+
+export function AlertPicture() {
+  return (
+    <View style={styles.stack}>
+      <Card style={[styles.row, styles.notice]}>
+        <Emblem icon={Bell} status="good" size={40} />
+        <View style={styles.fill}>
+          <Text variant="bodyStrong" tone="strong">
+            Clear tonight at Ridge
+          </Text>
+          <Text variant="caption" tone="soft">
+            4 good hours, peaking at 94
+          </Text>
+        </View>
+      </Card>
+      <Card>
+        <View style={styles.bars}>
+          {EVENING.map(score => (
+            <View
+              key={score}
+              style={[styles.bar, { height: score }, score >= ALERT_LEVEL && styles.goodBar]}
+            />
+          ))}
+          <View style={styles.level}>
+            <Text variant="caption" tone="accent">
+              Your level
+            </Text>
+          </View>
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+const TALK = [
+  { own: true, text: 'First telescope! What should I look at?' },
+  { own: false, text: 'The Moon, then Saturn.' },
+  { own: true, text: 'I can see the rings!' },
+];
+
+export function ChatPicture() {
+  return (
+    <Card>
+      <Badge label="Beginners" status="accent" />
+      {TALK.map(({ own, text }) => (
+        <View key={text} style={[styles.bubble, own && styles.ownBubble]}>
+          <Text tone="strong">{text}</Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+export function PositionPicture() {
+  return (
+    <View style={[styles.ring, styles.centred]}>
+      <View style={styles.ring}>
+        <Emblem icon={LocateFixed} size={88} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  centred: { alignSelf: 'center' },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  stack: { gap: spacing.md },
+  night: { flex: 1, gap: spacing.sm },
+  cell: { paddingVertical: spacing.sm, borderRadius: radii.control },
+  notice: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  bars: { height: 100, flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
+  bar: { flex: 1, borderRadius: radii.bar, backgroundColor: colors.raised },
+  goodBar: { backgroundColor: colors.good },
+  level: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: ALERT_LEVEL,
+    paddingBottom: 2,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.accentText,
+  },
+  bubble: {
+    alignSelf: 'flex-start',
+    maxWidth: '88%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.panel,
+    backgroundColor: colors.muted,
+  },
+  ownBubble: { alignSelf: 'flex-end', backgroundColor: colors.button },
+  ring: {
+    padding: spacing.xxl,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: tint(colors.accent, 0.4),
+    backgroundColor: tint(colors.accent, 0.06),
+  },
+});

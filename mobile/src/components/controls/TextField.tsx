@@ -1,0 +1,109 @@
+import { useState, type Ref } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { colors, radii, spacing, touch, typography } from '@theme';
+import { Text } from '@components/content/Text';
+
+export interface InputProps extends TextInputProps {
+  label: string;
+  /** Keeps the label for screen readers only. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+/** A labelled input whose value the caller holds. In a form, use `TextField`. */
+export function Input({ label, hideLabel, hint, error, style, ...props }: InputProps) {
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={styles.field}>
+      {!hideLabel && (
+        <Text variant="label" tone="soft" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        keyboardAppearance="dark"
+        placeholderTextColor={colors.textFaint}
+        selectionColor={colors.accent}
+        {...props}
+        onFocus={event => {
+          setFocused(true);
+          props.onFocus?.(event);
+        }}
+        onBlur={event => {
+          setFocused(false);
+          props.onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          focused && styles.focused,
+          Boolean(error) && styles.invalid,
+          style,
+        ]}
+      />
+      {error ? (
+        <Text role="alert" aria-live="assertive" variant="label" tone="poor">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="caption" tone="soft">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+interface TextFieldProps<Values extends FieldValues, Parsed> extends InputProps {
+  control: Control<Values, unknown, Parsed>;
+  name: FieldPath<Values>;
+}
+
+export function TextField<Values extends FieldValues, Parsed>({
+  control,
+  name,
+  onChangeText,
+  ...props
+}: TextFieldProps<Values, Parsed>) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Input
+      {...props}
+      ref={field.ref}
+      value={field.value ?? ''}
+      error={fieldState.error?.message ?? props.error}
+      onBlur={field.onBlur}
+      onChangeText={text => {
+        field.onChange(text);
+        onChangeText?.(text);
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  input: {
+    fontFamily: typography.large.fontFamily,
+    fontSize: typography.large.fontSize,
+    minHeight: touch.button,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.md,
+    color: colors.textStrong,
+    backgroundColor: colors.surface,
+    borderColor: colors.control,
+    borderWidth: 1,
+    borderRadius: radii.control,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 2 * touch.target, textAlignVertical: 'top' },
+  focused: { borderColor: colors.accent, outlineColor: colors.accent, outlineWidth: 1 },
+  invalid: { borderColor: colors.poor, outlineColor: colors.poor },
+});

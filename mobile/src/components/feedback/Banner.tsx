@@ -1,0 +1,73 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, radii, spacing, statusColors, statusTint, tint } from '@theme';
+import { Button } from '@components/controls/Button';
+import { Icon } from '@components/content/Icon';
+import { Text } from '@components/content/Text';
+
+const kinds = {
+  info: { status: 'info', icon: Info },
+  success: { status: 'good', icon: CircleCheck },
+  warning: { status: 'fair', icon: TriangleAlert },
+  error: { status: 'poor', icon: CircleAlert },
+} as const;
+
+export interface Action {
+  label: string;
+  onPress: () => unknown;
+  busy?: boolean;
+}
+
+interface BannerProps {
+  kind?: keyof typeof kinds;
+  title?: string;
+  message?: string;
+  icon?: LucideIcon;
+  action?: Action;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Banner({ kind = 'info', title, message, icon, action, style }: BannerProps) {
+  const { status, icon: usualIcon } = kinds[kind];
+  const colour = statusColors[status];
+  return (
+    <View style={[styles.backing, style]}>
+      <View
+        role={kind === 'error' ? 'alert' : 'status'}
+        aria-live={kind === 'error' ? 'assertive' : 'polite'}
+        style={[
+          styles.banner,
+          { backgroundColor: statusTint(status), borderColor: tint(colour, 0.3) },
+        ]}>
+        <Icon icon={icon ?? usualIcon} size={18} color={colour} />
+        <View style={styles.words}>
+          {title ? (
+            <Text variant="bodyStrong" tone={status}>
+              {title}
+            </Text>
+          ) : null}
+          {message ? <Text>{message}</Text> : null}
+        </View>
+        {action && <Button variant="plain" compact {...action} style={styles.action} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backing: { backgroundColor: colors.scrim, borderRadius: radii.control },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderWidth: 1,
+    borderRadius: radii.control,
+  },
+  words: { flex: 1 },
+  action: { margin: -spacing.md, marginLeft: -spacing.sm, maxWidth: '45%' },
+});

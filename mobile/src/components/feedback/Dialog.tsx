@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import Modal from 'react-native-modal';
+import { colors, layout, radii, spacing } from '@theme';
+import { Banner } from './Banner';
+import { Button, type ButtonProps } from '@components/controls/Button';
+import { Text } from '@components/content/Text';
+
+interface DialogProps {
+  visible: boolean;
+  title: string;
+  message?: string;
+  /** Why the last action failed. */
+  error?: string | null;
+  /** Stacked above the closing button. */
+  actions?: ButtonProps[];
+  closeLabel?: string;
+  onClose: () => void;
+  /** iOS shows one dialog at a time: open the next from here. */
+  onHidden?: () => void;
+  children?: ReactNode;
+}
+
+export function Dialog({
+  visible,
+  title,
+  message,
+  error,
+  actions = [],
+  closeLabel = 'Cancel',
+  onClose,
+  onHidden,
+  children,
+}: DialogProps) {
+  const { width, height } = useWindowDimensions();
+  return (
+    <Modal
+      isVisible={visible}
+      aria-label={title}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden ?? (() => {})}
+      animationIn="fadeIn"
+      animationOut="fadeOut"
+      animationInTiming={150}
+      animationOutTiming={120}
+      backdropColor={colors.page}
+      backdropOpacity={0.8}
+      backdropTransitionOutTiming={1}
+      deviceWidth={width}
+      deviceHeight={height}
+      style={styles.modal}>
+      {/* The library's own `avoidKeyboard` does nothing on Android. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+        <View style={styles.panel}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Text role="heading" aria-level={2} variant="section" tone="strong">
+              {title}
+            </Text>
+            {message ? <Text tone="soft">{message}</Text> : null}
+            {children}
+            {error ? <Banner kind="error" message={error} /> : null}
+            <View style={styles.actions}>
+              {actions.map(action => (
+                <Button key={action.label} {...action} />
+              ))}
+              <Button label={closeLabel} variant="plain" onPress={onClose} />
+            </View>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { marginHorizontal: layout.gutter, marginVertical: 0 },
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  panel: {
+    width: '100%',
+    maxWidth: layout.formWidth,
+    maxHeight: '90%',
+    backgroundColor: colors.surface,
+    borderColor: colors.edge,
+    borderWidth: 1,
+    borderRadius: radii.panel,
+  },
+  content: { padding: spacing.xl, paddingBottom: spacing.md, gap: spacing.md },
+  actions: { gap: spacing.sm, marginTop: spacing.xs },
+});

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { spacing } from '@theme';
+import { Text } from '@components/content/Text';
+
+/** A legend. Screen readers skip it, as each cell and chart is spoken in full. */
+export function Legend({ style, ...props }: ViewProps) {
+  return <View aria-hidden {...props} style={[styles.legend, style]} />;
+}
+
+export function LegendEntry({ mark, label }: { mark?: ReactNode; label: string }) {
+  return (
+    <View style={styles.entry}>
+      {mark}
+      <Text variant="caption" tone="faint">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,31 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import { usePreferences } from '@store/preferences';
+import { colors } from '@theme';
+
+const skies = {
+  'milky-way': require('../../../assets/backgrounds/milky-way.jpg'),
+  ridge: require('../../../assets/backgrounds/ridge.jpg'),
+  trails: require('../../../assets/backgrounds/trails.jpg'),
+};
+
+export type Sky = keyof typeof skies;
+
+/** The app's only background image. Dark mode renders none. */
+export function Backdrop({ sky }: { sky: Sky }) {
+  const darkMode = usePreferences(preferences => preferences.darkMode);
+  if (darkMode) {
+    return null;
+  }
+  return (
+    <View aria-hidden testID="background-image" style={styles.backdrop}>
+      <Image source={skies[sky]} accessibilityLabel="" contentFit="cover" style={styles.backdrop} />
+      <View style={[styles.backdrop, styles.veil]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  veil: { backgroundColor: colors.veil },
+});

@@ -1,0 +1,52 @@
+import { HOUR_MS } from '@stargazing/core/time';
+import { focusManager, onlineManager, useQuery } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { entitlementQuery } from '@services/billing';
+import { profileQuery, refreshProfile } from '@services/profile';
+import { pruneSavedQueries, queryClient } from '@services/queryClient';
+import { socket } from '@services/socket';
+import { useSession } from '@store/session';
+import { useEntitlement } from '@hooks/premium/useEntitlement';
+
+/** Late enough that reading every saved reply does not slow the launch. */
+const PRUNE_AFTER_MS = 20_000;
+
+const DEPENDS_ON_TIER = ['forecast', 'locations', 'personalFit', 'thresholds', 'usage'];
+
+function useRefetchOnTierChange(): void {
+  const { tier, entitlement } = useEntitlement();
+  const knownTier = entitlement && tier;
+  const lastTier = useRef(knownTier);
+
+  useEffect(() => {
+    if (lastTier.current && knownTier && lastTier.current !== knownTier) {
+      DEPENDS_ON_TIER.forEach(key => queryClient.invalidateQueries({ queryKey: [key] }));
+    }
+    lastTier.current = knownTier;
+  }, [knownTier]);
+}
+
+/** What runs for as long as someone is signed in: the socket, and profile and tier checks. */
+export function useSessionUpkeep(): void {
+  const token = useSession(session => session.token);
+  useQuery(profileQuery);
+  useQuery({ ...entitlementQuery, refetchInterval: HOUR_MS });
+  useRefetchOnTierChange();
+
+  useEffect(() => {
+    if (!token) {
+      return;
+    }
+    // Only a 401 ends a session, so a refused socket prompts a request that would get one.
+    socket.start(token, refreshProfile);
+    const pruning = setTimeout(pruneSavedQueries, PRUNE_AFTER_MS);
+    const stopWatchingNetwork = onlineManager.subscribe(() => socket.reconnect());
+    const stopWatchingFocus = focusManager.subscribe(focused => focused && socket.check());
+    return () => {
+      stopWatchingNetwork();
+      stopWatchingFocus();
+      clearTimeout(pruning);
+      socket.stop();
+    };
+  }, [token]);
+}

@@ -1,0 +1,42 @@
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import { Gazetteer } from '@stargazing/core/places';
+import type { OutlineLevel } from '@components/map/outlines';
+
+interface BundledData<T> {
+  data: T | null;
+  /** Only a browser can fail, since it downloads the data when it is first wanted. */
+  hasFailed: boolean;
+  retry: () => void;
+}
+
+/** A hook for megabytes of data that load once, when a screen first needs them. */
+function loadedOnDemand<T>(load: () => Promise<T>): () => BundledData<T> {
+  let attempt: Promise<void> | null = null;
+  const useData = create<BundledData<T>>(set => ({
+    data: null,
+    hasFailed: false,
+    retry() {
+      set({ hasFailed: false });
+      attempt ??= load().then(
+        data => set({ data }),
+        () => {
+          attempt = null;
+          set({ hasFailed: true });
+        }
+      );
+    },
+  }));
+  return function useLoadedData() {
+    useEffect(() => useData.getState().retry(), []);
+    return useData();
+  };
+}
+
+export const useGazetteer = loadedOnDemand(
+  async () => new Gazetteer((await import('../../generated/gazetteer.json')).default)
+);
+
+export const useOutlines = loadedOnDemand<OutlineLevel[]>(
+  async () => (await import('../../generated/outlines.json')).default
+);

@@ -1,0 +1,63 @@
+import { forecastAt, WINDOW_NIGHTS, type AgedForecast } from '@stargazing/core/forecast';
+import type { Formatter } from '@stargazing/core/format';
+import type { Forecast, Location } from '@stargazing/core/schemas';
+import { offsetLookup, shiftDate, type OffsetAt } from '@stargazing/core/time';
+import { useMemo } from 'react';
+import { useEntitlement } from '@hooks/premium/useEntitlement';
+import { useForecast } from './useForecast';
+import { useFormatter } from '@hooks/settings/useFormatter';
+import { useLocation } from '@hooks/sites/useLocations';
+import { useNow } from '@hooks/common/useNow';
+
+// Cloud forecasts stop beating the seasonal average at about five days.
+const TRUSTED_NIGHTS = 5;
+
+/** A site's forecast as it stands now, with what is needed to put it into words. */
+export interface SiteView {
+  site: Location;
+  forecast: AgedForecast;
+  tonight: string;
+  /** Nights from this date on are only an outlook. */
+  outlookFrom: string;
+  now: number;
+  format: Formatter;
+  offsetAt: OffsetAt;
+}
+
+function useOffsets(saved: Forecast | undefined): OffsetAt | undefined {
+  const utcOffsets = saved?.utcOffsets;
+  return useMemo(() => utcOffsets && offsetLookup(utcOffsets), [utcOffsets]);
+}
+
+export function useSiteView(locationId: string) {
+  const location = useLocation(locationId);
+  const site = location.data ?? undefined;
+  const { saved, error, refresh, refreshing } = useForecast(locationId, site);
+  const { entitlement, tier } = useEntitlement();
+  const format = useFormatter();
+  const now = useNow();
+  const offsetAt = useOffsets(saved);
+  const nightsAllowed = WINDOW_NIGHTS[entitlement ? tier : 'premium'];
+
+  const view = useMemo((): SiteView | null => {
+    if (!site || !saved?.nights[0] || !offsetAt) {
+      return null;
+    }
+    const aged = forecastAt(saved, site, now);
+    const forecast = { ...aged, nights: aged.nights.slice(0, nightsAllowed) };
+    const tonight = forecast.nights[0]?.date;
+    const outlookFrom = shiftDate(saved.nights[0].date, TRUSTED_NIGHTS);
+    return tonight ? { site, forecast, tonight, outlookFrom, now, format, offsetAt } : null;
+  }, [site, saved, offsetAt, now, format, nightsAllowed]);
+
+  return {
+    site,
+    view,
+    error: error ?? (site ? null : location.error),
+    isGone: location.data === null && !location.isFetching,
+    refreshing,
+    refresh,
+  };
+}
+
+export type SiteViewState = ReturnType<typeof useSiteView>;

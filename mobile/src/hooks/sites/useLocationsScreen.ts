@@ -1,0 +1,35 @@
+import type { Location } from '@stargazing/core/schemas';
+import { useCallback, useState } from 'react';
+import { useAppNavigation } from '@navigation/routes';
+import { useCurrentRow } from './useCurrentRow';
+import { useForecastPrefetch } from '@hooks/forecast/useForecastPrefetch';
+import { askForPosition } from './usePositionAccess';
+import type { SiteRequest, SiteStep } from './useSiteDialog';
+import { useSiteSummaries } from './useSiteSummaries';
+
+export function useLocationsScreen() {
+  const navigation = useAppNavigation();
+  const list = useSiteSummaries();
+  const currentRow = useCurrentRow();
+  const [request, setRequest] = useState<SiteRequest & { number: number }>();
+  useForecastPrefetch();
+
+  return {
+    ...list,
+    currentRow,
+    savedCount: list.summaries?.filter(({ site }) => !site.isCurrent).length ?? 0,
+    refresh() {
+      void currentRow.locate();
+      return list.refresh();
+    },
+    askForPosition,
+    request,
+    manage: (site: Location, step: SiteStep) =>
+      setRequest(last => ({ site, step, number: (last?.number ?? 0) + 1 })),
+    open: (site: Location) => navigation.navigate('Forecast', { locationId: site.id }),
+    add: useCallback(() => navigation.navigate('AddLocation'), [navigation]),
+    compare: useCallback(() => navigation.navigate('Compare'), [navigation]),
+  };
+}
+
+export type LocationsScreenState = ReturnType<typeof useLocationsScreen>;

@@ -1,8 +1,0 @@
-import { createFormatter, type Formatter } from '@stargazing/core/format';
-import { useMemo } from 'react';
-import { useProfile } from './useProfile';
-
-export function useFormatter(): Formatter {
-  const { units, clock } = useProfile();
-  return useMemo(() => createFormatter({ units, clock }), [units, clock]);
-}

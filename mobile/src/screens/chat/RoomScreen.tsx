@@ -1,0 +1,123 @@
+import { ROOM_TITLES, roomIdSchema, type RoomId } from '@stargazing/core/chat';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useRef } from 'react';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { Banner } from '@components/feedback/Banner';
+import { Button } from '@components/controls/Button';
+import { Composer } from '@components/chat/Composer';
+import { MessageRow, UnsentRow } from '@components/chat/MessageRow';
+import { QueryStates, SavedCopyBanner } from '@components/chat/QueryStates';
+import { Dialog } from '@components/feedback/Dialog';
+import { Screen } from '@components/layout/Screen';
+import { EmptyState } from '@components/feedback/StateViews';
+import { useFormatter } from '@hooks/settings/useFormatter';
+import { useNow } from '@hooks/common/useNow';
+import { useRoomScreen, type RoomRow } from '@hooks/chat/useRoomScreen';
+import type { ScreenProps } from '@navigation/routes';
+import { useHeader } from '@navigation/useHeader';
+import { layout, spacing } from '@theme';
+import { chatTime } from '@utils/chatWording';
+
+/** New messages leave someone who is reading further up where they are. */
+const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+
+const keyOf = (row: RoomRow) => ('id' in row ? row.id : row.clientId);
+
+export function RoomScreen({ route, navigation }: ScreenProps<'Room'>) {
+  const roomId = roomIdSchema.safeParse(route.params.roomId).data;
+  useHeader({ title: roomId ? ROOM_TITLES[roomId] : 'Room' });
+  return roomId ? (
+    <Conversation key={roomId} roomId={roomId} />
+  ) : (
+    <Screen sky="trails">
+      <EmptyState
+        icon={MessageCircle}
+        title="There is no such room"
+        action={{ label: 'See all rooms', onPress: () => navigation.popTo('ChatRooms') }}
+      />
+    </Screen>
+  );
+}
+
+function Conversation({ roomId }: { roomId: RoomId }) {
+  const { history, rows, menu, loadOlder } = useRoomScreen(roomId);
+  const format = useFormatter();
+  const now = useNow();
+  const list = useRef<FlatList<RoomRow>>(null);
+
+  const footer = (
+    <>
+      {menu.notice && <Banner kind="success" message={menu.notice} />}
+      <Composer roomId={roomId} onSent={() => list.current?.scrollToOffset({ offset: 0 })} />
+    </>
+  );
+
+  return (
+    <Screen sky="trails" scroll={false} padded={false} footer={footer}>
+      {rows.length === 0 ? (
+        <ScrollView tabIndex={0} contentContainerStyle={styles.states}>
+          <QueryStates query={history}>
+            {() => (
+              <EmptyState
+                icon={MessageCircle}
+                title="No messages yet"
+                message="Say hello, or ask about the sky."
+              />
+            )}
+          </QueryStates>
+        </ScrollView>
+      ) : (
+        <>
+          {history.error && (
+            <View style={styles.banner}>
+              <SavedCopyBanner query={history} />
+            </View>
+          )}
+          <FlatList
+            ref={list}
+            inverted
+            tabIndex={0}
+            data={rows}
+            keyExtractor={keyOf}
+            renderItem={({ item }) =>
+              'id' in item ? (
+                <MessageRow
+                  message={item}
+                  time={chatTime(format, item.createdAt, now)}
+                  onOpenMenu={menu.open}
+                />
+              ) : (
+                <UnsentRow entry={item} />
+              )
+            }
+            initialNumToRender={16}
+            onEndReached={history.error ? undefined : loadOlder}
+            ListFooterComponent={
+              history.hasNextPage ? (
+                <Button
+                  compact
+                  variant="plain"
+                  label="Show earlier messages"
+                  busy={history.isFetchingNextPage}
+                  onPress={loadOlder}
+                />
+              ) : null
+            }
+            maintainVisibleContentPosition={KEEP_PLACE}
+            keyboardShouldPersistTaps="handled"
+            indicatorStyle="white"
+            contentContainerStyle={styles.messages}
+          />
+        </>
+      )}
+      {menu.dialog && <Dialog {...menu.dialog} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  states: { flexGrow: 1, padding: layout.gutter },
+  banner: { paddingHorizontal: layout.gutter, paddingVertical: spacing.sm },
+  // The list is upside down, so this pads its top.
+  messages: { paddingHorizontal: layout.gutter, paddingBottom: spacing.md },
+});
