@@ -3,6 +3,8 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['src/**/__tests__/*.test.ts', 'tests/**/*.test.ts'],
+    // Long simulations and killed processes run once, in `npm run test:postgres`.
+    exclude: process.env.TEST_DATABASE_URL ? [] : ['tests/**/*.slow.test.ts'],
     // Each worker holds a database of about 300 MB.
     maxWorkers: 2,
     testTimeout: 90_000,
