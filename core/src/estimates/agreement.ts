@@ -19,8 +19,8 @@ export function agreementOf({
     return null;
   }
   const spread = highest - lowest;
-  return {
-    level: spread > WIDE_SPREAD ? 'disagree' : spread > CLOSE_SPREAD ? 'differ' : 'agree',
-    spread,
-  };
+  if (spread > WIDE_SPREAD) {
+    return { level: 'disagree', spread };
+  }
+  return { level: spread > CLOSE_SPREAD ? 'differ' : 'agree', spread };
 }

@@ -51,7 +51,7 @@ export function forecastAt(forecast: Forecast, site: Coordinates, now: number): 
   };
 }
 
-/** The first instant at which building the forecast again, from the same source, can differ. */
+/** When to build the forecast again: the hour turns, the night ends or the report gets too old. */
 export function rebuildAt(forecast: AgedForecast, site: Coordinates, now: number): number {
   const { station, nights, utcOffsets } = forecast;
   const moments = [

@@ -36,8 +36,10 @@ export function summariseTonight(
 export function bestNightOf<T extends Pick<Night, 'verdict' | 'bestScore'>>(
   nights: readonly T[]
 ): T | undefined {
-  return maxBy(
-    nights.filter(night => night.verdict === 'go' || night.verdict === 'maybe'),
-    night => (night.verdict === 'go' ? 1000 : 0) + (night.bestScore ?? 0)
-  );
+  const bestWith = (verdict: Night['verdict']) =>
+    maxBy(
+      nights.filter(night => night.verdict === verdict),
+      night => night.bestScore ?? 0
+    );
+  return bestWith('go') ?? bestWith('maybe');
 }

@@ -60,7 +60,6 @@ export function measureFormats(units: Units) {
     distance: orMissing(distance),
     height: orMissing(height),
     visibility: orMissing(metres => (metres < 1000 ? height(metres) : distance(metres / 1000))),
-    rainfall: orMissing(mm => (isMetric ? `${figure(mm, 1)} mm` : `${figure(mm / 25.4, 2)} in`)),
     compass: orMissing(degrees => POINTS[pointOf(degrees)] ?? MISSING),
     compassWord: orUnknown(degrees => POINT_WORDS[pointOf(degrees)] ?? MISSING),
 

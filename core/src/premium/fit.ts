@@ -10,7 +10,7 @@ export const DEFAULT_THRESHOLDS: Thresholds = {
 const HIGHEST_SUN: Record<Thresholds['minDarkness'], number> = { astro: -12, nautical: -6 };
 
 type Check = Fit['checks'][number];
-type JudgedHour = Pick<ScoredHour, 'cloudTotal' | 'moonAlt' | 'moonIllum' | 'windSpeed' | 'sunAlt'>;
+type FitInputs = Pick<ScoredHour, 'cloudTotal' | 'moonAlt' | 'moonIllum' | 'windSpeed' | 'sunAlt'>;
 
 const atMost = (subject: Check['subject'], value: number | null, limit: number): Check => ({
   subject,
@@ -20,7 +20,7 @@ const atMost = (subject: Check['subject'], value: number | null, limit: number):
 });
 
 /** One failed check decides the hour; otherwise a missing value leaves it open. */
-export function judgeFit(hour: JudgedHour, thresholds: Thresholds): Fit {
+export function judgeFit(hour: FitInputs, thresholds: Thresholds): Fit {
   const moon = atMost('moon', hour.moonIllum, thresholds.maxMoonIllum);
   const checks = [
     atMost('cloud', hour.cloudTotal, thresholds.maxCloud),

@@ -36,7 +36,7 @@ const tonightSchema = judgementSchema
   .extend({
     date: nightDateSchema,
     fetchedAt: instantSchema,
-    validUntil: instantSchema.describe('When passing time alone makes this summary wrong'),
+    validUntil: instantSchema.describe('When this summary expires, even with no new weather'),
     nights: z.array(nightGlanceSchema).describe("Every night in the person's window"),
   });
 

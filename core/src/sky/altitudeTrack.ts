@@ -5,7 +5,6 @@ const PRECISION_MS = 1000;
 
 /** A body's altitude through a span, sampled once and then asked about several heights. */
 export interface AltitudeTrack {
-  lowest: number;
   spansAbove(degrees: number): Span[];
   spansBelow(degrees: number): Span[];
 }
@@ -46,7 +45,6 @@ export function trackAltitude(altitudeAt: (time: number) => number, within: Span
   }
 
   return {
-    lowest: Math.min(...samples),
     spansAbove: degrees => spansWhere(altitude => altitude > degrees),
     spansBelow: degrees => spansWhere(altitude => altitude <= degrees),
   };

@@ -16,7 +16,6 @@ export interface NightSky {
   sunrise: number | null;
   dusk: number | null;
   dawn: number | null;
-  sunLowest: number;
   /** When it is at least as dark as each stage. */
   stages: Record<keyof typeof SUN_ALTITUDES, Span | null>;
   moonrise: number | null;
@@ -49,7 +48,6 @@ export function nightSky(site: Coordinates, span: Span): NightSky {
     sunrise: eventOf(stages.civil?.end),
     dusk: eventOf(stages.night?.start),
     dawn: eventOf(stages.night?.end),
-    sunLowest: sun.lowest,
     stages,
     moonrise: eventOf(...moonUp.map(up => up.start)),
     moonset: eventOf(...moonUp.map(up => up.end)),

@@ -6,7 +6,15 @@ export type OffsetAt = (time: number) => number;
 
 export function offsetLookup(offsets: UtcOffsets): OffsetAt {
   const changes = offsets.map(({ from, minutes }) => ({ from: toMs(from), minutes }));
-  return time => changes.reduce((held, change) => (change.from <= time ? change : held)).minutes;
+  return time => {
+    let minutes = changes[0]?.minutes ?? 0;
+    for (const change of changes) {
+      if (change.from <= time) {
+        minutes = change.minutes;
+      }
+    }
+    return minutes;
+  };
 }
 
 /** The zone's wall clock at an instant, as if it were a UTC time. */
