@@ -6,26 +6,36 @@ export const CLOUD_MODELS = ['ECMWF', 'GFS', 'ICON'] as const;
 /** One model's cloud in percent: total, low, mid, high. Positional, as it repeats 504 times. */
 const modelCloudSchema = z.tuple([measureSchema, measureSchema, measureSchema, measureSchema]);
 
-/** The hour that starts at `time`, in %, °C, m/s, m, mm and degrees. Null is missing. */
+/** Null is missing. The default lets a reply that was saved before a measure existed still open. */
+const measure = measureSchema.default(null);
+
+/** The one list of weather measures, in %, °C, m/s, m, mm and degrees. */
+const weatherMeasuresSchema = z.object({
+  cloudTotal: measure,
+  cloudLow: measure,
+  cloudMid: measure,
+  cloudHigh: measure,
+  temp: measure,
+  dewPoint: measure,
+  humidity: measure,
+  windSpeed: measure,
+  windGust: measure,
+  windDirection: measure,
+  jetWind: measure.describe('The strongest wind at 300, 250 and 200 hPa'),
+  precipProb: measure,
+  precipitation: measure,
+  weatherCode: measure.describe('WMO weather code'),
+  visibility: measure,
+  aerosolDepth: measure,
+});
+
+export const WEATHER_MEASURES = weatherMeasuresSchema.keyof().options;
+
+/** The hour that starts at `time`. */
 const weatherHourSchema = z.object({
   time: instantSchema,
-  cloudTotal: measureSchema,
-  cloudLow: measureSchema,
-  cloudMid: measureSchema,
-  cloudHigh: measureSchema,
+  ...weatherMeasuresSchema.shape,
   modelCloud: z.array(modelCloudSchema).describe(`In the order ${CLOUD_MODELS.join(', ')}`),
-  temp: measureSchema,
-  dewPoint: measureSchema,
-  humidity: measureSchema,
-  windSpeed: measureSchema,
-  windGust: measureSchema,
-  windDirection: measureSchema,
-  jetWind: measureSchema.describe('The strongest wind at 300, 250 and 200 hPa'),
-  precipProb: measureSchema,
-  precipitation: measureSchema,
-  weatherCode: measureSchema.describe('WMO weather code'),
-  visibility: measureSchema,
-  aerosolDepth: measureSchema,
 });
 
 const darknessSchema = z.enum(['day', 'civil', 'nautical', 'astro', 'night']);
@@ -56,6 +66,8 @@ export const hourSchema = scoredHourSchema.extend({
 });
 
 export type ModelCloud = z.infer<typeof modelCloudSchema>;
+export type WeatherMeasures = z.infer<typeof weatherMeasuresSchema>;
+export type WeatherMeasure = keyof WeatherMeasures;
 export type WeatherHour = z.infer<typeof weatherHourSchema>;
 export type Darkness = z.infer<typeof darknessSchema>;
 export type ScoredHour = z.infer<typeof scoredHourSchema>;
