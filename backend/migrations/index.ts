@@ -2,6 +2,7 @@ import accounts from './001_accounts';
 import weather from './002_weather';
 import alerts from './003_alerts';
 import chat from './004_chat';
+import alertNotices from './008_alert_notices';
 
 /** SQL for PostgreSQL 15, applied at start in the order of these names. Never edit a released one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -9,4 +10,5 @@ export const MIGRATIONS: Record<string, string> = {
   '002_weather': weather,
   '003_alerts': alerts,
   '004_chat': chat,
+  '008_alert_notices': alertNotices,
 };

@@ -29,18 +29,18 @@ export const listOpenEvents = (db: Db, ruleIds: string[], sinceNight: string) =>
 export const saveEvents = (tx: Db, events: StoredEvent[]) =>
   sql`
     insert into alert_events (id, rule_id, night, timezone, window_start, window_end, peak_score,
-      min_score, min_run_hours, state, sent_at, held_until, retry_at, still_expected, outlook)
+      min_score, min_run_hours, state, sent_at, held_until, retry_at, still_expected, latest_window)
     select * from json_to_recordset(${JSON.stringify(events)}) as events (id uuid, "ruleId" uuid,
       night date, timezone text, "windowStart" timestamptz, "windowEnd" timestamptz,
       "peakScore" smallint, "minScore" smallint, "minRunHours" smallint, state text,
       "sentAt" timestamptz, "heldUntil" timestamptz, "retryAt" timestamptz,
-      "stillExpected" boolean, outlook json)
+      "stillExpected" boolean, "latestWindow" json)
     on conflict (id) do update set
       (window_start, window_end, peak_score, min_score, min_run_hours, state, sent_at, held_until,
-        retry_at, still_expected, outlook) =
+        retry_at, still_expected, latest_window) =
       (excluded.window_start, excluded.window_end, excluded.peak_score, excluded.min_score,
         excluded.min_run_hours, excluded.state, excluded.sent_at, excluded.held_until,
-        excluded.retry_at, excluded.still_expected, excluded.outlook)
+        excluded.retry_at, excluded.still_expected, excluded.latest_window)
   `.execute(tx);
 
 /** Uses up the events' nights. Rules are locked first, as an evaluation does. */

@@ -91,7 +91,7 @@ export const lockDueRules = (tx: Db, locationIds: string[], now: string, skipBus
   dueRules(tx, now)
     .innerJoin('profiles', 'profiles.id', 'locations.profileId')
     .select([...RULE, 'profileId', 'locations.placeKey', ...POSITION, 'name as locationName'])
-    .select(['profiles.timezone as personTimezone', 'units', 'clock'])
+    .select('profiles.timezone as personTimezone')
     .where(sql<boolean>`location_id = any(${locationIds})`)
     .orderBy('alertRules.id')
     .forNoKeyUpdate('alertRules')

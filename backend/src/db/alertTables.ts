@@ -25,7 +25,7 @@ export interface AlertTables {
     heldUntil: string | null;
     retryAt: string | null;
     stillExpected: boolean;
-    outlook: AlertWindow | null;
+    latestWindow: AlertWindow | null;
   };
   /** A profile's push tokens: one for each signed-in device, gone when it signs out. */
   pushDevices: { sessionId: string; pushToken: string };

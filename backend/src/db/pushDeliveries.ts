@@ -35,16 +35,16 @@ export const listWaiting = (db: Db, { profileId, sessionId }: Device) =>
       join.onRef('eventId', '=', 'alertEvents.id').on('pushDeliveries.sessionId', '=', sessionId)
     )
     .leftJoin('pushDevices', 'pushDevices.sessionId', 'pushDeliveries.sessionId')
-    .select(['alertEvents.id', 'state', 'outlook', 'heldUntil', 'announced', 'pushToken'])
+    .select(['alertEvents.id', 'state', 'latestWindow', 'heldUntil', 'announced', 'pushToken'])
     .select(['locationId', 'name as locationName', 'lat', 'lon', 'locations.timezone'])
     .select(['quietStart', 'quietEnd', 'checkedForecastAt'])
     .where('profileId', '=', profileId)
     .where('enabled', '=', true)
-    .where('outlook', 'is not', null)
+    .where('latestWindow', 'is not', null)
     .where('checkedForecastAt', 'is not', null)
     .where('acknowledged', 'is not', true)
     .where(eb => eb('state', '=', 'held').or('eventId', 'is not', null))
-    .$narrowType<{ outlook: NotNull; checkedForecastAt: NotNull }>()
+    .$narrowType<{ latestWindow: NotNull; checkedForecastAt: NotNull }>()
     .execute();
 
 export const markAnnounced = (db: Db, sessionId: string, eventIds: string[]) =>

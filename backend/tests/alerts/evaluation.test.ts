@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '@stargazing/core/time';
+import { noticeFor } from '../../src/services/alerts/notices';
 import { bodyOf } from '../support';
 import { alertWorldForFile, clearFrom, historyOf, putRule, settleAlerts } from '../support/alerts';
 import { TOMORROW_NIGHT, TONIGHT } from '../support/alerts';
@@ -8,7 +9,10 @@ import { forecastOf } from '../support/weather';
 const world = alertWorldForFile({ recorded: true });
 beforeEach(() => world.providers.setWeather(clearFrom()));
 
-const sentTo = user => world.sender.sentTo(user.id);
+const sentTo = user =>
+  world.sender.sent
+    .filter(({ profileId }) => profileId === user.id)
+    .map(({ payload, at }) => noticeFor(user.profile, payload.alerts, at));
 const statesOf = async user => (await historyOf(user)).map(event => event.state);
 const clearUp = (...starts) => world.providers.setWeather(clearFrom(...starts));
 

@@ -1,3 +1,4 @@
+import { STALE_AFTER_MS } from '../forecast';
 import { ceilToHour, HOUR_MS, overlapOf, type OffsetAt, type Span } from '../time';
 import { quietUntil } from './quietHours';
 import {
@@ -5,7 +6,6 @@ import {
   hoursWithin,
   isFresh,
   lookahead,
-  MAX_FORECAST_AGE_MS,
   runsMeeting,
   windowOf,
   type Run,
@@ -72,27 +72,27 @@ export function decide(context: RuleContext, candidate: Candidate | null): Decis
 
 /**
  * How an announced window has fared, by the criteria that raised it: editing the rule does not
- * change the weather. `outlook` is its present shape, or else the night's best other run.
+ * change the weather. `latestWindow` is its present shape, or else the night's best other run.
  */
 export function followUp(
   announced: Span & RuleCriteria & { night: string },
   forecast: SiteHours,
   { siteOffsetAt, now }: RuleContext
-): { holds: boolean; outlook: AlertWindow | null } {
+): { holds: boolean; latestWindow: AlertWindow | null } {
   const runs = runsMeeting(announced, forecast.hours, siteOffsetAt);
   const same = runs.filter(run => overlapOf(run, announced));
   const ahead = { start: lookahead(now).start, end: Infinity };
   const open = (run: Run) => run.end > now;
   const others = runs.filter(run => run.night === announced.night && open(run));
   const run = bestRun(same.filter(open), ahead) ?? bestRun(others, ahead);
-  return { holds: same.length > 0, outlook: run ? windowOf(run, forecast.elevation) : null };
+  return { holds: same.length > 0, latestWindow: run ? windowOf(run, forecast.elevation) : null };
 }
 
-/** The next moment at which passing time alone can change a rule's decisions. */
+/** When to evaluate the rule again if no new forecast comes before then. */
 export function nextCheckAt({ rule, forecast, personOffsetAt, now }: RuleContext): number {
   return Math.min(
     lookahead(now).start + HOUR_MS,
     quietUntil(rule, now, personOffsetAt) ?? Infinity,
-    isFresh(forecast, now) ? forecast.fetchedAt + MAX_FORECAST_AGE_MS + 1 : Infinity
+    isFresh(forecast, now) ? forecast.fetchedAt + STALE_AFTER_MS + 1 : Infinity
   );
 }

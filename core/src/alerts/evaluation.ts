@@ -23,7 +23,7 @@ export interface AlertRecord extends Span, RuleCriteria {
   retryAt: number | null;
   stillExpected: boolean;
   /** What a device may show now; null withdraws the alert from those that have not shown it. */
-  outlook: AlertWindow | null;
+  latestWindow: AlertWindow | null;
 }
 
 export interface Evaluation {
@@ -41,13 +41,13 @@ function recordOf(window: AlertWindow, { minScore, minRunHours }: RuleCriteria) 
 function reviewSent(record: AlertRecord, context: RuleContext): AlertRecord {
   const { rule, forecast, now } = context;
   if (!isFresh(forecast, now)) {
-    return { ...record, outlook: null };
+    return { ...record, latestWindow: null };
   }
-  const { holds, outlook } = followUp(record, forecast, context);
+  const { holds, latestWindow } = followUp(record, forecast, context);
   return {
     ...record,
     stillExpected: record.end > now ? holds : record.stillExpected,
-    outlook: rule.enabled ? outlook : null,
+    latestWindow: rule.enabled ? latestWindow : null,
   };
 }
 
@@ -66,7 +66,7 @@ function reviewUnsent(
     heldUntil: null,
     retryAt: null,
     stillExpected: candidate !== null || (!!record && reviewSent(record, context).stillExpected),
-    outlook: candidate?.outlastsQuiet ? candidate.window : null,
+    latestWindow: candidate?.outlastsQuiet ? candidate.window : null,
   };
   const decision = decide(context, candidate);
   if (decision.action === 'send') {
@@ -95,8 +95,12 @@ export function evaluateRule(context: RuleContext, known: readonly AlertRecord[]
       records.push(reviewSent(record, context));
     } else {
       const reviewed = reviewUnsent(record, candidates.get(night) ?? null, context);
-      records.push(...(reviewed ? [reviewed] : []));
-      nightsToSend.push(...(reviewed?.state === 'sent' ? [night] : []));
+      if (reviewed) {
+        records.push(reviewed);
+      }
+      if (reviewed?.state === 'sent') {
+        nightsToSend.push(night);
+      }
     }
   }
   const retries = records.map(record => record.retryAt ?? Infinity);

@@ -1,13 +1,10 @@
 import type { Coordinates, ScoredHour } from '../schemas';
 import { darknessOf, scoreOf } from '../scoring';
-import { skyAt } from '../sky';
-import { DAY_MS, HOUR_MS, nightDateAt, spanHolds, toIso, toMs, type Span } from '../time';
+import { DARKNESS_SEARCH_MS, skyAt } from '../sky';
+import { HOUR_MS, nightDateAt, spanHolds, toIso, toMs, type Span } from '../time';
 import { candidatesOf, decide, type RuleContext } from './decision';
 import { isFresh, lookahead } from './runs';
 import type { Obstacle, RuleCatch, RuleCriteria, RulePreview } from './schemas';
-
-// Longer than the polar day, after which every rule can be met everywhere.
-const SEARCH_MS = 300 * DAY_MS;
 
 /** What an hour would score under a cloudless, calm and dry sky. */
 function ceilingAt(site: Coordinates, time: number, withMoon = true): number {
@@ -45,7 +42,7 @@ function reachableScore(hours: readonly ScoredHour[], length: number): number {
 function obstacleOf(context: RuleContext, site: Coordinates): Obstacle {
   const { rule, forecast, siteOffsetAt, now } = context;
   const ahead = lookahead(now);
-  const searched = { start: ahead.start, end: ahead.end + SEARCH_MS };
+  const searched = { start: ahead.start, end: ahead.end + DARKNESS_SEARCH_MS };
   const opening = firstRunStart(rule, searched, time => ceilingAt(site, time));
 
   if (opening === null || opening + rule.minRunHours * HOUR_MS > ahead.end) {

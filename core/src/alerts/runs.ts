@@ -1,5 +1,5 @@
 import { dewOnset } from '../estimates';
-import { blendedHours, type ForecastSource } from '../forecast';
+import { blendedHours, STALE_AFTER_MS, type ForecastSource } from '../forecast';
 import type { ScoredHour } from '../schemas';
 import {
   floorToHour,
@@ -17,7 +17,6 @@ import { CAUTIONS, cautionsOf } from '../verdict';
 import type { AlertWindow, RuleCriteria } from './schemas';
 
 export const LOOKAHEAD_HOURS = 48;
-export const MAX_FORECAST_AGE_MS = 6 * HOUR_MS;
 
 /** A site's consecutive hours, with the station blended into the current one. */
 export interface SiteHours {
@@ -38,7 +37,7 @@ export const siteHoursOf = (source: ForecastSource, now: number): SiteHours => (
 });
 
 export const isFresh = (forecast: SiteHours | null, now: number): forecast is SiteHours =>
-  forecast !== null && now - forecast.fetchedAt <= MAX_FORECAST_AGE_MS;
+  forecast !== null && now - forecast.fetchedAt <= STALE_AFTER_MS;
 
 /** The hour in progress and the 47 after it. */
 export const lookahead = (now: number): Span => ({

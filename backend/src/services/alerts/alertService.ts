@@ -71,6 +71,7 @@ export function createAlertService({ db, clock, log }: Platform, parts: Parts) {
       const events = await listHistory(db, profileId, HISTORY_LIMIT);
       return events.map(event => ({
         ...event,
+        outlook: event.latestWindow,
         utcOffsets: offsetsAround(event.timezone, event.windowStart),
       }));
     },

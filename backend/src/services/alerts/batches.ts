@@ -2,7 +2,11 @@ export function groupedBy<Item, Key>(items: readonly Item[], keyOf: (item: Item)
   const groups = new Map<Key, [Item, ...Item[]]>();
   for (const item of items) {
     const group = groups.get(keyOf(item));
-    group ? group.push(item) : groups.set(keyOf(item), [item]);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(keyOf(item), [item]);
+    }
   }
   return groups;
 }
@@ -15,7 +19,11 @@ export function batchesByPerson<Site extends { profileId: string }>(
   const batches: Site[][] = [];
   for (const own of groupedBy(sites, site => site.profileId).values()) {
     const last = batches.at(-1);
-    last && last.length < size ? last.push(...own) : batches.push(own);
+    if (last && last.length < size) {
+      last.push(...own);
+    } else {
+      batches.push(own);
+    }
   }
   return batches;
 }

@@ -49,9 +49,14 @@ function outcomeOf(
   });
 
   const checkedForecastAt = source?.fetchedAt ?? null;
-  const outgoing = changed.flatMap(({ id, night, outlook }) =>
-    outlook && checkedForecastAt && nightsToSend.includes(night)
-      ? [{ rule, alert: toSiteAlert({ ...rule, id, outlook, heldUntil: null, checkedForecastAt }) }]
+  const outgoing = changed.flatMap(({ id, night, latestWindow }) =>
+    latestWindow && checkedForecastAt && nightsToSend.includes(night)
+      ? [
+          {
+            profileId: rule.profileId,
+            alert: toSiteAlert({ ...rule, id, latestWindow, heldUntil: null, checkedForecastAt }),
+          },
+        ]
       : []
   );
   const isSettled = !rule.enabled && records.every(record => record.retryAt === null);
@@ -115,13 +120,16 @@ export function createEvaluator({ db, clock }: Platform, weather: Weather, dispa
     await dispatch.announceChange(silent.map(({ rule }) => rule.profileId));
   }
 
-  /** Evaluates the rules in a scope that are due, other than those at places that `waits` names. */
+  /** Evaluates the rules in a scope that are due, except at places that are being refreshed. */
   return async function evaluateDue(
     scope: RuleScope,
-    { signal, waits }: { signal?: AbortSignal; waits?: (placeKey: number) => boolean } = {}
+    {
+      signal,
+      isRefreshing,
+    }: { signal?: AbortSignal; isRefreshing?: (placeKey: number) => boolean } = {}
   ): Promise<void> {
     const due = await listDueSites(db, scope, toIso(clock.now()));
-    const ready = due.filter(site => !waits?.(site.placeKey));
+    const ready = due.filter(site => !isRefreshing?.(site.placeKey));
     for (const batch of batchesByPerson(ready, BATCH_SIZE)) {
       if (!signal?.aborted) {
         await evaluate(batch, scope === 'all');

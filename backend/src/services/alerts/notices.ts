@@ -16,7 +16,7 @@ interface AlertRow extends Coordinates, QuietHours {
   locationId: string;
   locationName: string;
   timezone: string;
-  outlook: AlertWindow;
+  latestWindow: AlertWindow;
   heldUntil: string | null;
   checkedForecastAt: string;
 }
@@ -26,8 +26,8 @@ export const toSiteAlert = (row: AlertRow): SiteAlert => ({
   locationId: row.locationId,
   locationName: row.locationName,
   site: { lat: row.lat, lon: row.lon },
-  utcOffsets: offsetsAround(row.timezone, row.outlook.start),
-  window: row.outlook,
+  utcOffsets: offsetsAround(row.timezone, row.latestWindow.start),
+  window: row.latestWindow,
   fetchedAt: row.checkedForecastAt,
   heldUntil: row.heldUntil,
   quietStart: row.quietStart,

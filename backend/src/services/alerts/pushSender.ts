@@ -1,5 +1,10 @@
-import type { AlertNotice } from '@stargazing/core/alerts';
+import type { SiteAlert } from '@stargazing/core/alerts';
 import type { Device } from '../../db/pushDeliveries';
+
+/** Facts, not sentences: each sender words them for the moment at which they are read. */
+export interface PushPayload {
+  alerts: SiteAlert[];
+}
 
 /** How an alert leaves the server. A push vendor would be one more version of this. */
 export interface PushSender {
@@ -8,5 +13,5 @@ export interface PushSender {
    * Resolves once the alert is safe with the sender. After a rejection or a crash the same alerts
    * are sent again, so a device must tell them apart by id.
    */
-  send(profileId: string, payload: AlertNotice): Promise<void>;
+  send(profileId: string, payload: PushPayload): Promise<void>;
 }

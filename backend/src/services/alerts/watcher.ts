@@ -20,7 +20,10 @@ export function createWatcher(platform: Platform, weather: Weather, dispatch: Di
   let sweeping = new Set<number>();
 
   const checkAll = () =>
-    evaluateDue('all', { signal: shutdown.signal, waits: placeKey => sweeping.has(placeKey) });
+    evaluateDue('all', {
+      signal: shutdown.signal,
+      isRefreshing: placeKey => sweeping.has(placeKey),
+    });
 
   function inBackground(work: () => Promise<unknown>) {
     if (!shutdown.signal.aborted) {

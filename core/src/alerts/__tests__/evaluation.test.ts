@@ -74,16 +74,20 @@ describe('after an alert', () => {
 
   it('marks a window that the forecast drops, and unmarks it on its return', () => {
     const dropped = evaluate('10 16:00', {}, {}, sent).records;
-    expect(dropped).toMatchObject([{ state: 'sent', stillExpected: false, outlook: null }]);
+    expect(dropped).toMatchObject([{ state: 'sent', stillExpected: false, latestWindow: null }]);
     expect(evaluate('10 17:00', TONIGHT, {}, dropped)).toMatchObject({
       nightsToSend: [],
-      records: [{ stillExpected: true, outlook: { peakScore: 86 } }],
+      records: [{ stillExpected: true, latestWindow: { peakScore: 86 } }],
     });
   });
 
-  it('keeps the announced window and gives the moved one as its outlook', () => {
+  it('keeps the announced window and gives the moved one as the latest', () => {
     expect(evaluate('10 16:00', { '11 03:00': [90, 90] }, {}, sent).records).toMatchObject([
-      { start: at('10 22:00'), stillExpected: false, outlook: { start: toIso(at('11 03:00')) } },
+      {
+        start: at('10 22:00'),
+        stillExpected: false,
+        latestWindow: { start: toIso(at('11 03:00')) },
+      },
     ]);
   });
 
@@ -120,7 +124,7 @@ describe('quiet hours', () => {
 
   it('withdraw a held alert that the forecast drops, then let it expire', () => {
     const withdrawn = evaluate('10 16:00', {}, evening, held.records).records;
-    expect(withdrawn).toMatchObject([{ state: 'held', stillExpected: false, outlook: null }]);
+    expect(withdrawn).toMatchObject([{ state: 'held', stillExpected: false, latestWindow: null }]);
     expect(evaluate('10 18:00', {}, evening, withdrawn).records[0].state).toBe('expired');
   });
 
@@ -128,7 +132,7 @@ describe('quiet hours', () => {
     const release = end => {
       const options = quiet('09:00', end);
       const { records } = evaluate('10 15:00', TONIGHT, options);
-      return [records[0].outlook !== null, nightsSent(`10 ${end}`, TONIGHT, options, records)];
+      return [records[0].latestWindow !== null, nightsSent(`10 ${end}`, TONIGHT, options, records)];
     };
     expect(release('23:00')).toEqual([true, ['2026-03-10']]);
     expect(release('23:30')).toEqual([false, []]);
@@ -149,7 +153,7 @@ describe('quiet hours', () => {
   it('let a held alert expire when its rule is turned off', () => {
     const options = { rule: { ...evening.rule, enabled: false } };
     expect(evaluate('10 16:00', TONIGHT, options, held.records).records).toMatchObject([
-      { state: 'expired', outlook: null },
+      { state: 'expired', latestWindow: null },
     ]);
   });
 });

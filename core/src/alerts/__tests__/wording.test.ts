@@ -34,7 +34,7 @@ describe('composeNotice', () => {
       { '10 22:00': [93, 93] },
       { weather: { precipProb: 80 } }
     );
-    const window = evaluateRule(context, []).records[0].outlook;
+    const window = evaluateRule(context, []).records[0].latestWindow;
     expect(notice([siteAlert({ window })])).toMatchObject({
       title: 'A chance of good skies ahead',
       body: 'Ridge: 22:00–00:00 tonight, peak 93. Rain or snow possible.',

@@ -1,0 +1,3 @@
+export default `
+alter table alert_events rename column outlook to latest_window;
+`;
