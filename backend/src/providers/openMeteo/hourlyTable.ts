@@ -16,7 +16,7 @@ const replySchema = z.object({
   hourly: z.object({ time: columnSchema }).catchall(columnSchema),
 });
 
-/** A variable's value at a time in milliseconds, in our units. */
+/** A variable's value for the hour that starts at `time`, in our units. */
 export type Column = (time: number) => number | null;
 
 export interface HourlyTable {
@@ -55,8 +55,9 @@ export function readHourlyTable(reply: unknown): HourlyTable {
     if (!convert || values.length !== times.length) {
       throw new ProviderError('malformed', `The reply's ${key} has the wrong unit or length`);
     }
+    const rowsLater = variable.isStampedAtEnd ? 1 : 0;
     return time => {
-      const value = values[(time - start) / HOUR_MS];
+      const value = values[(time - start) / HOUR_MS + rowsLater];
       return typeof value === 'number' ? measured(convert(value), variable.plausible) : null;
     };
   }

@@ -1,10 +1,13 @@
+import type { WeatherMeasure } from '@stargazing/core/schemas';
 import { FOOT_M, KNOT_MS, MILE_M, PLAUSIBLE, type Plausible } from '../measures';
 
 export interface Variable {
   name: string;
-  /** From each unit that the provider may label the column with, to ours. */
+  /** From each unit that the provider may label the column with, to ours, which comes first. */
   units: Record<string, (value: number) => number>;
   plausible: Plausible;
+  /** The provider stamps it with the end of the hour that it describes. */
+  isStampedAtEnd?: boolean;
 }
 
 const same = (value: number) => value;
@@ -38,6 +41,9 @@ const speed = (name: string, plausible: Plausible): Variable => ({
 export const MODEL_IDS = ['ecmwf_ifs', 'gfs_seamless', 'icon_seamless'] as const;
 
 /** In the order of core's `ModelCloud`. */
+export const CLOUD_MEASURES = ['cloudTotal', 'cloudLow', 'cloudMid', 'cloudHigh'] as const;
+
+/** In the same order. */
 export const CLOUD_VARIABLES = [
   percent('cloud_cover'),
   percent('cloud_cover_low'),
@@ -45,22 +51,24 @@ export const CLOUD_VARIABLES = [
   percent('cloud_cover_high'),
 ] as const;
 
+/** Each is asked for, read and stored as the measure of its key. */
 export const SURFACE_VARIABLES = {
   temp: temperature('temperature_2m'),
   dewPoint: temperature('dew_point_2m'),
   humidity: percent('relative_humidity_2m'),
   windSpeed: speed('wind_speed_10m', PLAUSIBLE.wind),
-  windGust: speed('wind_gusts_10m', PLAUSIBLE.wind),
+  windGust: { ...speed('wind_gusts_10m', PLAUSIBLE.wind), isStampedAtEnd: true },
   windDirection: {
     name: 'wind_direction_10m',
     units: { '°': same },
     plausible: PLAUSIBLE.direction,
   },
-  precipProb: percent('precipitation_probability'),
+  precipProb: { ...percent('precipitation_probability'), isStampedAtEnd: true },
   precipitation: {
     name: 'precipitation',
     units: { mm: same, inch: depth => depth * 25.4 },
     plausible: PLAUSIBLE.precipitation,
+    isStampedAtEnd: true,
   },
   weatherCode: {
     name: 'weather_code',
@@ -72,7 +80,11 @@ export const SURFACE_VARIABLES = {
     units: { m: same, ft: distance => distance * FOOT_M },
     plausible: PLAUSIBLE.visibility,
   },
-} satisfies Record<string, Variable>;
+} satisfies Partial<Record<WeatherMeasure, Variable>>;
+
+export type SurfaceMeasure = keyof typeof SURFACE_VARIABLES;
+
+export const SURFACE_MEASURES = Object.keys(SURFACE_VARIABLES) as SurfaceMeasure[];
 
 export const JET_VARIABLES = [300, 250, 200].map(level =>
   speed(`wind_speed_${level}hPa`, PLAUSIBLE.jetWind)
