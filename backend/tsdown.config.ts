@@ -5,7 +5,7 @@ import root from '../package.json' with { type: 'json' };
 const unbundled = Object.keys(root.dependencies).map(name => new RegExp(`^${name}(/|$)`));
 
 export default defineConfig({
-  entry: { main: 'src/main.ts', embeddedWorker: 'src/db/embeddedWorker.mjs' },
+  entry: { main: 'src/main.ts', embeddedWorker: 'src/db/embedded/embeddedWorker.mjs' },
   platform: 'node',
   target: 'node20',
   dts: false,

@@ -1,33 +1,30 @@
 import type { AddressInfo } from 'node:net';
 import { routesFor } from './api/access';
-import { authRoutes } from './api/auth';
 import { createHttpServer } from './api/httpServer';
-import { locationRoutes } from './api/locations';
-import { entitlementRoutes, personalFitRoutes } from './api/premium';
-import { profileRoutes } from './api/profile';
+import { statusRoutes } from './api/status';
 import { systemClock, type Clock } from './clock';
 import type { Config } from './config';
 import { openDatabase } from './db/database';
-import { createCodeSender, type Output } from './email/codeSender';
+import type { Output } from './email/codeSender';
 import { StartupError } from './errors';
 import { createLocalBus } from './events/bus';
 import { connectPostgresBus } from './events/postgresBus';
+import { createAccounts } from './features/accounts';
 import { createAlerts } from './features/alerts';
 import { createChat } from './features/chat';
+import type { Feature, Platform } from './features/feature';
+import { createPremium } from './features/premium';
+import { createSites } from './features/sites';
 import { createWeather } from './features/weather';
 import { housekeepingJobs } from './jobs/housekeeping';
 import { createScheduler } from './jobs/scheduler';
-import { statusRoutes } from './observability/health';
 import { createLogger } from './observability/logger';
-import type { Feature, Foundation, Platform } from './platform';
 import type { PushSender } from './services/alerts/pushSender';
-import { createEntitlements } from './services/entitlements';
-import { createLocations } from './services/locations';
-import { createPeople } from './services/people';
-import { createPersonalFit } from './services/personalFit';
-import { createLocalVerifier, type ReceiptVerifier } from './services/receipts';
-import { createSessions } from './services/sessions';
-import { createSignIn } from './services/signIn';
+import { createEntitlements } from './services/premium/entitlements';
+import { createPeople } from './services/accounts/people';
+import { createLocalVerifier, type ReceiptVerifier } from './services/premium/receipts';
+import { createSessions } from './services/accounts/sessions';
+import type { Foundation } from './services/foundation';
 import { drainerOf, shutDown, type ShutdownStep } from './shutdown';
 import { createGateway } from './websocket/gateway';
 import { SOCKET_LIMITS, type SocketLimits } from './websocket/link';
@@ -61,8 +58,8 @@ function cannotListen({ host, port }: Config, error: NodeJS.ErrnoException) {
 
 function urlOf({ address, family, port }: AddressInfo): string {
   const isEveryAddress = address === '0.0.0.0' || address === '::';
-  const host = isEveryAddress ? 'localhost' : family === 'IPv6' ? `[${address}]` : address;
-  return `http://${host}:${port}`;
+  const host = family === 'IPv6' ? `[${address}]` : address;
+  return `http://${isEveryAddress ? 'localhost' : host}:${port}`;
 }
 
 /** Builds every service, in this one place, and starts serving. */
@@ -89,7 +86,14 @@ export async function startBackend(config: Config, parts: BackendParts = {}) {
     const weather = await createWeather(platform);
     const alerts = await createAlerts(platform, weather, parts.pushSender);
     const chat = await createChat(platform);
-    const features: Feature[] = [weather, alerts, chat];
+    const features: Feature[] = [
+      createAccounts(platform, output),
+      createSites(platform, weather.siteForecasts),
+      createPremium(platform, weather.siteForecasts),
+      weather,
+      alerts,
+      chat,
+    ];
 
     const allJobs = [...features.flatMap(({ jobs = [] }) => jobs), ...housekeepingJobs(platform)];
     const jobs = createScheduler(allJobs, config.disabledJobs, log);
@@ -97,17 +101,10 @@ export async function startBackend(config: Config, parts: BackendParts = {}) {
       Promise.all([jobs.stop(), ...features.map(feature => feature.stop?.())])
     );
 
-    const signIn = createSignIn(platform, createCodeSender(config.mail, output));
     const app = await createHttpServer(platform, api => {
-      statusRoutes(api, platform, features);
-      authRoutes(api, signIn, platform.sessions);
-      profileRoutes(api, platform.people);
-      routesFor(api, 'person', scope => {
-        locationRoutes(scope, createLocations(platform, weather.siteForecasts));
-        entitlementRoutes(scope, platform.entitlements);
-        personalFitRoutes(scope, createPersonalFit(platform, weather.siteForecasts));
-        features.forEach(feature => feature.routes?.(scope));
-      });
+      statusRoutes(api, platform, () => Promise.all(features.map(feature => feature.health?.())));
+      features.forEach(feature => feature.publicRoutes?.(api));
+      routesFor(api, 'person', scope => features.forEach(feature => feature.routes?.(scope)));
     });
     onStop('requests', 30_000, drainerOf(app));
     await app.ready();

@@ -1,5 +1,6 @@
 import type { Socket } from 'node:net';
 import type { FastifyInstance } from 'fastify';
+import pTimeout from 'p-timeout';
 import type { Logger } from './observability/logger';
 
 export interface ShutdownStep {
@@ -11,14 +12,9 @@ export interface ShutdownStep {
 /** Runs the steps in order. One that fails or overruns does not keep the rest from running. */
 export async function shutDown(steps: ShutdownStep[], log: Logger): Promise<void> {
   for (const { name, limitMs, run } of steps) {
-    let timer: NodeJS.Timeout | undefined;
-    const overrun = new Promise((_resolve, reject) => {
-      timer = setTimeout(() => reject(new Error(`Not done after ${limitMs} ms`)), limitMs);
-    });
-    await Promise.race([run(), overrun]).catch(err =>
+    await pTimeout(run(), { milliseconds: limitMs }).catch(err =>
       log.warn({ err, step: name }, 'A shutdown step did not finish')
     );
-    clearTimeout(timer);
   }
 }
 
@@ -34,7 +30,8 @@ export function drainerOf(app: FastifyInstance): () => Promise<void> {
   return async () => {
     const sweep = setInterval(() => {
       app.server.closeIdleConnections();
-      connections.forEach(socket => socket.bytesRead === 0 && socket.destroy());
+      const unused = [...connections].filter(socket => socket.bytesRead === 0);
+      unused.forEach(socket => socket.destroy());
     }, 50).unref();
     await app.close();
     clearInterval(sweep);

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toIso } from '@stargazing/core/time';
-import { createLocalVerifier } from '../src/services/receipts';
+import { createLocalVerifier } from '../src/services/premium/receipts';
 import { serverForFile } from './support/suite';
 
 const STORE_RECEIPT = { receipt: 'from-a-store' };

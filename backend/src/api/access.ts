@@ -10,9 +10,9 @@ import type {
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { MINUTE_MS } from '@stargazing/core/time';
 import { profileRequired, rateLimited, signInRequired } from '../errors';
-import type { Platform } from '../platform';
-import type { Person } from '../services/people';
-import type { Session } from '../services/sessions';
+import type { Foundation } from '../services/foundation';
+import type { People, Person } from '../services/accounts/people';
+import type { Session, Sessions } from '../services/accounts/sessions';
 
 export type Api = FastifyInstance<
   RawServerDefault,
@@ -46,8 +46,10 @@ const NO_LIMIT_HEADERS = {
 /** The caller's address. With IPv6 it is their whole /64, in which they can pick any address. */
 export const callerOf = (request: FastifyRequest): string => normalizeIP(request.ip, 64);
 
+export type Senders = Foundation & { sessions: Sessions; people: People };
+
 /** Finds each request's sender, and counts the request against them or else their address. */
-export async function identifySenders(api: Api, { config, sessions, people }: Platform) {
+export async function identifySenders(api: Api, { config, sessions, people }: Senders) {
   api.decorateRequest('session');
   api.decorateRequest('person');
   api.addHook('onRequest', async request => {

@@ -11,7 +11,7 @@ import {
 } from '@stargazing/core/alerts';
 import { idSchema } from '@stargazing/core/schemas';
 import type { AlertService } from '../services/alerts/alertService';
-import { siteOf } from '../services/people';
+import { siteOf } from '../services/accounts/people';
 import type { Api } from './access';
 import { NO_CONTENT } from './replies';
 

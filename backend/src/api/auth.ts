@@ -1,6 +1,6 @@
 import { codeRequestSchema, signedInSchema, verifyRequestSchema } from '@stargazing/core/schemas';
-import type { Sessions } from '../services/sessions';
-import type { SignIn } from '../services/signIn';
+import type { Sessions } from '../services/accounts/sessions';
+import type { SignIn } from '../services/accounts/signIn';
 import { callerOf, routesFor, type Api } from './access';
 import { NO_CONTENT } from './replies';
 

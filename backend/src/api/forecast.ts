@@ -1,7 +1,7 @@
 import { forecastQuerySchema, forecastSchema } from '@stargazing/core/schemas';
 import { encodingFor } from '../services/forecasts/encodedReply';
 import type { ForecastViews } from '../services/forecasts/forecastViews';
-import { siteOf } from '../services/people';
+import { siteOf } from '../services/accounts/people';
 import type { Api } from './access';
 
 export function forecastRoutes(api: Api, views: ForecastViews): void {

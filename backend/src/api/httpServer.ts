@@ -11,8 +11,8 @@ import {
 import { errorSchema } from '@stargazing/core/schemas';
 import { version } from '../../package.json';
 import { notFound } from '../errors';
-import type { Platform } from '../platform';
-import { identifySenders, type Api } from './access';
+import type { Gateway } from '../websocket/gateway';
+import { identifySenders, type Api, type Senders } from './access';
 import { BODY_LIMIT_BYTES, errorReplier } from './errorReplies';
 import { serveWebApp } from './webApp';
 
@@ -43,8 +43,11 @@ const describeApi = (app: FastifyInstance) =>
     },
   });
 
-export async function createHttpServer(platform: Platform, declareRoutes: (api: Api) => void) {
-  const { config, log, sockets } = platform;
+export async function createHttpServer(
+  services: Senders & { sockets: Gateway },
+  declareRoutes: (api: Api) => void
+) {
+  const { config, log, sockets } = services;
   const replyWithError = errorReplier(log);
   // Fastify's own logger stays off: its lines hold addresses and whole URLs.
   const app = fastify({
@@ -85,7 +88,7 @@ export async function createHttpServer(platform: Platform, declareRoutes: (api: 
       reply.header('x-content-type-options', 'nosniff').header('cache-control', 'no-store');
       done();
     });
-    await identifySenders(api, platform);
+    await identifySenders(api, services);
     api.get('/ws', { websocket: true }, sockets.accept);
     declareRoutes(api);
   });

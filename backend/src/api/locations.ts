@@ -6,7 +6,7 @@ import {
   locationSchema,
   newLocationSchema,
 } from '@stargazing/core/schemas';
-import type { Locations } from '../services/locations';
+import type { Locations } from '../services/sites/locations';
 import type { Api } from './access';
 import { NO_CONTENT } from './replies';
 

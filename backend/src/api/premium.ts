@@ -6,8 +6,8 @@ import {
   thresholdsSchema,
   usageSchema,
 } from '@stargazing/core/schemas';
-import type { Entitlements } from '../services/entitlements';
-import type { PersonalFit } from '../services/personalFit';
+import type { Entitlements } from '../services/premium/entitlements';
+import type { PersonalFit } from '../services/premium/personalFit';
 import type { Api } from './access';
 
 export function entitlementRoutes(api: Api, entitlements: Entitlements): void {

@@ -1,6 +1,6 @@
 import { newProfileSchema, profileChangesSchema, profileSchema } from '@stargazing/core/schemas';
 import { profileRequired } from '../errors';
-import type { People } from '../services/people';
+import type { People } from '../services/accounts/people';
 import { routesFor, type Api } from './access';
 import { NO_CONTENT } from './replies';
 

@@ -3,7 +3,7 @@ import pg from 'pg';
 import type { Config } from '../config';
 import { StartupError } from '../errors';
 import type { Logger } from '../observability/logger';
-import { startEmbeddedDatabase } from './embedded';
+import { startEmbeddedDatabase } from './embedded/embedded';
 import { migrate } from './migrate';
 import type { Tables } from './tables';
 

@@ -23,8 +23,13 @@ export async function connectPostgresBus(url: string, db: Db, log: Logger): Prom
   function hear(text = '') {
     try {
       const { sender, name, payload } = noticeSchema.parse(JSON.parse(text));
-      if (sender !== self) {
-        name === GAP ? local.reportGap() : local.receive(name, payload);
+      if (sender === self) {
+        return;
+      }
+      if (name === GAP) {
+        local.reportGap();
+      } else {
+        local.receive(name, payload);
       }
     } catch {
       log.warn('Ignored a database notification that is not an event');
@@ -51,7 +56,7 @@ export async function connectPostgresBus(url: string, db: Db, log: Logger): Prom
       db
     );
 
-  async function mend() {
+  async function reconnect() {
     if (!listener) {
       await listen();
       log.info('The link to other backends is back');
@@ -64,11 +69,11 @@ export async function connectPostgresBus(url: string, db: Db, log: Logger): Prom
   }
 
   await listen();
-  let mending: Promise<void> | undefined;
+  let reconnecting: Promise<void> | undefined;
   const timer = setInterval(() => {
-    mending ??= mend()
+    reconnecting ??= reconnect()
       .catch(err => log.debug({ err }, 'The database is still away'))
-      .finally(() => (mending = undefined));
+      .finally(() => (reconnecting = undefined));
   }, RETRY_MS);
 
   return {
@@ -86,7 +91,7 @@ export async function connectPostgresBus(url: string, db: Db, log: Logger): Prom
     async close() {
       closed = true;
       clearInterval(timer);
-      await mending;
+      await reconnecting;
       await listener?.end();
       await local.close();
     },

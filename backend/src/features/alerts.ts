@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, toIso } from '@stargazing/core/time';
 import { alertRoutes } from '../api/alerts';
-import { deleteEventsBefore } from '../db/alertEvents';
-import type { Feature, Platform } from '../platform';
+import { deleteEventsBefore } from '../db/alerts/alertEvents';
+import type { Feature, Platform } from './feature';
 import { createAlertService } from '../services/alerts/alertService';
 import { createDispatch } from '../services/alerts/dispatch';
 import type { PushSender } from '../services/alerts/pushSender';

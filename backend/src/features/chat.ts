@@ -3,7 +3,7 @@ import { blockRoutes } from '../api/blocks';
 import { moderationRoutes } from '../api/moderation';
 import { roomRoutes } from '../api/rooms';
 import { accountDeleted } from '../events/topics';
-import type { Feature, Platform } from '../platform';
+import type { Feature, Platform } from './feature';
 import { createBlocks } from '../services/chat/blocks';
 import { createModeration } from '../services/chat/moderation';
 import { createRooms } from '../services/chat/rooms';

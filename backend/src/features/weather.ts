@@ -1,21 +1,20 @@
 import { setMaxListeners } from 'node:events';
 import { HOUR_MS, MINUTE_MS } from '@stargazing/core/time';
 import { forecastRoutes } from '../api/forecast';
-import type { Feature, Platform } from '../platform';
+import type { Feature, Platform } from './feature';
 import { createStationFeed } from '../providers/metar/client';
 import { createOpenMeteo } from '../providers/openMeteo/client';
 import { hostFor, isFreeHost } from '../providers/openMeteo/hosts';
 import type { WeatherProvider } from '../providers/types';
-import { createForecastService, type ForecastService } from '../services/forecasts/forecastService';
+import { createForecastService } from '../services/forecasts/forecastService';
 import { createForecastViews } from '../services/forecasts/forecastViews';
 import { FREE_HOST_PACING, OWN_HOST_PACING, type Pacing } from '../services/forecasts/pacing';
-import type { SiteForecasts } from '../services/siteForecasts';
-import { createStationService, type StationService } from '../services/stations/stationService';
+import type { WeatherServices } from '../services/forecasts/weatherServices';
+import type { SiteForecasts } from '../services/sites/siteForecasts';
+import { createStationService } from '../services/stations/stationService';
 
-export interface Weather extends Feature {
+export interface Weather extends Feature, WeatherServices {
   siteForecasts: SiteForecasts;
-  forecasts: ForecastService;
-  stations: StationService;
 }
 
 export async function createWeather(

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import type { Logger } from '../observability/logger';
 
 export interface Job {
@@ -19,14 +20,14 @@ export interface Scheduler {
 export function createScheduler(jobs: Job[], disabled: string[], log: Logger): Scheduler {
   const shutdown = new AbortController();
   const { signal } = shutdown;
-  const latestRuns = new Map<Job, Promise<unknown>>();
+  const queues = new Map(jobs.map(job => [job, pLimit(1)]));
 
-  async function runInTurn(job: Job) {
-    const run = Promise.allSettled([latestRuns.get(job)]).then(
-      async () => void (signal.aborted || (await job.run(signal)))
-    );
-    latestRuns.set(job, run);
-    await run;
+  async function runAfterLastRun(job: Job) {
+    await queues.get(job)?.(async () => {
+      if (!signal.aborted) {
+        await job.run(signal);
+      }
+    });
   }
 
   async function repeat(job: Job) {
@@ -34,7 +35,7 @@ export function createScheduler(jobs: Job[], disabled: string[], log: Logger): S
       const interval = sleep(job.everyMs, undefined, { signal: AbortSignal.any([signal]) });
       await Promise.allSettled([
         interval,
-        runInTurn(job).catch(err => {
+        runAfterLastRun(job).catch(err => {
           if (!signal.aborted) {
             log.error({ err, job: job.name }, 'A job failed, and will run again');
           }
@@ -53,11 +54,12 @@ export function createScheduler(jobs: Job[], disabled: string[], log: Logger): S
       if (!job) {
         throw new Error(`There is no job named ${name}`);
       }
-      await runInTurn(job);
+      await runAfterLastRun(job);
     },
     async stop() {
       shutdown.abort();
-      await Promise.allSettled(latestRuns.values());
+      // These do nothing now but wait for the runs under way.
+      await Promise.all(jobs.map(runAfterLastRun));
     },
   };
 }

@@ -1,13 +1,13 @@
 import PQueue from 'p-queue';
 import { joinFrameSchema, reportFrameSchema, sendFrameSchema } from '@stargazing/core/chat';
 import type { ChatEvent, Message, RoomId } from '@stargazing/core/chat';
-import { blockersOf } from '../db/blocks';
-import { findMessage } from '../db/messages';
-import type { Platform } from '../platform';
+import { blockersOf } from '../db/chat/blocks';
+import { findMessage } from '../db/chat/messages';
+import type { Foundation } from '../services/foundation';
 import { accessChanged, messageChanged } from '../services/chat/announcements';
 import type { Moderation } from '../services/chat/moderation';
 import type { Rooms } from '../services/chat/rooms';
-import type { Connection } from './gateway';
+import type { Connection, Gateway } from './gateway';
 import { encodeFrame } from './link';
 
 /** A hidden message's text never goes out on a socket. */
@@ -18,7 +18,7 @@ const frameFor = (message: Message, type: 'message' | 'restored') =>
 
 /** Answers chat frames, and passes each change in a room to this backend's sockets in it. */
 export function serveChatFrames(
-  { db, bus, log, sockets }: Platform,
+  { db, bus, log, sockets }: Foundation & { sockets: Gateway },
   rooms: Rooms,
   moderation: Moderation
 ) {

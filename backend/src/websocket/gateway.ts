@@ -9,10 +9,11 @@ import {
   toApiError,
 } from '../errors';
 import { accountDeleted, sessionEnded } from '../events/topics';
-import type { Foundation } from '../platform';
-import type { People, Person } from '../services/people';
-import type { Session, Sessions } from '../services/sessions';
-import { encodeFrame, openLink, type Link, type OutgoingFrame, type SocketLimits } from './link';
+import type { Foundation } from '../services/foundation';
+import type { People, Person } from '../services/accounts/people';
+import type { Session, Sessions } from '../services/accounts/sessions';
+import type { OutgoingFrame } from '../services/sockets';
+import { encodeFrame, openLink, type Link, type SocketLimits } from './link';
 
 /** A signed-in device's socket. */
 export interface Connection extends Link {

@@ -1,4 +1,5 @@
 import type { WebSocket } from 'ws';
+import type { OutgoingFrame } from '../services/sockets';
 
 export const SOCKET_LIMITS = {
   frameBytes: 16 * 1024,
@@ -24,9 +25,6 @@ export const CLOSE_CODES = {
   profileRequired: 4403,
   authTimeout: 4408,
 };
-
-/** A frame as an object, or as the JSON from `encodeFrame` when many sockets get the same one. */
-export type OutgoingFrame = { type: string } | Buffer;
 
 export const encodeFrame = <Frame extends { type: string }>(frame: Frame): Buffer =>
   Buffer.from(JSON.stringify(frame));
@@ -54,7 +52,11 @@ export function openLink(
   const close: Link['close'] = reason => socket.close(CLOSE_CODES[reason], reason);
 
   const heartbeat = setInterval(() => {
-    performance.now() - heardAt > limits.idleMs ? socket.terminate() : socket.ping();
+    if (performance.now() - heardAt > limits.idleMs) {
+      socket.terminate();
+    } else {
+      socket.ping();
+    }
   }, limits.pingMs);
   socket.on('pong', () => (heardAt = performance.now()));
   socket.on('close', () => clearInterval(heartbeat));

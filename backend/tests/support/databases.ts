@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import pg from 'pg';
 import { dependencies } from '../../package.json';
-import { startEmbeddedDatabase } from '../../src/db/embedded';
+import { startEmbeddedDatabase } from '../../src/db/embedded/embedded';
 
 const { TEST_DATABASE_URL } = process.env;
 

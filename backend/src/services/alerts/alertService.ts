@@ -2,13 +2,13 @@ import { previewRule } from '@stargazing/core/alerts';
 import type { AlertEvent, AlertRule, RulePreview, RuleSettings } from '@stargazing/core/alerts';
 import type { Profile } from '@stargazing/core/schemas';
 import { toIso } from '@stargazing/core/time';
-import { listHistory, listNightsSent } from '../../db/alertEvents';
-import { listRules, saveRule } from '../../db/alertRules';
-import type { Site } from '../../db/locations';
-import { acknowledge, listWaiting, type Device } from '../../db/pushDeliveries';
+import { listHistory, listNightsSent } from '../../db/alerts/alertEvents';
+import { listRules, saveRule } from '../../db/alerts/alertRules';
+import type { Site } from '../../db/sites/locations';
+import { acknowledge, listWaiting, type Device } from '../../db/alerts/pushDeliveries';
 import { ApiError, notFound } from '../../errors';
-import type { Weather } from '../../features/weather';
-import type { Platform } from '../../platform';
+import type { WeatherServices } from '../forecasts/weatherServices';
+import type { Foundation } from '../foundation';
 import type { Dispatch } from './dispatch';
 import { offsetsAround, toSiteAlert } from './notices';
 import type { PushSender } from './pushSender';
@@ -18,14 +18,14 @@ import type { Watcher } from './watcher';
 const HISTORY_LIMIT = 200;
 
 interface Parts {
-  weather: Weather;
+  weather: WeatherServices;
   watcher: Watcher;
   dispatch: Dispatch;
   sender: PushSender;
 }
 
 /** What a person can ask of alerts. */
-export function createAlertService({ db, clock, log }: Platform, parts: Parts) {
+export function createAlertService({ db, clock, log }: Foundation, parts: Parts) {
   const { weather, watcher, dispatch, sender } = parts;
 
   return {

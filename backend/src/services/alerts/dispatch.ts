@@ -1,9 +1,10 @@
 import pLimit from 'p-limit';
 import type { SiteAlert } from '@stargazing/core/alerts';
 import { toIso } from '@stargazing/core/time';
-import { confirmSent, markFailed } from '../../db/alertEvents';
+import { confirmSent, markFailed } from '../../db/alerts/alertEvents';
 import { defineTopic } from '../../events/bus';
-import type { Platform } from '../../platform';
+import type { Foundation } from '../foundation';
+import type { Sockets } from '../sockets';
 import { groupedBy } from './batches';
 import type { PushSender } from './pushSender';
 
@@ -17,7 +18,10 @@ export interface Outgoing {
   alert: SiteAlert;
 }
 
-export function createDispatch({ db, bus, log, sockets }: Platform, sender: PushSender) {
+export function createDispatch(
+  { db, bus, log, sockets }: Foundation & { sockets: Sockets },
+  sender: PushSender
+) {
   const limit = pLimit(SENDS_AT_ONCE);
 
   bus.subscribe(alertsChanged, ({ profileIds }) =>

@@ -3,12 +3,12 @@ import { isDeepStrictEqual } from 'node:util';
 import { evaluateRule } from '@stargazing/core/alerts';
 import type { ForecastSource } from '@stargazing/core/forecast';
 import { DAY_MS, toIso } from '@stargazing/core/time';
-import { listOpenEvents, saveEvents, type StoredEvent } from '../../db/alertEvents';
-import { listDueSites, lockDueRules, recordChecks } from '../../db/alertRules';
-import type { DueRule, RuleCheck, RuleScope, WatchedSite } from '../../db/alertRules';
+import { listOpenEvents, saveEvents, type StoredEvent } from '../../db/alerts/alertEvents';
+import { listDueSites, lockDueRules, recordChecks } from '../../db/alerts/alertRules';
+import type { DueRule, RuleCheck, RuleScope, WatchedSite } from '../../db/alerts/alertRules';
 import type { Db } from '../../db/database';
-import type { Weather } from '../../features/weather';
-import type { Platform } from '../../platform';
+import type { WeatherServices } from '../forecasts/weatherServices';
+import type { Foundation } from '../foundation';
 import { batchesByPerson, groupedBy } from './batches';
 import type { Dispatch, Outgoing } from './dispatch';
 import { toSiteAlert } from './notices';
@@ -68,7 +68,11 @@ function outcomeOf(
  * Decides under each rule's row lock and records the decision before sending. A send that is never
  * confirmed falls due again, and the sender queues an event for a device only once.
  */
-export function createEvaluator({ db, clock }: Platform, weather: Weather, dispatch: Dispatch) {
+export function createEvaluator(
+  { db, clock }: Foundation,
+  weather: WeatherServices,
+  dispatch: Dispatch
+) {
   async function decide(
     tx: Db,
     sites: WatchedSite[],

@@ -3,7 +3,7 @@ import type { QuietHours } from '@stargazing/core/alerts';
 import { createFormatter } from '@stargazing/core/format';
 import type { Coordinates, Profile } from '@stargazing/core/schemas';
 import { toMs } from '@stargazing/core/time';
-import { offsetAtIn, utcOffsetsIn } from '../zones';
+import { offsetAtIn, utcOffsetsIn } from '../sites/zones';
 
 // A run that starts within 48 hours can last until the stored forecast ends.
 const WINDOW_DAYS = 10;

@@ -1,5 +1,5 @@
 import type { SiteAlert } from '@stargazing/core/alerts';
-import type { Device } from '../../db/pushDeliveries';
+import type { Device } from '../../db/alerts/pushDeliveries';
 
 /** Facts, not sentences: each sender words them for the moment at which they are read. */
 export interface PushPayload {

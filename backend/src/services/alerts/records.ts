@@ -1,6 +1,6 @@
 import type { AlertRecord } from '@stargazing/core/alerts';
 import { toIso, toMs } from '@stargazing/core/time';
-import type { StoredEvent } from '../../db/alertEvents';
+import type { StoredEvent } from '../../db/alerts/alertEvents';
 
 const msOrNull = (time: string | null) => (time === null ? null : toMs(time));
 const isoOrNull = (time: number | null) => (time === null ? null : toIso(time));

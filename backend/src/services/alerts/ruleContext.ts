@@ -1,6 +1,6 @@
 import { siteHoursOf, type RuleContext, type RuleSettings } from '@stargazing/core/alerts';
 import type { ForecastSource } from '@stargazing/core/forecast';
-import { offsetAtIn } from '../zones';
+import { offsetAtIn } from '../sites/zones';
 
 export const ruleContext = (
   rule: RuleSettings,

@@ -4,11 +4,12 @@ import {
   markAnnounced,
   queueDeliveries,
   savePushToken,
-} from '../../db/pushDeliveries';
+} from '../../db/alerts/pushDeliveries';
 import { defineTopic } from '../../events/bus';
-import type { Platform } from '../../platform';
-import type { Connection } from '../../websocket/gateway';
-import { offsetAtIn } from '../zones';
+import type { People } from '../accounts/people';
+import type { Foundation } from '../foundation';
+import type { DeviceSocket, Sockets } from '../sockets';
+import { offsetAtIn } from '../sites/zones';
 import { noticeFor, toSiteAlert } from './notices';
 import type { PushSender } from './pushSender';
 
@@ -18,10 +19,16 @@ const alertsQueued = defineTopic<{ profileId: string; newIds: string[] }>('alert
  * Queues each alert for every signed-in device, and announces it on their sockets. A registered
  * device hears it on each new socket until it acknowledges; any other hears it once.
  */
-export function createSocketSender({ db, bus, clock, people, sockets }: Platform): PushSender {
-  const heardBySocket = new Map<Connection, Set<string>>();
+export function createSocketSender({
+  db,
+  bus,
+  clock,
+  people,
+  sockets,
+}: Foundation & { people: People; sockets: Sockets }): PushSender {
+  const heardBySocket = new Map<DeviceSocket, Set<string>>();
 
-  async function announce(connection: Connection, newIds: string[] = []) {
+  async function announce(connection: DeviceSocket, newIds: string[] = []) {
     const { profileId, session } = connection;
     const waiting = await listWaiting(db, { profileId, sessionId: session.id });
     const profile = (await people.find(profileId))?.profile;

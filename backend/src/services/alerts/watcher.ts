@@ -1,8 +1,8 @@
 import { toIso } from '@stargazing/core/time';
-import { listSitesToRefresh, listWatchedSites, markRulesDue } from '../../db/alertRules';
+import { listSitesToRefresh, listWatchedSites, markRulesDue } from '../../db/alerts/alertRules';
 import { siteChanged } from '../../events/topics';
-import type { Weather } from '../../features/weather';
-import type { Platform } from '../../platform';
+import type { WeatherServices } from '../forecasts/weatherServices';
+import type { Foundation } from '../foundation';
 import { batchesByPerson } from './batches';
 import type { Dispatch } from './dispatch';
 import { createEvaluator } from './evaluator';
@@ -11,9 +11,13 @@ import { createEvaluator } from './evaluator';
 const SWEEP_BATCH_SIZE = 50;
 
 /** Everything that leads to an evaluation: the sweep, the clock, and news of places and stations. */
-export function createWatcher(platform: Platform, weather: Weather, dispatch: Dispatch) {
-  const { db, bus, clock, log } = platform;
-  const evaluateDue = createEvaluator(platform, weather, dispatch);
+export function createWatcher(
+  foundation: Foundation,
+  weather: WeatherServices,
+  dispatch: Dispatch
+) {
+  const { db, bus, clock, log } = foundation;
+  const evaluateDue = createEvaluator(foundation, weather, dispatch);
   const underWay = new Set<Promise<unknown>>();
   const shutdown = new AbortController();
   // These places are evaluated together once the sweep has refreshed them all.

@@ -1,11 +1,12 @@
 import type { BlockedPerson } from '@stargazing/core/chat';
 import type { Profile } from '@stargazing/core/schemas';
-import { addBlock, blockersOf, listBlocked, removeBlock } from '../../db/blocks';
+import { addBlock, blockersOf, listBlocked, removeBlock } from '../../db/chat/blocks';
 import { ApiError, notFound } from '../../errors';
-import type { Platform } from '../../platform';
+import type { People } from '../accounts/people';
+import type { Foundation } from '../foundation';
 import { announceAccess } from './announcements';
 
-export function createBlocks({ db, bus, people }: Platform) {
+export function createBlocks({ db, bus, people }: Foundation & { people: People }) {
   async function remove(blockerId: string, id: string): Promise<void> {
     await removeBlock(db, blockerId, id);
     await announceAccess(bus, blockerId);

@@ -9,9 +9,9 @@ import {
   queueForReview,
   recordReview,
   setMutedUntil,
-} from '../../db/moderation';
+} from '../../db/chat/moderation';
 import { ApiError, notFound } from '../../errors';
-import type { Foundation } from '../../platform';
+import type { Foundation } from '../foundation';
 import { announceAccess, messageChanged } from './announcements';
 
 type LockedMessage = NonNullable<Awaited<ReturnType<typeof lockMessage>>>;

@@ -9,12 +9,12 @@ import {
 import type { Message, Room, RoomId, SendFrame } from '@stargazing/core/chat';
 import type { Profile } from '@stargazing/core/schemas';
 import { toIso, toMs } from '@stargazing/core/time';
-import { lockProfile } from '../../db/accounts';
+import { lockProfile } from '../../db/accounts/accounts';
 import type { Db } from '../../db/database';
-import { appendMessage, findSentMessage, lastSentAt, pageOfMessages } from '../../db/messages';
-import { countUnread, markRead } from '../../db/readMarks';
+import { appendMessage, findSentMessage, lastSentAt, pageOfMessages } from '../../db/chat/messages';
+import { countUnread, markRead } from '../../db/chat/readMarks';
 import { ApiError, rateLimited } from '../../errors';
-import type { Foundation } from '../../platform';
+import type { Foundation } from '../foundation';
 import { messageChanged } from './announcements';
 
 async function checkMaySend(tx: Db, sender: Profile, now: number): Promise<void> {

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import Negotiator from 'negotiator';
 
 export type Encoding = 'br' | 'gzip' | 'identity';
 
@@ -18,13 +19,14 @@ const ENCODERS: Record<Encoding, (json: string) => Promise<Buffer>> = {
   identity: async json => Buffer.from(json),
 };
 
-const offerOf = (encoding: Encoding) =>
-  new RegExp(`(^|,)\\s*${encoding}\\s*(,|$|;(?!\\s*q=0(\\.0*)?\\s*(,|$)))`, 'i');
-const [OFFERS_BROTLI, OFFERS_GZIP] = [offerOf('br'), offerOf('gzip')];
-
 /** The smallest encoding that an Accept-Encoding header offers. */
-export const encodingFor = (accepted = ''): Encoding =>
-  OFFERS_BROTLI.test(accepted) ? 'br' : OFFERS_GZIP.test(accepted) ? 'gzip' : 'identity';
+export function encodingFor(accepted = ''): Encoding {
+  const offered = new Negotiator({ headers: { 'accept-encoding': accepted } }).encodings([
+    'br',
+    'gzip',
+  ]);
+  return (['br', 'gzip'] as const).find(encoding => offered.includes(encoding)) ?? 'identity';
+}
 
 export async function encodeReply(value: unknown, encoding: Encoding): Promise<EncodedReply> {
   const json = JSON.stringify(value);

@@ -1,10 +1,10 @@
+import pTimeout from 'p-timeout';
 import { REFETCH_AFTER_MS } from '@stargazing/core/forecast';
 import { scoreHours } from '@stargazing/core/scoring';
 import { HOUR_MS, toIso, toMs } from '@stargazing/core/time';
-import type { Lease } from '../../db/forecasts';
-import type { Foundation } from '../../platform';
+import type { Lease } from '../../db/forecasts/forecasts';
+import type { Foundation } from '../foundation';
 import type { WeatherProvider } from '../../providers/types';
-import { within } from '../within';
 import { packHours, unpackHours } from './packedHours';
 import { centreOf } from './place';
 
@@ -28,7 +28,9 @@ export async function fetchPlace({ clock }: Foundation, provider: WeatherProvide
 
   // Asked for afterwards, so that retries during an outage spend no calls on it.
   const aerosol = wantsAerosol
-    ? await within(AEROSOL_PATIENCE_MS, provider.aerosolDepth(place)).catch(() => undefined)
+    ? await pTimeout(provider.aerosolDepth(place), { milliseconds: AEROSOL_PATIENCE_MS }).catch(
+        () => undefined
+      )
     : undefined;
   const depths = aerosol ?? storedAerosol(lease);
   const scored = scoreHours(hours, place);

@@ -1,12 +1,12 @@
+import pTimeout from 'p-timeout';
 import { REFETCH_AFTER_MS, type ForecastSource } from '@stargazing/core/forecast';
 import { DAY_MS, MINUTE_MS, toMs } from '@stargazing/core/time';
-import { deleteForecasts, findFetchState, listStoredForecasts } from '../../db/forecasts';
+import { deleteForecasts, findFetchState, listStoredForecasts } from '../../db/forecasts/forecasts';
 import { ApiError } from '../../errors';
-import type { Foundation } from '../../platform';
-import { createReadThrough } from '../readThrough';
+import type { Foundation } from '../foundation';
+import { createMemoryCache } from '../memoryCache';
 import type { StationService } from '../stations/stationService';
-import { within } from '../within';
-import { utcOffsetsIn } from '../zones';
+import { utcOffsetsIn } from '../sites/zones';
 import { unpackHours } from './packedHours';
 import { placeKeyOf, type ForecastSite, type PlaceKey } from './place';
 import { createRefresher, placeRefreshed, type RefreshSettings } from './refresher';
@@ -36,7 +36,7 @@ export function createForecastService(
   const { db, bus, clock } = foundation;
   const refresher = createRefresher(foundation, settings);
 
-  const fetchTimes = createReadThrough<number>(foundation, async key => {
+  const fetchTimes = createMemoryCache<number>(foundation, async key => {
     const fetchedAt = (await findFetchState(db, Number(key)))?.fetchedAt;
     return fetchedAt ? toMs(fetchedAt) : undefined;
   });
@@ -104,7 +104,8 @@ export function createForecastService(
         stored === undefined
           ? PATIENCE_MS.withNothing
           : PATIENCE_MS.withStoredHours - (performance.now() - startedAt);
-      if ((await within(patienceMs, outcome)) === 'skipped') {
+      const waiting = { milliseconds: Math.max(1, patienceMs), message: false as const };
+      if ((await pTimeout(outcome, waiting)) === 'skipped') {
         // Another backend may have stored it, and its event may still be on the way.
         fetchTimes.forget(String(key));
       }

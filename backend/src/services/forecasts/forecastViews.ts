@@ -8,7 +8,7 @@ import {
 } from '@stargazing/core/forecast';
 import type { Forecast, Tier, Tonight } from '@stargazing/core/schemas';
 import { toMs } from '@stargazing/core/time';
-import type { Foundation } from '../../platform';
+import type { Foundation } from '../foundation';
 import type { StationService } from '../stations/stationService';
 import { createBuiltCache, type Built } from './builtCache';
 import { encodeReply, type EncodedReply, type Encoding } from './encodedReply';

@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import PQueue from 'p-queue';
 import { MINUTE_MS, toIso, toMs } from '@stargazing/core/time';
-import { endLease, findFetchState, leasePlace, type Lease } from '../../db/forecasts';
+import { endLease, findFetchState, leasePlace, type Lease } from '../../db/forecasts/forecasts';
 import { defineTopic } from '../../events/bus';
-import type { Foundation } from '../../platform';
+import type { Foundation } from '../foundation';
 import { AEROSOL_WEIGHT, FORECAST_WEIGHT } from '../../providers/openMeteo/variables';
 import { ProviderError } from '../../providers/providerError';
 import type { WeatherProvider } from '../../providers/types';

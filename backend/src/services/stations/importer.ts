@@ -1,3 +1,4 @@
+import pTimeout from 'p-timeout';
 import { DAY_MS, MINUTE_MS } from '@stargazing/core/time';
 import {
   claimFeed,
@@ -5,13 +6,12 @@ import {
   recordImport,
   saveObservations,
   saveStationNames,
-} from '../../db/stations';
-import type { StationFeed } from '../../db/weatherTables';
-import type { Foundation } from '../../platform';
+} from '../../db/stations/stations';
+import type { StationFeed } from '../../db/stations/stationTables';
+import type { Foundation } from '../foundation';
 import { REPORTS_KEPT_MS } from '../../providers/metar/readCache';
 import { ProviderError } from '../../providers/providerError';
 import type { Observation, StationProvider } from '../../providers/types';
-import { within } from '../within';
 
 // Half a minute early, so that a check on the minute never finds it just short of due.
 const REPORTS_EVERY_MS = 4.5 * MINUTE_MS;
@@ -81,10 +81,8 @@ export function createImporter(
     if (wantsNames) {
       // New stations appear with their names, unless the names are slow to come.
       const naming = importNames().catch(skipFault('names'));
-      if (!(await within(NAMES_PATIENCE_MS, Promise.all([naming])))) {
-        await publish();
-        await naming;
-      }
+      await pTimeout(naming, { milliseconds: NAMES_PATIENCE_MS, fallback: publish });
+      await naming;
     }
     await publish();
   };

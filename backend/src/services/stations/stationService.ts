@@ -1,9 +1,9 @@
 import PQueue from 'p-queue';
 import type { Coordinates, StationReport } from '@stargazing/core/schemas';
 import { HOUR_MS, toMs } from '@stargazing/core/time';
-import { listFeeds, listLatestReports, listReportsBefore } from '../../db/stations';
+import { listFeeds, listLatestReports, listReportsBefore } from '../../db/stations/stations';
 import { defineTopic } from '../../events/bus';
-import type { Foundation } from '../../platform';
+import type { Foundation } from '../foundation';
 import { REPORTS_KEPT_MS } from '../../providers/metar/readCache';
 import type { StationProvider } from '../../providers/types';
 import { createImporter } from './importer';
