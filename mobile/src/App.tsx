@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { StatusBar, StyleSheet } from 'react-native';
+import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AlertDelivery } from '@components/alerts/AlertDelivery';
@@ -11,7 +11,7 @@ import { StatusStrip } from '@components/feedback/StatusStrip';
 import { APP_NAME } from '@config/release';
 import { ProfileContext } from '@hooks/account/useProfile';
 import { useSessionUpkeep } from '@hooks/account/useSessionUpkeep';
-import { navigationTheme } from '@navigation/appearance';
+import { useNavigationTheme } from '@navigation/appearance';
 import { linking } from '@navigation/linking';
 import { navigationRef, resumeNavigation } from '@navigation/navigationRef';
 import { TopStack } from '@navigation/TopStack';
@@ -19,7 +19,8 @@ import { watchConnectivity } from '@services/connectivity';
 import { queryClient } from '@services/queryClient';
 import { restoreSession } from '@services/session';
 import { useSession } from '@store/session';
-import { colors } from '@theme';
+import { useChosenTheme } from '@store/theme';
+import { makeStyles, ThemeContext } from '@theme';
 
 function WhileSignedIn() {
   useSessionUpkeep();
@@ -37,6 +38,7 @@ const documentTitle = {
 };
 
 function Screens() {
+  const navigationTheme = useNavigationTheme();
   const profile = useSession(session => session.profile);
   return (
     <ProfileContext value={profile}>
@@ -60,7 +62,8 @@ function Screens() {
   );
 }
 
-export function App() {
+function Root() {
+  const styles = useStyles();
   const [restored, setRestored] = useState(false);
 
   useEffect(() => {
@@ -80,4 +83,13 @@ export function App() {
   );
 }
 
-const styles = StyleSheet.create({ page: { flex: 1, backgroundColor: colors.page } });
+export function App() {
+  const { theme } = useChosenTheme();
+  return (
+    <ThemeContext value={theme}>
+      <Root />
+    </ThemeContext>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({ page: { flex: 1, backgroundColor: colors.page } }));

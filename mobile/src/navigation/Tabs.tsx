@@ -12,7 +12,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@components/content/Icon';
 import { useUnreadTotal } from '@hooks/chat/useUnreadTotal';
-import { colors, fonts, touch, typography } from '@theme';
+import { fonts, touch, typography, useTheme } from '@theme';
 import type { TabRoutes } from './routes';
 import { AlertsStack, ChatStack, LocationsStack, SettingsStack } from './stacks';
 
@@ -27,6 +27,7 @@ const tab = (title: string, icon: LucideIcon, unread = 0): BottomTabNavigationOp
 });
 
 export function Tabs() {
+  const { colors } = useTheme();
   const unread = useUnreadTotal();
   const { bottom } = useSafeAreaInsets();
   return (

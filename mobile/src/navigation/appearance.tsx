@@ -5,13 +5,13 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { ErrorBoundary } from '@components/feedback/ErrorBoundary';
 import { IconButton } from '@components/controls/IconButton';
-import { colors, fonts, spacing, typography } from '@theme';
+import { fonts, makeThemed, spacing, typography } from '@theme';
 import { useAppNavigation } from './routes';
 
 // Each weight is its own family, so asking for a bolder one would thicken it twice.
 const face = (fontFamily: string) => ({ fontFamily, fontWeight: 'normal' as const });
 
-export const navigationTheme: Theme = {
+export const useNavigationTheme = makeThemed(({ colors }): Theme => ({
   ...DarkTheme,
   colors: {
     primary: colors.accentText,
@@ -27,7 +27,7 @@ export const navigationTheme: Theme = {
     bold: face(fonts.semibold),
     heavy: face(fonts.bold),
   },
-};
+}));
 
 // Phones draw their own Back button. The one that browsers get is too small for a thumb.
 function BrowserBackButton() {
@@ -46,12 +46,12 @@ const browserHeader = {
   headerRightContainerStyle: { flexGrow: 0, flexBasis: 'auto', paddingRight: spacing.xs },
 };
 
-const screenOptions: NativeStackNavigationOptions = {
+const screenOptions = ({ theme }: { theme: Theme }): NativeStackNavigationOptions => ({
   ...(Platform.OS === 'web' && browserHeader),
   headerBackButtonDisplayMode: 'minimal',
-  headerTintColor: colors.textStrong,
+  headerTintColor: theme.colors.text,
   headerTitleStyle: { ...face(fonts.bold), fontSize: typography.metric.fontSize },
-};
+});
 
 /** The props that every stack shares. A screen that fails leaves its header and the tabs working. */
 export const stackDefaults = {

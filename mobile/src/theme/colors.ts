@@ -1,72 +1,80 @@
+import { standardPalette, type Palette } from './palettes';
+
 /** A `#RRGGBB` colour at an opacity from 0 to 1. */
 export function tint(colour: string, opacity: number): string {
   const channels = [1, 3, 5].map(at => parseInt(colour.slice(at, at + 2), 16));
   return `rgba(${channels.join(', ')}, ${opacity})`;
 }
 
-const page = '#020617';
-const surface = '#0F172A';
-const white = '#FFFFFF';
+export type Status = 'good' | 'fair' | 'poor' | 'info' | 'accent' | 'neutral';
 
-export const colors = {
-  page,
-  /** Lies over a background image, so that text keeps its contrast even on a white star. */
-  veil: tint(page, 0.7),
-  scrim: tint(page, 0.8),
-  surface,
-  card: tint(surface, 0.8),
-  edge: tint(white, 0.1),
-  faintFill: tint(white, 0.05),
-  muted: '#1E293B',
-  raised: '#334155',
-  divider: tint('#334155', 0.5),
-  control: '#64748B',
-  textStrong: '#F8FAFC',
-  text: '#E2E8F0',
-  textSoft: '#CBD5E1',
-  /** Too faint for a background image: use it on cards only. */
-  textFaint: '#94A3B8',
-  onStatus: page,
-  accent: '#6366F1',
-  accentText: '#A5B4FC',
-  button: '#4F46E5',
-  link: '#60A5FA',
-  good: '#34D399',
-  fair: '#FBBF24',
-  poor: '#F87171',
-  strip: '#1F2937',
-  transparent: 'transparent',
-} as const;
+/** Every colour that the app draws with, mixed from one palette. */
+export function createTheme(palette: Palette) {
+  const colors = {
+    ...palette,
+    /** Lies over a background image, so that text keeps its contrast even on a white star. */
+    veil: tint(palette.page, 0.7),
+    scrim: tint(palette.page, 0.8),
+    card: tint(palette.surface, 0.8),
+    edge: tint(palette.highlight, 0.1),
+    faintFill: tint(palette.highlight, 0.05),
+    divider: tint(palette.raised, 0.5),
+    onStatus: palette.page,
+    transparent: 'transparent',
+  };
+  const statusColors: Record<Status, string> = {
+    good: colors.good,
+    fair: colors.fair,
+    poor: colors.poor,
+    info: colors.link,
+    accent: colors.accentText,
+    neutral: colors.textSoft,
+  };
+  return {
+    colors,
+    statusColors,
+    statusTint: (status: Status) => tint(statusColors[status], 0.12),
+    textColors: {
+      strong: colors.textStrong,
+      normal: colors.text,
+      soft: colors.textSoft,
+      faint: colors.textFaint,
+      link: colors.link,
+      onStatus: colors.onStatus,
+      ...statusColors,
+    },
+    chartColors: {
+      score: colors.good,
+      cloud: { low: colors.lowCloud, mid: colors.midCloud, high: colors.highCloud },
+      twilight: {
+        day: colors.raised,
+        civil: colors.civilTwilight,
+        nautical: colors.nauticalTwilight,
+        astro: colors.astroTwilight,
+        night: colors.page,
+      },
+      sun: colors.sun,
+      moon: colors.moon,
+      moonShadow: colors.muted,
+      rain: colors.rain,
+      snow: colors.snow,
+      frost: colors.frost,
+    },
+    mapColors: {
+      sea: colors.page,
+      land: colors.muted,
+      coast: tint(colors.link, 0.45),
+      river: tint(colors.link, 0.22),
+      border: colors.control,
+      state: tint(colors.control, 0.5),
+      grid: tint(colors.textFaint, 0.1),
+      city: colors.text,
+      town: colors.textFaint,
+    },
+  };
+}
 
-export const statusColors = {
-  good: colors.good,
-  fair: colors.fair,
-  poor: colors.poor,
-  info: colors.link,
-  accent: colors.accentText,
-  neutral: colors.textSoft,
-} as const;
+export type Theme = ReturnType<typeof createTheme>;
+export type ColorName = keyof Theme['colors'];
 
-export type Status = keyof typeof statusColors;
-
-export const statusTint = (status: Status): string => tint(statusColors[status], 0.12);
-
-export const chartColors = {
-  score: colors.good,
-  grid: colors.muted,
-  tick: colors.textFaint,
-  cloud: { low: '#CBD5E1', mid: '#7DD3FC', high: '#C4B5FD' },
-  twilight: {
-    day: '#334155',
-    civil: '#27365C',
-    nautical: '#1A2548',
-    astro: '#101833',
-    night: page,
-  },
-  sun: '#FDBA74',
-  moon: '#FEF3C7',
-  moonShadow: colors.muted,
-  rain: '#60A5FA',
-  snow: '#E0F2FE',
-  frost: '#67E8F9',
-} as const;
+export const standardTheme = createTheme(standardPalette);

@@ -1,8 +1,8 @@
 import Bell from 'lucide-react-native/icons/bell';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing, tint } from '@theme';
-import { scoreColor } from '@utils/scoreColor';
+import { View } from 'react-native';
+import { makeStyles, radii, spacing, tint, useTheme } from '@theme';
+import { scoreStatus } from '@utils/scoreStatus';
 import { Badge } from '@components/content/Badge';
 import { Card } from '@components/layout/Card';
 import { Emblem } from '@components/content/Emblem';
@@ -15,6 +15,8 @@ const NIGHTS = [
 ] as const;
 
 export function ScorePicture() {
+  const styles = useStyles();
+  const { statusColors } = useTheme();
   return (
     <Card style={styles.row}>
       {NIGHTS.map(({ name, verdict, status, scores }) => (
@@ -23,7 +25,9 @@ export function ScorePicture() {
             {name}
           </Text>
           {scores.map(score => (
-            <View key={score} style={[styles.cell, { backgroundColor: scoreColor(score) }]}>
+            <View
+              key={score}
+              style={[styles.cell, { backgroundColor: statusColors[scoreStatus(score)] }]}>
               <Text variant="figure" tone="onStatus" align="center">
                 {score}
               </Text>
@@ -40,6 +44,7 @@ const EVENING = [14, 26, 48, 78, 90, 94, 84, 55, 30];
 const ALERT_LEVEL = 75;
 
 export function AlertPicture() {
+  const styles = useStyles();
   return (
     <View style={styles.stack}>
       <Card style={[styles.row, styles.notice]}>
@@ -79,6 +84,7 @@ const TALK = [
 ];
 
 export function ChatPicture() {
+  const styles = useStyles();
   return (
     <Card>
       <Badge label="Beginners" status="accent" />
@@ -92,6 +98,7 @@ export function ChatPicture() {
 }
 
 export function PositionPicture() {
+  const styles = useStyles();
   return (
     <View style={[styles.ring, styles.centred]}>
       <View style={styles.ring}>
@@ -101,7 +108,7 @@ export function PositionPicture() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   fill: { flex: 1 },
   centred: { alignSelf: 'center' },
   row: { flexDirection: 'row', gap: spacing.sm },
@@ -137,4 +144,4 @@ const styles = StyleSheet.create({
     borderColor: tint(colors.accent, 0.4),
     backgroundColor: tint(colors.accent, 0.06),
   },
-});
+}));

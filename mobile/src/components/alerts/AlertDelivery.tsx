@@ -1,12 +1,12 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAlertDelivery } from '@hooks/alerts/useAlertDelivery';
 import { useNow } from '@hooks/common/useNow';
 import { openForecast } from '@navigation/navigationRef';
 import { dismissAlertBanner, useAlertBanners } from '@store/alertBanner';
-import { colors, layout, radii, spacing, tint } from '@theme';
+import { layout, makeStyles, radii, spacing, tint, useTheme } from '@theme';
 import { Icon } from '@components/content/Icon';
 import { IconButton } from '@components/controls/IconButton';
 import { Text } from '@components/content/Text';
@@ -14,6 +14,8 @@ import { Touchable } from '@components/controls/Touchable';
 
 /** Keeps alerts coming while someone is signed in, and shows the newest above the screens. */
 export function AlertDelivery() {
+  const styles = useStyles();
+  const { colors } = useTheme();
   useAlertDelivery();
   const now = useNow();
   const notice = useAlertBanners(({ notices }) => notices.find(({ endsAt }) => endsAt > now));
@@ -50,7 +52,7 @@ export function AlertDelivery() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   strip: { alignItems: 'center', paddingHorizontal: spacing.sm },
   banner: {
     flexDirection: 'row',
@@ -64,4 +66,4 @@ const styles = StyleSheet.create({
   },
   message: { flex: 1, flexDirection: 'row', gap: spacing.md, padding: spacing.md, paddingRight: 0 },
   words: { flex: 1, gap: 6 },
-});
+}));

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { describeObstacle, describeRule, type AlertRule } from '@stargazing/core/alerts';
 import type { Location } from '@stargazing/core/schemas';
 import { Badge } from '@components/content/Badge';
@@ -17,8 +17,8 @@ import { useFormatter } from '@hooks/settings/useFormatter';
 import { useNow } from '@hooks/common/useNow';
 import { previewQuery } from '@services/alerts/alertsApi';
 import { describeError } from '@services/requestError';
-import { colors, spacing } from '@theme';
-import { OBSTACLE_LOOKS } from './RulePreviewCard';
+import { makeStyles, spacing, useTheme } from '@theme';
+import { useObstacleLooks } from './RulePreviewCard';
 import { nightOf, timesOf } from './windowWords';
 
 interface RuleCardProps {
@@ -30,7 +30,9 @@ interface RuleCardProps {
 
 /** One line on what an enabled rule has in view. */
 function useOutlookLine(site: Location, rule: AlertRule | undefined) {
+  const { colors } = useTheme();
   const format = useFormatter();
+  const obstacleLooks = useObstacleLooks();
   const now = useNow();
   const enabled = rule?.enabled ?? false;
   const { data } = useQuery({ ...previewQuery(site.id, settingsOf(rule)), enabled });
@@ -44,13 +46,15 @@ function useOutlookLine(site: Location, rule: AlertRule | undefined) {
   }
   return (
     data.obstacle && {
-      ...OBSTACLE_LOOKS[data.obstacle.cause],
+      ...obstacleLooks[data.obstacle.cause],
       text: describeObstacle(data.obstacle, data.settings, format).title,
     }
   );
 }
 
 export function RuleCard({ site, rule, notificationsOff, onEdit }: RuleCardProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const format = useFormatter();
   const saving = useSaveRule(site.id, rule);
   const outlook = useOutlookLine(site, rule);
@@ -106,7 +110,7 @@ export function RuleCard({ site, rule, notificationsOff, onEdit }: RuleCardProps
 
 const row = { flexDirection: 'row', alignItems: 'center', gap: spacing.md } as const;
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   top: { ...row, minHeight: 56, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   inset: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
   edit: {
@@ -119,4 +123,4 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: spacing.xs },
   outlook: { ...row, gap: spacing.sm },
   fill: { flex: 1 },
-});
+}));

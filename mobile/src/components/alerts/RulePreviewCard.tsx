@@ -12,16 +12,16 @@ import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
 import { useFormatter } from '@hooks/settings/useFormatter';
 import { useNow } from '@hooks/common/useNow';
-import { colors, spacing } from '@theme';
+import { makeThemed, spacing } from '@theme';
 import { WindowSummary } from './WindowSummary';
 import { fateOf, nightOf, timesOf } from './windowWords';
 
-export const OBSTACLE_LOOKS = {
+export const useObstacleLooks = makeThemed(({ colors }) => ({
   darkness: { icon: Sunset, color: colors.fair },
   moon: { icon: Moon, color: colors.fair },
   weather: { icon: Cloudy, color: colors.textFaint },
   'no-forecast': { icon: CloudOff, color: colors.textFaint },
-};
+}));
 
 interface RulePreviewCardProps {
   site: Location;
@@ -29,6 +29,7 @@ interface RulePreviewCardProps {
 }
 
 export function RulePreviewCard({ site, preview }: RulePreviewCardProps) {
+  const obstacleLooks = useObstacleLooks();
   const format = useFormatter();
   const now = useNow();
   const { catches, obstacle, settings } = preview;
@@ -50,7 +51,7 @@ export function RulePreviewCard({ site, preview }: RulePreviewCardProps) {
       ))}
       {obstacle && words && (
         <View style={styles.obstacle}>
-          <Icon {...OBSTACLE_LOOKS[obstacle.cause]} size={22} />
+          <Icon {...obstacleLooks[obstacle.cause]} size={22} />
           <View style={styles.words}>
             <Text variant="heading" tone="strong">
               {words.title}

@@ -1,8 +1,9 @@
 import { SettingsRow } from '@components/controls/SettingsRow';
-import { colors, fonts, radii, spacing, touch } from '@theme';
+import { fonts, makeThemed, radii, spacing, touch } from '@theme';
 import type { TimeFieldProps } from './TimeField';
 
 export function TimeField({ label, value, onChange }: TimeFieldProps) {
+  const style = useStyle();
   return (
     <SettingsRow label={label}>
       <input
@@ -16,14 +17,17 @@ export function TimeField({ label, value, onChange }: TimeFieldProps) {
   );
 }
 
-const style = {
-  boxSizing: 'border-box',
-  height: touch.target,
-  padding: `0 ${spacing.md}px`,
-  border: `1px solid ${colors.control}`,
-  borderRadius: radii.control,
-  background: colors.muted,
-  color: colors.textStrong,
-  colorScheme: 'dark',
-  font: `16px ${fonts.semibold}`,
-} as const;
+const useStyle = makeThemed(
+  ({ colors }) =>
+    ({
+      boxSizing: 'border-box',
+      height: touch.target,
+      padding: `0 ${spacing.md}px`,
+      border: `1px solid ${colors.control}`,
+      borderRadius: radii.control,
+      background: colors.muted,
+      color: colors.textStrong,
+      colorScheme: 'dark',
+      font: `16px ${fonts.semibold}`,
+    }) as const
+);

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@components/content/Badge';
 import { Text } from '@components/content/Text';
-import { colors, radii, spacing, touch, type Status } from '@theme';
-import { scoreColor } from '@utils/scoreColor';
+import { radii, spacing, touch, useTheme, type Status } from '@theme';
+import { scoreStatus } from '@utils/scoreStatus';
 
 interface WindowSummaryProps {
   title: string;
@@ -15,11 +15,15 @@ interface WindowSummaryProps {
 
 /** A window of good hours, led by its peak score. */
 export function WindowSummary({ title, details, peakScore, muted, badge }: WindowSummaryProps) {
+  const { colors, statusColors } = useTheme();
   const tone = muted ? 'soft' : 'onStatus';
   return (
     <View style={styles.row}>
       <View
-        style={[styles.peak, { backgroundColor: muted ? colors.muted : scoreColor(peakScore) }]}>
+        style={[
+          styles.peak,
+          { backgroundColor: muted ? colors.muted : statusColors[scoreStatus(peakScore)] },
+        ]}>
         <Text variant="micro" tone={tone}>
           Peak
         </Text>

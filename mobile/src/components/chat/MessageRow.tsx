@@ -3,10 +3,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { memo } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useProfile } from '@hooks/account/useProfile';
 import { removeUnsent, returnToDraft, setRefusal, type Unsent } from '@store/outbox';
-import { colors, spacing, touch } from '@theme';
+import { makeStyles, spacing, touch, useTheme } from '@theme';
 import { Badge } from '@components/content/Badge';
 import { Button } from '@components/controls/Button';
 import { Card } from '@components/layout/Card';
@@ -24,6 +24,8 @@ export const MessageRow = memo(function SentMessage({
   time,
   onOpenMenu,
 }: MessageRowProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const { id, isModerator } = useProfile();
   const isOwn = message.senderId === id;
   const openMenu = isOwn && !isModerator ? undefined : () => onOpenMenu(message);
@@ -59,6 +61,7 @@ export const MessageRow = memo(function SentMessage({
 });
 
 export function UnsentRow({ entry }: { entry: Unsent }) {
+  const styles = useStyles();
   const { clientId, text, refusal } = entry;
   return (
     <View style={[styles.row, styles.ownRow]}>
@@ -94,7 +97,7 @@ export function UnsentRow({ entry }: { entry: Unsent }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', paddingVertical: spacing.xs },
   ownRow: { flexDirection: 'row-reverse' },
   holder: { flexShrink: 1, cursor: 'auto' },
@@ -104,4 +107,4 @@ const styles = StyleSheet.create({
   name: { flexShrink: 1 },
   gap: { width: touch.target },
   choices: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.md },
-});
+}));

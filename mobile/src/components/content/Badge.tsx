@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { radii, spacing, statusColors, statusTint, type Status } from '@theme';
+import { radii, spacing, useTheme, type Status } from '@theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -12,6 +12,7 @@ interface BadgeProps {
 }
 
 export function Badge({ label, status = 'neutral', icon, style }: BadgeProps) {
+  const { statusColors, statusTint } = useTheme();
   return (
     <View style={[styles.badge, { backgroundColor: statusTint(status) }, style]}>
       {icon && <Icon icon={icon} size={13} color={statusColors[status]} />}

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { radii, statusColors, statusTint, type Status } from '@theme';
+import { radii, useTheme, type Status } from '@theme';
 import { Icon } from './Icon';
 
 interface EmblemProps {
@@ -11,6 +11,7 @@ interface EmblemProps {
 
 /** An icon on a tinted disc. */
 export function Emblem({ icon, status = 'accent', size = 56 }: EmblemProps) {
+  const { statusColors, statusTint } = useTheme();
   return (
     <View style={[styles.disc, { width: size, height: size, backgroundColor: statusTint(status) }]}>
       <Icon icon={icon} size={size / 2} color={statusColors[status]} />

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import { colors } from '@theme';
+import { useTheme } from '@theme';
 
 interface IconProps {
   icon: LucideIcon;
@@ -9,10 +9,11 @@ interface IconProps {
 }
 
 /** An ornament: screen readers skip it, so its meaning must also be given in words. */
-export function Icon({ icon: Glyph, size = 20, color = colors.textSoft }: IconProps) {
+export function Icon({ icon: Glyph, size = 20, color }: IconProps) {
+  const { colors } = useTheme();
   return (
     <View aria-hidden>
-      <Glyph size={size} color={color} />
+      <Glyph size={size} color={color ?? colors.textSoft} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, spacing } from '@theme';
+import { spacing, useTheme } from '@theme';
 import { Icon } from './Icon';
 import { Text, type Tone } from './Text';
 
@@ -25,6 +25,7 @@ export function MetricBlock({
   large = false,
   style,
 }: MetricBlockProps) {
+  const { colors } = useTheme();
   return (
     <View accessible style={[large ? styles.large : styles.inline, style]}>
       <View style={styles.heading}>

@@ -1,17 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { colors, statusColors, typography, type TextVariant } from '@theme';
+import { typography, useTheme, type TextVariant, type Theme } from '@theme';
 
-const tones = {
-  strong: colors.textStrong,
-  normal: colors.text,
-  soft: colors.textSoft,
-  faint: colors.textFaint,
-  link: colors.link,
-  onStatus: colors.onStatus,
-  ...statusColors,
-};
-
-export type Tone = keyof typeof tones;
+export type Tone = keyof Theme['textColors'];
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -20,11 +10,12 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', tone = 'normal', align, style, ...props }: TextProps) {
+  const { textColors } = useTheme();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...props}
-      style={[typography[variant], { color: tones[tone], textAlign: align }, style]}
+      style={[typography[variant], { color: textColors[tone], textAlign: align }, style]}
     />
   );
 }

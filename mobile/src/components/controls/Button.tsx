@@ -1,21 +1,21 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, radii, spacing, statusTint, touch } from '@theme';
+import { makeThemed, radii, spacing, touch } from '@theme';
 import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const looks = {
+const useLooks = makeThemed(({ colors, statusTint }) => ({
   primary: { fill: colors.button, ink: colors.textStrong },
   secondary: { fill: colors.muted, ink: colors.textStrong },
   danger: { fill: statusTint('poor'), ink: colors.poor },
   plain: { fill: colors.transparent, ink: colors.link },
-};
+}));
 
 export interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   label: string;
   onPress: () => unknown;
-  variant?: keyof typeof looks;
+  variant?: keyof ReturnType<typeof useLooks>;
   icon?: LucideIcon;
   compact?: boolean;
 }
@@ -30,7 +30,7 @@ export function Button({
   style,
   ...props
 }: ButtonProps) {
-  const { fill, ink } = looks[variant];
+  const { fill, ink } = useLooks()[variant];
   return (
     <Touchable
       aria-label={label}

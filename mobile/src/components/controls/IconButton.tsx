@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, radii, touch } from '@theme';
+import { radii, touch, useTheme } from '@theme';
 import { Icon } from '@components/content/Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const fills = { plain: colors.transparent, secondary: colors.muted, primary: colors.button };
+const fills = { plain: 'transparent', secondary: 'muted', primary: 'button' } as const;
 
 export interface IconButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   icon: LucideIcon;
@@ -20,22 +20,24 @@ export function IconButton({
   label,
   onPress,
   variant = 'plain',
-  color = colors.textStrong,
+  color,
   busy = false,
   style,
   ...props
 }: IconButtonProps) {
+  const { colors } = useTheme();
+  const ink = color ?? colors.textStrong;
   return (
     <Touchable
       aria-label={label}
       busy={busy}
       onPress={() => void onPress()}
       {...props}
-      style={[styles.button, { backgroundColor: fills[variant] }, style]}>
+      style={[styles.button, { backgroundColor: colors[fills[variant]] }, style]}>
       {busy ? (
-        <ActivityIndicator aria-hidden size="small" color={color} />
+        <ActivityIndicator aria-hidden size="small" color={ink} />
       ) : (
-        <Icon icon={icon} size={22} color={color} />
+        <Icon icon={icon} size={22} color={ink} />
       )}
     </Touchable>
   );

@@ -1,6 +1,6 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { haptics } from '@services/haptics';
-import { colors, radii, spacing, touch } from '@theme';
+import { makeStyles, radii, spacing, touch } from '@theme';
 import { Text } from '@components/content/Text';
 import { Touchable } from './Touchable';
 
@@ -22,6 +22,7 @@ export function SegmentedControl<Value extends string | number>({
   disabled,
   style,
 }: SegmentedControlProps<Value>) {
+  const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map(option => {
@@ -47,7 +48,7 @@ export function SegmentedControl<Value extends string | number>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: colors.muted },
   segment: {
     flexGrow: 1,
@@ -60,4 +61,4 @@ const styles = StyleSheet.create({
     borderColor: colors.muted,
   },
   chosen: { backgroundColor: colors.button },
-});
+}));

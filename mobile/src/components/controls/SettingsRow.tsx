@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, spacing, touch } from '@theme';
+import { spacing, touch, useTheme } from '@theme';
 import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -31,6 +31,7 @@ export function SettingsRow({
   danger = false,
   ...props
 }: SettingsRowProps) {
+  const { colors } = useTheme();
   // With large text, a control moves under its label when both no longer fit on a line.
   const wraps = useWindowDimensions().fontScale > 1.2 && !onPress;
   const content = (

@@ -1,6 +1,6 @@
 import NativeSlider from '@react-native-community/slider';
 import { StyleSheet } from 'react-native';
-import { colors, touch } from '@theme';
+import { touch, useTheme } from '@theme';
 
 export interface SliderTrackProps {
   label: string;
@@ -15,6 +15,7 @@ export interface SliderTrackProps {
 }
 
 export function SliderTrack({ label, valueText, min, max, onChange, ...props }: SliderTrackProps) {
+  const { colors } = useTheme();
   return (
     <NativeSlider
       {...props}

@@ -1,7 +1,7 @@
 import { useState, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, radii, spacing, touch, typography } from '@theme';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { makeStyles, radii, spacing, touch, typography, useTheme } from '@theme';
 import { Text } from '@components/content/Text';
 
 export interface InputProps extends TextInputProps {
@@ -15,6 +15,8 @@ export interface InputProps extends TextInputProps {
 
 /** A labelled input whose value the caller holds. In a form, use `TextField`. */
 export function Input({ label, hideLabel, hint, error, style, ...props }: InputProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
   return (
     <View style={styles.field}>
@@ -87,7 +89,7 @@ export function TextField<Values extends FieldValues, Parsed>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   field: { gap: 6 },
   input: {
     fontFamily: typography.large.fontFamily,
@@ -106,4 +108,4 @@ const styles = StyleSheet.create({
   multiline: { minHeight: 2 * touch.target, textAlignVertical: 'top' },
   focused: { borderColor: colors.accent, outlineColor: colors.accent, outlineWidth: 1 },
   invalid: { borderColor: colors.poor, outlineColor: colors.poor },
-});
+}));

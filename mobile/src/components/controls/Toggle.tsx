@@ -1,6 +1,6 @@
 import { Switch } from 'react-native';
 import { haptics } from '@services/haptics';
-import { colors } from '@theme';
+import { useTheme } from '@theme';
 
 export interface ToggleProps {
   /** What a screen reader says. */
@@ -11,6 +11,7 @@ export interface ToggleProps {
 }
 
 export function Toggle({ label, value, onChange, disabled }: ToggleProps) {
+  const { colors } = useTheme();
   return (
     <Switch
       aria-label={label}

@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, touch } from '@theme';
+import { View } from 'react-native';
+import { makeStyles, radii, touch } from '@theme';
 import type { ToggleProps } from './Toggle';
 import { Touchable } from './Touchable';
 
 // react-native-web's Switch is 20 pt high, too small for a thumb.
 export function Toggle({ label, value, onChange, disabled }: ToggleProps) {
+  const styles = useStyles();
   return (
     <Touchable
       role="switch"
@@ -20,9 +21,9 @@ export function Toggle({ label, value, onChange, disabled }: ToggleProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   target: { minHeight: touch.target, justifyContent: 'center' },
   track: { width: 50, padding: 3, borderRadius: radii.pill, backgroundColor: colors.raised },
   on: { alignItems: 'flex-end', backgroundColor: colors.accent },
   thumb: { width: 24, height: 24, borderRadius: radii.pill, backgroundColor: colors.textStrong },
-});
+}));

@@ -3,8 +3,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii, spacing, statusColors, statusTint, tint } from '@theme';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { makeStyles, radii, spacing, tint, useTheme } from '@theme';
 import { Button } from '@components/controls/Button';
 import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
@@ -32,6 +32,8 @@ interface BannerProps {
 }
 
 export function Banner({ kind = 'info', title, message, icon, action, style }: BannerProps) {
+  const styles = useStyles();
+  const { statusColors, statusTint } = useTheme();
   const { status, icon: usualIcon } = kinds[kind];
   const colour = statusColors[status];
   return (
@@ -58,7 +60,7 @@ export function Banner({ kind = 'info', title, message, icon, action, style }: B
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   backing: { backgroundColor: colors.scrim, borderRadius: radii.control },
   banner: {
     flexDirection: 'row',
@@ -70,4 +72,4 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1 },
   action: { margin: -spacing.md, marginLeft: -spacing.sm, maxWidth: '45%' },
-});
+}));

@@ -1,13 +1,7 @@
 import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
-import { colors, layout, radii, spacing } from '@theme';
+import { layout, makeStyles, radii, spacing, useTheme } from '@theme';
 import { Banner } from './Banner';
 import { Button, type ButtonProps } from '@components/controls/Button';
 import { Text } from '@components/content/Text';
@@ -38,6 +32,8 @@ export function Dialog({
   onHidden,
   children,
 }: DialogProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   return (
     <Modal
@@ -79,7 +75,7 @@ export function Dialog({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   modal: { marginHorizontal: layout.gutter, marginVertical: 0 },
   frame: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
   panel: {
@@ -93,4 +89,4 @@ const styles = StyleSheet.create({
   },
   content: { padding: spacing.xl, paddingBottom: spacing.md, gap: spacing.md },
   actions: { gap: spacing.sm, marginTop: spacing.xs },
-});
+}));

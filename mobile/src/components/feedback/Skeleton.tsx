@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { Animated, Platform, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { colors, layout, radii, spacing } from '@theme';
+import { layout, makeStyles, radii, spacing } from '@theme';
 import { Card } from '@components/layout/Card';
 
 const PULSE_MS = 3000;
@@ -14,6 +14,7 @@ interface SkeletonProps {
 
 /** The outline of cards that are still loading. */
 export function Skeleton({ cards = 3, lines = 3, label = 'Loading' }: SkeletonProps) {
+  const styles = useStyles();
   const [opacity] = useState(() => new Animated.Value(1));
   const still = useReducedMotion();
 
@@ -53,9 +54,9 @@ export function Skeleton({ cards = 3, lines = 3, label = 'Loading' }: SkeletonPr
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   list: { gap: layout.cardGap },
   bar: { height: spacing.lg, borderRadius: radii.bar, backgroundColor: colors.muted },
   first: { width: '45%' },
   last: { width: '80%' },
-});
+}));

@@ -1,10 +1,10 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '@hooks/common/useIsOnline';
 import { useServerInfo } from '@hooks/common/useServerInfo';
-import { colors, layout, spacing } from '@theme';
+import { layout, makeStyles, spacing, useTheme } from '@theme';
 import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
 
@@ -13,6 +13,8 @@ const SAMPLE = { icon: FlaskConical, title: 'Sample weather', line: 'Not a real 
 
 /** The one strip above the screens. It shows the most urgent status, if there is any. */
 export function StatusStrip() {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const online = useIsOnline();
   const sampleWeather = useServerInfo()?.sampleWeather;
@@ -35,7 +37,7 @@ export function StatusStrip() {
 
 const PADDING = 6;
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   strip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -46,4 +48,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.strip,
   },
   line: { flexShrink: 1 },
-});
+}));

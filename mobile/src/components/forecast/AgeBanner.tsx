@@ -1,9 +1,9 @@
 import { isStale } from '@stargazing/core/forecast';
 import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet, View } from 'react-native';
-import type { SiteView } from '@hooks/forecast/useSiteView';
+import type { SiteView } from '@utils/forecast/siteView';
 import { describeError } from '@services/requestError';
-import { colors, spacing } from '@theme';
+import { spacing, useTheme } from '@theme';
 import { siteTimeNote } from '@utils/siteTime';
 import { Banner } from '@components/feedback/Banner';
 import { Icon } from '@components/content/Icon';
@@ -18,6 +18,7 @@ interface AgeBannerProps {
 }
 
 export function AgeBanner({ view, error, onRetry, retrying }: AgeBannerProps) {
+  const { colors } = useTheme();
   const { forecast, format, now, offsetAt } = view;
   const updated = `Updated ${format.age(forecast.fetchedAt, now)}`;
   const stale = isStale(forecast.fetchedAt, now);

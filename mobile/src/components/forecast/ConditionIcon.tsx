@@ -12,32 +12,32 @@ import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sun from 'lucide-react-native/icons/sun';
-import { chartColors, colors } from '@theme';
+import { useTheme, type ColorName } from '@theme';
 import { Icon } from '@components/content/Icon';
 
-type Look = [LucideIcon, string];
+type Look = [LucideIcon, ColorName];
 
 // A clear night is stars, not a moon: here the Moon means something else.
 const BY_NIGHT: Record<Condition, Look> = {
-  clear: [Sparkles, chartColors.moon],
-  'partly-cloudy': [CloudMoon, colors.textSoft],
-  overcast: [Cloud, colors.textFaint],
-  fog: [CloudFog, colors.textFaint],
-  drizzle: [CloudDrizzle, chartColors.rain],
-  rain: [CloudRain, chartColors.rain],
-  'freezing-rain': [CloudHail, chartColors.frost],
-  snow: [Snowflake, chartColors.snow],
-  thunder: [CloudLightning, colors.fair],
+  clear: [Sparkles, 'moon'],
+  'partly-cloudy': [CloudMoon, 'textSoft'],
+  overcast: [Cloud, 'textFaint'],
+  fog: [CloudFog, 'textFaint'],
+  drizzle: [CloudDrizzle, 'rain'],
+  rain: [CloudRain, 'rain'],
+  'freezing-rain': [CloudHail, 'frost'],
+  snow: [Snowflake, 'snow'],
+  thunder: [CloudLightning, 'fair'],
 };
 
 const BY_DAY: Record<Condition, Look> = {
   ...BY_NIGHT,
-  clear: [Sun, chartColors.sun],
-  'partly-cloudy': [CloudSun, chartColors.sun],
+  clear: [Sun, 'sun'],
+  'partly-cloudy': [CloudSun, 'sun'],
 };
 
 // Not a dash, which beside a temperature would read as a minus.
-const UNKNOWN: Look = [CircleDashed, colors.control];
+const UNKNOWN: Look = [CircleDashed, 'control'];
 
 interface ConditionIconProps {
   condition: Condition | null;
@@ -46,6 +46,7 @@ interface ConditionIconProps {
 }
 
 export function ConditionIcon({ condition, isDay, size }: ConditionIconProps) {
+  const { colors } = useTheme();
   const [icon, color] = condition ? (isDay ? BY_DAY : BY_NIGHT)[condition] : UNKNOWN;
-  return <Icon icon={icon} size={size} color={color} />;
+  return <Icon icon={icon} size={size} color={colors[color]} />;
 }

@@ -2,7 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import { createContext, use, useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GLOSSARY, type Term } from '@config/glossary';
-import { colors, spacing } from '@theme';
+import { spacing, useTheme } from '@theme';
 import { Dialog } from '@components/feedback/Dialog';
 import { IconButton } from '@components/controls/IconButton';
 import { Text } from '@components/content/Text';
@@ -33,6 +33,7 @@ export function Explainer({ children }: { children: ReactNode }) {
 }
 
 export function CardTitle({ title, term }: { title: string; term?: Term }) {
+  const { colors } = useTheme();
   const explain = useExplain();
   return (
     <View style={styles.row}>

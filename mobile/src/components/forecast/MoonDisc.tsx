@@ -1,7 +1,7 @@
 import type { MoonLook } from '@stargazing/core/sky';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { chartColors, colors } from '@theme';
+import { useTheme } from '@theme';
 
 const RADIUS = 10;
 
@@ -14,6 +14,7 @@ function litShape({ illumination, litSide }: MoonLook): string {
 }
 
 export function MoonDisc({ moon, size }: { moon: MoonLook; size: number }) {
+  const { colors, chartColors } = useTheme();
   return (
     <View aria-hidden testID={`moon-lit-${moon.litSide}`}>
       <Svg width={size} height={size} viewBox="-10.5 -10.5 21 21">

@@ -1,7 +1,7 @@
 import { MISSING } from '@stargazing/core/format';
 import { StyleSheet } from 'react-native';
-import { radii, spacing, statusTint } from '@theme';
-import { scoreStatus } from '@utils/scoreColor';
+import { radii, spacing, useTheme } from '@theme';
+import { scoreStatus } from '@utils/scoreStatus';
 import { Text } from '@components/content/Text';
 import { Touchable } from '@components/controls/Touchable';
 import { useExplain } from './Explainer';
@@ -12,6 +12,7 @@ interface ScoreBoxProps {
 }
 
 export function ScoreBox({ score, caption }: ScoreBoxProps) {
+  const { statusTint } = useTheme();
   const explain = useExplain();
   const status = scoreStatus(score);
   return (

@@ -1,7 +1,7 @@
 import Orbit from 'lucide-react-native/icons/orbit';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import type { DeviceSky } from '@hooks/forecast/useNightSky';
-import { chartColors, colors } from '@theme';
+import type { DeviceSky } from '@utils/forecast/siteView';
+import { useTheme } from '@theme';
 import type { Sight } from '@utils/forecast/sights';
 import { Card } from '@components/layout/Card';
 import { Icon } from '@components/content/Icon';
@@ -16,6 +16,7 @@ interface SightsCardProps {
 }
 
 export function SightsCard({ isHidden, sights, sky }: SightsCardProps) {
+  const { colors, chartColors } = useTheme();
   const pictures = {
     moon: <MoonDisc moon={sky.moon} size={36} />,
     planet: <Icon icon={Orbit} size={24} color={chartColors.sun} />,

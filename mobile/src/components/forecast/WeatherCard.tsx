@@ -9,8 +9,8 @@ import type { Hour } from '@stargazing/core/schemas';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import { StyleSheet, View } from 'react-native';
-import type { SiteView } from '@hooks/forecast/useSiteView';
-import { colors, spacing } from '@theme';
+import type { SiteView } from '@utils/forecast/siteView';
+import { spacing, useTheme } from '@theme';
 import { Badge } from '@components/content/Badge';
 import { Card } from '@components/layout/Card';
 import { Icon } from '@components/content/Icon';
@@ -27,6 +27,7 @@ interface WeatherCardProps {
 
 /** One hour's everyday weather. */
 export function WeatherCard({ view: { format }, hour, title, onPress }: WeatherCardProps) {
+  const { colors } = useTheme();
   const condition = conditionOf(hour);
   const felt = feelsLike(hour);
   const summary = [

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { usePreferences } from '@store/preferences';
-import { colors } from '@theme';
+import { makeStyles } from '@theme';
 
 const skies = {
   'milky-way': require('../../../assets/backgrounds/milky-way.jpg'),
@@ -13,6 +13,7 @@ export type Sky = keyof typeof skies;
 
 /** The app's only background image. Dark mode renders none. */
 export function Backdrop({ sky }: { sky: Sky }) {
+  const styles = useStyles();
   const darkMode = usePreferences(preferences => preferences.darkMode);
   if (darkMode) {
     return null;
@@ -25,7 +26,7 @@ export function Backdrop({ sky }: { sky: Sky }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   backdrop: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   veil: { backgroundColor: colors.veil },
-});
+}));

@@ -1,6 +1,6 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { usePreferences } from '@store/preferences';
-import { colors, radii, spacing } from '@theme';
+import { makeStyles, radii, spacing } from '@theme';
 import { Touchable } from '@components/controls/Touchable';
 
 export interface CardProps extends ViewProps {
@@ -12,6 +12,7 @@ export interface CardProps extends ViewProps {
 }
 
 export function Card({ onPress, onLongPress, flush = false, style, ...props }: CardProps) {
+  const styles = useStyles();
   const solid = usePreferences(preferences => preferences.darkMode);
   const look = [styles.card, solid && styles.solid, flush ? styles.flush : styles.padded, style];
   return onPress ? (
@@ -21,7 +22,7 @@ export function Card({ onPress, onLongPress, flush = false, style, ...props }: C
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   card: {
     backgroundColor: colors.card,
     borderColor: colors.edge,
@@ -31,4 +32,4 @@ const styles = StyleSheet.create({
   solid: { backgroundColor: colors.surface },
   padded: { padding: spacing.lg, gap: spacing.md },
   flush: { overflow: 'hidden' },
-});
+}));

@@ -4,13 +4,12 @@ import {
   KeyboardAvoidingView,
   RefreshControl,
   ScrollView,
-  StyleSheet,
   View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, layout, spacing } from '@theme';
+import { layout, makeStyles, spacing, useTheme } from '@theme';
 import { Backdrop, type Sky } from './Backdrop';
 
 interface ScreenProps {
@@ -45,6 +44,8 @@ export function Screen({
   contentStyle,
   scrollRef,
 }: ScreenProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const overTabBar = use(BottomTabBarHeightContext) !== undefined;
   const page = useRef<View>(null);
@@ -99,7 +100,7 @@ export function Screen({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   column: { flexGrow: 1, width: '100%', alignSelf: 'center' },
@@ -111,4 +112,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: layout.gutter,
     paddingVertical: spacing.md,
   },
-});
+}));

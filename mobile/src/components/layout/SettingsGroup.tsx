@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '@theme';
+import { View } from 'react-native';
+import { makeStyles, spacing } from '@theme';
 import { Card } from './Card';
 import { SectionHeading } from './SectionHeading';
 import { Text } from '@components/content/Text';
@@ -13,6 +13,7 @@ interface SettingsGroupProps {
 
 /** A card of rows with dividers between them. */
 export function SettingsGroup({ title, footer, children }: SettingsGroupProps) {
+  const styles = useStyles();
   return (
     <View style={styles.group}>
       {title ? <SectionHeading title={title} small /> : null}
@@ -34,7 +35,7 @@ export function SettingsGroup({ title, footer, children }: SettingsGroupProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   group: { gap: spacing.sm },
   divided: { borderTopWidth: 1, borderTopColor: colors.divider },
-});
+}));

@@ -1,5 +1,5 @@
 import { Path } from 'react-native-svg';
-import { mapColors } from './mapColors';
+import { useTheme } from '@theme';
 import { boundsOf, roundNumberBelow, toScreen, worldSize, type Viewport } from './viewport';
 
 const MAX_GAP = 160;
@@ -15,6 +15,7 @@ function multiplesBetween(low: number, high: number, step: number): number[] {
 
 /** Meridians and parallels, which show the map moving where there is nothing else to see. */
 export function Graticule({ view }: { view: Viewport }) {
+  const { mapColors } = useTheme();
   const { south, north, west, east } = boundsOf(view);
   const pointsPerDegree = worldSize(view.zoom) / 360;
   const step = Math.min(MAX_STEP_DEGREES, roundNumberBelow(MAX_GAP / pointsPerDegree));

@@ -7,9 +7,8 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { Banner } from '@components/feedback/Banner';
 import { IconButton } from '@components/controls/IconButton';
 import { useGazetteer, useOutlines } from '@hooks/common/useBundledData';
-import { colors, spacing, tint } from '@theme';
+import { makeStyles, spacing, tint, useTheme } from '@theme';
 import { Graticule } from './Graticule';
-import { mapColors } from './mapColors';
 import { PlaceLabels } from './PlaceLabels';
 import { ScaleBar } from './ScaleBar';
 import { Terrain } from './Terrain';
@@ -21,6 +20,7 @@ import { isInView, MAX_ZOOM, minZoom, toScreen, type Point, type Size } from './
 const BUTTON_ZOOM_STEPS = 1.5;
 
 function Pin({ x, y }: Point) {
+  const { colors } = useTheme();
   return (
     <G testID="map-pin" transform={`translate(${x} ${y})`}>
       <Circle r={10} fill={tint(colors.accent, 0.3)} />
@@ -37,6 +37,7 @@ function Pin({ x, y }: Point) {
 }
 
 function SizedMap({ size, ...props }: SiteMapProps & { size: Size }) {
+  const styles = useStyles();
   const outlines = useOutlines();
   const gazetteer = useGazetteer();
   const { view, zoomBy, gesture } = useViewport(size, props);
@@ -98,6 +99,7 @@ function SizedMap({ size, ...props }: SiteMapProps & { size: Size }) {
 
 /** A map drawn from bundled outlines and place names. It needs no key and no network. */
 export function OutlineMap(props: SiteMapProps) {
+  const styles = useStyles();
   const [size, setSize] = useState<Size | null>(null);
   return (
     <View
@@ -114,10 +116,10 @@ export function OutlineMap(props: SiteMapProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors, mapColors }) => ({
   frame: { ...StyleSheet.absoluteFill, overflow: 'hidden', backgroundColor: mapColors.sea },
   scale: { position: 'absolute', left: spacing.sm, bottom: spacing.sm, pointerEvents: 'none' },
   zoom: { position: 'absolute', right: spacing.sm, bottom: spacing.sm, gap: spacing.sm },
   button: { backgroundColor: colors.surface, borderColor: colors.raised, borderWidth: 1 },
   failure: { position: 'absolute', top: spacing.sm, left: spacing.sm, right: spacing.sm },
-});
+}));

@@ -1,12 +1,12 @@
 import { memo, useMemo } from 'react';
 import { Circle, G, Text } from 'react-native-svg';
 import type { Gazetteer, Place } from '@stargazing/core/places';
-import { fonts } from '@theme';
+import { fonts, useTheme } from '@theme';
 import { chooseLabels, isCity, LABEL_OFFSET, labelFontSize, labellingView } from './labels';
-import { mapColors } from './mapColors';
 import { toScreen, type Viewport } from './viewport';
 
 const Label = memo(({ place }: { place: Place }) => {
+  const { mapColors } = useTheme();
   const colour = isCity(place) ? mapColors.city : mapColors.town;
   const lettering = {
     x: LABEL_OFFSET,

@@ -1,14 +1,15 @@
 import { KM_PER_MILE } from '@stargazing/core/format';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '@components/content/Text';
 import { useFormatter } from '@hooks/settings/useFormatter';
 import { useProfile } from '@hooks/account/useProfile';
-import { colors, radii, spacing } from '@theme';
+import { makeStyles, radii, spacing } from '@theme';
 import { kmPerPoint, roundNumberBelow, type Viewport } from './viewport';
 
 const MAX_LENGTH = 96;
 
 export function ScaleBar({ view }: { view: Viewport }) {
+  const styles = useStyles();
   const format = useFormatter();
   const kmPerUnit = useProfile().units === 'metric' ? 1 : KM_PER_MILE;
   const longestKm = MAX_LENGTH * kmPerPoint(view);
@@ -23,7 +24,7 @@ export function ScaleBar({ view }: { view: Viewport }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   backing: {
     alignSelf: 'flex-start',
     padding: spacing.xs,
@@ -31,4 +32,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.veil,
   },
   bar: { height: 5, borderColor: colors.textSoft, borderWidth: 1.5, borderTopWidth: 0 },
-});
+}));

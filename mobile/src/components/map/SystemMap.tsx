@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, type LatLng, type Region } from 'react-native-maps';
-import { colors } from '@theme';
+import { useTheme } from '@theme';
 import type { MapFocus, SiteMapProps } from './types';
 
 const MAX_SPAN_DEGREES = 90;
@@ -13,6 +13,7 @@ function regionOf({ lat, lon, zoom }: MapFocus): Region {
 }
 
 export function SystemMap({ pin, focus, onPick }: SiteMapProps) {
+  const { colors } = useTheme();
   const map = useRef<MapView>(null);
   useEffect(() => map.current?.animateToRegion(regionOf(focus)), [focus]);
 

@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { haptics } from '@services/haptics';
-import { colors, radii, spacing, statusTint, touch } from '@theme';
+import { makeStyles, radii, spacing, touch, useTheme } from '@theme';
 import { buttonName } from '@utils/buttonName';
 import { BORTLE_CLASSES } from '@utils/sites/bortle';
 import { Dialog } from '@components/feedback/Dialog';
@@ -19,6 +19,7 @@ type Choice = (typeof CHOICES)[number];
 const titleOf = ({ value, name }: Choice) => (value === null ? name : `${value} · ${name}`);
 
 function Words({ choice }: { choice: Choice }) {
+  const styles = useStyles();
   return (
     <View style={styles.words}>
       <Text variant="large" tone="strong">
@@ -37,6 +38,8 @@ interface BortleFieldProps {
 }
 
 export function BortleField({ value, onChange }: BortleFieldProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const chosen = CHOICES.find(choice => choice.value === value) ?? UNKNOWN;
   return (
@@ -85,7 +88,7 @@ export function BortleField({ value, onChange }: BortleFieldProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors, statusTint }) => ({
   field: { gap: 6 },
   row: {
     minHeight: touch.row,
@@ -100,4 +103,4 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 2 },
   choices: { marginHorizontal: -spacing.md },
   chosen: { backgroundColor: statusTint('accent') },
-});
+}));

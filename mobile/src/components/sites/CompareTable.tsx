@@ -1,13 +1,14 @@
 import { MISSING } from '@stargazing/core/format';
 import Star from 'lucide-react-native/icons/star';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { CompareScreenState } from '@hooks/sites/useCompareScreen';
 import { useFormatter } from '@hooks/settings/useFormatter';
-import { colors, radii, spacing, statusColors, statusTint } from '@theme';
+import { makeStyles, radii, spacing, useTheme } from '@theme';
 import { buttonName } from '@utils/buttonName';
 import type { ComparedNight, Outing } from '@utils/sites/comparison';
 import { Card } from '@components/layout/Card';
-import { verdictStatus, verdictWord } from '../forecast/VerdictBadge';
+import { verdictWord } from '@utils/forecast/verdictWord';
+import { verdictStatus } from '@utils/scoreStatus';
 import { Text } from '@components/content/Text';
 import { Touchable } from '@components/controls/Touchable';
 
@@ -29,6 +30,8 @@ interface CellProps {
 }
 
 function Cell({ outing, isBest, onOpen }: CellProps) {
+  const styles = useStyles();
+  const { colors, statusColors, statusTint } = useTheme();
   const { site, date, verdict, bestScore } = outing;
   const status = verdictStatus(verdict);
   const tone = isBest ? 'onStatus' : status;
@@ -65,6 +68,7 @@ function Cell({ outing, isBest, onOpen }: CellProps) {
 }
 
 function NightColumn({ night, onOpen }: { night: ComparedNight; onOpen: CellProps['onOpen'] }) {
+  const styles = useStyles();
   const format = useFormatter();
   const sizes = useSizes();
   return (
@@ -91,6 +95,7 @@ function NightColumn({ night, onOpen }: { night: ComparedNight; onOpen: CellProp
 }
 
 export function CompareTable({ screen }: { screen: CompareScreenState }) {
+  const styles = useStyles();
   const sizes = useSizes();
   return (
     <Card flush style={styles.table}>
@@ -113,7 +118,7 @@ export function CompareTable({ screen }: { screen: CompareScreenState }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   table: { flexDirection: 'row' },
   column: { gap: 6, paddingVertical: spacing.md },
   names: { width: '32%', paddingLeft: spacing.md, paddingRight: spacing.sm },
@@ -128,4 +133,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   star: { position: 'absolute', top: 3, right: 3 },
-});
+}));

@@ -1,9 +1,9 @@
 import { formatCoordinates } from '@stargazing/core/places';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import type { PlaceSearch } from '@hooks/sites/usePlaceSearch';
-import { colors, spacing, touch } from '@theme';
+import { makeStyles, spacing, touch } from '@theme';
 import type { Spot } from '@utils/sites/spot';
 import { Skeleton } from '@components/feedback/Skeleton';
 import { EmptyState, OfflineState } from '@components/feedback/StateViews';
@@ -17,6 +17,7 @@ interface SearchResultsProps {
 }
 
 function Result({ spot, onChoose }: { spot: Spot; onChoose: (spot: Spot) => void }) {
+  const styles = useStyles();
   const title = spot.place?.name ?? formatCoordinates(spot);
   const detail = spot.place?.area ?? 'Go to these coordinates';
   return (
@@ -27,6 +28,7 @@ function Result({ spot, onChoose }: { spot: Spot; onChoose: (spot: Spot) => void
 }
 
 export function SearchResults({ search, onChoose }: SearchResultsProps) {
+  const styles = useStyles();
   const { outcome, hasFailed, retry, setText } = search;
   if (outcome.kind === 'idle' || outcome.kind === 'unreadable') {
     return null;
@@ -65,7 +67,7 @@ export function SearchResults({ search, onChoose }: SearchResultsProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   sheet: { flex: 1, backgroundColor: colors.surface },
   row: {
     minHeight: touch.row,
@@ -76,4 +78,4 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
   },
   credit: { padding: spacing.md },
-});
+}));

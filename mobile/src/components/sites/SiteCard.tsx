@@ -2,8 +2,8 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useFormatter } from '@hooks/settings/useFormatter';
-import { colors, spacing, touch } from '@theme';
-import { scoreStatus } from '@utils/scoreColor';
+import { spacing, touch, useTheme } from '@theme';
+import { scoreStatus } from '@utils/scoreStatus';
 import { wordRow, type ListState } from '@utils/sites/rowWording';
 import type { SiteSummary } from '@utils/sites/summary';
 import { Card } from '@components/layout/Card';
@@ -24,6 +24,7 @@ interface SiteCardProps {
 }
 
 export function SiteCard({ summary, list, caption, onPress, onLongPress, onMenu }: SiteCardProps) {
+  const { colors } = useTheme();
   const { site, tonight } = summary;
   const words = wordRow(summary, list, useFormatter());
   // In a browser, voice control needs a button's name to be the text that it shows.

@@ -3,9 +3,9 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Pointer from 'lucide-react-native/icons/pointer';
 import X from 'lucide-react-native/icons/x';
 import { lazy, Suspense } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { AddLocationState } from '@hooks/sites/useAddLocationScreen';
-import { colors, radii, spacing, touch } from '@theme';
+import { makeStyles, radii, spacing, touch, useTheme } from '@theme';
 import { Banner } from '@components/feedback/Banner';
 import { Button } from '@components/controls/Button';
 import { ErrorBoundary } from '@components/feedback/ErrorBoundary';
@@ -18,6 +18,8 @@ import { SpotLine } from './SpotLine';
 const SiteMap = lazy(() => import('../map/SiteMap'));
 
 export function SpotPicker({ screen }: { screen: AddLocationState }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const { search, spot, focus, positionProblem } = screen;
   const { outcome } = search;
   const showsMap = outcome.kind === 'idle' || outcome.kind === 'unreadable';
@@ -95,7 +97,7 @@ export function SpotPicker({ screen }: { screen: AddLocationState }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   input: { paddingRight: touch.target },
   clear: { position: 'absolute', top: 2, right: 2 },
   frame: {
@@ -118,4 +120,4 @@ const styles = StyleSheet.create({
   },
   // Room for two lines of title, so that the map keeps its size as the pin moves.
   choice: { minHeight: 62, justifyContent: 'center' },
-});
+}));

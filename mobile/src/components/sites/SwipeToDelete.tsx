@@ -1,10 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { haptics } from '@services/haptics';
-import { colors, radii, spacing, statusTint } from '@theme';
+import { makeStyles, radii, spacing, useTheme } from '@theme';
 import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
 
@@ -12,6 +11,8 @@ const ACTION_WIDTH = 96;
 
 /** Slides in beside the card, since it would show through from underneath. */
 function DeleteMark({ translation }: { translation: SharedValue<number> }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const follow = useAnimatedStyle(() => ({
     transform: [{ translateX: translation.value + ACTION_WIDTH + spacing.sm }],
   }));
@@ -60,7 +61,7 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ statusTint }) => ({
   mark: {
     width: ACTION_WIDTH,
     marginLeft: spacing.sm,
@@ -70,4 +71,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: statusTint('poor'),
   },
-});
+}));

@@ -3,7 +3,8 @@ import type { Cell, Hour, Night } from '@stargazing/core/schemas';
 import { floorToHour, nightDateAt, spanHolds, toMs } from '@stargazing/core/time';
 import { useAppNavigation, type AppNavigation, type SiteRoutes } from '@navigation/routes';
 import { haptics } from '@services/haptics';
-import { useSiteView, type SiteView } from './useSiteView';
+import type { SiteView } from '@utils/forecast/siteView';
+import { useSiteView } from './useSiteView';
 
 /** The `start` that means the current hour, which in the morning belongs to no cell. */
 export const CURRENT_HOUR = 'now';

@@ -1,9 +1,7 @@
-import { nightSky, nightTargets, type NightSky, type NightTargets } from '@stargazing/core/sky';
+import { nightSky, nightTargets } from '@stargazing/core/sky';
 import { nightSpan } from '@stargazing/core/time';
 import { useMemo } from 'react';
-import type { SiteView } from './useSiteView';
-
-export type DeviceSky = NightSky & { targets: NightTargets };
+import type { DeviceSky, SiteView } from '@utils/forecast/siteView';
 
 /** Worked out on the device, so it needs no network. */
 export function useNightSky({ site: { lat, lon }, offsetAt }: SiteView, date: string): DeviceSky {

@@ -1,6 +1,5 @@
-import { forecastAt, WINDOW_NIGHTS, type AgedForecast } from '@stargazing/core/forecast';
-import type { Formatter } from '@stargazing/core/format';
-import type { Forecast, Location } from '@stargazing/core/schemas';
+import { forecastAt, WINDOW_NIGHTS } from '@stargazing/core/forecast';
+import type { Forecast } from '@stargazing/core/schemas';
 import { offsetLookup, shiftDate, type OffsetAt } from '@stargazing/core/time';
 import { useMemo } from 'react';
 import { useEntitlement } from '@hooks/premium/useEntitlement';
@@ -8,21 +7,10 @@ import { useForecast } from './useForecast';
 import { useFormatter } from '@hooks/settings/useFormatter';
 import { useLocation } from '@hooks/sites/useLocations';
 import { useNow } from '@hooks/common/useNow';
+import type { SiteView } from '@utils/forecast/siteView';
 
 // Cloud forecasts stop beating the seasonal average at about five days.
 const TRUSTED_NIGHTS = 5;
-
-/** A site's forecast as it stands now, with what is needed to put it into words. */
-export interface SiteView {
-  site: Location;
-  forecast: AgedForecast;
-  tonight: string;
-  /** Nights from this date on are only an outlook. */
-  outlookFrom: string;
-  now: number;
-  format: Formatter;
-  offsetAt: OffsetAt;
-}
 
 function useOffsets(saved: Forecast | undefined): OffsetAt | undefined {
   const utcOffsets = saved?.utcOffsets;

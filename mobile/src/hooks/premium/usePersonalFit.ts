@@ -2,7 +2,7 @@ import { fitReplySchema, WEEKLY_FIT_ALLOWANCE, type Hour } from '@stargazing/cor
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { api } from '@services/http';
 import { USAGE_KEY, useFitUsed } from './useFitUsed';
-import type { SiteView } from '@hooks/forecast/useSiteView';
+import type { SiteView } from '@utils/forecast/siteView';
 
 export function useIsAllowanceUsedUp({ forecast, now }: SiteView): boolean {
   const isPremium = forecast.tier === 'premium';

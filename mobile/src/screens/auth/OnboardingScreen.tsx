@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Button } from '@components/controls/Button';
 import { IconButton } from '@components/controls/IconButton';
@@ -13,7 +13,7 @@ import { Screen } from '@components/layout/Screen';
 import { Text } from '@components/content/Text';
 import { APP_NAME } from '@config/release';
 import { useOnboardingScreen } from '@hooks/account/useOnboardingScreen';
-import { colors, layout, radii, spacing, touch } from '@theme';
+import { layout, makeStyles, radii, spacing, touch } from '@theme';
 
 const PANELS = [
   {
@@ -44,6 +44,7 @@ const PANELS = [
 const SWIPE_DISTANCE = 40;
 
 export function OnboardingScreen() {
+  const styles = useStyles();
   const { index, isLast, move, allowLocation, asking, finish } = useOnboardingScreen(PANELS.length);
   const { Picture, title, message } = PANELS[index] ?? PANELS[0];
 
@@ -106,7 +107,7 @@ export function OnboardingScreen() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   page: { paddingTop: spacing.sm, paddingBottom: 0, gap: spacing.sm },
   top: { minHeight: touch.target, justifyContent: 'center' },
   back: { position: 'absolute', left: -spacing.sm },
@@ -127,4 +128,4 @@ const styles = StyleSheet.create({
   },
   dot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.control },
   currentDot: { width: 24, backgroundColor: colors.accentText },
-});
+}));

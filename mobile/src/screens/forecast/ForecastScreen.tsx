@@ -20,7 +20,7 @@ import { useForecastScreen, type ForecastScreenState } from '@hooks/forecast/use
 import { CURRENT_HOUR } from '@hooks/forecast/useHourDetailScreen';
 import { useNightSky } from '@hooks/forecast/useNightSky';
 import { useIsAllowanceUsedUp } from '@hooks/premium/usePersonalFit';
-import type { SiteView } from '@hooks/forecast/useSiteView';
+import type { SiteView } from '@utils/forecast/siteView';
 import type { ScreenProps } from '@navigation/routes';
 import { useHeader } from '@navigation/useHeader';
 import { layout } from '@theme';

@@ -6,7 +6,7 @@ import Star from 'lucide-react-native/icons/star';
 import { Banner } from '@components/feedback/Banner';
 import { Button } from '@components/controls/Button';
 import { Card } from '@components/layout/Card';
-import { verdictWord } from '@components/forecast/VerdictBadge';
+import { verdictWord } from '@utils/forecast/verdictWord';
 import { WeatherCredit } from '@components/forecast/WeatherCredit';
 import { Icon } from '@components/content/Icon';
 import { Screen } from '@components/layout/Screen';

@@ -8,7 +8,7 @@ import notifee, {
   type NotificationSettings,
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
-import { colors } from '@theme';
+import { standardPalette } from '@theme';
 import type { DeviceNotice, NotificationPermission, Notifier } from './notifierTypes';
 
 const CHANNEL = { id: 'clear-sky', name: 'Clear sky alerts', importance: AndroidImportance.HIGH };
@@ -39,7 +39,7 @@ async function notificationOf(notice: DeviceNotice, at: number): Promise<Notific
     android: {
       channelId: await notifee.createChannel(CHANNEL),
       smallIcon: 'ic_notification',
-      color: colors.accent,
+      color: standardPalette.accent,
       style: { type: AndroidStyle.BIGTEXT, text: body },
       pressAction: { id: 'default' },
       onlyAlertOnce: true,

@@ -10,8 +10,18 @@ import {
 import { capitalised, figure } from '@stargazing/core/format';
 import type { Darkness, Hour } from '@stargazing/core/schemas';
 import { GUST_CAUTION } from '@stargazing/core/verdict';
-import type { Metric } from '@components/forecast/hour/MetricCards';
-import type { SiteView } from '@hooks/forecast/useSiteView';
+import type { Term } from '@config/glossary';
+import type { SiteView } from './siteView';
+import type { Status } from '@theme';
+
+export interface Metric {
+  term: Term;
+  label: string;
+  /** Null reads "Unknown". */
+  value: string | null;
+  note?: string;
+  tone?: Status;
+}
 
 const RATING_TONES = {
   excellent: 'good',

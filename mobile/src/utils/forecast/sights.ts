@@ -11,8 +11,7 @@ import {
   type Span,
 } from '@stargazing/core/time';
 import { describePosition, milkyWayChance } from '@stargazing/core/verdict';
-import type { DeviceSky } from '@hooks/forecast/useNightSky';
-import type { SiteView } from '@hooks/forecast/useSiteView';
+import type { DeviceSky, SiteView } from './siteView';
 
 export interface Sight {
   kind: 'moon' | 'planet' | 'milky-way';

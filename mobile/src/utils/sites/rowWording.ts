@@ -3,7 +3,7 @@ import { MISSING, type Formatter } from '@stargazing/core/format';
 import { formatCoordinates } from '@stargazing/core/places';
 import { offsetLookup } from '@stargazing/core/time';
 import { describeReason } from '@stargazing/core/verdict';
-import { verdictWord } from '@components/forecast/VerdictBadge';
+import { verdictWord } from '@utils/forecast/verdictWord';
 import { siteTimeNote } from '../siteTime';
 import { isDueForRefetch, type SiteSummary } from './summary';
 

@@ -1,12 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors } from '@theme';
+import { useTheme } from '@theme';
 import { Text } from '@components/content/Text';
 import { CHART_HEIGHT, type ChartShapes } from './chartShapes';
 import { loadCanvas } from './loadCanvas';
 
 // A query, not React.lazy: a load that fails offline is tried again on reconnecting.
 export function LazyCanvas({ shapes }: { shapes: ChartShapes }) {
+  const { colors } = useTheme();
   const { data, isError } = useQuery({
     queryKey: ['nightCanvas'],
     queryFn: async () => ({ Canvas: (await loadCanvas()).default }),

@@ -6,12 +6,24 @@ import {
   Rect,
   vec,
 } from '@shopify/react-native-skia';
-import { chartColors, colors, tint } from '@theme';
-import { CHART_HEIGHT, LINES, type ChartShapes } from './chartShapes';
+import { tint, useTheme, type Theme } from '@theme';
+import { CHART_HEIGHT, LINES, type ChartShapes, type LineLook } from './chartShapes';
 
-function Stroke({ path, look }: { path: string; look: (typeof LINES)[keyof typeof LINES] }) {
+interface StrokeProps {
+  path: string;
+  look: LineLook;
+  theme: Theme;
+}
+
+// The theme comes as a prop: Skia draws its children apart from the app's contexts.
+function Stroke({ path, look, theme }: StrokeProps) {
   return path ? (
-    <Path path={path} style="stroke" strokeCap="round" strokeWidth={look.width} color={look.colour}>
+    <Path
+      path={path}
+      style="stroke"
+      strokeCap="round"
+      strokeWidth={look.width}
+      color={theme.colors[look.colour]}>
       {look.dash && <DashPathEffect intervals={look.dash} />}
     </Path>
   ) : null;
@@ -19,10 +31,19 @@ function Stroke({ path, look }: { path: string; look: (typeof LINES)[keyof typeo
 
 /** The only module that imports Skia, so that it loads when a chart is first shown. */
 export default function NightCanvas({ shapes }: { shapes: ChartShapes }) {
+  const theme = useTheme();
+  const { colors, chartColors } = theme;
   return (
     <Canvas style={{ width: shapes.width, height: CHART_HEIGHT }}>
-      {shapes.bands.map(({ x, width, colour }) => (
-        <Rect key={colour} x={x} y={0} width={width} height={CHART_HEIGHT} color={colour} />
+      {shapes.bands.map(({ x, width, stage }) => (
+        <Rect
+          key={stage}
+          x={x}
+          y={0}
+          width={width}
+          height={CHART_HEIGHT}
+          color={chartColors.twilight[stage]}
+        />
       ))}
       <Path path={shapes.grid} style="stroke" strokeWidth={1} color={colors.edge}>
         <DashPathEffect intervals={[3, 3]} />
@@ -36,11 +57,11 @@ export default function NightCanvas({ shapes }: { shapes: ChartShapes }) {
           />
         </Path>
       ) : null}
-      <Stroke path={shapes.moon} look={LINES.moon} />
-      <Stroke path={shapes.clouds.high} look={LINES.high} />
-      <Stroke path={shapes.clouds.mid} look={LINES.mid} />
-      <Stroke path={shapes.clouds.low} look={LINES.low} />
-      <Stroke path={shapes.score} look={LINES.score} />
+      <Stroke path={shapes.moon} look={LINES.moon} theme={theme} />
+      <Stroke path={shapes.clouds.high} look={LINES.high} theme={theme} />
+      <Stroke path={shapes.clouds.mid} look={LINES.mid} theme={theme} />
+      <Stroke path={shapes.clouds.low} look={LINES.low} theme={theme} />
+      <Stroke path={shapes.score} look={LINES.score} theme={theme} />
     </Canvas>
   );
 }

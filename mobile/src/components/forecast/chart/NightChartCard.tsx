@@ -2,11 +2,10 @@ import { cellSpan } from '@stargazing/core/forecast';
 import type { Night } from '@stargazing/core/schemas';
 import { spanHolds, toMs } from '@stargazing/core/time';
 import { useState } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { View, type GestureResponderEvent } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import type { DeviceSky } from '@hooks/forecast/useNightSky';
-import type { SiteView } from '@hooks/forecast/useSiteView';
-import { chartColors, colors, radii, spacing, tint } from '@theme';
+import type { DeviceSky, SiteView } from '@utils/forecast/siteView';
+import { makeStyles, radii, spacing, tint, useTheme } from '@theme';
 import { Card } from '@components/layout/Card';
 import { Text } from '@components/content/Text';
 import { CardTitle } from '../Explainer';
@@ -28,6 +27,8 @@ interface NightChartCardProps {
 }
 
 export function NightChartCard({ view, night, sky, marked, onPick }: NightChartCardProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const { format, offsetAt } = view;
   const { tier } = view.forecast;
   const [width, setWidth] = useState(0);
@@ -118,7 +119,7 @@ export function NightChartCard({ view, night, sky, marked, onPick }: NightChartC
                   x2={17}
                   y1={3}
                   y2={3}
-                  stroke={colour}
+                  stroke={colors[colour]}
                   strokeWidth={stroke}
                   strokeLinecap="round"
                   strokeDasharray={dash ?? undefined}
@@ -133,7 +134,7 @@ export function NightChartCard({ view, night, sky, marked, onPick }: NightChartC
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors, chartColors }) => ({
   plot: { paddingLeft: AXIS_WIDTH },
   tick: { position: 'absolute', left: 0 },
   canvas: { height: CHART_HEIGHT, overflow: 'hidden', borderRadius: radii.bar },
@@ -154,4 +155,4 @@ const styles = StyleSheet.create({
     marginLeft: -(TIME_LABEL_WIDTH + spacing.lg) / 2,
   },
   twilight: { width: 10, height: 10, borderRadius: 2, backgroundColor: chartColors.twilight.civil },
-});
+}));

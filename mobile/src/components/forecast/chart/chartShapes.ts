@@ -2,8 +2,8 @@ import { cellSpan, weatherOf } from '@stargazing/core/forecast';
 import type { Cell, CloudLevel, Tier } from '@stargazing/core/schemas';
 import { HOUR_MS, overlapOf, type Span } from '@stargazing/core/time';
 import { area, curveMonotoneX, line } from 'd3-shape';
-import type { DeviceSky } from '@hooks/forecast/useNightSky';
-import { chartColors } from '@theme';
+import type { DeviceSky } from '@utils/forecast/siteView';
+import type { ColorName, Theme } from '@theme';
 
 export const CHART_HEIGHT = 156;
 export const CHART_TICKS = [0, 50, 100];
@@ -11,10 +11,12 @@ export const CHART_TICKS = [0, 50, 100];
 const INSET = 4;
 const MOON_SAMPLES = 48;
 
+type SkyStage = keyof Theme['chartColors']['twilight'];
+
 /** Everything that the canvas draws, as plain rectangles and SVG path strings. */
 export interface ChartShapes {
   width: number;
-  bands: { x: number; width: number; colour: string }[];
+  bands: { x: number; width: number; stage: SkyStage }[];
   grid: string;
   clouds: Record<CloudLevel, string>;
   moon: string;
@@ -66,14 +68,10 @@ export function chartShapes(
     return [xOf(time), altitude > 0 ? altitude : null];
   });
 
-  const stages = [['day', span], ...Object.entries(sky.stages)] as [
-    keyof typeof chartColors.twilight,
-    Span | null,
-  ][];
+  const stages = [['day', span], ...Object.entries(sky.stages)] as [SkyStage, Span | null][];
   const bands = stages.flatMap(([stage, stageSpan]) => {
     const shown = stageSpan && overlapOf(stageSpan, span);
-    const colour = chartColors.twilight[stage];
-    return shown ? [{ x: xOf(shown.start), width: xOf(shown.end) - xOf(shown.start), colour }] : [];
+    return shown ? [{ x: xOf(shown.start), width: xOf(shown.end) - xOf(shown.start), stage }] : [];
   });
 
   return {
@@ -91,11 +89,18 @@ export function chartShapes(
   };
 }
 
+export interface LineLook {
+  label: string;
+  colour: ColorName;
+  width: number;
+  dash: number[] | null;
+}
+
 /** Dashes tell the lines apart without colour. */
-export const LINES = {
-  score: { label: 'Score', colour: chartColors.score, width: 2.5, dash: null },
-  low: { label: 'Low cloud', colour: chartColors.cloud.low, width: 1.25, dash: null },
-  mid: { label: 'Mid cloud', colour: chartColors.cloud.mid, width: 1.5, dash: [7, 3] },
-  high: { label: 'High cloud', colour: chartColors.cloud.high, width: 1.5, dash: [3, 3] },
-  moon: { label: 'Moon altitude, °', colour: chartColors.moon, width: 2.5, dash: [0.1, 5] },
+export const LINES: Record<'score' | CloudLevel | 'moon', LineLook> = {
+  score: { label: 'Score', colour: 'good', width: 2.5, dash: null },
+  low: { label: 'Low cloud', colour: 'lowCloud', width: 1.25, dash: null },
+  mid: { label: 'Mid cloud', colour: 'midCloud', width: 1.5, dash: [7, 3] },
+  high: { label: 'High cloud', colour: 'highCloud', width: 1.5, dash: [3, 3] },
+  moon: { label: 'Moon altitude, °', colour: 'moon', width: 2.5, dash: [0.1, 5] },
 };

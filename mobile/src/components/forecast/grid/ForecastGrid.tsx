@@ -1,8 +1,8 @@
 import type { Night } from '@stargazing/core/schemas';
 import { Fragment } from 'react';
-import { Animated, ScrollView, StyleSheet, View } from 'react-native';
-import type { SiteView } from '@hooks/forecast/useSiteView';
-import { colors, spacing } from '@theme';
+import { Animated, ScrollView, View } from 'react-native';
+import type { SiteView } from '@utils/forecast/siteView';
+import { makeStyles, spacing } from '@theme';
 import { CELL_GAP, TIME_WIDTH } from './geometry';
 import { LockedHeading, NightHeading, StripHeading } from './NightHeading';
 import { LockedColumn, ScoreColumn } from './ScoreColumn';
@@ -24,6 +24,7 @@ interface ForecastGridProps {
 
 /** Nights as columns. The headings stay above the rows, and the time labels follow them. */
 export function ForecastGrid(props: ForecastGridProps) {
+  const styles = useStyles();
   const { view, lockedDates, onChoose, onOpenHour, onLocked, chosen } = props;
   const { forecast, format, offsetAt, outlookFrom } = view;
   const grid = useGridLayout({ ...props, lockedCount: lockedDates.length });
@@ -109,7 +110,7 @@ export function ForecastGrid(props: ForecastGridProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   grid: { flexDirection: 'row' },
   labels: { width: TIME_WIDTH, alignSelf: 'flex-end', overflow: 'hidden' },
   headings: {
@@ -120,4 +121,4 @@ const styles = StyleSheet.create({
   },
   rows: { flexGrow: 0, flexShrink: 0 },
   columns: { flexDirection: 'row', paddingRight: spacing.xs },
-});
+}));

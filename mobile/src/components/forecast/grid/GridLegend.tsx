@@ -1,33 +1,38 @@
 import { FAIR_SCORE, GOOD_SCORE } from '@stargazing/core/scoring';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { chartColors, colors, radii, spacing, tint } from '@theme';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { makeStyles, radii, spacing, tint, useTheme } from '@theme';
 import { Icon } from '@components/content/Icon';
 import { Legend, LegendEntry } from '../Legend';
 import { CautionMark } from './ScoreCell';
 
-const swatch = (style: StyleProp<ViewStyle>): ReactNode => <View style={[styles.swatch, style]} />;
+function Swatch({ style }: { style: StyleProp<ViewStyle> }) {
+  const styles = useStyles();
+  return <View style={[styles.swatch, style]} />;
+}
 
 export function ScoreKey() {
+  const styles = useStyles();
   return (
     <Legend style={styles.key}>
-      <LegendEntry mark={swatch(styles.good)} label={`Good ${GOOD_SCORE}+`} />
-      <LegendEntry mark={swatch(styles.fair)} label={`Fair ${FAIR_SCORE}+`} />
-      <LegendEntry mark={swatch(styles.poor)} label="Poor" />
-      <LegendEntry mark={swatch(styles.day)} label="Day" />
+      <LegendEntry mark={<Swatch style={styles.good} />} label={`Good ${GOOD_SCORE}+`} />
+      <LegendEntry mark={<Swatch style={styles.fair} />} label={`Fair ${FAIR_SCORE}+`} />
+      <LegendEntry mark={<Swatch style={styles.poor} />} label="Poor" />
+      <LegendEntry mark={<Swatch style={styles.day} />} label="Day" />
     </Legend>
   );
 }
 
 export function StripKey() {
+  const styles = useStyles();
+  const { colors } = useTheme();
   return (
     <Legend style={styles.key}>
       <LegendEntry mark={<CautionMark color={colors.textSoft} />} label="Caution" />
       <LegendEntry mark={<Icon icon={RadioTower} size={12} />} label="Checked by a station" />
       <LegendEntry mark={<View style={styles.freezing} />} label="Freezing" />
       <LegendEntry mark={<View style={styles.nearDew} />} label="Near dew point" />
-      <LegendEntry mark={swatch(styles.damp)} label="Dew risk" />
+      <LegendEntry mark={<Swatch style={styles.damp} />} label="Dew risk" />
       <LegendEntry mark={<View style={[styles.bar, styles.rain]} />} label="Rain" />
       <LegendEntry mark={<View style={[styles.bar, styles.snow]} />} label="Snow" />
       <LegendEntry label="( ) Gusts" />
@@ -35,7 +40,7 @@ export function StripKey() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors, chartColors }) => ({
   key: { paddingHorizontal: spacing.lg },
   swatch: { width: 10, height: 10, borderRadius: 3 },
   good: { backgroundColor: colors.good },
@@ -54,4 +59,4 @@ const styles = StyleSheet.create({
   bar: { width: 14, height: 5, borderRadius: radii.pill },
   rain: { backgroundColor: chartColors.rain },
   snow: { borderWidth: 1, borderColor: chartColors.snow },
-});
+}));

@@ -3,7 +3,7 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import type { ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { chartColors, layout, spacing } from '@theme';
+import { layout, spacing, useTheme } from '@theme';
 import { Card } from '@components/layout/Card';
 import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
@@ -17,6 +17,7 @@ const NARROW_BELOW = 600;
 const PANEL_EDGES = 2 + spacing.xs;
 
 export function GridPanel(props: Omit<ComponentProps<typeof ForecastGrid>, 'width'>) {
+  const { chartColors } = useTheme();
   const { format, offsetAt } = props.view;
   const insets = useSafeAreaInsets();
   const available = useWindowDimensions().width - insets.left - insets.right;

@@ -3,8 +3,8 @@ import type { Formatter } from '@stargazing/core/format';
 import type { Night } from '@stargazing/core/schemas';
 import Lock from 'lucide-react-native/icons/lock';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing, tint } from '@theme';
+import { View } from 'react-native';
+import { makeStyles, radii, spacing, tint, useTheme } from '@theme';
 import { buttonName } from '@utils/buttonName';
 import { speakDayWeather } from '@utils/forecast/speech';
 import { Icon } from '@components/content/Icon';
@@ -22,6 +22,7 @@ interface NightHeadingProps {
 }
 
 export const NightHeading = memo(function NightHeadingView(props: NightHeadingProps) {
+  const styles = useStyles();
   const { night, isChosen, format, onChoose } = props;
   const { high, low, precipProb } = night.weather;
   const shown = [
@@ -58,6 +59,8 @@ interface LockedHeadingProps {
 }
 
 export function LockedHeading({ date, format, onPress }: LockedHeadingProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   return (
     <Touchable
       aria-label={buttonName([format.weekday(date)], `${format.weekdayInFull(date)}, locked`)}
@@ -72,6 +75,7 @@ export function LockedHeading({ date, format, onPress }: LockedHeadingProps) {
 }
 
 function ColumnTitle({ name, unit }: { name: string; unit: string }) {
+  const styles = useStyles();
   return (
     <>
       <GridText variant="caption" tone="soft" style={styles.small}>
@@ -92,6 +96,7 @@ interface StripHeadingProps {
 }
 
 export function StripHeading({ night, isOutlook, width, format }: StripHeadingProps) {
+  const styles = useStyles();
   const condition = conditionOf(night.weather);
   const notes = [condition && `${CONDITION_WORDS[condition]} by day`, isOutlook && 'outlook'];
   return (
@@ -120,7 +125,7 @@ export function StripHeading({ night, isOutlook, width, format }: StripHeadingPr
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   heading: {
     width: CELL_SIZE,
     marginHorizontal: CELL_GAP / 2,
@@ -135,4 +140,4 @@ const styles = StyleSheet.create({
   titles: { flexDirection: 'row' },
   temperature: { flex: 1, alignItems: 'center', paddingLeft: spacing.sm },
   small: { fontSize: 11, lineHeight: 14 },
-});
+}));

@@ -3,10 +3,10 @@ import type { Cell } from '@stargazing/core/schemas';
 import { isDark } from '@stargazing/core/scoring';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, statusColors, statusTint } from '@theme';
+import { View } from 'react-native';
+import { makeStyles, radii, useTheme, type Theme } from '@theme';
 import { buttonName } from '@utils/buttonName';
-import { scoreStatus } from '@utils/scoreColor';
+import { scoreStatus } from '@utils/scoreStatus';
 import { Icon } from '@components/content/Icon';
 import { Touchable } from '@components/controls/Touchable';
 import { CELL_GAP, CELL_SIZE } from './geometry';
@@ -23,7 +23,11 @@ interface ScoreCellProps {
   onOpen: (start: string) => void;
 }
 
-function lookOf({ score, hour }: Cell, isPast: boolean) {
+function lookOf(
+  { score, hour }: Cell,
+  isPast: boolean,
+  { colors, statusColors, statusTint }: Theme
+) {
   const status = scoreStatus(score);
   if (score === null) {
     return { fill: colors.faintFill, ink: colors.textFaint };
@@ -37,12 +41,15 @@ function lookOf({ score, hour }: Cell, isPast: boolean) {
 }
 
 export function CautionMark({ color }: { color: string }) {
+  const styles = useStyles();
   return <View style={[styles.caution, { borderBottomColor: color }]} />;
 }
 
 export const ScoreCell = memo(function ScoreCellView(props: ScoreCellProps) {
+  const cellStyles = useCellStyles();
+  const styles = useStyles();
   const { cell, label, isPast, isCurrent, hasCaution, ownTime, onOpen } = props;
-  const { fill, ink } = lookOf(cell, isPast);
+  const { fill, ink } = lookOf(cell, isPast, useTheme());
   const inked = { color: ink };
   return (
     <Touchable
@@ -77,7 +84,7 @@ export const ScoreCell = memo(function ScoreCellView(props: ScoreCellProps) {
   );
 });
 
-export const cellStyles = StyleSheet.create({
+export const useCellStyles = makeStyles(({ colors }) => ({
   cell: {
     width: CELL_SIZE,
     height: CELL_SIZE,
@@ -92,9 +99,9 @@ export const cellStyles = StyleSheet.create({
     borderColor: colors.raised,
     backgroundColor: colors.faintFill,
   },
-});
+}));
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   current: { borderWidth: 2, borderStyle: 'solid', borderColor: colors.textStrong },
   ownTime: { fontSize: 9, lineHeight: 10 },
   topRight: { position: 'absolute', top: 2, right: 3 },
@@ -106,4 +113,4 @@ const styles = StyleSheet.create({
     borderLeftColor: colors.transparent,
     borderRightColor: colors.transparent,
   },
-});
+}));

@@ -7,12 +7,12 @@ import { cautionsOf } from '@stargazing/core/verdict';
 import Lock from 'lucide-react-native/icons/lock';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '@theme';
+import { useTheme } from '@theme';
 import { speakCell } from '@utils/forecast/speech';
 import { Icon } from '@components/content/Icon';
 import { Touchable } from '@components/controls/Touchable';
 import { COLUMN_WIDTH } from './geometry';
-import { cellStyles, ScoreCell } from './ScoreCell';
+import { ScoreCell, useCellStyles } from './ScoreCell';
 
 interface ScoreColumnProps {
   date: string;
@@ -64,6 +64,8 @@ interface LockedColumnProps {
 }
 
 export const LockedColumn = memo(function LockedColumnView(props: LockedColumnProps) {
+  const cellStyles = useCellStyles();
+  const { colors } = useTheme();
   return (
     <Touchable
       testID="locked-night"

@@ -7,7 +7,7 @@ import { GUST_CAUTION, gustsMatter } from '@stargazing/core/verdict';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { chartColors, colors, radii, tint } from '@theme';
+import { makeStyles, radii, tint, useTheme } from '@theme';
 import { speakWeather } from '@utils/forecast/speech';
 import { ConditionIcon } from '../ConditionIcon';
 import { ROW_HEIGHT, STRIP_COLUMNS } from './geometry';
@@ -39,6 +39,8 @@ function WindArrow({ from, color }: { from: number; color: string }) {
 }
 
 export const StripRow = memo(function StripRowView(props: StripRowProps) {
+  const styles = useStyles();
+  const { colors, chartColors } = useTheme();
   const { cell, row, when, isPast, format } = props;
   const weather = weatherOf(cell);
   const { temp, windSpeed, windGust, windDirection, humidity, precipProb } = weather;
@@ -114,7 +116,7 @@ export const stripColumns = StyleSheet.create({
   rain: { width: STRIP_COLUMNS.rain, alignItems: 'center' },
 });
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors, chartColors }) => ({
   row: {
     position: 'absolute',
     width: '100%',
@@ -144,4 +146,4 @@ const styles = StyleSheet.create({
   rain: { height: 5, borderRadius: radii.pill, backgroundColor: chartColors.rain },
   // Hollow as well as white, so that snow does not rest on colour alone.
   snow: { height: 5, borderRadius: radii.pill, borderWidth: 1, borderColor: chartColors.snow },
-});
+}));

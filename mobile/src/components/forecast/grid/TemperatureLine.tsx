@@ -6,7 +6,7 @@ import { curveMonotoneY, line } from 'd3-shape';
 import { memo } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
-import { chartColors, colors } from '@theme';
+import { useTheme } from '@theme';
 import { ROW_HEIGHT } from './geometry';
 
 const INSET = 6;
@@ -22,6 +22,7 @@ interface TemperatureLineProps {
 
 /** Runs down the strip, warmer to the right. A dashed line is freezing; a ring is near dew. */
 export const TemperatureLine = memo(function TemperatureLineView(props: TemperatureLineProps) {
+  const { colors, chartColors } = useTheme();
   const { cells, width, style } = props;
   const rows = cells.map(weatherOf);
   const temps = rows.map(row => row.temp);

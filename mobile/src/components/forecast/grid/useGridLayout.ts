@@ -3,7 +3,7 @@ import type { Night } from '@stargazing/core/schemas';
 import { floorToHour, spanHolds } from '@stargazing/core/time';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import type { SiteView } from '@hooks/forecast/useSiteView';
+import type { SiteView } from '@utils/forecast/siteView';
 import { COLUMN_WIDTH, fitStrips, ROW_HEIGHT, TIME_WIDTH } from './geometry';
 
 const SHARE_OF_WINDOW = 0.52;

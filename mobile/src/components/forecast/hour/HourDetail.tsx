@@ -4,7 +4,7 @@ import { useDetailLevel } from '@hooks/forecast/useDetailLevel';
 import { useHasPainted } from '@hooks/common/useHasPainted';
 import type { OpenHour } from '@hooks/forecast/useHourDetailScreen';
 import { useNightSky } from '@hooks/forecast/useNightSky';
-import type { SiteView } from '@hooks/forecast/useSiteView';
+import type { SiteView } from '@utils/forecast/siteView';
 import { conditionMetrics, estimateMetrics, imagingMetrics } from '@utils/forecast/metrics';
 import { sightsOfHour } from '@utils/forecast/sights';
 import { NightChartCard } from '../chart/NightChartCard';

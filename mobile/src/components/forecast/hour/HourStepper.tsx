@@ -3,9 +3,9 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import type { OpenHour } from '@hooks/forecast/useHourDetailScreen';
-import type { SiteView } from '@hooks/forecast/useSiteView';
+import type { SiteView } from '@utils/forecast/siteView';
 import { spacing } from '@theme';
-import { scoreStatus } from '@utils/scoreColor';
+import { scoreStatus } from '@utils/scoreStatus';
 import { IconButton } from '@components/controls/IconButton';
 import { Text } from '@components/content/Text';
 

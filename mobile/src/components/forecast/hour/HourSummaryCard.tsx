@@ -4,7 +4,7 @@ import { HOUR_MS, toMs } from '@stargazing/core/time';
 import { describeHour, judgeHour } from '@stargazing/core/verdict';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import type { OpenHour } from '@hooks/forecast/useHourDetailScreen';
-import type { SiteView } from '@hooks/forecast/useSiteView';
+import type { SiteView } from '@utils/forecast/siteView';
 import { Badge } from '@components/content/Badge';
 import { Card } from '@components/layout/Card';
 import { Text } from '@components/content/Text';

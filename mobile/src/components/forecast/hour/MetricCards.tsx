@@ -1,26 +1,17 @@
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Term } from '@config/glossary';
-import { colors, layout, spacing } from '@theme';
+import { layout, spacing, useTheme } from '@theme';
+import type { Metric } from '@utils/forecast/metrics';
 import { Card } from '@components/layout/Card';
 import { Icon } from '@components/content/Icon';
 import { MetricBlock } from '@components/content/MetricBlock';
-import type { Tone } from '@components/content/Text';
 import { useExplain } from '../Explainer';
 
 const TWO_COLUMNS_FROM = 300;
 
-export interface Metric {
-  term: Term;
-  label: string;
-  /** Null reads "Unknown". */
-  value: string | null;
-  note?: string;
-  tone?: Tone;
-}
-
 /** Cards in two columns, each of which explains its term when tapped. */
 export function MetricCards({ metrics }: { metrics: Metric[] }) {
+  const { colors } = useTheme();
   const explain = useExplain();
   const { width, fontScale } = useWindowDimensions();
   const isOneColumn = width / fontScale < TWO_COLUMNS_FROM;

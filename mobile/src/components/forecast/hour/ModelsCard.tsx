@@ -2,7 +2,7 @@ import { agreementOf, type ModelAgreement } from '@stargazing/core/estimates';
 import type { Formatter } from '@stargazing/core/format';
 import { CLOUD_MODELS, type Hour } from '@stargazing/core/schemas';
 import { StyleSheet, View } from 'react-native';
-import { chartColors, colors, radii, spacing, tint, type Status } from '@theme';
+import { radii, spacing, tint, useTheme, type Status } from '@theme';
 import { Badge } from '@components/content/Badge';
 import { Card } from '@components/layout/Card';
 import { Text } from '@components/content/Text';
@@ -10,11 +10,11 @@ import { CardTitle } from '../Explainer';
 
 /** Top down, as in the sky. `at` is the position in a model's cloud values. */
 const ROWS = [
-  { name: 'High', at: 3, colour: chartColors.cloud.high },
-  { name: 'Mid', at: 2, colour: chartColors.cloud.mid },
-  { name: 'Low', at: 1, colour: chartColors.cloud.low },
-  { name: 'Total', at: 0, colour: colors.textSoft },
-];
+  { name: 'High', at: 3, colour: 'highCloud' },
+  { name: 'Mid', at: 2, colour: 'midCloud' },
+  { name: 'Low', at: 1, colour: 'lowCloud' },
+  { name: 'Total', at: 0, colour: 'textSoft' },
+] as const;
 
 const AGREEMENT: Record<ModelAgreement['level'], [string, Status]> = {
   agree: ['Models agree', 'good'],
@@ -25,6 +25,7 @@ const AGREEMENT: Record<ModelAgreement['level'], [string, Status]> = {
 const FULL_COVER_TINT = 0.32;
 
 export function ModelsCard({ hour, format }: { hour: Hour; format: Formatter }) {
+  const { colors } = useTheme();
   const agreement = agreementOf(hour);
   const [words, status] = agreement ? AGREEMENT[agreement.level] : [];
   return (
@@ -66,7 +67,10 @@ export function ModelsCard({ hour, format }: { hour: Hour; format: Formatter }) 
                     styles.cell,
                     styles.figure,
                     {
-                      backgroundColor: tint(colour, 0.04 + ((cover ?? 0) / 100) * FULL_COVER_TINT),
+                      backgroundColor: tint(
+                        colors[colour],
+                        0.04 + ((cover ?? 0) / 100) * FULL_COVER_TINT
+                      ),
                     },
                   ]}>
                   <Text variant="figure" tone="strong" align="center">

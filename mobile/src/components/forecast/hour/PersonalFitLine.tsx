@@ -1,10 +1,10 @@
 import type { Formatter } from '@stargazing/core/format';
 import { WEEKLY_FIT_ALLOWANCE, type Fit, type Hour } from '@stargazing/core/schemas';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { usePersonalFit } from '@hooks/premium/usePersonalFit';
-import type { SiteView } from '@hooks/forecast/useSiteView';
+import type { SiteView } from '@utils/forecast/siteView';
 import { describeError, isUnreachable } from '@services/requestError';
-import { colors, spacing } from '@theme';
+import { makeStyles, spacing } from '@theme';
 import { Text } from '@components/content/Text';
 
 export const FIT_RESUMES = 'Personal fit resumes Monday';
@@ -37,6 +37,7 @@ function describeFit({ fits, checks }: Fit, format: Formatter) {
 }
 
 export function PersonalFitLine({ view, hour }: { view: SiteView; hour: Hour }) {
+  const styles = useStyles();
   const { data, error } = usePersonalFit(view, hour);
   const waiting = isUnreachable(error)
     ? 'needs a connection.'
@@ -65,6 +66,6 @@ export function PersonalFitLine({ view, hour }: { view: SiteView; hour: Hour }) 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   line: { gap: 2, paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.divider },
-});
+}));

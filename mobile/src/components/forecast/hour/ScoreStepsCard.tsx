@@ -1,9 +1,9 @@
 import type { Formatter } from '@stargazing/core/format';
 import type { Hour } from '@stargazing/core/schemas';
 import { dewMarginOf, scoreSteps, type ScoreStep } from '@stargazing/core/scoring';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing, tint } from '@theme';
-import { scoreColor, scoreStatus } from '@utils/scoreColor';
+import { View } from 'react-native';
+import { makeStyles, radii, spacing, tint, useTheme } from '@theme';
+import { scoreStatus } from '@utils/scoreStatus';
 import { Card } from '@components/layout/Card';
 import { Text } from '@components/content/Text';
 import { CardTitle } from '../Explainer';
@@ -22,6 +22,8 @@ function describeStep({ factor, inputMissing }: ScoreStep, hour: Hour, format: F
 }
 
 export function ScoreStepsCard({ hour, format }: { hour: Hour; format: Formatter }) {
+  const styles = useStyles();
+  const { statusColors } = useTheme();
   const steps = scoreSteps(hour);
   return (
     <Card testID="score-steps">
@@ -66,7 +68,12 @@ export function ScoreStepsCard({ hour, format }: { hour: Hour; format: Formatter
             </Text>
           </View>
           <View style={styles.track}>
-            <View style={{ width: `${hour.score}%`, backgroundColor: scoreColor(hour.score) }} />
+            <View
+              style={{
+                width: `${hour.score}%`,
+                backgroundColor: statusColors[scoreStatus(hour.score)],
+              }}
+            />
           </View>
         </View>
       )}
@@ -74,7 +81,7 @@ export function ScoreStepsCard({ hour, format }: { hour: Hour; format: Formatter
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   step: { gap: spacing.xs },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
   words: { flex: 1 },
@@ -87,4 +94,4 @@ const styles = StyleSheet.create({
   },
   left: { backgroundColor: tint(colors.control, 0.7) },
   cost: { backgroundColor: colors.poor },
-});
+}));

@@ -1,8 +1,8 @@
 import type { Formatter } from '@stargazing/core/format';
 import type { CloudLevel, Hour } from '@stargazing/core/schemas';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { chartColors, colors, radii, spacing } from '@theme';
+import { makeStyles, radii, spacing, useTheme } from '@theme';
 import { Card } from '@components/layout/Card';
 import { Text } from '@components/content/Text';
 import { CardTitle } from '../Explainer';
@@ -21,11 +21,7 @@ const SHAPES: Record<CloudLevel, string> = {
   low: 'm3.5 13a3.5 3.5 0 0 1 0-7a5.5 5.5 0 0 1 10.5-1.5a4.3 4.3 0 0 1 2 8.5z',
 };
 
-const SKY_FILLS: Record<CloudLevel, string> = {
-  high: chartColors.twilight.night,
-  mid: chartColors.twilight.astro,
-  low: chartColors.twilight.nautical,
-};
+const SKY_BEHIND = { high: 'night', mid: 'astro', low: 'nautical' } as const;
 
 interface LevelProps {
   level: CloudLevel;
@@ -35,6 +31,8 @@ interface LevelProps {
 }
 
 function Level({ level, name, cover, format }: LevelProps) {
+  const styles = useStyles();
+  const { chartColors } = useTheme();
   const filled = Math.round(((cover ?? 0) / 100) * SLOTS);
   const clouds = FILL_ORDER.slice(0, filled).map(slot => `M${slot * SLOT_WIDTH} 0${SHAPES[level]}`);
   return (
@@ -42,7 +40,7 @@ function Level({ level, name, cover, format }: LevelProps) {
       accessible
       role="img"
       aria-label={`${name} cloud ${format.spokenPercent(cover)}`}
-      style={[styles.level, { backgroundColor: SKY_FILLS[level] }]}>
+      style={[styles.level, { backgroundColor: chartColors.twilight[SKY_BEHIND[level]] }]}>
       <Text variant="label" tone="soft" style={styles.name}>
         {name}
       </Text>
@@ -59,6 +57,7 @@ function Level({ level, name, cover, format }: LevelProps) {
 }
 
 export function SkyLevelsCard({ hour, format }: { hour: Hour; format: Formatter }) {
+  const styles = useStyles();
   const total = hour.cloudTotal === null ? 'unknown' : format.percent(hour.cloudTotal);
   return (
     <Card testID="cloud-levels">
@@ -77,7 +76,7 @@ export function SkyLevelsCard({ hour, format }: { hour: Hour; format: Formatter 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   levels: {
     overflow: 'hidden',
     borderRadius: radii.control,
@@ -93,4 +92,4 @@ const styles = StyleSheet.create({
   name: { minWidth: 32 },
   sky: { flex: 1 },
   cover: { minWidth: 40 },
-});
+}));

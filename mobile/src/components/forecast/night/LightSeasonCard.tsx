@@ -1,13 +1,14 @@
 import { nextDarkNight } from '@stargazing/core/sky';
 import Sun from 'lucide-react-native/icons/sun';
 import { useMemo } from 'react';
-import type { SiteView } from '@hooks/forecast/useSiteView';
-import { chartColors } from '@theme';
+import type { SiteView } from '@utils/forecast/siteView';
+import { useTheme } from '@theme';
 import { Card } from '@components/layout/Card';
 import { Icon } from '@components/content/Icon';
 import { FactRow } from '../FactRow';
 
 export function LightSeasonCard({ view, from }: { view: SiteView; from: number }) {
+  const { chartColors } = useTheme();
   const { site, format, offsetAt } = view;
   const date = useMemo(() => nextDarkNight(site, from, offsetAt), [site, from, offsetAt]);
   return (

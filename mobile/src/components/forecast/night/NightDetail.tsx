@@ -4,7 +4,7 @@ import { HOUR_MS, toMs } from '@stargazing/core/time';
 import { memo } from 'react';
 import { useDetailLevel } from '@hooks/forecast/useDetailLevel';
 import { useNightSky } from '@hooks/forecast/useNightSky';
-import type { SiteView } from '@hooks/forecast/useSiteView';
+import type { SiteView } from '@utils/forecast/siteView';
 import { estimateMetrics } from '@utils/forecast/metrics';
 import { sightsOfNight } from '@utils/forecast/sights';
 import { Button } from '@components/controls/Button';

@@ -4,9 +4,8 @@ import { describeDew } from '@stargazing/core/verdict';
 import Camera from 'lucide-react-native/icons/camera';
 import Droplets from 'lucide-react-native/icons/droplets';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import type { DeviceSky } from '@hooks/forecast/useNightSky';
-import type { SiteView } from '@hooks/forecast/useSiteView';
-import { chartColors, colors } from '@theme';
+import type { DeviceSky, SiteView } from '@utils/forecast/siteView';
+import { useTheme } from '@theme';
 import { Card } from '@components/layout/Card';
 import { Icon } from '@components/content/Icon';
 import { CardTitle } from '../Explainer';
@@ -19,6 +18,7 @@ interface SessionPlanCardProps {
 }
 
 export function SessionPlanCard({ view: { format, offsetAt }, night, sky }: SessionPlanCardProps) {
+  const { colors, chartColors } = useTheme();
   const primeHours = night.prime
     .map(toSpan)
     .reduce((sum, { start, end }) => sum + (end - start) / HOUR_MS, 0);

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useDetailLevel } from '@hooks/forecast/useDetailLevel';
-import type { DeviceSky } from '@hooks/forecast/useNightSky';
-import type { SiteView } from '@hooks/forecast/useSiteView';
+import type { DeviceSky, SiteView } from '@utils/forecast/siteView';
 import { spacing } from '@theme';
 import { Card } from '@components/layout/Card';
 import { Text } from '@components/content/Text';

@@ -5,9 +5,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
-import type { DeviceSky } from '@hooks/forecast/useNightSky';
-import type { SiteView } from '@hooks/forecast/useSiteView';
-import { colors, spacing, touch } from '@theme';
+import type { DeviceSky, SiteView } from '@utils/forecast/siteView';
+import { spacing, touch, useTheme } from '@theme';
 import { Card } from '@components/layout/Card';
 import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
@@ -15,7 +14,8 @@ import { Touchable } from '@components/controls/Touchable';
 import { CautionBadges } from '../CautionBadges';
 import { useExplain } from '../Explainer';
 import { HeadlineWithScore } from '../HeadlineWithScore';
-import { verdictStatus, verdictWord } from '../VerdictBadge';
+import { verdictWord } from '@utils/forecast/verdictWord';
+import { verdictStatus } from '@utils/scoreStatus';
 
 interface VerdictCardProps {
   view: SiteView;
@@ -25,6 +25,7 @@ interface VerdictCardProps {
 }
 
 function LinkLine({ words, icon, onPress }: { words: string; icon: LucideIcon; onPress(): void }) {
+  const { colors } = useTheme();
   return (
     <Touchable onPress={onPress} style={styles.link}>
       <Text variant="bodyStrong" tone="link" style={styles.shrinks}>

@@ -1,13 +1,14 @@
 import { MISSING } from '@stargazing/core/format';
 import Lock from 'lucide-react-native/icons/lock';
-import { StyleSheet, View } from 'react-native';
-import type { SiteView } from '@hooks/forecast/useSiteView';
-import { colors, radii, spacing, touch } from '@theme';
+import { View } from 'react-native';
+import type { SiteView } from '@utils/forecast/siteView';
+import { makeStyles, radii, spacing, touch, useTheme } from '@theme';
 import { buttonName } from '@utils/buttonName';
 import { Icon } from '@components/content/Icon';
 import { Touchable } from '@components/controls/Touchable';
 import { GridText } from '../grid/GridText';
-import { verdictStatus, verdictWord } from '../VerdictBadge';
+import { verdictWord } from '@utils/forecast/verdictWord';
+import { verdictStatus } from '@utils/scoreStatus';
 
 interface WeekPickerProps {
   view: SiteView;
@@ -19,6 +20,8 @@ interface WeekPickerProps {
 
 /** The week at a glance: each night's verdict, one tap from its detail. */
 export function WeekPicker({ view, chosenDate, lockedDates, onChoose, onLocked }: WeekPickerProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const { forecast, format, tonight, outlookFrom } = view;
   return (
     <View style={styles.week}>
@@ -73,7 +76,7 @@ export function WeekPicker({ view, chosenDate, lockedDates, onChoose, onLocked }
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   // Seven thumb-sized slots need part of the gutter on the narrowest phones.
   week: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -2 },
   slot: { flex: 1, minWidth: touch.target, paddingHorizontal: 1.5 },
@@ -92,4 +95,4 @@ const styles = StyleSheet.create({
   dashed: { borderStyle: 'dashed', borderColor: colors.control },
   chosen: { borderStyle: 'solid', borderColor: colors.accentText, backgroundColor: colors.muted },
   verdict: { fontSize: 11, letterSpacing: -0.3 },
-});
+}));

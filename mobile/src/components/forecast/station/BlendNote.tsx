@@ -2,7 +2,7 @@ import type { Station } from '@stargazing/core/schemas';
 import { isDark } from '@stargazing/core/scoring';
 import { describeBlend, describeBlindSpot, describeWhyNotBlended } from '@stargazing/core/stations';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
-import type { SiteView } from '@hooks/forecast/useSiteView';
+import type { SiteView } from '@utils/forecast/siteView';
 import { Banner } from '@components/feedback/Banner';
 import { Text } from '@components/content/Text';
 

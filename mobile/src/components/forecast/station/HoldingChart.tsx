@@ -1,8 +1,8 @@
 import type { CloudCheck } from '@stargazing/core/schemas';
 import { describeCloudChecks } from '@stargazing/core/stations';
-import { StyleSheet, View } from 'react-native';
-import type { SiteView } from '@hooks/forecast/useSiteView';
-import { colors, spacing } from '@theme';
+import { View } from 'react-native';
+import type { SiteView } from '@utils/forecast/siteView';
+import { makeStyles, spacing } from '@theme';
 import { Text } from '@components/content/Text';
 import { Legend, LegendEntry } from '../Legend';
 
@@ -12,6 +12,7 @@ const CHART_HEIGHT = 48;
 const heightOf = (cover: number) => ({ height: 2 + (cover / 100) * (CHART_HEIGHT - 2) });
 
 export function HoldingChart({ view, checks }: { view: SiteView; checks: CloudCheck[] }) {
+  const styles = useStyles();
   const { format, offsetAt } = view;
   return (
     <View testID="holding" style={styles.section}>
@@ -60,7 +61,7 @@ export function HoldingChart({ view, checks }: { view: SiteView; checks: CloudCh
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   section: {
     gap: spacing.sm,
     paddingTop: spacing.md,
@@ -84,4 +85,4 @@ const styles = StyleSheet.create({
   expected: { borderWidth: 1, borderColor: colors.textSoft },
   swatch: { width: 10, height: 10, borderRadius: 2 },
   time: { fontSize: 11 },
-});
+}));

@@ -3,10 +3,10 @@ import {
   describePresentWeather,
   describeWhereabouts,
 } from '@stargazing/core/stations';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useDetailLevel } from '@hooks/forecast/useDetailLevel';
-import type { SiteView } from '@hooks/forecast/useSiteView';
-import { colors, radii, spacing } from '@theme';
+import type { SiteView } from '@utils/forecast/siteView';
+import { makeStyles, radii, spacing } from '@theme';
 import { Card } from '@components/layout/Card';
 import { Text } from '@components/content/Text';
 import { CardTitle } from '../Explainer';
@@ -20,6 +20,7 @@ interface StationCardProps {
 }
 
 export function StationCard({ view, isCurrentHour }: StationCardProps) {
+  const styles = useStyles();
   const { forecast, format, now } = view;
   const { station } = forecast;
   const { isObserver, isPhotographer } = useDetailLevel();
@@ -72,7 +73,7 @@ export function StationCard({ view, isCurrentHour }: StationCardProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   identity: { gap: 2 },
   raw: { padding: spacing.md, borderRadius: radii.control, backgroundColor: colors.page },
-});
+}));
