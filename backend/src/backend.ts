@@ -6,6 +6,7 @@ import { systemClock, type Clock } from './clock';
 import type { Config } from './config';
 import { openDatabase } from './db/database';
 import type { Output } from './email/codeSender';
+import { createMailer } from './email/mailer';
 import { StartupError } from './errors';
 import { createLocalBus } from './events/bus';
 import { connectPostgresBus } from './events/postgresBus';
@@ -45,7 +46,8 @@ function createPlatform(foundation: Foundation, parts: BackendParts): Platform {
   const people = createPeople(foundation, entitlements);
   const limits = { ...SOCKET_LIMITS, ...parts.socketLimits };
   const sockets = createGateway(foundation, { sessions, people }, limits);
-  return { ...foundation, sessions, entitlements, people, sockets };
+  const mailer = foundation.config.mail && createMailer(foundation.config.mail);
+  return { ...foundation, sessions, entitlements, people, sockets, mailer };
 }
 
 function cannotListen({ host, port }: Config, error: NodeJS.ErrnoException) {

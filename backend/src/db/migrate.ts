@@ -1,14 +1,16 @@
-import { Migrator, sql, type Migration } from 'kysely';
+import { Migrator, sql, type Kysely, type Migration } from 'kysely';
 import { MIGRATIONS } from '../../migrations';
-import type { Db } from './database';
+import type { Tables } from './tables';
 
 const MIGRATION_LOCK = 7_201;
 
 const toMigration = (statements: string): Migration => ({
-  up: async db => void (await sql.raw(statements).execute(db)),
+  async up(db) {
+    await sql.raw(statements).execute(db);
+  },
 });
 
-export async function migrate(db: Db): Promise<void> {
+export async function migrate(db: Kysely<Tables>): Promise<void> {
   const migrations = Object.fromEntries(
     Object.entries(MIGRATIONS).map(([name, statements]) => [name, toMigration(statements)])
   );

@@ -10,8 +10,8 @@ import { createSignIn } from '../services/accounts/signIn';
 import type { Feature, Platform } from './feature';
 
 export function createAccounts(platform: Platform, terminal: Output): Feature {
-  const { config, db, clock, sessions, people } = platform;
-  const signIn = createSignIn(platform, createCodeSender(config.mail, terminal));
+  const { mailer, db, clock, sessions, people } = platform;
+  const signIn = createSignIn(platform, createCodeSender(mailer, terminal));
 
   async function prune() {
     const ago = (ms: number) => toIso(clock.now() - ms);

@@ -1,4 +1,5 @@
 import type { Api } from '../api/access';
+import type { Mailer } from '../email/mailer';
 import type { Job } from '../jobs/scheduler';
 import type { People } from '../services/accounts/people';
 import type { Sessions } from '../services/accounts/sessions';
@@ -12,6 +13,8 @@ export interface Platform extends Foundation {
   entitlements: Entitlements;
   people: People;
   sockets: Gateway;
+  /** Undefined in local mode. */
+  mailer: Mailer | undefined;
 }
 
 /** What a feature adds to the server. */

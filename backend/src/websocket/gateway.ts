@@ -151,7 +151,11 @@ export function createGateway(
       }
     });
     links.set(socket, link);
-    const deadline = setTimeout(() => connection ?? link.close('authTimeout'), limits.authMs);
+    const deadline = setTimeout(() => {
+      if (!connection) {
+        link.close('authTimeout');
+      }
+    }, limits.authMs);
     socket.once('close', async () => {
       clearTimeout(deadline);
       await link.drained();
@@ -159,8 +163,11 @@ export function createGateway(
     });
   }
 
-  const revokeIfEnded = async (connection: Connection) =>
-    (await sessions.isOpen(connection.session)) || revoke(connection);
+  async function revokeIfEnded(connection: Connection) {
+    if (!(await sessions.isOpen(connection.session))) {
+      revoke(connection);
+    }
+  }
 
   handlers.set('ping', (_frame, connection) => connection.send({ type: 'pong' }));
   bus.subscribe(accountDeleted, ({ profileId }) => connectionsOf(profileId).forEach(revoke));

@@ -83,7 +83,8 @@ export async function listLatestReports(db: Db): Promise<StationReport[]> {
       where stations.station_id > ${after} order by stations.station_id limit ${BATCH}
     `.execute(db);
     reports.push(...rows.map(({ name, ...row }) => toReport(row, name || row.stationId)));
-    [after, isFull] = [rows.at(-1)?.stationId ?? after, rows.length === BATCH];
+    after = rows.at(-1)?.stationId ?? after;
+    isFull = rows.length === BATCH;
   }
   return reports;
 }

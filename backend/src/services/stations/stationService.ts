@@ -16,7 +16,7 @@ const HISTORY_MS = 7 * HOUR_MS;
 /** `isAffected` says whether a station within a site's blend range has a new report. */
 type ChangeListener = (isAffected: (site: Coordinates) => boolean) => unknown;
 
-/** Holds every station's latest report in memory, and keeps it level with the database. */
+/** Holds every station's latest report in memory, and reloads them after each import. */
 export async function createStationService(foundation: Foundation, provider: StationProvider) {
   const { db, bus, clock, log } = foundation;
   const [imports, loads] = [new PQueue({ concurrency: 1 }), new PQueue({ concurrency: 1 })];
@@ -31,8 +31,10 @@ export async function createStationService(foundation: Foundation, provider: Sta
     if (version === loadedVersion) {
       return [];
     }
-    const [before, reports] = [index.latest, await listLatestReports(db)];
-    [index, loadedVersion] = [indexStations(reports), version];
+    const before = index.latest;
+    const reports = await listLatestReports(db);
+    index = indexStations(reports);
+    loadedVersion = version;
     return reports.filter(report => !isSameReport(report, before.get(report.stationId)));
   }
   const catchUp = () => loads.add(load, { throwOnTimeout: true });
@@ -53,7 +55,11 @@ export async function createStationService(foundation: Foundation, provider: Sta
     },
   });
 
-  bus.subscribe(stationsImported, (_, { local }) => local || catchUp());
+  bus.subscribe(stationsImported, async (_, { local }) => {
+    if (!local) {
+      await catchUp();
+    }
+  });
   bus.onGap(catchUp);
   await catchUp();
 
