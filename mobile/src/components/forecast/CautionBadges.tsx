@@ -2,20 +2,27 @@ import type { Caution } from '@stargazing/core/schemas';
 import { CAUTION_WORDS } from '@stargazing/core/verdict';
 import type { LucideIcon } from 'lucide-react-native';
 import CloudFog from 'lucide-react-native/icons/cloud-fog';
+import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import Haze from 'lucide-react-native/icons/haze';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Split from 'lucide-react-native/icons/split';
 import Wind from 'lucide-react-native/icons/wind';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@theme';
 import { Badge } from '@components/content/Badge';
 
-const ICONS: Record<Caution, LucideIcon> = {
+const ICONS: Record<string, LucideIcon> = {
   rain: CloudRain,
   fog: CloudFog,
   gusts: Wind,
   haze: Haze,
   models: Split,
+  thunder: CloudLightning,
+  smoke: Haze,
+  dust: Haze,
+  visibility: Haze,
+  cloudier: RadioTower,
 };
 
 export function CautionBadges({ cautions }: { cautions: readonly Caution[] }) {

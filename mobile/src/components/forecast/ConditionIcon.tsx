@@ -9,6 +9,7 @@ import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
 import CloudMoon from 'lucide-react-native/icons/cloud-moon';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
+import Haze from 'lucide-react-native/icons/haze';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sun from 'lucide-react-native/icons/sun';
@@ -18,11 +19,13 @@ import { Icon } from '@components/content/Icon';
 type Look = [LucideIcon, ColorName];
 
 // A clear night is stars, not a moon: here the Moon means something else.
-const BY_NIGHT: Record<Condition, Look> = {
+const BY_NIGHT: Record<Condition | 'smoke' | 'dust', Look> = {
   clear: [Sparkles, 'moon'],
   'partly-cloudy': [CloudMoon, 'textSoft'],
   overcast: [Cloud, 'textFaint'],
   fog: [CloudFog, 'textFaint'],
+  smoke: [Haze, 'textFaint'],
+  dust: [Haze, 'sun'],
   drizzle: [CloudDrizzle, 'rain'],
   rain: [CloudRain, 'rain'],
   'freezing-rain': [CloudHail, 'frost'],
@@ -30,7 +33,7 @@ const BY_NIGHT: Record<Condition, Look> = {
   thunder: [CloudLightning, 'fair'],
 };
 
-const BY_DAY: Record<Condition, Look> = {
+const BY_DAY: Record<Condition | 'smoke' | 'dust', Look> = {
   ...BY_NIGHT,
   clear: [Sun, 'sun'],
   'partly-cloudy': [CloudSun, 'sun'],
