@@ -83,11 +83,9 @@ try {
   const record = { now: clock.now(), token: ana.token, siteId: site.id, replies, hours };
   writeFileSync(new URL('replies.json', FIXTURE), `${JSON.stringify(record, null, 2)}\n`);
 
-  const dump = execFileSync(
-    'pg_dump',
-    ['--inserts', '--no-owner', postgres.url],
-    { encoding: 'utf8' }
-  );
+  const dump = execFileSync('pg_dump', ['--inserts', '--no-owner', postgres.url], {
+    encoding: 'utf8',
+  });
   // Without its comments, and the commands that only psql knows.
   const statements = dump.split('\n').filter(line => line && !/^(--|\\)/.test(line));
   writeFileSync(new URL('database.sql', FIXTURE), `${statements.join('\n')}\n`);

@@ -85,7 +85,7 @@ it('backs off further with each failure, up to 15 minutes', async () => {
   providers.fail('down');
   const attempts = [];
   for (let seconds = 0; seconds <= 2745; seconds += 15, clock.advance(15_000)) {
-    if ((await forecasts().refresh(place)) === 'failed') {
+    if ((await forecasts().refreshIfDue(place)) === 'failed') {
       attempts.push(seconds);
     }
   }
@@ -108,9 +108,9 @@ it('takes over a place whose backend died while fetching it', async () => {
     .insertInto('forecasts')
     .values({ ...lease, dueAt: now, retryAt: now, aerosolDueAt: now })
     .execute();
-  expect(await forecasts().refresh(place)).toBe('skipped');
+  expect(await forecasts().refreshIfDue(place)).toBe('skipped');
   clock.advance(20_000);
-  expect(await forecasts().refresh(place)).toBe('refreshed');
+  expect(await forecasts().refreshIfDue(place)).toBe('refreshed');
 });
 
 it('stops without waiting for a provider that hangs, and frees the place', async () => {
@@ -128,8 +128,8 @@ describe('pacing', () => {
     const weather = await pacedBy({ concurrency: 1, quotas: [] });
     const [first, second, third, wanted] = Array.from({ length: 4 }, newPlace);
     providers.fail('hang');
-    [first, second, third].forEach(weather.forecasts.refresh);
-    weather.forecasts.prepare(wanted);
+    [first, second, third].forEach(weather.forecasts.refreshIfDue);
+    weather.forecasts.startFetchIfOld(wanted);
     providers.recover();
     await weather.forecasts.settle();
     const fetched = providers.requests.filter(({ query }) => query.has('models'));
@@ -139,7 +139,7 @@ describe('pacing', () => {
   it('puts off what a quota does not allow until it opens', async () => {
     const weather = await pacedBy({ concurrency: 1, quotas: [{ periodMs: HOUR_MS, calls: 10 }] });
     const sites = Array.from({ length: 3 }, newPlace);
-    const sweep = () => Promise.all(sites.map(weather.forecasts.refresh));
+    const sweep = () => Promise.all(sites.map(weather.forecasts.refreshIfDue));
     clock.set(Math.ceil(clock.now() / HOUR_MS) * HOUR_MS + 50 * MINUTE_MS);
     expect(await sweep()).toEqual(['refreshed', 'refreshed', 'skipped']);
     clock.advance(10 * MINUTE_MS);

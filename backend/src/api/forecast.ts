@@ -1,8 +1,20 @@
+import type { FastifyReply } from 'fastify';
 import { forecastQuerySchema, forecastSchema } from '@stargazing/core/schemas';
-import { encodingFor } from '../services/forecasts/encodedReply';
+import { encodingFor, type EncodedReply, type Encoding } from '../services/forecasts/encodedReply';
 import type { ForecastViews } from '../services/forecasts/forecastViews';
 import { siteOf } from '../services/accounts/people';
 import type { Api } from './access';
+
+function sendEncoded(reply: FastifyReply, { body, etag }: EncodedReply, encoding: Encoding) {
+  reply.header('etag', etag).header('vary', 'accept-encoding');
+  if (reply.request.headers['if-none-match'] === etag) {
+    return reply.code(304).send();
+  }
+  if (encoding !== 'identity') {
+    reply.header('content-encoding', encoding);
+  }
+  return reply.type('application/json; charset=utf-8').send(body);
+}
 
 export function forecastRoutes(api: Api, views: ForecastViews): void {
   api.get(
@@ -18,20 +30,12 @@ export function forecastRoutes(api: Api, views: ForecastViews): void {
     },
     async ({ person, query, headers }, reply) => {
       const encoding = encodingFor(headers['accept-encoding']);
-      const { body, etag } = await views.replyFor(siteOf(person, query.locationId), {
+      const encoded = await views.replyFor(siteOf(person, query.locationId), {
         tier: person.tier,
         encoding,
         isPull: query.refresh,
       });
-      reply.header('etag', etag).header('vary', 'accept-encoding');
-      // The reply's types know only the schema; a Buffer is sent as it is.
-      if (headers['if-none-match'] === etag) {
-        return reply.code(304 as 200).send(undefined as never);
-      }
-      if (encoding !== 'identity') {
-        reply.header('content-encoding', encoding);
-      }
-      return reply.type('application/json; charset=utf-8').send(body as never);
+      return sendEncoded(reply, encoded, encoding);
     }
   );
 }

@@ -46,7 +46,7 @@ export async function createWeather(
     siteForecasts: {
       tonightAt: views.tonightAt,
       hoursAt: views.hoursAt,
-      prepare: forecasts.prepare,
+      startFetchIfOld: forecasts.startFetchIfOld,
     },
     routes: api => forecastRoutes(api, views),
     jobs: [

@@ -5,7 +5,14 @@ import pg from 'pg';
 import { afterAll, expect, it } from 'vitest';
 import { startEmbeddedDatabase } from '../../src/db/embedded/embedded';
 import { runAlertJobs } from '../support/alerts';
-import { bodyOf, createTestClock, createTestDatabase, httpClient, onPostgres, startTestServer } from '../support';
+import {
+  bodyOf,
+  createTestClock,
+  createTestDatabase,
+  httpClient,
+  onPostgres,
+  startTestServer,
+} from '../support';
 import { startScriptedProviders } from '../support/scriptedProviders';
 import { cellsOf, forecastOf } from '../support/weather';
 import released from './released/replies.json';
@@ -45,10 +52,12 @@ it.each(Object.entries(otherReplies))('gives the old session all of %s', async (
 });
 
 it('keeps the sites, with tonight from the stored hours', async () => {
-  const expected = sites.map(({ tonight: { date, bestScore, bestHour, fetchedAt }, ...stored }) => ({
-    ...stored,
-    tonight: { date, bestScore, bestHour, fetchedAt },
-  }));
+  const expected = sites.map(
+    ({ tonight: { date, bestScore, bestHour, fetchedAt }, ...stored }) => ({
+      ...stored,
+      tonight: { date, bestScore, bestHour, fetchedAt },
+    })
+  );
   expect(await bodyOf(ana.get('/locations'))).toMatchObject(expected);
 });
 
@@ -78,6 +87,8 @@ it('goes on refreshing the watched place, and does not send its alert again', as
 
 // A data folder opens only in the major version that wrote it.
 it.skipIf(onPostgres)('embeds the PostgreSQL version that the release did', async () => {
-  const { rows } = await sql`select current_setting('server_version') as version`.execute(server.db);
+  const { rows } = await sql`select current_setting('server_version') as version`.execute(
+    server.db
+  );
   expect(parseInt(rows[0].version, 10)).toBe(19);
 });

@@ -34,7 +34,7 @@ export function createAlertService({ db, clock, log }: Foundation, parts: Parts)
     async save(site: Site, settings: RuleSettings): Promise<AlertRule> {
       await saveRule(db, site.id, settings, toIso(clock.now()));
       if (settings.enabled) {
-        weather.forecasts.prepare(site);
+        weather.forecasts.startFetchIfOld(site);
       }
       await watcher
         .checkSite(site.id)
@@ -51,7 +51,7 @@ export function createAlertService({ db, clock, log }: Foundation, parts: Parts)
 
     async preview(profile: Profile, site: Site, rule: RuleSettings): Promise<RulePreview> {
       // With the provider down, the preview can still speak for the Sun and the Moon.
-      await weather.forecasts.freshen(site).catch(error => {
+      await weather.forecasts.waitForRecentFetch(site).catch(error => {
         if (!(error instanceof ApiError)) {
           throw error;
         }

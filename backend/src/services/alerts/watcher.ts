@@ -89,7 +89,7 @@ export function createWatcher(
         }
         const placeKeys = batch.map(site => site.placeKey);
         sweeping = new Set(placeKeys);
-        await Promise.allSettled(batch.map(site => weather.forecasts.refresh(site)));
+        await Promise.allSettled(batch.map(site => weather.forecasts.refreshIfDue(site)));
         sweeping = new Set();
         await evaluateDue({ placeKeys }, { signal });
       }

@@ -11,7 +11,7 @@ export interface Inputs {
 
 export interface Built<Value> extends Inputs {
   value: Value;
-  /** Until passing time alone makes it wrong. */
+  /** While the value is right for these inputs. It ends with the hour at the latest. */
   valid: Span;
 }
 

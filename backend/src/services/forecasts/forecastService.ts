@@ -71,15 +71,15 @@ export function createForecastService(
     sourceOf: async (site: ForecastSite) => (await sourcesOf([site]))[0] ?? null,
 
     /** Fetches the site's place if it is due, behind everyone who is waiting. */
-    refresh: (site: ForecastSite) => refresher.inBackground(placeKeyOf(site)).outcome,
+    refreshIfDue: (site: ForecastSite) => refresher.inBackground(placeKeyOf(site)).outcome,
 
     /** Called on the backend that fetched. */
     onRefreshed(listener: (placeKey: PlaceKey) => unknown) {
       bus.subscribe(placeRefreshed, ({ placeKey }, { local }) => local && listener(placeKey));
     },
 
-    /** When the stored forecast was fetched. Starts a fetch if it is old or missing, and goes on. */
-    async glance(site: ForecastSite): Promise<number | undefined> {
+    /** When the stored forecast was fetched. Starts a fetch if it is old or missing. */
+    async fetchTimeWithoutWaiting(site: ForecastSite): Promise<number | undefined> {
       const key = placeKeyOf(site);
       const fetchedAt = await fetchTimes.get(String(key));
       if (fetchedAt === undefined) {
@@ -90,8 +90,8 @@ export function createForecastService(
       return fetchedAt;
     },
 
-    /** Like `glance`, but gives a fetch a few seconds. Throws a 503 if there is still nothing. */
-    async freshen(site: ForecastSite, { isPull = false } = {}): Promise<number> {
+    /** Waits a few seconds for a fetch if the stored one is old. Throws a 503 if there is none. */
+    async waitForRecentFetch(site: ForecastSite, { isPull = false } = {}): Promise<number> {
       const key = placeKeyOf(site);
       const maxAgeMs = isPull ? PULL_AFTER_MS : REFETCH_AFTER_MS;
       const stored = await fetchTimes.get(String(key));
@@ -116,7 +116,8 @@ export function createForecastService(
       return fetchedAt;
     },
 
-    prepare: (site: ForecastSite) => void refresher.forPerson(placeKeyOf(site), REFETCH_AFTER_MS),
+    startFetchIfOld: (site: ForecastSite) =>
+      void refresher.forPerson(placeKeyOf(site), REFETCH_AFTER_MS),
 
     async prune(): Promise<void> {
       const now = clock.now();

@@ -81,7 +81,7 @@ export function createForecastViews(
 
   return {
     async replyFor(site: ForecastSite, request: ReplyRequest): Promise<EncodedReply> {
-      const fetchedAt = await forecasts.freshen(site, request);
+      const fetchedAt = await forecasts.waitForRecentFetch(site, request);
       const now = clock.now();
       const report = stations.chosenFor(site, now);
       const key = `${keyOf(site, request.tier)} ${request.encoding}`;
@@ -97,31 +97,37 @@ export function createForecastViews(
     },
 
     async tonightAt(sites: readonly ForecastSite[], tier: Tier): Promise<(Tonight | null)[]> {
-      const fetchTimes = await Promise.all(sites.map(forecasts.glance));
+      const fetchTimes = await Promise.all(sites.map(forecasts.fetchTimeWithoutWaiting));
       const now = clock.now();
-      const results = sites.map((site, index) => {
+      const found = new Map<ForecastSite, Tonight | null>();
+      const unbuilt: ForecastSite[] = [];
+      for (const [index, site] of sites.entries()) {
         const fetchedAt = fetchTimes[index];
         if (fetchedAt === undefined) {
-          return null;
+          continue;
         }
         const report = stations.chosenFor(site, now);
-        return tonights.get(keyOf(site, tier), { fetchedAt, report }, now)?.value;
-      });
+        const built = tonights.get(keyOf(site, tier), { fetchedAt, report }, now);
+        if (built) {
+          found.set(site, built.value);
+        } else {
+          unbuilt.push(site);
+        }
+      }
 
-      const unbuilt = sites.filter((_, index) => results[index] === undefined);
       const sources = unbuilt.length > 0 ? await forecasts.sourcesOf(unbuilt) : [];
       for (const [index, site] of unbuilt.entries()) {
         const source = sources[index];
-        results[results.indexOf(undefined)] = source ? buildTonight(site, source, tier) : null;
+        found.set(site, source ? buildTonight(site, source, tier) : null);
         await yieldToRequests();
       }
-      return results.map(tonight => tonight ?? null);
+      return sites.map(site => found.get(site) ?? null);
     },
 
     async hoursAt(site: ForecastSite) {
       let source = await forecasts.sourceOf(site);
       if (!source) {
-        await forecasts.freshen(site);
+        await forecasts.waitForRecentFetch(site);
         source = await storedSource(site);
       }
       return { fetchedAt: source.fetchedAt, hours: blendedHours(source, clock.now()) };

@@ -56,7 +56,8 @@ export function createPacer({ quotas }: Pacing) {
     },
 
     succeeded() {
-      [failuresInARow, pausedUntil] = [0, 0];
+      failuresInARow = 0;
+      pausedUntil = 0;
     },
 
     failed({ fault, retryAt }: ProviderError, now: number) {

@@ -16,7 +16,7 @@ export const placeRefreshed = defineTopic<{ placeKey: PlaceKey }>('place-refresh
 /** `skipped`: fresh, in backoff, over a quota, or in another's hands. */
 export type RefreshOutcome = 'refreshed' | 'skipped' | 'failed';
 
-export interface Flight {
+export interface PendingFetch {
   /** Rejects only when the database does. */
   outcome: Promise<RefreshOutcome>;
   /** By `performance.now()`: people wait in real time, whatever the clock says. */
@@ -51,14 +51,14 @@ export function createRefresher(foundation: Foundation, settings: RefreshSetting
   const { provider, pacing, signal } = settings;
   const queue = new PQueue({ concurrency: pacing.concurrency });
   const pacer = createPacer(pacing);
-  const flights = new Map<string, Flight>();
-  let quietUntil = 0;
+  const pendingFetches = new Map<string, PendingFetch>();
+  let nextWarningAt = 0;
 
   async function recordFailure(lease: Lease, error: ProviderError) {
     const now = clock.now();
     pacer.failed(error, now);
-    if (now >= quietUntil) {
-      quietUntil = now + MINUTE_MS;
+    if (now >= nextWarningAt) {
+      nextWarningAt = now + MINUTE_MS;
       log.warn({ fault: error.fault, reason: error.message }, 'Forecasts are failing to refresh');
     }
     await endLease(db, lease, {
@@ -93,14 +93,18 @@ export function createRefresher(foundation: Foundation, settings: RefreshSetting
       if (!(error instanceof ProviderError)) {
         throw error;
       }
-      await (signal.aborted ? endLease(db, lease, {}) : recordFailure(lease, error));
+      if (signal.aborted) {
+        await endLease(db, lease, {});
+      } else {
+        await recordFailure(lease, error);
+      }
       return 'failed';
     }
     await bus.publish(placeRefreshed, { placeKey });
     return 'refreshed';
   }
 
-  async function leaseEnded(placeKey: PlaceKey) {
+  async function waitForLeaseToEnd(placeKey: PlaceKey) {
     for (let polls = 0; polls < LEASE_POLLS && !signal.aborted; polls++) {
       const leasedUntil = (await findFetchState(db, placeKey))?.leasedUntil;
       if (!leasedUntil || toMs(leasedUntil) <= clock.now()) {
@@ -110,37 +114,37 @@ export function createRefresher(foundation: Foundation, settings: RefreshSetting
     }
   }
 
-  function join(name: string, fly: () => Promise<RefreshOutcome>): Flight {
-    let flight = flights.get(name);
-    if (!flight) {
-      const outcome = fly().finally(() => flights.delete(name));
+  function startOrJoin(name: string, start: () => Promise<RefreshOutcome>): PendingFetch {
+    let pending = pendingFetches.get(name);
+    if (!pending) {
+      const outcome = start().finally(() => pendingFetches.delete(name));
       outcome.catch(err => log.error({ err }, 'A forecast could not be stored'));
-      flight = { outcome, startedAt: performance.now() };
-      flights.set(name, flight);
+      pending = { outcome, startedAt: performance.now() };
+      pendingFetches.set(name, pending);
     }
-    return flight;
+    return pending;
   }
 
   return {
     /** Fetches the place if it is due, behind everyone who is waiting. */
-    inBackground: (placeKey: PlaceKey): Flight =>
-      join(`background ${placeKey}`, () =>
+    inBackground: (placeKey: PlaceKey): PendingFetch =>
+      startOrJoin(`background ${placeKey}`, () =>
         queue.add(() => attempt(placeKey), { priority: 0, throwOnTimeout: true })
       ),
 
     /** Fetches the place unless it is younger than `maxAgeMs`, or waits for whoever is doing so. */
-    forPerson: (placeKey: PlaceKey, maxAgeMs: number): Flight =>
-      join(`waiting ${placeKey}`, async () => {
+    forPerson: (placeKey: PlaceKey, maxAgeMs: number): PendingFetch =>
+      startOrJoin(`waiting ${placeKey}`, async () => {
         const options = { priority: 1, throwOnTimeout: true } as const;
         const outcome = await queue.add(() => attempt(placeKey, maxAgeMs), options);
         if (outcome === 'skipped') {
-          await leaseEnded(placeKey);
+          await waitForLeaseToEnd(placeKey);
         }
         return outcome;
       }),
 
     async settle(): Promise<void> {
-      await Promise.allSettled(Array.from(flights.values(), flight => flight.outcome));
+      await Promise.allSettled(Array.from(pendingFetches.values(), pending => pending.outcome));
     },
   };
 }

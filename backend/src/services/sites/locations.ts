@@ -44,7 +44,7 @@ export function createLocations({ db, bus, clock }: Foundation, forecasts: SiteF
     }
     await announce(site, change);
     if (change !== 'edited') {
-      forecasts.prepare(site);
+      forecasts.startFetchIfOld(site);
     }
     const [tonight] = await forecasts.tonightAt([site], person.tier);
     return toLocation(site, tonight);

@@ -6,7 +6,7 @@ export interface SiteForecasts {
   /** In the order of `sites`, null where nothing is stored. Never waits for the provider. */
   tonightAt(sites: readonly Site[], tier: Tier): Promise<(Tonight | null)[]>;
   /** A site was added or moved: starts fetching its forecast, and returns at once. */
-  prepare(site: Site): void;
+  startFetchIfOld(site: Site): void;
   /** The stored hours with the station blend, fetched only if there are none. */
   hoursAt(site: Site): Promise<{ fetchedAt: string; hours: ScoredHour[] }>;
 }
