@@ -9,7 +9,6 @@ import { ChatConnection } from '@components/chat/ChatConnection';
 import { ErrorBoundary } from '@components/feedback/ErrorBoundary';
 import { StatusStrip } from '@components/feedback/StatusStrip';
 import { APP_NAME } from '@config/release';
-import { ProfileContext } from '@hooks/account/useProfile';
 import { useSessionUpkeep } from '@hooks/account/useSessionUpkeep';
 import { useNavigationTheme } from '@navigation/appearance';
 import { linking } from '@navigation/linking';
@@ -17,7 +16,7 @@ import { navigationRef, resumeNavigation } from '@navigation/navigationRef';
 import { TopStack } from '@navigation/TopStack';
 import { watchConnectivity } from '@services/connectivity';
 import { queryClient } from '@services/queryClient';
-import { restoreSession } from '@services/session';
+import { restoreSession } from '@services/account/session';
 import { useSession } from '@store/session';
 import { useChosenTheme } from '@store/theme';
 import { makeStyles, ThemeContext } from '@theme';
@@ -39,13 +38,13 @@ const documentTitle = {
 
 function Screens() {
   const navigationTheme = useNavigationTheme();
-  const profile = useSession(session => session.profile);
+  const isSignedIn = useSession(session => session.profile !== null);
   return (
-    <ProfileContext value={profile}>
+    <>
       <StatusStrip />
       {/* Providers of their own, so that only the topmost of these takes the top inset. */}
       <SafeAreaProvider>
-        {profile && <WhileSignedIn />}
+        {isSignedIn && <WhileSignedIn />}
         <SafeAreaProvider>
           <NavigationContainer
             ref={navigationRef}
@@ -58,7 +57,7 @@ function Screens() {
           </NavigationContainer>
         </SafeAreaProvider>
       </SafeAreaProvider>
-    </ProfileContext>
+    </>
   );
 }
 

@@ -8,7 +8,7 @@ import { LINK_PREFIX } from '@config/release';
 import { navigationRef } from '@navigation/navigationRef';
 import { http } from '@services/http';
 import { queryClient } from '@services/queryClient';
-import { beginSession } from '@services/session';
+import { beginSession } from '@services/account/session';
 import { socket } from '@services/socket';
 import { DEFAULT_PREFERENCES, usePreferences } from '@store/preferences';
 import { NO_SESSION, useSession } from '@store/session';

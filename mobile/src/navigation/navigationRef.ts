@@ -1,4 +1,5 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
+import { onAlertTap } from '@services/alerts/alertTaps';
 import type { SiteRoutes, TopRoutes } from './routes';
 
 export const navigationRef = createNavigationContainerRef<TopRoutes>();
@@ -26,3 +27,5 @@ export function openInTabs(target: TopRoutes['Tabs']): void {
 export function openForecast(params: SiteRoutes['Forecast']): void {
   openInTabs({ screen: 'LocationsTab', params: { screen: 'Forecast', params, initial: false } });
 }
+
+onAlertTap(openForecast);

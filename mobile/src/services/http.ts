@@ -5,7 +5,7 @@ import { SERVER_ADDRESS } from '@config/serverAddress';
 import { useSession } from '@store/session';
 import { noteServerContact } from './connectivity';
 import { RequestError, unreachableError } from './requestError';
-import { endSession } from './session';
+import { endSession } from './account/session';
 
 const TIMEOUT_MS = 8000;
 

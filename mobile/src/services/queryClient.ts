@@ -1,30 +1,49 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DAY_MS, MINUTE_MS } from '@stargazing/core/time';
-import { QueryClient, type Query } from '@tanstack/react-query';
-import { experimental_createQueryPersister } from '@tanstack/react-query-persist-client';
+import { hashKey, QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
+import {
+  experimental_createQueryPersister,
+  type PersistedQuery,
+} from '@tanstack/react-query-persist-client';
+import type { z } from 'zod';
 import { useSession } from '@store/session';
-import { QUERY_KEY_PREFIX, savedQueryKeys } from './deviceStorage';
+import { QUERY_KEY_PREFIX, savedQueryKeys } from './device/deviceStorage';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: {
+      /** Saves the data on the device. A saved copy is read back through this schema. */
+      savedAs?: z.ZodType;
+      /** The same for everyone, so it stays in memory after a sign-out. */
+      isPublic?: boolean;
+    };
+  }
+}
 
 /** Raise this only when saved replies can no longer be read: it drops them all. */
 const CACHE_FORMAT = '1';
 const KEEP_SAVED_MS = 14 * DAY_MS;
 
-const isSaved = (query: Pick<Query, 'meta'>) => query.meta?.persist !== false;
+const isSaved = (query: Pick<Query, 'meta'>) => query.meta?.savedAs !== undefined;
 const ignoreFailure = () => {};
 
 /** False for a query that was removed while its write was waiting. */
 const isInMemory = (key: string): boolean =>
   queryClient.getQueryCache().get(key.slice(QUERY_KEY_PREFIX.length + 1)) !== undefined;
 
+/** Gives the fields that an older release did not save their defaults, or throws. */
+function readSavedQuery(text: string): PersistedQuery {
+  const saved: PersistedQuery = JSON.parse(text);
+  const schema = queryClient.getQueryCache().get(saved.queryHash)?.meta?.savedAs;
+  return { ...saved, state: { ...saved.state, data: schema?.parse(saved.state.data) } };
+}
+
 // One entry per query, read only when a screen first asks for it. The cache is a convenience, so
 // an entry that cannot be read or written is done without.
-const persister = experimental_createQueryPersister({
+const savedQueries: Parameters<typeof experimental_createQueryPersister<string>>[0] = {
   prefix: QUERY_KEY_PREFIX,
   buster: CACHE_FORMAT,
   maxAge: KEEP_SAVED_MS,
-  // An entry that was not in memory has missed every invalidation.
-  refetchOnRestore: 'always',
-  filters: { predicate: isSaved },
   storage: {
     getItem: key => AsyncStorage.getItem(key),
     removeItem: key => AsyncStorage.removeItem(key),
@@ -39,6 +58,14 @@ const persister = experimental_createQueryPersister({
         value ?? '',
       ]),
   },
+};
+
+const persister = experimental_createQueryPersister({
+  ...savedQueries,
+  deserialize: readSavedQuery,
+  // An entry that was not in memory has missed every invalidation.
+  refetchOnRestore: 'always',
+  filters: { predicate: isSaved },
 });
 
 // Requests are always tried, so a lost connection shows as an error at once, never as a long wait.
@@ -57,21 +84,26 @@ export const queryClient = new QueryClient({
 });
 
 queryClient.getQueryCache().subscribe(event => {
-  if (!isSaved(event.query)) {
-    return;
-  }
-  if (event.type === 'updated' && event.action.type === 'success' && event.action.manual) {
+  const isSetByHand =
+    event.type === 'updated' && event.action.type === 'success' && event.action.manual;
+  if (isSetByHand && isSaved(event.query)) {
     void persister.persistQuery(event.query);
-  } else if (event.type === 'removed') {
-    AsyncStorage.removeItem(`${QUERY_KEY_PREFIX}-${event.query.queryHash}`).catch(ignoreFailure);
   }
 });
 
-export const pruneSavedQueries = (): Promise<void> => persister.persisterGc().catch(ignoreFailure);
+/** Forgets one reply, even if it is saved on the device but has not been read yet. */
+export function forgetQuery(queryKey: QueryKey): void {
+  queryClient.removeQueries({ queryKey, exact: true });
+  AsyncStorage.removeItem(`${QUERY_KEY_PREFIX}-${hashKey(queryKey)}`).catch(ignoreFailure);
+}
+
+/** Goes by age alone: checking every entry against its schema would hold up the screen. */
+export const pruneSavedQueries = (): Promise<void> =>
+  experimental_createQueryPersister(savedQueries).persisterGc().catch(ignoreFailure);
 
 /** Forgets every reply, but keeps in memory those that are the same for everyone. */
 export async function forgetQueries(): Promise<void> {
-  queryClient.removeQueries({ predicate: query => query.meta?.public !== true });
+  queryClient.removeQueries({ predicate: query => !query.meta?.isPublic });
   await savedQueryKeys()
     .then(keys => AsyncStorage.multiRemove(keys))
     .catch(ignoreFailure);

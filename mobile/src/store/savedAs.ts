@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { createJSONStorage, type PersistOptions } from 'zustand/middleware';
-import { deviceStorage } from '@services/deviceStorage';
+import { deviceStorage } from '@services/device/deviceStorage';
 
 /**
  * Options for zustand's `persist` that keep the schema's fields on the device. A saved copy that

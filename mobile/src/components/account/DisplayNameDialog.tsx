@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useProfile } from '@hooks/account/useProfile';
 import { useRequestForm } from '@hooks/common/useRequestForm';
 import { nameSchema } from '@hooks/account/useSignInScreen';
-import { renameProfile } from '@services/profile';
+import { renameProfile } from '@services/account/profile';
 import { Dialog } from '@components/feedback/Dialog';
 import { TextField } from '@components/controls/TextField';
 

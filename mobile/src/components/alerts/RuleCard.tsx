@@ -15,7 +15,7 @@ import { Touchable } from '@components/controls/Touchable';
 import { settingsOf, useSaveRule } from '@hooks/alerts/useAlertRules';
 import { useFormatter } from '@hooks/settings/useFormatter';
 import { useNow } from '@hooks/common/useNow';
-import { previewQuery } from '@services/alerts/alertsApi';
+import { previewQuery } from '@services/alerts/alertRules';
 import { describeError } from '@services/requestError';
 import { makeStyles, spacing, useTheme } from '@theme';
 import { useObstacleLooks } from './RulePreviewCard';

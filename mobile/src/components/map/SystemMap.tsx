@@ -2,11 +2,11 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, type LatLng, type Region } from 'react-native-maps';
 import { useTheme } from '@theme';
-import type { MapFocus, SiteMapProps } from './types';
+import type { SiteMapProps } from './types';
 
 const MAX_SPAN_DEGREES = 90;
 
-function regionOf({ lat, lon, zoom }: MapFocus): Region {
+function regionOf({ lat, lon, zoom }: SiteMapProps['focus']): Region {
   // A region that reaches past a pole is an error on iOS.
   const span = Math.min(MAX_SPAN_DEGREES, 360 / 2 ** zoom, 2 * (90 - Math.abs(lat)));
   return { latitude: lat, longitude: lon, latitudeDelta: span, longitudeDelta: span };

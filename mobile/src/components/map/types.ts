@@ -1,9 +1,5 @@
 import type { Coordinates } from '@stargazing/core/schemas';
-
-export interface MapFocus extends Coordinates {
-  /** As on web maps: 0 is the whole world, and each step halves what shows. */
-  zoom: number;
-}
+import type { MapFocus } from '@utils/sites/mapFocus';
 
 export interface SiteMapProps {
   pin: Coordinates | null;

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { requestPositionAccess } from '@services/position';
+import { askForPosition } from '@services/position/position';
 import { setPreferences } from '@store/preferences';
 import { useHardwareBack } from '@hooks/common/useHardwareBack';
 
@@ -12,7 +12,7 @@ export function useOnboardingScreen(panelCount: number) {
   const move = (by: number) => setIndex(shown => Math.max(0, Math.min(last, shown + by)));
   useHardwareBack(index > 0, () => move(-1));
   // Whatever the answer, saved sites work, so Sign-in comes next.
-  const asking = useMutation({ mutationFn: requestPositionAccess, onSettled: finish });
+  const asking = useMutation({ mutationFn: askForPosition, onSettled: finish });
   return {
     index,
     isLast: index === last,

@@ -1,17 +1,15 @@
 import { HOUR_MS } from '@stargazing/core/time';
 import { focusManager, onlineManager, useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { entitlementQuery } from '@services/billing';
-import { profileQuery, refreshProfile } from '@services/profile';
-import { pruneSavedQueries, queryClient } from '@services/queryClient';
+import { entitlementQuery, refreshTierQueries } from '@services/premium/entitlement';
+import { refreshProfile } from '@services/account/profile';
+import { pruneSavedQueries } from '@services/queryClient';
 import { socket } from '@services/socket';
 import { useSession } from '@store/session';
 import { useEntitlement } from '@hooks/premium/useEntitlement';
 
 /** Late enough that reading every saved reply does not slow the launch. */
 const PRUNE_AFTER_MS = 20_000;
-
-const DEPENDS_ON_TIER = ['forecast', 'locations', 'personalFit', 'thresholds', 'usage'];
 
 function useRefetchOnTierChange(): void {
   const { tier, entitlement } = useEntitlement();
@@ -20,7 +18,7 @@ function useRefetchOnTierChange(): void {
 
   useEffect(() => {
     if (lastTier.current && knownTier && lastTier.current !== knownTier) {
-      DEPENDS_ON_TIER.forEach(key => queryClient.invalidateQueries({ queryKey: [key] }));
+      refreshTierQueries();
     }
     lastTier.current = knownTier;
   }, [knownTier]);
@@ -29,7 +27,6 @@ function useRefetchOnTierChange(): void {
 /** What runs for as long as someone is signed in: the socket, and profile and tier checks. */
 export function useSessionUpkeep(): void {
   const token = useSession(session => session.token);
-  useQuery(profileQuery);
   useQuery({ ...entitlementQuery, refetchInterval: HOUR_MS });
   useRefetchOnTierChange();
 
@@ -40,8 +37,19 @@ export function useSessionUpkeep(): void {
     // Only a 401 ends a session, so a refused socket prompts a request that would get one.
     socket.start(token, refreshProfile);
     const pruning = setTimeout(pruneSavedQueries, PRUNE_AFTER_MS);
-    const stopWatchingNetwork = onlineManager.subscribe(() => socket.reconnect());
-    const stopWatchingFocus = focusManager.subscribe(focused => focused && socket.check());
+    void refreshProfile();
+    const stopWatchingNetwork = onlineManager.subscribe(isOnline => {
+      socket.reconnect();
+      if (isOnline) {
+        void refreshProfile();
+      }
+    });
+    const stopWatchingFocus = focusManager.subscribe(isFocused => {
+      if (isFocused) {
+        socket.check();
+        void refreshProfile();
+      }
+    });
     return () => {
       stopWatchingNetwork();
       stopWatchingFocus();

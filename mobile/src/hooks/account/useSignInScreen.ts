@@ -7,8 +7,8 @@ import {
 } from '@stargazing/core/schemas';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { requestCode, verifyCode } from '@services/account';
-import { createProfile } from '@services/profile';
+import { requestCode, verifyCode } from '@services/account/signIn';
+import { createProfile } from '@services/account/profile';
 import { describeError, hasStatus } from '@services/requestError';
 import { useSession } from '@store/session';
 import { useHardwareBack } from '@hooks/common/useHardwareBack';

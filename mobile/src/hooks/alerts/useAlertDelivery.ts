@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { alertFrameSchema, alertsChangedFrameSchema } from '@stargazing/core/alerts';
-import { refreshAlertQueries } from '@services/alerts/alertsApi';
+import { refreshAlertQueries } from '@services/alerts/alertQueries';
 import { collectAlerts } from '@services/alerts/delivery';
 import { socket } from '@services/socket';
 

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { ruleSettingsSchema, type AlertRule, type RuleSettings } from '@stargazing/core/alerts';
 import { useAppNavigation } from '@navigation/routes';
-import { previewQuery } from '@services/alerts/alertsApi';
+import { previewQuery } from '@services/alerts/alertRules';
 import { haptics } from '@services/haptics';
 import { showRequestError } from '@utils/formErrors';
 import { settingsOf, useAlertRules, useSaveRule } from './useAlertRules';

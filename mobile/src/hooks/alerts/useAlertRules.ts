@@ -1,8 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { DEFAULT_RULE, type AlertRule, type RuleSettings } from '@stargazing/core/alerts';
-import { putRule, refreshAlertQueries, rulesQuery } from '@services/alerts/alertsApi';
-import { queryClient } from '@services/queryClient';
-import { askForNotifications } from './useNotificationPermission';
+import { rulesQuery, saveRule } from '@services/alerts/alertRules';
+import { askForNotifications } from '@services/alerts/notificationPermission';
 
 export const useAlertRules = () => useQuery(rulesQuery);
 
@@ -15,17 +14,10 @@ export function settingsOf(rule: AlertRule | undefined): RuleSettings {
 export const useSaveRule = (locationId: string, stored: AlertRule | undefined) =>
   useMutation({
     scope: { id: `alert-rule ${locationId}` },
-    mutationFn: (settings: RuleSettings) => putRule(locationId, settings),
+    mutationFn: (settings: RuleSettings) => saveRule(locationId, settings),
     onMutate({ enabled }) {
       if (enabled && !stored?.enabled) {
         void askForNotifications();
       }
-    },
-    onSuccess(saved) {
-      queryClient.setQueryData<AlertRule[]>(rulesQuery.queryKey, (rules = []) => [
-        ...rules.filter(rule => rule.locationId !== locationId),
-        saved,
-      ]);
-      void refreshAlertQueries();
     },
   });

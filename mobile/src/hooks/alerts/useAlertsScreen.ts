@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { ALERTS_KEY, historyQuery, refreshAlertQueries } from '@services/alerts/alertsApi';
-import { queryClient } from '@services/queryClient';
+import { alertHistoryQuery } from '@services/alerts/alertHistory';
+import { refreshAlertQueries, refreshStaleAlertQueries } from '@services/alerts/alertQueries';
 import { useAlertRules } from './useAlertRules';
 import { useLocations } from '@hooks/sites/useLocations';
 import { useNotificationPermission } from './useNotificationPermission';
@@ -10,21 +10,14 @@ import { useNotificationPermission } from './useNotificationPermission';
 export function useAlertsScreen() {
   const sites = useLocations();
   const rules = useAlertRules();
-  const history = useQuery(historyQuery);
+  const history = useQuery(alertHistoryQuery);
   const notifications = useNotificationPermission();
   const refresh = useMutation({
     mutationFn: () => Promise.all([sites.refetch(), refreshAlertQueries()]),
   });
 
   // A tab stays mounted, so coming back to it would otherwise show what it showed before.
-  useFocusEffect(
-    useCallback(() => {
-      void queryClient.refetchQueries(
-        { queryKey: [ALERTS_KEY], stale: true, type: 'active' },
-        { cancelRefetch: false }
-      );
-    }, [])
-  );
+  useFocusEffect(useCallback(() => void refreshStaleAlertQueries(), []));
 
   const rows =
     rules.data &&

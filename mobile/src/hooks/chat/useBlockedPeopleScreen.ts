@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { blockedPeopleQuery, unblock } from '@services/chat/moderation';
+import { blockedPeopleQuery, unblock } from '@services/chat/blocks';
 import { useChatChange } from './useChatChange';
 
 export function useBlockedPeopleScreen() {

@@ -1,7 +1,7 @@
 import { REPORT_REASONS, REPORTS_TO_HIDE, type Message } from '@stargazing/core/chat';
 import { useCallback, useEffect, useState } from 'react';
-import type { ButtonProps } from '@components/controls/Button';
-import { block, mute, report, review, unmute } from '@services/chat/moderation';
+import { block } from '@services/chat/blocks';
+import { mute, report, review, unmute } from '@services/chat/moderation';
 import { haptics } from '@services/haptics';
 import { excerptOf, REASON_LABELS } from '@utils/chatWording';
 import { useChatChange } from './useChatChange';
@@ -17,10 +17,18 @@ const MUTE_LENGTHS = [
 
 type Step = 'choose' | 'report' | 'block' | 'mute';
 
+interface MenuAction {
+  label: string;
+  variant: 'secondary' | 'danger';
+  onPress: () => void;
+  busy?: boolean;
+  disabled?: boolean;
+}
+
 interface Page {
   title: string;
   message: string;
-  actions: ButtonProps[];
+  actions: MenuAction[];
 }
 
 /** What can be done about a message, as the pages of one dialog. */
@@ -46,7 +54,7 @@ export function useMessageMenu() {
     [reset]
   );
 
-  const action = (label: string, request: () => Promise<unknown>, done: string): ButtonProps => ({
+  const action = (label: string, request: () => Promise<unknown>, done: string): MenuAction => ({
     label,
     variant: 'secondary',
     ...buttonFor({
@@ -63,7 +71,7 @@ export function useMessageMenu() {
     const { id, senderId, senderName: name } = message;
     const isOwn = senderId === me.id;
     const isOthers = senderId !== null && !isOwn;
-    const goTo = (label: string, next: Step): ButtonProps => ({
+    const goTo = (label: string, next: Step): MenuAction => ({
       label,
       variant: 'secondary',
       onPress: () => open(message, next),

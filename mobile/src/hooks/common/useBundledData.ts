@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { Gazetteer } from '@stargazing/core/places';
-import type { OutlineLevel } from '@components/map/outlines';
 
 interface BundledData<T> {
   data: T | null;
@@ -37,6 +36,6 @@ export const useGazetteer = loadedOnDemand(
   async () => new Gazetteer((await import('../../generated/gazetteer.json')).default)
 );
 
-export const useOutlines = loadedOnDemand<OutlineLevel[]>(
+export const useOutlines = loadedOnDemand(
   async () => (await import('../../generated/outlines.json')).default
 );

@@ -1,6 +1,5 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { prefetchForecast } from './useForecast';
+import { prefetchForecast } from '@services/forecast/forecast';
 import { useIsOnline } from '@hooks/common/useIsOnline';
 import { useLocations } from '@hooks/sites/useLocations';
 
@@ -8,7 +7,6 @@ const PAUSE_MS = 400;
 
 /** Saves each site's forecast, one at a time, so that it opens at once and out of signal. */
 export function useForecastPrefetch(): void {
-  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const { data: sites } = useLocations();
 
@@ -18,7 +16,7 @@ export function useForecastPrefetch(): void {
     function queueNext() {
       const site = waiting.shift();
       if (site) {
-        timer = setTimeout(() => prefetchForecast(queryClient, site.id).then(queueNext), PAUSE_MS);
+        timer = setTimeout(() => prefetchForecast(site.id).then(queueNext), PAUSE_MS);
       }
     }
     queueNext();
@@ -26,5 +24,5 @@ export function useForecastPrefetch(): void {
       waiting = [];
       clearTimeout(timer);
     };
-  }, [queryClient, sites, isOnline]);
+  }, [sites, isOnline]);
 }

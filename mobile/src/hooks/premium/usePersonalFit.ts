@@ -1,7 +1,7 @@
-import { fitReplySchema, WEEKLY_FIT_ALLOWANCE, type Hour } from '@stargazing/core/schemas';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { api } from '@services/http';
-import { USAGE_KEY, useFitUsed } from './useFitUsed';
+import { WEEKLY_FIT_ALLOWANCE, type Hour } from '@stargazing/core/schemas';
+import { useQuery } from '@tanstack/react-query';
+import { personalFitQuery } from '@services/premium/personalFit';
+import { useFitUsed } from './useFitUsed';
 import type { SiteView } from '@utils/forecast/siteView';
 
 export function useIsAllowanceUsedUp({ forecast, now }: SiteView): boolean {
@@ -10,17 +10,5 @@ export function useIsAllowanceUsedUp({ forecast, now }: SiteView): boolean {
   return isPremium && used !== null && used >= WEEKLY_FIT_ALLOWANCE;
 }
 
-/** Asking is what spends the allowance; the server charges once per site, hour and fetch. */
-export function usePersonalFit({ site, forecast }: SiteView, hour: Hour) {
-  const queryClient = useQueryClient();
-  return useQuery({
-    queryKey: ['personalFit', site.id, hour.time, forecast.fetchedAt, hour.cloudTotal],
-    async queryFn() {
-      const body = { locationId: site.id, time: hour.time };
-      const { fit, ...usage } = await api.post('/personal-fit', body, fitReplySchema);
-      queryClient.setQueryData(USAGE_KEY, usage);
-      return { fit, personalizedUsed: usage.personalizedUsed };
-    },
-    staleTime: query => (query.state.data?.fit ? Infinity : 0),
-  });
-}
+export const usePersonalFit = ({ site, forecast }: SiteView, hour: Hour) =>
+  useQuery(personalFitQuery(site.id, hour, forecast.fetchedAt));

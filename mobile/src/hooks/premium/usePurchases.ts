@@ -1,16 +1,8 @@
 import type { Entitlement } from '@stargazing/core/schemas';
 import { useMutation } from '@tanstack/react-query';
-import { billing, endTestPurchase, keepEntitlement } from '@services/billing';
+import { changeEntitlement, type PurchaseAction } from '@services/premium/entitlement';
 import { haptics } from '@services/haptics';
 import { describeError } from '@services/requestError';
-
-const requests = {
-  buy: () => billing.purchase(),
-  restore: () => billing.restore(),
-  endTest: endTestPurchase,
-};
-
-type PurchaseAction = keyof typeof requests;
 
 const NOT_PREMIUM: Partial<Record<PurchaseAction, string>> = {
   buy: 'The purchase did not go through.',
@@ -20,7 +12,7 @@ const NOT_PREMIUM: Partial<Record<PurchaseAction, string>> = {
 /** Buys, restores or ends Premium, one at a time. `onDone` runs only while the screen is open. */
 export function usePurchases(onDone?: (entitlement: Entitlement) => void) {
   const { mutate, isPending, variables, data, error } = useMutation({
-    mutationFn: (action: PurchaseAction) => requests[action]().then(keepEntitlement),
+    mutationFn: changeEntitlement,
     onSuccess: ({ tier }) => tier === 'premium' && haptics.success(),
   });
 

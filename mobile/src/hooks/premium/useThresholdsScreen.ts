@@ -1,9 +1,9 @@
 import { DEFAULT_THRESHOLDS } from '@stargazing/core/premium';
 import { thresholdsSchema, type Thresholds } from '@stargazing/core/schemas';
-import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { haptics } from '@services/haptics';
-import { api } from '@services/http';
+import { saveThresholds, thresholdsQuery } from '@services/premium/thresholds';
 import { describeError } from '@services/requestError';
 import { useEntitlement } from './useEntitlement';
 import { useFormatter } from '@hooks/settings/useFormatter';
@@ -11,30 +11,16 @@ import { useFormatter } from '@hooks/settings/useFormatter';
 /** In m/s. The score's wind factor stops falling here, and no telescope stands still in more. */
 const STRONGEST_USEFUL_WIND = 15;
 
-const thresholdsQuery = queryOptions({
-  queryKey: ['thresholds'],
-  queryFn: () => api.get('/thresholds', thresholdsSchema),
-});
-
 const differ = (a: Thresholds, b: Thresholds) =>
   thresholdsSchema.keyof().options.some(field => a[field] !== b[field]);
 
 export function useThresholdsScreen() {
   const format = useFormatter();
-  const queryClient = useQueryClient();
   const { isPremium, isPending: tierPending } = useEntitlement();
   const { data: saved, error, refetch } = useQuery({ ...thresholdsQuery, enabled: isPremium });
   const [edits, setEdits] = useState<Partial<Thresholds>>({});
 
-  const saving = useMutation({
-    mutationFn: (next: Thresholds) => api.put('/thresholds', next, thresholdsSchema),
-    async onSuccess(accepted) {
-      await queryClient.cancelQueries(thresholdsQuery);
-      queryClient.setQueryData(thresholdsQuery.queryKey, accepted);
-      void queryClient.invalidateQueries({ queryKey: ['personalFit'] });
-      haptics.success();
-    },
-  });
+  const saving = useMutation({ mutationFn: saveThresholds, onSuccess: haptics.success });
 
   const change = (changes: Partial<Thresholds>) => setEdits(held => ({ ...held, ...changes }));
 

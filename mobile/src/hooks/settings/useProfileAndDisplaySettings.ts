@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { deleteAccount, signOut } from '@services/account';
-import { chooseDisplay } from '@services/profile';
+import { deleteAccount, signOut } from '@services/account/signIn';
+import { chooseDisplay } from '@services/account/profile';
 import { describeError } from '@services/requestError';
 import { useSession } from '@store/session';
 import { useEntitlement } from '@hooks/premium/useEntitlement';

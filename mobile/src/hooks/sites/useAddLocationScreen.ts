@@ -2,18 +2,17 @@ import { MAX_SAVED_SITES } from '@stargazing/core/schemas';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
-import type { MapFocus } from '@components/map/types';
 import { useAppNavigation } from '@navigation/routes';
 import { haptics } from '@services/haptics';
-import { getCurrentPosition, PositionError } from '@services/position';
-import { addSite } from '@services/sites';
+import { askAndReadPosition } from '@services/position/position';
+import { addSite } from '@services/sites/locations';
 import { phoneOffsetAt } from '@utils/phoneZone';
+import type { MapFocus } from '@utils/sites/mapFocus';
 import { describeSpot, type Spot } from '@utils/sites/spot';
 import { useGazetteer } from '@hooks/common/useBundledData';
 import { useFormatter } from '@hooks/settings/useFormatter';
 import { useLocations } from './useLocations';
 import { usePlaceSearch } from './usePlaceSearch';
-import { askForPosition } from './usePositionAccess';
 import { useSiteForm } from './useSiteForm';
 
 const ZOOM = { world: 1, region: 7, town: 10 };
@@ -28,13 +27,6 @@ const worldView = (): MapFocus => ({
   lon: phoneOffsetAt(Date.now()) * DEGREES_PER_CLOCK_MINUTE,
   zoom: ZOOM.world,
 });
-
-async function findMe() {
-  if ((await askForPosition()) === 'denied') {
-    throw new PositionError(true);
-  }
-  return getCurrentPosition();
-}
 
 export function useAddLocationScreen() {
   const navigation = useAppNavigation();
@@ -59,7 +51,7 @@ export function useAddLocationScreen() {
     }
   });
 
-  const locating = useMutation({ mutationFn: findMe });
+  const locating = useMutation({ mutationFn: askAndReadPosition });
 
   function drop(point: Spot) {
     // A position that arrives later must not move a pin that was placed meanwhile.

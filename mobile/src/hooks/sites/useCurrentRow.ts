@@ -1,11 +1,11 @@
 import { distanceKm } from '@stargazing/core/geo';
 import type { Location } from '@stargazing/core/schemas';
-import { useQuery } from '@tanstack/react-query';
-import { getCurrentPosition, isDenial, PositionError } from '@services/position';
-import { queryClient } from '@services/queryClient';
-import { deleteSite, moveCurrentSite } from '@services/sites';
+import { focusManager, onlineManager, useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { PositionError, readPosition } from '@services/position/position';
+import { deleteSite, moveCurrentSite } from '@services/sites/locations';
 import { useLocations } from './useLocations';
-import { POSITION_ACCESS_KEY, usePositionAccess } from './usePositionAccess';
+import { usePositionAccess } from './usePositionAccess';
 
 /** Less than this is the same forecast, and usually just the fix wandering. */
 const MOVED_KM = 1;
@@ -14,12 +14,7 @@ const MOVED_KM = 1;
 const blurred = (degrees: number) => Number(degrees.toFixed(3));
 
 async function follow(row: Location | undefined): Promise<void> {
-  const position = await getCurrentPosition().catch(error => {
-    if (isDenial(error)) {
-      queryClient.setQueryData(POSITION_ACCESS_KEY, 'denied');
-    }
-    throw error;
-  });
+  const position = await readPosition();
   if (!row || distanceKm(row, position) >= MOVED_KM) {
     await moveCurrentSite({ lat: blurred(position.lat), lon: blurred(position.lon) });
   }
@@ -30,23 +25,32 @@ export function useCurrentRow() {
   const access = usePositionAccess();
   const { data: sites } = useLocations();
   const row = sites?.find(site => site.isCurrent);
+  const isLoaded = sites !== undefined;
 
-  const { error, isFetching, refetch, isEnabled } = useQuery({
-    queryKey: ['currentRow', access, row?.id],
-    queryFn: async () => {
-      await (access === 'denied' && row ? deleteSite(row) : follow(row));
-      return null;
-    },
-    enabled: Boolean(sites) && (access === 'granted' || (access === 'denied' && Boolean(row))),
-    staleTime: 0,
-    gcTime: 0,
-    meta: { persist: false },
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () => (access === 'denied' && row ? deleteSite(row) : follow(row)),
   });
+
+  function locate() {
+    if (isLoaded && (access === 'granted' || (access === 'denied' && row))) {
+      mutate();
+    }
+  }
+
+  const locateAgain = useEffectEvent(locate);
+  useEffect(() => {
+    locateAgain();
+    const stops = [
+      focusManager.subscribe(isFocused => isFocused && locateAgain()),
+      onlineManager.subscribe(isOnline => isOnline && locateAgain()),
+    ];
+    return () => stops.forEach(stop => stop());
+  }, [access, isLoaded]);
 
   return {
     canAsk: access === 'unasked',
-    isLocating: access === 'granted' && !row && isFetching,
+    isLocating: access === 'granted' && !row && isPending,
     hasNoFix: access === 'granted' && error instanceof PositionError,
-    locate: () => isEnabled && refetch(),
+    locate,
   };
 }

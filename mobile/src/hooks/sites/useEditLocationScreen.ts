@@ -1,6 +1,6 @@
 import type { Location } from '@stargazing/core/schemas';
 import { useState } from 'react';
-import { editSite } from '@services/sites';
+import { editSite } from '@services/sites/locations';
 import { useSiteForm } from './useSiteForm';
 
 export function useEditLocationScreen(site: Location) {

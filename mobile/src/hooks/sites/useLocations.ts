@@ -1,16 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { locationSchema, type Location } from '@stargazing/core/schemas';
-import { api } from '@services/http';
-
-export const LOCATIONS_KEY = ['locations'];
-
-const locationsSchema = locationSchema.array();
-
-export const locationsQuery = {
-  queryKey: LOCATIONS_KEY,
-  queryFn: ({ signal }: { signal: AbortSignal }) =>
-    api.get('/locations', locationsSchema, { signal }),
-};
+import type { Location } from '@stargazing/core/schemas';
+import { locationsQuery } from '@services/sites/locations';
 
 export const useLocations = () => useQuery(locationsQuery);
 

@@ -1,9 +1,9 @@
 import type { Location } from '@stargazing/core/schemas';
 import { useCallback, useState } from 'react';
 import { useAppNavigation } from '@navigation/routes';
+import { askForPosition } from '@services/position/position';
 import { useCurrentRow } from './useCurrentRow';
 import { useForecastPrefetch } from '@hooks/forecast/useForecastPrefetch';
-import { askForPosition } from './usePositionAccess';
 import type { SiteRequest, SiteStep } from './useSiteDialog';
 import { useSiteSummaries } from './useSiteSummaries';
 
@@ -19,7 +19,7 @@ export function useLocationsScreen() {
     currentRow,
     savedCount: list.summaries?.filter(({ site }) => !site.isCurrent).length ?? 0,
     refresh() {
-      void currentRow.locate();
+      currentRow.locate();
       return list.refresh();
     },
     askForPosition,

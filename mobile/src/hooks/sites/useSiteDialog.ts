@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useAppNavigation } from '@navigation/routes';
 import { haptics } from '@services/haptics';
 import { describeError } from '@services/requestError';
-import { deleteSite, editSite } from '@services/sites';
+import { deleteSite, editSite } from '@services/sites/locations';
 import { useRequestForm } from '@hooks/common/useRequestForm';
 
 export type SiteStep = 'menu' | 'rename' | 'discard' | 'delete';

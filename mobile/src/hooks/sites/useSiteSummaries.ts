@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQueries, useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
+import { forecastQuery } from '@services/forecast/forecast';
+import { locationsQuery } from '@services/sites/locations';
 import { awaitsServer, hasLapsed, nextPollIn, summaryOf } from '@utils/sites/summary';
-import { forecastQuery } from '@hooks/forecast/useForecast';
-import { locationsQuery, useLocations } from './useLocations';
+import { useLocations } from './useLocations';
 import { useNow } from '@hooks/common/useNow';
 import { usePositionAccess } from './usePositionAccess';
 

@@ -16,7 +16,7 @@ import {
   useNameStep,
   useSignInScreen,
 } from '@hooks/account/useSignInScreen';
-import { signOut } from '@services/account';
+import { signOut } from '@services/account/signIn';
 import { fonts, layout, spacing, typography } from '@theme';
 
 const mark = require('../../../assets/icons/mark.png');

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { api, http } from '@services/http';
-import { beginSession } from '@services/session';
+import { beginSession } from '@services/account/session';
 import { useSession } from '@store/session';
 import { aProfile, refuse, TEST_TOKEN } from '@testing/fakeServer';
 import { connectTo } from '@testing/renderApp';

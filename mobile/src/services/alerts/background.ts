@@ -2,8 +2,8 @@
 import notifee, { EventType, type Event, type Notification } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
-import { openForecast } from '@navigation/navigationRef';
-import { restoreSession } from '@services/session';
+import { restoreSession } from '@services/account/session';
+import { reportAlertTap } from './alertTaps';
 import { collectAlerts } from './delivery';
 import { alertTargetSchema } from './notifierTypes';
 
@@ -13,7 +13,7 @@ const WAKE_MINUTES = 15;
 function openNight(notification?: Notification): void {
   const target = alertTargetSchema.safeParse(notification?.data);
   if (target.success) {
-    openForecast(target.data);
+    reportAlertTap(target.data);
   }
 }
 

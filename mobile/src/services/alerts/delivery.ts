@@ -1,14 +1,15 @@
 import { nanoid } from 'nanoid/non-secure';
+import pLimit from 'p-limit';
 import { AppState } from 'react-native';
 import { composeNotice, planNotices, type PlannedNotice } from '@stargazing/core/alerts';
 import { createFormatter } from '@stargazing/core/format';
 import type { Profile } from '@stargazing/core/schemas';
 import { DAY_MS, toMs } from '@stargazing/core/time';
-import { onSignOut } from '@services/session';
+import { onSignOut } from '@services/account/session';
 import { raiseAlertBanner, useAlertBanners } from '@store/alertBanner';
 import { useSession } from '@store/session';
 import { phoneOffsetAt } from '@utils/phoneZone';
-import { acknowledge, fetchInbox, registerDevice } from './alertsApi';
+import { acknowledge, fetchInbox, registerDevice } from './inbox';
 import { clearLedger, readLedger, writeLedger, type Ledger } from './ledger';
 import { notifier } from './notifier';
 import type { DeviceNotice } from './notifierTypes';
@@ -93,21 +94,15 @@ async function collect(): Promise<number | null> {
   return plannedNotices.find(planned => planned.at > now)?.at ?? null;
 }
 
-let lastTurn: Promise<unknown> = Promise.resolve();
+const oneAtATime = pLimit(1);
 let waitingCollection: Promise<number | null> | null = null;
-
-function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  const turn = lastTurn.then(work);
-  lastTurn = turn.catch(() => {});
-  return turn;
-}
 
 /**
  * Shows each alert that is due and has not been shown here, and schedules those that must wait.
  * Gives the time of the next one. Calls never overlap, and those that wait share one collection.
  */
 export function collectAlerts(): Promise<number | null> {
-  waitingCollection ??= inTurn(() => {
+  waitingCollection ??= oneAtATime(() => {
     waitingCollection = null;
     return collect();
   });
@@ -115,7 +110,7 @@ export function collectAlerts(): Promise<number | null> {
 }
 
 onSignOut(() =>
-  inTurn(() => {
+  oneAtATime(() => {
     useAlertBanners.setState({ notices: [] });
     return Promise.all([notifier.cancelAll(), clearLedger()]);
   })

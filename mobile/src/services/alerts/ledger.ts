@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { deviceStorage } from '@services/deviceStorage';
+import { deviceStorage } from '@services/device/deviceStorage';
 
 const KEY = 'alertLedger';
 

@@ -1,4 +1,4 @@
-import { openForecast } from '@navigation/navigationRef';
+import { reportAlertTap } from './alertTaps';
 import type { NotificationPermission, Notifier } from './notifierTypes';
 
 // Missing on plain HTTP, and in Safari on an iPhone.
@@ -28,7 +28,7 @@ export const notifier: Notifier = {
     notification.onclick = () => {
       window.focus();
       notification.close();
-      openForecast(target);
+      reportAlertTap(target);
     };
   },
   // A page cannot leave a notification for later. While it is open, it collects at that time.

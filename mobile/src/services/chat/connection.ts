@@ -1,7 +1,7 @@
 import { ROOM_IDS } from '@stargazing/core/chat';
 import { EMPTY_OUTBOX, useOutbox } from '@store/outbox';
 import { queryClient } from '../queryClient';
-import { onSignOut } from '../session';
+import { onSignOut } from '../account/session';
 import { socket } from '../socket';
 import { onChatEvent, sendChatFrame } from './events';
 import { markHidden, showMessage } from './history';

@@ -1,16 +1,23 @@
 import { MESSAGE_PAGE_SIZE, messageSchema, type Message, type RoomId } from '@stargazing/core/chat';
 import { infiniteQueryOptions, type InfiniteData } from '@tanstack/react-query';
+import { z } from 'zod';
 import { api } from '../http';
 import { queryClient } from '../queryClient';
-import { editQuery } from './liveQueries';
+import { CHAT_KEY, editQuery } from './liveQueries';
 
-interface Page {
+const pageSchema = z.object({
   /** Newest first, as are the pages. */
-  messages: Message[];
+  messages: messageSchema.array(),
   /** The position that the next page is before, or null at the start of the room. */
-  olderThan: number | null;
-}
+  olderThan: z.int().nullable(),
+});
 
+const historySchema = z.object({
+  pages: pageSchema.array(),
+  pageParams: z.int().nullable().array(),
+});
+
+type Page = z.infer<typeof pageSchema>;
 type History = InfiniteData<Page, number | null>;
 
 const pageOf = (messages: Message[]): Page => ({
@@ -20,7 +27,7 @@ const pageOf = (messages: Message[]): Page => ({
 
 export const historyQuery = (roomId: RoomId) =>
   infiniteQueryOptions({
-    queryKey: ['chat', 'history', roomId],
+    queryKey: [...CHAT_KEY, 'history', roomId],
     async queryFn({ pageParam, signal }) {
       const oldestFirst = await api.get(`/rooms/${roomId}/messages`, messageSchema.array(), {
         params: { before: pageParam },
@@ -31,6 +38,7 @@ export const historyQuery = (roomId: RoomId) =>
     initialPageParam: null as number | null,
     getNextPageParam: page => page.olderThan,
     staleTime: 0,
+    meta: { savedAs: historySchema },
   });
 
 function withMessage(history: History, message: Message): History {

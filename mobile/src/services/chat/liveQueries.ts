@@ -1,6 +1,9 @@
 import type { DataTag, QueryKey } from '@tanstack/react-query';
 import { queryClient } from '../queryClient';
 
+/** The start of every chat query's key. */
+export const CHAT_KEY = ['chat'];
+
 /** Starts afresh, since a fetch that is already under way may have been answered too early. */
 export async function fetchAgain(queryKey: QueryKey): Promise<void> {
   await queryClient.cancelQueries({ queryKey });

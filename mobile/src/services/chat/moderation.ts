@@ -1,30 +1,24 @@
-import { blockedPersonSchema, muteSchema, reviewItemSchema } from '@stargazing/core/chat';
+import { muteSchema, reviewItemSchema } from '@stargazing/core/chat';
 import type { ReportReason } from '@stargazing/core/chat';
 import { queryOptions } from '@tanstack/react-query';
 import { api } from '../http';
-import { refreshProfile } from '../profile';
+import { refreshProfile } from '../account/profile';
 import { RequestError, unreachableError } from '../requestError';
 import { ANSWER_TIMEOUT_MS, onChatEvent, sendChatFrame } from './events';
-import { fetchAgain } from './liveQueries';
+import { CHAT_KEY, fetchAgain } from './liveQueries';
 
-export const blockedPeopleQuery = queryOptions({
-  queryKey: ['chat', 'blocked'],
-  queryFn: () => api.get('/blocks', blockedPersonSchema.array()),
-  staleTime: 0,
-});
+const reviewQueueSchema = reviewItemSchema.array();
 
 export const reviewQueueQuery = queryOptions({
-  queryKey: ['chat', 'reports'],
-  queryFn: () => api.get('/moderation/reports', reviewItemSchema.array()),
+  queryKey: [...CHAT_KEY, 'reports'],
+  queryFn: () => api.get('/moderation/reports', reviewQueueSchema),
   staleTime: 0,
+  meta: { savedAs: reviewQueueSchema },
 });
 
 /** Brings everything about chat that is on screen up to date. The rest is fetched when opened. */
 export const refreshChat = (): Promise<unknown> =>
-  Promise.all([refreshProfile(), fetchAgain(['chat'])]);
-
-export const block = (profileId: string) => api.put(`/blocks/${profileId}`);
-export const unblock = (profileId: string) => api.delete(`/blocks/${profileId}`);
+  Promise.all([refreshProfile(), fetchAgain(CHAT_KEY)]);
 
 export const review = (messageId: string, decision: 'hide' | 'restore') =>
   api.post(`/moderation/messages/${messageId}/${decision}`);

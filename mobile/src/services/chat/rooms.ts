@@ -1,13 +1,16 @@
 import { roomSchema, type Message, type Room, type RoomId } from '@stargazing/core/chat';
 import { queryOptions } from '@tanstack/react-query';
 import { api } from '../http';
-import { editQuery } from './liveQueries';
+import { CHAT_KEY, editQuery } from './liveQueries';
 
 const MARK_INTERVAL_MS = 1000;
 
+const roomsSchema = roomSchema.array();
+
 export const roomsQuery = queryOptions({
-  queryKey: ['chat', 'rooms'],
-  queryFn: ({ signal }) => api.get('/rooms', roomSchema.array(), { signal }),
+  queryKey: [...CHAT_KEY, 'rooms'],
+  queryFn: ({ signal }) => api.get('/rooms', roomsSchema, { signal }),
+  meta: { savedAs: roomsSchema },
 });
 
 let roomInView: RoomId | null = null;

@@ -12,7 +12,6 @@ export function LazyCanvas({ shapes }: { shapes: ChartShapes }) {
     queryKey: ['nightCanvas'],
     queryFn: async () => ({ Canvas: (await loadCanvas()).default }),
     staleTime: Infinity,
-    meta: { persist: false },
   });
   return data ? (
     <data.Canvas shapes={shapes} />

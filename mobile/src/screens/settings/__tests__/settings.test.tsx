@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { onSignOut } from '@services/session';
+import { onSignOut } from '@services/account/session';
 import { aProfile, FakeServer, refuse, TEST_TOKEN } from '@testing/fakeServer';
 import { press, setValue, type } from '@testing/gestures';
 import { closeApp, renderApp, returnToForeground, setOnline } from '@testing/renderApp';

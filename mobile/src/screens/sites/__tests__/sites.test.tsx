@@ -3,7 +3,7 @@ import { toIso } from '@stargazing/core/time';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { PermissionsAndroid, Platform } from 'react-native';
 import Config from 'react-native-config';
-import { requestPositionAccess } from '@services/position';
+import { askForPosition } from '@services/position/position';
 import { RIDGE, serverWithForecast } from '@testing/fakeForecast';
 import { FakeServer, refuse } from '@testing/fakeServer';
 import { renderApp } from '@testing/renderApp';
@@ -82,7 +82,7 @@ test("with the phone's permission, the Current row is sent at about 100 m", asyn
   Geolocation.getCurrentPosition.mockImplementation(found =>
     found({ coords: { latitude: 47.123456, longitude: 11.654321 } })
   );
-  expect(await requestPositionAccess()).toBe('granted');
+  expect(await askForPosition()).toBe('granted');
 
   const sites = [];
   const server = new FakeServer()

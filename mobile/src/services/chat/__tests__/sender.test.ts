@@ -1,4 +1,4 @@
-import { endSession } from '@services/session';
+import { endSession } from '@services/account/session';
 import { socket } from '@services/socket';
 import { EMPTY_OUTBOX, queueMessage, setRefusal, useOutbox } from '@store/outbox';
 import { BEN, FakeChat } from '@testing/fakeChat';

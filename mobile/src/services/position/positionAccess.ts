@@ -1,7 +1,7 @@
 import Geolocation from '@react-native-community/geolocation';
 import { PermissionsAndroid, Platform } from 'react-native';
 import type { Coordinates } from '@stargazing/core/schemas';
-import { deviceStorage } from './deviceStorage';
+import { deviceStorage } from '../device/deviceStorage';
 import { isDenial, readFix, type PositionAccess } from './positionFix';
 
 // The library cannot read iOS's permission, nor Android tell "denied" from "never asked".

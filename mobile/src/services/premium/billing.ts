@@ -1,7 +1,5 @@
 import { entitlementSchema, LOCAL_TEST_RECEIPT, type Entitlement } from '@stargazing/core/schemas';
-import { queryOptions } from '@tanstack/react-query';
-import { api } from './http';
-import { queryClient } from './queryClient';
+import { api } from '../http';
 
 /** Where a store plugs in. Every answer is the server's, which verifies the receipt. */
 export interface Billing {
@@ -23,15 +21,3 @@ export const isTestPurchase = (entitlement: Entitlement): boolean => entitlement
 
 export const endTestPurchase = (): Promise<Entitlement> =>
   api.delete('/entitlement', entitlementSchema);
-
-export const entitlementQuery = queryOptions({
-  queryKey: ['entitlement'],
-  queryFn: () => billing.currentEntitlement(),
-});
-
-export async function keepEntitlement(entitlement: Entitlement): Promise<Entitlement> {
-  // A check that began before the purchase would bring the old tier back.
-  await queryClient.cancelQueries(entitlementQuery);
-  queryClient.setQueryData(entitlementQuery.queryKey, entitlement);
-  return entitlement;
-}

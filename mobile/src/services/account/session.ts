@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Profile, SignedIn } from '@stargazing/core/schemas';
 import { DEFAULT_PREFERENCES, setPreferences, usePreferences } from '@store/preferences';
 import { NO_SESSION, useSession } from '@store/session';
-import { forgetQueries, queryClient } from './queryClient';
+import { forgetQueries, queryClient } from '../queryClient';
 
 export type SignOutReason = 'signedOut' | 'expired' | 'deleted';
 

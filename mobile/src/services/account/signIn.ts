@@ -1,6 +1,6 @@
 import { signedInSchema } from '@stargazing/core/schemas';
 import { useSession } from '@store/session';
-import { api } from './http';
+import { api } from '../http';
 import { beginSession, endSession } from './session';
 
 export const requestCode = (email: string): Promise<void> => api.post('/auth/code', { email });

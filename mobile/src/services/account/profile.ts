@@ -1,24 +1,19 @@
 import { profileSchema, type Profile, type ProfileChanges } from '@stargazing/core/schemas';
-import { queryOptions } from '@tanstack/react-query';
+import pLimit from 'p-limit';
 import { usePreferences } from '@store/preferences';
 import { useSession, type DisplayChoices } from '@store/session';
-import { deviceTimezone, regionalChoices } from './device';
-import { api } from './http';
-import { queryClient } from './queryClient';
-import { RequestError } from './requestError';
+import { deviceTimezone, regionalChoices } from '../device/region';
+import { api } from '../http';
+import { RequestError } from '../requestError';
 import { keepProfile } from './session';
 
-let lastRequest: Promise<unknown> = Promise.resolve();
+// The profile's one home is the session store, since launch and background wakes need it at once.
 
-/** Runs profile requests in turn, so that an older reply never replaces a newer one. */
-function inTurn(request: () => Promise<Profile>): Promise<Profile> {
-  const kept = lastRequest.then(request).then(profile => {
-    keepProfile(profile);
-    return profile;
-  });
-  lastRequest = kept.catch(() => {});
-  return kept;
-}
+const oneAtATime = pLimit(1);
+
+/** Requests take turns, so that an older reply never replaces a newer one. */
+const requestProfile = (request: () => Promise<Profile>): Promise<void> =>
+  oneAtATime(async () => keepProfile(await request()));
 
 const patch = (changes: ProfileChanges) => api.patch('/profile', changes, profileSchema);
 
@@ -43,27 +38,22 @@ async function exchangeProfile(): Promise<Profile> {
   return saved;
 }
 
-/** Sends the phone's zone and any unsent choices, and brings the session's profile up to date. */
-export const profileQuery = queryOptions({
-  queryKey: ['profile'],
-  queryFn: () => inTurn(exchangeProfile),
-  staleTime: 0,
-  meta: { persist: false },
-});
+/**
+ * Sends the phone's zone and any unsent choices, and brings the profile up to date. A failure
+ * leaves both for the next call.
+ */
+export const refreshProfile = (): Promise<void> => requestProfile(exchangeProfile).catch(() => {});
 
-export const refreshProfile = (): Promise<void> =>
-  queryClient.invalidateQueries({ queryKey: profileQuery.queryKey });
-
-export function createProfile(displayName: string): Promise<Profile> {
+export function createProfile(displayName: string): Promise<void> {
   const { darkMode } = usePreferences.getState();
   const fields = { displayName, darkMode, ...regionalChoices() };
-  return inTurn(() =>
+  return requestProfile(() =>
     withDeviceZone(zone => api.post('/profile', { ...fields, ...zone }, profileSchema))
   );
 }
 
-export const renameProfile = (displayName: string): Promise<Profile> =>
-  inTurn(() => patch({ displayName }));
+export const renameProfile = (displayName: string): Promise<void> =>
+  requestProfile(() => patch({ displayName }));
 
 /** Takes effect at once, even offline. The server is told when it can be reached. */
 export function chooseDisplay(choices: DisplayChoices): void {
@@ -71,6 +61,6 @@ export function chooseDisplay(choices: DisplayChoices): void {
   if (profile) {
     useSession.setState({ unsentChoices: { ...unsentChoices, ...choices } });
     keepProfile(profile);
-    inTurn(exchangeProfile).catch(() => {});
+    void refreshProfile();
   }
 }

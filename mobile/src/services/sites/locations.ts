@@ -5,29 +5,33 @@ import {
   type LocationChanges,
   type NewLocation,
 } from '@stargazing/core/schemas';
-import { forecastQuery } from '@hooks/forecast/useForecast';
-import { LOCATIONS_KEY } from '@hooks/sites/useLocations';
-import { api } from './http';
-import { queryClient } from './queryClient';
-import { hasStatus } from './requestError';
+import { queryOptions } from '@tanstack/react-query';
+import { forgetForecast } from '../forecast/forecast';
+import { api } from '../http';
+import { queryClient } from '../queryClient';
+import { hasStatus } from '../requestError';
+
+const locationsSchema = locationSchema.array();
+
+export const locationsQuery = queryOptions({
+  queryKey: ['locations'],
+  queryFn: ({ signal }) => api.get('/locations', locationsSchema, { signal }),
+  meta: { savedAs: locationsSchema },
+});
+
+export const refreshLocations = (): Promise<void> => queryClient.invalidateQueries(locationsQuery);
 
 async function changeList(change: (sites: Location[]) => Location[]): Promise<void> {
   // A list that was asked for before the change would undo it.
-  await queryClient.cancelQueries({ queryKey: LOCATIONS_KEY });
-  queryClient.setQueryData<Location[]>(LOCATIONS_KEY, sites => sites && change(sites));
-  void queryClient.invalidateQueries({ queryKey: LOCATIONS_KEY });
+  await queryClient.cancelQueries(locationsQuery);
+  queryClient.setQueryData(locationsQuery.queryKey, sites => sites && change(sites));
+  void refreshLocations();
 }
 
 const showInList = (site: Location) =>
   changeList(sites =>
     [...sites.filter(({ id }) => id !== site.id), site].sort((a, b) => a.sortOrder - b.sortOrder)
   );
-
-function forgetForecast(id: string): void {
-  // Built first, so that a copy which is saved on the device but not yet read goes too.
-  const cache = queryClient.getQueryCache();
-  cache.remove(cache.build(queryClient, { queryKey: forecastQuery(id).queryKey }) as never);
-}
 
 export async function addSite(details: NewLocation): Promise<void> {
   await showInList(await api.post('/locations', details, locationSchema));

@@ -1,0 +1,12 @@
+import { alertEventSchema } from '@stargazing/core/alerts';
+import { queryOptions } from '@tanstack/react-query';
+import { api } from '../http';
+import { ALERTS_KEY } from './alertQueries';
+
+const historySchema = alertEventSchema.array();
+
+export const alertHistoryQuery = queryOptions({
+  queryKey: [...ALERTS_KEY, 'history'],
+  queryFn: () => api.get('/alerts', historySchema),
+  meta: { savedAs: historySchema },
+});

@@ -1,0 +1,43 @@
+import { entitlementSchema, type Entitlement } from '@stargazing/core/schemas';
+import { queryOptions } from '@tanstack/react-query';
+import { FORECASTS_KEY } from '../forecast/forecast';
+import { queryClient } from '../queryClient';
+import { locationsQuery } from '../sites/locations';
+import { billing, endTestPurchase } from './billing';
+import { PERSONAL_FITS_KEY } from './personalFit';
+import { thresholdsQuery } from './thresholds';
+import { usageQuery } from './usage';
+
+export const entitlementQuery = queryOptions({
+  queryKey: ['entitlement'],
+  queryFn: () => billing.currentEntitlement(),
+  meta: { savedAs: entitlementSchema },
+});
+
+const purchaseRequests = {
+  buy: () => billing.purchase(),
+  restore: () => billing.restore(),
+  endTest: endTestPurchase,
+};
+
+export type PurchaseAction = keyof typeof purchaseRequests;
+
+export async function changeEntitlement(action: PurchaseAction): Promise<Entitlement> {
+  const entitlement = await purchaseRequests[action]();
+  // A check that began before the purchase would bring the old tier back.
+  await queryClient.cancelQueries(entitlementQuery);
+  queryClient.setQueryData(entitlementQuery.queryKey, entitlement);
+  return entitlement;
+}
+
+/** Fetches again every reply that differs between the tiers. */
+export function refreshTierQueries(): void {
+  const keys = [
+    FORECASTS_KEY,
+    PERSONAL_FITS_KEY,
+    locationsQuery.queryKey,
+    thresholdsQuery.queryKey,
+    usageQuery.queryKey,
+  ];
+  keys.forEach(queryKey => queryClient.invalidateQueries({ queryKey }));
+}

@@ -1,0 +1,13 @@
+import { usageSchema } from '@stargazing/core/schemas';
+import { queryOptions } from '@tanstack/react-query';
+import { api } from '../http';
+import { queryClient } from '../queryClient';
+
+/** How much of this week's Personal fit allowance is used. */
+export const usageQuery = queryOptions({
+  queryKey: ['usage'],
+  queryFn: () => api.get('/usage', usageSchema),
+  meta: { savedAs: usageSchema },
+});
+
+export const refreshUsage = (): Promise<void> => queryClient.invalidateQueries(usageQuery);
