@@ -21,7 +21,6 @@ leaveOut('warn', 'InteractionManager has been deprecated');
 afterEach(async () => {
   cleanup();
   jest.useRealTimers();
-  jest.spyOn(Date, 'now').mockRestore();
   await require('./renderApp').forgetEverything();
   onlineManager.setOnline(true);
 });

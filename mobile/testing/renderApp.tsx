@@ -81,9 +81,3 @@ export async function returnToForeground() {
     focusManager.setFocused(true);
   });
 }
-
-/** Makes `Date.now` run on from a given time, until the test ends. */
-export function startClockAt(time: number | string) {
-  const offset = new Date(time).getTime() - performance.now();
-  jest.spyOn(Date, 'now').mockImplementation(() => Math.round(offset + performance.now()));
-}

@@ -4,7 +4,6 @@ import { FORECASTS_KEY } from '../forecast/forecast';
 import { queryClient } from '../queryClient';
 import { locationsQuery } from '../sites/locations';
 import { billing, endTestPurchase } from './billing';
-import { PERSONAL_FITS_KEY } from './personalFit';
 import { thresholdsQuery } from './thresholds';
 import { usageQuery } from './usage';
 
@@ -34,7 +33,6 @@ export async function changeEntitlement(action: PurchaseAction): Promise<Entitle
 export function refreshTierQueries(): void {
   const keys = [
     FORECASTS_KEY,
-    PERSONAL_FITS_KEY,
     locationsQuery.queryKey,
     thresholdsQuery.queryKey,
     usageQuery.queryKey,

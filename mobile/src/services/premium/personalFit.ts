@@ -1,21 +1,41 @@
 import { fitReplySchema, type Hour } from '@stargazing/core/schemas';
 import { queryOptions } from '@tanstack/react-query';
+import type { z } from 'zod';
 import { api } from '../http';
 import { queryClient } from '../queryClient';
-import { usageQuery } from './usage';
+import { keepUsage } from './usage';
 
-export const PERSONAL_FITS_KEY = ['personalFit'];
+/** What the server charges for, once. */
+export interface FetchedHour {
+  locationId: string;
+  hour: Hour;
+  fetchedAt: string;
+}
 
-/** Asking is what spends the allowance; the server charges once per site, hour and fetch. */
-export const personalFitQuery = (locationId: string, hour: Hour, fetchedAt: string) =>
+/** Null until the hour has been asked for. Its `fit` is null if the allowance was used up. */
+const receiptSchema = fitReplySchema.pick({ fit: true }).nullable();
+
+/** The device's record that an hour is paid for. Reading it asks the server nothing. */
+export const fitReceiptQuery = ({ locationId, hour, fetchedAt }: FetchedHour) =>
   queryOptions({
-    queryKey: [...PERSONAL_FITS_KEY, locationId, hour.time, fetchedAt, hour.cloudTotal],
-    async queryFn() {
-      const body = { locationId, time: hour.time };
-      const { fit, ...usage } = await api.post('/personal-fit', body, fitReplySchema);
-      queryClient.setQueryData(usageQuery.queryKey, usage);
-      return { fit, personalizedUsed: usage.personalizedUsed };
-    },
-    staleTime: query => (query.state.data?.fit ? Infinity : 0),
-    meta: { savedAs: fitReplySchema.omit({ resetsAt: true }) },
+    // Saved keys end in the cloud cover. The models' own stays the same as a station blend ends.
+    queryKey: [
+      'personalFit',
+      locationId,
+      hour.time,
+      fetchedAt,
+      hour.blend?.modelCloud ?? hour.cloudTotal,
+    ],
+    queryFn: ({ queryKey }) =>
+      queryClient.getQueryData<z.infer<typeof receiptSchema>>(queryKey) ?? null,
+    staleTime: Infinity,
+    meta: { savedAs: receiptSchema },
   });
+
+/** Spends one of the week's allowance, unless the server has already charged for this hour. */
+export async function payForFit(wanted: FetchedHour): Promise<void> {
+  const body = { locationId: wanted.locationId, time: wanted.hour.time };
+  const { fit, ...usage } = await api.post('/personal-fit', body, fitReplySchema);
+  keepUsage(usage);
+  queryClient.setQueryData(fitReceiptQuery(wanted).queryKey, { fit });
+}

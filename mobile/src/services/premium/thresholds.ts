@@ -2,7 +2,6 @@ import { thresholdsSchema, type Thresholds } from '@stargazing/core/schemas';
 import { queryOptions } from '@tanstack/react-query';
 import { api } from '../http';
 import { queryClient } from '../queryClient';
-import { PERSONAL_FITS_KEY } from './personalFit';
 
 export const thresholdsQuery = queryOptions({
   queryKey: ['thresholds'],
@@ -14,5 +13,4 @@ export async function saveThresholds(thresholds: Thresholds): Promise<void> {
   const accepted = await api.put('/thresholds', thresholds, thresholdsSchema);
   await queryClient.cancelQueries(thresholdsQuery);
   queryClient.setQueryData(thresholdsQuery.queryKey, accepted);
-  void queryClient.invalidateQueries({ queryKey: PERSONAL_FITS_KEY });
 }

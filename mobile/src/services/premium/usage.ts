@@ -1,4 +1,4 @@
-import { usageSchema } from '@stargazing/core/schemas';
+import { usageSchema, type Usage } from '@stargazing/core/schemas';
 import { queryOptions } from '@tanstack/react-query';
 import { api } from '../http';
 import { queryClient } from '../queryClient';
@@ -11,3 +11,12 @@ export const usageQuery = queryOptions({
 });
 
 export const refreshUsage = (): Promise<void> => queryClient.invalidateQueries(usageQuery);
+
+/** Replies can overtake each other, but within a week the count only rises. */
+export function keepUsage(usage: Usage): void {
+  queryClient.setQueryData(usageQuery.queryKey, known =>
+    known?.resetsAt === usage.resetsAt && known.personalizedUsed > usage.personalizedUsed
+      ? known
+      : usage
+  );
+}

@@ -9,14 +9,20 @@ import { Text } from '@components/content/Text';
 
 export const FIT_RESUMES = 'Personal fit resumes Monday';
 
+/** Rounding can make a figure that is over its limit read the same. */
+const overLimit = (name: string, value: string, limit: string) =>
+  value === limit
+    ? `${name} (just over your limit of ${limit})`
+    : `${name} ${value} (your limit ${limit})`;
+
 function describeMiss({ subject, value, limit }: Fit['checks'][number], format: Formatter) {
   switch (subject) {
     case 'cloud':
-      return `cloud ${format.percent(value)} (your limit ${format.percent(limit)})`;
+      return overLimit('cloud', format.percent(value), format.percent(limit));
     case 'moon':
-      return `moonlight ${format.percent(value)} (your limit ${format.percent(limit)})`;
+      return overLimit('moonlight', format.percent(value), format.percent(limit));
     case 'wind':
-      return `wind ${format.wind(value)} (your limit ${format.wind(limit)})`;
+      return overLimit('wind', format.wind(value), format.wind(limit));
     case 'darkness':
       return 'darkness';
   }
@@ -38,28 +44,28 @@ function describeFit({ fits, checks }: Fit, format: Formatter) {
 
 export function PersonalFitLine({ view, hour }: { view: SiteView; hour: Hour }) {
   const styles = useStyles();
-  const { data, error } = usePersonalFit(view, hour);
+  const { fit, isRefused, used, error } = usePersonalFit(view, hour);
   const waiting = isUnreachable(error)
     ? 'needs a connection.'
     : error
       ? describeError(error)
       : 'checking…';
-  const fits = data?.fit?.fits;
+  const fits = fit?.fits;
   return (
     <View testID="personal-fit" aria-live="polite" style={styles.line}>
-      {data?.fit === null ? (
+      {isRefused ? (
         <Text tone="soft">{FIT_RESUMES}</Text>
       ) : (
         <Text tone="soft">
           <Text variant="bodyStrong" tone={fits ? 'good' : fits === false ? 'fair' : 'strong'}>
             Personal fit:
           </Text>{' '}
-          {data ? describeFit(data.fit, view.format) : waiting}
+          {fit ? describeFit(fit, view.format) : waiting}
         </Text>
       )}
-      {data?.fit && (
+      {fit && used !== null && (
         <Text variant="caption" tone="faint">
-          {data.personalizedUsed} of {WEEKLY_FIT_ALLOWANCE} used this week
+          {used} of {WEEKLY_FIT_ALLOWANCE} used this week
         </Text>
       )}
     </View>
