@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, typedName } from './primitives';
+import { idSchema, instantSchema } from './primitives';
+import { nameKey, typedName } from './typedText';
 
 export const DELETED_USER_NAME = 'Deleted user';
 export const SIGN_IN_CODE_MINUTES = 10;
@@ -23,7 +24,7 @@ export const codeRequestSchema = z.object({ email: emailSchema });
 export const verifyRequestSchema = z.object({ email: emailSchema, code: codeSchema });
 
 const displayNameSchema = typedName('Display name', 3, 24).refine(
-  name => name.normalize('NFKC').toLowerCase() !== DELETED_USER_NAME.toLowerCase(),
+  name => nameKey(name) !== nameKey(DELETED_USER_NAME),
   `"${DELETED_USER_NAME}" is reserved. Choose another name`
 );
 

@@ -6,3 +6,4 @@ export * from './location';
 export * from './premium';
 export * from './primitives';
 export * from './station';
+export * from './typedText';

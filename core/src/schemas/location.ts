@@ -6,10 +6,9 @@ import {
   idSchema,
   instantSchema,
   nightDateSchema,
-  typedName,
-  typedText,
   utcOffsetsSchema,
 } from './primitives';
+import { typedName, typedText } from './typedText';
 
 export const MAX_SAVED_SITES = 20;
 
