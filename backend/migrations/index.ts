@@ -3,6 +3,7 @@ import weather from './002_weather';
 import alerts from './003_alerts';
 import chat from './004_chat';
 import alertNotices from './008_alert_notices';
+import deletedSenders from './011_deleted_senders';
 
 /** SQL for PostgreSQL 15, applied at start in the order of these names. Never edit a released one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -11,4 +12,5 @@ export const MIGRATIONS: Record<string, string> = {
   '003_alerts': alerts,
   '004_chat': chat,
   '008_alert_notices': alertNotices,
+  '011_deleted_senders': deletedSenders,
 };

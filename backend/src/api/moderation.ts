@@ -43,6 +43,18 @@ export function moderationRoutes(scope: Api, moderation: Moderation): void {
       );
     }
 
+    api.get(
+      '/moderation/mutes/:id',
+      {
+        schema: {
+          summary: "Read when a person's mute ends",
+          params,
+          response: { 200: muteSchema },
+        },
+      },
+      request => moderation.muteOf(request.params.id)
+    );
+
     api.put(
       '/moderation/mutes/:id',
       {

@@ -1,8 +1,8 @@
-import PQueue from 'p-queue';
+import { MINUTE_MS, toIso } from '@stargazing/core/time';
 import { blockRoutes } from '../api/blocks';
 import { moderationRoutes } from '../api/moderation';
 import { roomRoutes } from '../api/rooms';
-import { accountDeleted } from '../events/topics';
+import { deleteMutesEndedBy } from '../db/chat/keptMutes';
 import type { Feature, Platform } from './feature';
 import { createBlocks } from '../services/chat/blocks';
 import { createModeration } from '../services/chat/moderation';
@@ -20,23 +20,20 @@ export async function createChat(platform: Platform): Promise<Chat> {
   const moderation = createModeration(platform);
   const frames = serveChatFrames(platform, rooms, moderation);
 
-  const cleanUps = new PQueue({ concurrency: 1 });
-  platform.bus.subscribe(
-    accountDeleted,
-    ({ profileId }, { local }) => local && cleanUps.add(() => blocks.forget(profileId))
-  );
-
-  async function settled() {
-    await Promise.all([frames.delivered(), cleanUps.onIdle()]);
-  }
-
   return {
     routes(api) {
       roomRoutes(api, rooms);
       blockRoutes(api, blocks);
       moderationRoutes(api, moderation);
     },
-    settled,
-    stop: settled,
+    jobs: [
+      {
+        name: 'forget-ended-mutes',
+        everyMs: 10 * MINUTE_MS,
+        run: () => deleteMutesEndedBy(platform.db, toIso(platform.clock.now())),
+      },
+    ],
+    settled: frames.delivered,
+    stop: frames.delivered,
   };
 }

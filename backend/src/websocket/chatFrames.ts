@@ -1,10 +1,20 @@
 import PQueue from 'p-queue';
-import { joinFrameSchema, reportFrameSchema, sendFrameSchema } from '@stargazing/core/chat';
+import {
+  blockIdOf,
+  joinFrameSchema,
+  reportFrameSchema,
+  sendFrameSchema,
+} from '@stargazing/core/chat';
 import type { ChatEvent, Message, RoomId } from '@stargazing/core/chat';
 import { blockersOf } from '../db/chat/blocks';
 import { findMessage } from '../db/chat/messages';
 import type { Foundation } from '../services/foundation';
-import { accessChanged, messageChanged } from '../services/chat/announcements';
+import {
+  accessChanged,
+  messageChanged,
+  reviewChanged,
+  roomRead,
+} from '../services/chat/announcements';
 import type { Moderation } from '../services/chat/moderation';
 import type { Rooms } from '../services/chat/rooms';
 import type { Connection, Gateway } from './gateway';
@@ -23,6 +33,7 @@ export function serveChatFrames(
   moderation: Moderation
 ) {
   const joinedRooms = new Map<Connection, Set<RoomId>>();
+  const moderators = new Set<Connection>();
   // One at a time, so that a socket hears of changes in the order of their reading.
   const deliveries = new PQueue({ concurrency: 1 });
 
@@ -34,7 +45,8 @@ export function serveChatFrames(
     if (!message) {
       return;
     }
-    const blockers = message.senderId ? await blockersOf(db, message.senderId) : undefined;
+    const blockId = blockIdOf(message);
+    const blockers = blockId ? await blockersOf(db, blockId) : undefined;
     const frame = encodeFrame(frameFor(message, type));
     joinedRooms.forEach((joined, member) => {
       if (joined.has(message.roomId) && !blockers?.has(member.profileId)) {
@@ -43,7 +55,10 @@ export function serveChatFrames(
     });
   }
 
-  sockets.onFrame('join', joinFrameSchema, ({ roomId }, connection) => {
+  sockets.onFrame('join', joinFrameSchema, ({ roomId }, connection, { profile }) => {
+    if (profile.isModerator) {
+      moderators.add(connection);
+    }
     joinedRooms.set(connection, (joinedRooms.get(connection) ?? new Set<RoomId>()).add(roomId));
     connection.send<ChatEvent>({ type: 'joined', roomId });
   });
@@ -56,12 +71,15 @@ export function serveChatFrames(
     }
   });
 
-  sockets.onFrame('report', reportFrameSchema, async (frame, connection) => {
-    await moderation.report(connection.profileId, frame);
-    connection.send<ChatEvent>({ type: 'reported', messageId: frame.messageId });
+  sockets.onFrame('report', reportFrameSchema, async (frame, connection, { profile }) => {
+    const { awaitsReview } = await moderation.report(profile, frame);
+    connection.send<ChatEvent>({ type: 'reported', messageId: frame.messageId, awaitsReview });
   });
 
-  sockets.onClose(connection => joinedRooms.delete(connection));
+  sockets.onClose(connection => {
+    joinedRooms.delete(connection);
+    moderators.delete(connection);
+  });
 
   bus.subscribe(messageChanged, ({ messageId, change }) =>
     deliveries
@@ -73,6 +91,15 @@ export function serveChatFrames(
   );
   bus.subscribe(accessChanged, ({ profileId }) =>
     sockets.sendTo<ChatEvent>(profileId, { type: 'accessChanged' })
+  );
+  bus.subscribe(reviewChanged, ({ senderId }) => {
+    const senders = senderId ? sockets.connectionsOf(senderId) : [];
+    for (const member of new Set([...moderators, ...senders])) {
+      member.send<ChatEvent>({ type: 'reviewChanged' });
+    }
+  });
+  bus.subscribe(roomRead, ({ profileId, roomId, position }) =>
+    sockets.sendTo<ChatEvent>(profileId, { type: 'read', roomId, position })
   );
   bus.onGap(makeAllCatchUp);
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { MAX_REPORTS_PER_HOUR } from '@stargazing/core/chat';
 import { HOUR_MS, toIso } from '@stargazing/core/time';
 import { bodyOf, startTestServer } from '../support';
 import { chatter, heard, MODERATOR_EMAIL, sendFrame, WITH_MODERATOR } from '../support/chat';
@@ -46,6 +47,56 @@ describe('reports', () => {
     expect(reports.map(({ reason }) => reason).sort()).toEqual(['off-topic', 'spam', 'spam']);
   });
 
+  it('are limited to ten an hour for each person, whatever their sockets', async () => {
+    const messages = [message];
+    while (messages.length <= MAX_REPORTS_PER_HOUR) {
+      messages.push(await sender.say('More lasers'));
+    }
+    const devices = [ana, await chatter(server, 'Ana', ana.email)];
+    messages.forEach(({ id }, index) =>
+      devices[index % 2].socket.send({ type: 'report', messageId: id, reason: 'spam' })
+    );
+    const answers = async type =>
+      (await Promise.all(devices.map(({ socket }) => heard(server, socket, type)))).flat();
+    expect(await answers('reported')).toHaveLength(MAX_REPORTS_PER_HOUR);
+    expect(await answers('error')).toMatchObject([
+      { code: 'rate_limited', retryAfterSeconds: 3600 },
+    ]);
+
+    server.clock.advance(HOUR_MS);
+    const later = await chatter(server, 'Ana', ana.email);
+    expect(await later.report(await sender.say('Last lasers'))).toMatchObject({
+      awaitsReview: true,
+    });
+  });
+
+  it('are not taken from the muted', async () => {
+    await bodyOf(moderator.put(`/moderation/mutes/${ana.id}`, { hours: 1 }));
+    ana.socket.send({ type: 'report', messageId: message.id, reason: 'spam' });
+    expect(await ana.socket.next('error')).toMatchObject({ code: 'muted', about: 'report' });
+    expect(await queued()).toBeUndefined();
+  });
+
+  it('reach moderators at once, and the sender only when the message is hidden', async () => {
+    const ownHidden = async () => (await bodyOf(sender.get('/rooms')))[0].ownHidden;
+    const before = (await heard(server, moderator.socket, 'reviewChanged')).length;
+    await ana.report(message);
+    expect(await heard(server, moderator.socket, 'reviewChanged')).toHaveLength(before + 1);
+    expect(await heard(server, sender.socket, 'reviewChanged')).toEqual([]);
+    expect(await ownHidden()).toEqual([]);
+
+    await reportByThree();
+    await sender.socket.next('reviewChanged');
+    const { id: messageId, position, createdAt } = message;
+    expect(await ownHidden()).toEqual([{ messageId, position, createdAt, awaitsReview: true }]);
+    await decide('hide');
+    await sender.socket.next('reviewChanged');
+    expect(await ownHidden()).toMatchObject([{ messageId, awaitsReview: false }]);
+    await decide('restore');
+    expect(await ownHidden()).toEqual([]);
+    expect(await heard(server, ben.socket, 'reviewChanged')).toEqual([]);
+  });
+
   it('refuse a message that does not exist', async () => {
     ana.socket.send({ type: 'report', messageId: randomUUID(), reason: 'spam' });
     expect(await ana.socket.next('error')).toMatchObject({ code: 'not_found', about: 'report' });
@@ -65,7 +116,11 @@ describe('a moderator', () => {
     await decide('restore');
     expect(await ana.socket.next('restored')).toEqual({ type: 'restored', ...message });
 
-    await reportByThree();
+    expect((await reportByThree()).map(answer => answer.awaitsReview)).toEqual([
+      false,
+      false,
+      false,
+    ]);
     expect(await ana.sees(message)).toBe(true);
     expect(await queued()).toBeUndefined();
   });
@@ -106,6 +161,7 @@ describe('a moderator', () => {
     await sender.socket.next('accessChanged');
     expect((await sender.get('/profile')).body.mutedUntil).toBe(mutedUntil);
     expect((await queued()).senderMutedUntil).toBe(mutedUntil);
+    expect(await bodyOf(moderator.get(`/moderation/mutes/${sender.id}`))).toEqual({ mutedUntil });
 
     server.clock.advance(HOUR_MS - 1000);
     const frame = sendFrame('Sorry');
@@ -143,6 +199,58 @@ describe('a moderator', () => {
   });
 });
 
+describe('deleting an account', () => {
+  it('keeps its messages blocked, and lets others block them, under a new id', async () => {
+    await bodyOf(ana.put(`/blocks/${sender.id}`));
+    const unread = await ana.unread();
+    await bodyOf(sender.delete('/profile'));
+    const { deletedSenderId } = (await ben.history()).at(-1);
+
+    expect(deletedSenderId).not.toBe(sender.id);
+    expect([await ana.sees(message), await ana.unread()]).toEqual([false, unread]);
+    expect(await bodyOf(ana.get('/blocks'))).toEqual([
+      { id: deletedSenderId, displayName: 'Deleted user' },
+    ]);
+
+    await bodyOf(ben.put(`/blocks/${deletedSenderId}`));
+    await bodyOf(ana.delete(`/blocks/${deletedSenderId}`));
+    expect([await ana.sees(message), await ben.sees(message)]).toEqual([true, false]);
+  });
+
+  it('takes someone with no messages off block lists, also when both go at once', async () => {
+    await Promise.all([
+      ana.put(`/blocks/${ben.id}`),
+      ben.put(`/blocks/${ana.id}`),
+      cleo.put(`/blocks/${ben.id}`),
+    ]);
+    await Promise.all([ana, ben].map(user => bodyOf(user.delete('/profile'))));
+    expect((await bodyOf(cleo.get('/profile'))).blockedIds).toEqual([]);
+  });
+
+  it('does not end a mute, of which only a keyed hash is kept until it is over', async () => {
+    const kept = () => server.db.selectFrom('keptMutes').selectAll().execute();
+    const { mutedUntil } = await bodyOf(
+      moderator.put(`/moderation/mutes/${sender.id}`, { hours: 1 })
+    );
+    await Promise.all([sender, ana].map(user => bodyOf(user.delete('/profile'))));
+    expect(await kept()).toHaveLength(1);
+    expect(JSON.stringify(await kept())).not.toContain(sender.email);
+    expect((await server.signIn({ email: ana.email })).profile.mutedUntil).toBeNull();
+
+    const returned = await chatter(server, 'Not Sam', sender.email.toUpperCase());
+    returned.socket.send(sendFrame('Back again'));
+    expect(await returned.socket.next('error')).toMatchObject({ code: 'muted' });
+    expect([returned.profile.mutedUntil, await kept()]).toEqual([mutedUntil, []]);
+
+    await bodyOf(returned.delete('/profile'));
+    await server.runJob('forget-ended-mutes');
+    expect(await kept()).toHaveLength(1);
+    server.clock.advance(HOUR_MS);
+    await server.runJob('forget-ended-mutes');
+    expect(await kept()).toEqual([]);
+  });
+});
+
 it('lets no one else moderate', async () => {
   await reportByThree();
   await bodyOf(moderator.put(`/moderation/mutes/${sender.id}`, { hours: 1 }));
@@ -154,9 +262,10 @@ it('lets no one else moderate', async () => {
     sender.post(`/moderation/messages/${message.id}/restore`),
     sender.put(`/moderation/mutes/${ana.id}`, { hours: 1 }),
     sender.delete(`/moderation/mutes/${sender.id}`),
+    sender.get(`/moderation/mutes/${ana.id}`),
   ]);
 
-  expect(replies.map(({ status }) => status)).toEqual([403, 403, 403, 403, 403]);
+  expect(replies.map(({ status }) => status)).toEqual([403, 403, 403, 403, 403, 403]);
   expect(await queued()).toMatchObject({
     message: { state: 'hidden' },
     senderMutedUntil: expect.any(String),

@@ -51,7 +51,7 @@ export async function chatter(server: TestServer, displayName: string, email?: s
     },
     async report(message: Json, reason = 'spam') {
       socket.send({ type: 'report', messageId: message.id, reason });
-      await socket.next('reported');
+      return socket.next('reported');
     },
   };
 }

@@ -35,7 +35,16 @@ export const chatEventSchema = z.discriminatedUnion('type', [
     /** Present when this answers a repeated `send` of a message that has since been hidden. */
     clientId: z.string().optional(),
   }),
-  z.object({ type: z.literal('reported'), messageId: idSchema }),
+  z.object({
+    type: z.literal('reported'),
+    messageId: idSchema,
+    /** False when a moderator has already decided, and this report changes nothing. */
+    awaitsReview: z.boolean(),
+  }),
+  /** To moderators, and to the sender of a hidden message: the review queue has changed. */
+  z.object({ type: z.literal('reviewChanged') }),
+  /** The receiver has read a room this far, on this device or another. */
+  z.object({ type: z.literal('read'), roomId: roomIdSchema, position: z.int() }),
   /** The receiver was muted or unmuted, or has blocked or unblocked someone. */
   z.object({ type: z.literal('accessChanged') }),
   errorSchema.extend({

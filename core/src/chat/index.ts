@@ -1,3 +1,4 @@
 export * from './frames';
 export * from './rules';
 export * from './schemas';
+export * from './senders';

@@ -3,6 +3,7 @@ import { toMs } from '../time';
 export const MAX_MESSAGE_LENGTH = 1000;
 export const SEND_INTERVAL_MS = 3000;
 export const REPORTS_TO_HIDE = 3;
+export const MAX_REPORTS_PER_HOUR = 10;
 export const MESSAGE_PAGE_SIZE = 50;
 export const REVIEW_PAGE_SIZE = 100;
 export const MAX_MUTE_HOURS = 24 * 365;

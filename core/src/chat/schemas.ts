@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { boundedInteger, idSchema, instantSchema, typedText } from '../schemas';
+import { boundedInteger, idSchema, instantSchema, tidyName, tidyText, typedText } from '../schemas';
 import { MAX_MESSAGE_LENGTH, MAX_MUTE_HOURS } from './rules';
 
 export const ROOM_IDS = [
@@ -20,6 +20,14 @@ export const ROOM_TITLES: Record<RoomId, string> = {
   'tonights-sky': "Tonight's Sky",
 };
 
+/** What a sender is told of their own hidden message. Its text stays with the moderators. */
+export const hiddenNoteSchema = z.object({
+  messageId: idSchema,
+  position: z.int(),
+  createdAt: instantSchema,
+  awaitsReview: z.boolean(),
+});
+
 export const roomSchema = z.object({
   id: roomIdSchema,
   title: z.string(),
@@ -27,6 +35,8 @@ export const roomSchema = z.object({
   unreadCount: z.int(),
   /** The newest position when the count was made, or 0 in an empty room. */
   lastPosition: z.int(),
+  /** The reader's latest hidden messages here, newest first. */
+  ownHidden: z.array(hiddenNoteSchema).default([]),
 });
 
 export const messageTextSchema = typedText('A message', 1, MAX_MESSAGE_LENGTH);
@@ -39,9 +49,11 @@ export const messageSchema = z.object({
   position: z.int(),
   /** Null once the sender's account is deleted. */
   senderId: idSchema.nullable(),
-  senderName: z.string(),
+  /** A random id that a deleted account's messages share, by which they can be blocked. */
+  deletedSenderId: idSchema.nullable().default(null),
+  senderName: z.string().overwrite(tidyName),
   clientId: z.string(),
-  text: z.string(),
+  text: z.string().overwrite(tidyText),
   createdAt: instantSchema,
   state: z.enum(['visible', 'hidden']),
   /** Reports that no moderator has reviewed yet. */
@@ -79,9 +91,13 @@ export const reviewItemSchema = z.object({
 export const muteRequestSchema = z.object({ hours: boundedInteger('Hours', 1, MAX_MUTE_HOURS) });
 export const muteSchema = z.object({ mutedUntil: instantSchema.nullable() });
 
-export const blockedPersonSchema = z.object({ id: idSchema, displayName: z.string() });
+export const blockedPersonSchema = z.object({
+  id: idSchema,
+  displayName: z.string().overwrite(tidyName),
+});
 
 export type RoomId = z.infer<typeof roomIdSchema>;
+export type HiddenNote = z.infer<typeof hiddenNoteSchema>;
 export type Room = z.infer<typeof roomSchema>;
 export type Message = z.infer<typeof messageSchema>;
 export type ReportReason = z.infer<typeof reportReasonSchema>;

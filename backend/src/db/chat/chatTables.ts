@@ -9,6 +9,7 @@ export interface ChatTables {
     roomId: RoomId;
     position: number;
     senderId: string | null;
+    deletedSenderId: Generated<string | null>;
     clientId: string;
     text: string;
     createdAt: string;
@@ -23,6 +24,8 @@ export interface ChatTables {
     createdAt: string;
     resolved: Generated<boolean>;
   };
+  /** The mute of a deleted account, until it ends. The key is this row's alone. */
+  keptMutes: { hashKey: string; emailHash: string; mutedUntil: string };
   /** The last position that a person has seen in a room. */
   readMarks: { profileId: string; roomId: RoomId; position: number };
 }

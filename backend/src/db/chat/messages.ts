@@ -9,7 +9,7 @@ export const openReportCount = sql<number>`(
 )`;
 
 export const notBlockedBy = ({ blockedIds }: Profile) =>
-  sql<boolean>`(sender_id = any(${blockedIds}::uuid[])) is not true`;
+  sql<boolean>`(coalesce(sender_id, deleted_sender_id) = any(${blockedIds}::uuid[])) is not true`;
 
 /** Rows in the shape of `Message`. */
 export const selectMessages = (db: Db) =>
@@ -17,6 +17,7 @@ export const selectMessages = (db: Db) =>
     .selectFrom('messages')
     .select(['id', 'roomId', 'position', 'senderId', 'clientId', 'text', 'createdAt'])
     .select([
+      'deletedSenderId',
       sql<string>`coalesce(
         (select display_name from profiles where id = sender_id), ${DELETED_USER_NAME}
       )`.as('senderName'),
@@ -45,6 +46,35 @@ export async function pageOfMessages(db: Db, reader: Profile, roomId: RoomId, be
     .execute();
   return newestFirst.reverse();
 }
+
+/** The sender's latest hidden messages, without their text. */
+export const listHiddenFrom = (db: Db, senderId: string) =>
+  db
+    .selectFrom('messages')
+    .select(['id as messageId', 'roomId', 'position', 'createdAt', 'awaitsReview'])
+    .where('senderId', '=', senderId)
+    .where(sql<boolean>`hidden`)
+    .orderBy('createdAt', 'desc')
+    .limit(MESSAGE_PAGE_SIZE)
+    .execute();
+
+/** Gives whether the sender had any messages. */
+export async function setDeletedSender(tx: Db, senderId: string, deletedSenderId: string) {
+  const { numUpdatedRows } = await tx
+    .updateTable('messages')
+    .set({ senderId: null, deletedSenderId })
+    .where('senderId', '=', senderId)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
+export const findByDeletedSender = (db: Db, id: string) =>
+  db
+    .selectFrom('messages')
+    .select('id')
+    .where('deletedSenderId', '=', id)
+    .limit(1)
+    .executeTakeFirst();
 
 export async function lastSentAt(db: Db, senderId: string, notAfter: string) {
   const last = await db

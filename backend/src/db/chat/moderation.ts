@@ -13,14 +13,27 @@ export const lockMessage = (tx: Db, id: string) =>
     .forNoKeyUpdate()
     .executeTakeFirst();
 
-/** Gives nothing if this person has reported the message before. */
-export const insertReport = (tx: Db, report: Insertable<Tables['reports']>) =>
+export const findReport = (tx: Db, messageId: string, reporterId: string) =>
   tx
-    .insertInto('reports')
-    .values(report)
-    .onConflict(conflict => conflict.doNothing())
-    .returning('id')
+    .selectFrom('reports')
+    .select('id')
+    .where('messageId', '=', messageId)
+    .where('reporterId', '=', reporterId)
     .executeTakeFirst();
+
+/** Oldest first. */
+export const listReportsBetween = (tx: Db, reporterId: string, after: string, until: string) =>
+  tx
+    .selectFrom('reports')
+    .select('createdAt')
+    .where('reporterId', '=', reporterId)
+    .where('createdAt', '>', after)
+    .where('createdAt', '<=', until)
+    .orderBy('createdAt')
+    .execute();
+
+export const insertReport = (tx: Db, report: Insertable<Tables['reports']>) =>
+  tx.insertInto('reports').values(report).execute();
 
 export const queueForReview = (tx: Db, id: string) =>
   tx

@@ -10,6 +10,8 @@ import { listSites, type Site } from '../../db/sites/locations';
 import { deleteCodesFor } from '../../db/accounts/signInCodes';
 import { notFound, signInRequired } from '../../errors';
 import { accountDeleted, profileChanged, siteChanged } from '../../events/topics';
+import { announceAccess } from '../chat/announcements';
+import { leaveChat, resumeMute } from '../chat/deletedAccounts';
 import type { Foundation } from '../foundation';
 import type { Entitlements } from '../premium/entitlements';
 import { createMemoryCache } from '../memoryCache';
@@ -67,7 +69,10 @@ export function createPeople(foundation: Foundation, entitlements: Entitlements)
     /** Safe to repeat after a lost reply: the first profile stands. */
     async create(id: string, details: NewProfile): Promise<Profile> {
       const timezone = knownZone(details.timezone);
-      await insertProfile(db, { ...details, id, timezone, createdAt: toIso(clock.now()) });
+      await db.transaction().execute(async tx => {
+        await insertProfile(tx, { ...details, id, timezone, createdAt: toIso(clock.now()) });
+        await resumeMute(tx, id);
+      });
       return announce(id);
     },
 
@@ -78,13 +83,16 @@ export function createPeople(foundation: Foundation, entitlements: Entitlements)
     },
 
     async deleteAccount(id: string): Promise<void> {
-      await db.transaction().execute(async tx => {
+      const blockerIds = await db.transaction().execute(async tx => {
+        const blockers = await leaveChat(tx, id, clock.now());
         const account = await deleteAccount(tx, id);
         if (account) {
           await deleteCodesFor(tx, digest(account.email));
         }
+        return blockers;
       });
       await bus.publish(accountDeleted, { profileId: id });
+      await Promise.all(blockerIds.map(blockerId => announceAccess(bus, blockerId)));
     },
   };
 }

@@ -1,5 +1,4 @@
 import {
-  isMuted,
   ROOM_IDS,
   ROOM_TITLES,
   SEND_INTERVAL_MS,
@@ -11,18 +10,21 @@ import type { Profile } from '@stargazing/core/schemas';
 import { toIso, toMs } from '@stargazing/core/time';
 import { lockProfile } from '../../db/accounts/accounts';
 import type { Db } from '../../db/database';
-import { appendMessage, findSentMessage, lastSentAt, pageOfMessages } from '../../db/chat/messages';
+import {
+  appendMessage,
+  findSentMessage,
+  lastSentAt,
+  listHiddenFrom,
+  pageOfMessages,
+} from '../../db/chat/messages';
 import { countUnread, markRead } from '../../db/chat/readMarks';
-import { ApiError, rateLimited } from '../../errors';
+import { rateLimited } from '../../errors';
 import type { Foundation } from '../foundation';
-import { messageChanged } from './announcements';
+import { messageChanged, roomRead } from './announcements';
+import { refuseMuted } from './refuseMuted';
 
 async function checkMaySend(tx: Db, sender: Profile, now: number): Promise<void> {
-  if (isMuted(sender.mutedUntil, now)) {
-    throw new ApiError(403, 'muted', 'A moderator has muted you', {
-      retryAfterSeconds: Math.ceil((toMs(sender.mutedUntil) - now) / 1000),
-    });
-  }
+  refuseMuted(sender, now);
   // Another backend's clock may be a little ahead of this one.
   const last = await lastSentAt(tx, sender.id, toIso(now + SEND_INTERVAL_MS));
   const waitMs = waitBeforeSending(last ? toMs(last) : null, now);
@@ -34,13 +36,17 @@ async function checkMaySend(tx: Db, sender: Profile, now: number): Promise<void>
 export function createRooms({ db, bus, clock }: Foundation) {
   return {
     async list(reader: Profile): Promise<Room[]> {
-      const counted = await countUnread(db, reader);
+      const [counted, hidden] = await Promise.all([
+        countUnread(db, reader),
+        listHiddenFrom(db, reader.id),
+      ]);
       return ROOM_IDS.map((id, index) => ({
         id,
         title: ROOM_TITLES[id],
         order: index + 1,
         unreadCount: 0,
         lastPosition: 0,
+        ownHidden: hidden.filter(note => note.roomId === id),
         ...counted.find(room => room.id === id),
       }));
     },
@@ -48,8 +54,10 @@ export function createRooms({ db, bus, clock }: Foundation) {
     history: (reader: Profile, roomId: RoomId, before?: number): Promise<Message[]> =>
       pageOfMessages(db, reader, roomId, before),
 
-    markRead: (reader: Profile, roomId: RoomId, position: number) =>
-      markRead(db, reader.id, roomId, position),
+    async markRead({ id: profileId }: Profile, roomId: RoomId, position: number): Promise<void> {
+      await markRead(db, profileId, roomId, position);
+      await bus.publish(roomRead, { profileId, roomId, position });
+    },
 
     /** Posts once per `clientId`. A repeat gives the stored message, even to someone now muted. */
     async post(sender: Profile, { roomId, text, clientId }: SendFrame) {
@@ -66,6 +74,7 @@ export function createRooms({ db, bus, clock }: Foundation) {
         const message: Message = {
           ...draft,
           ...stored,
+          deletedSenderId: null,
           senderName: sender.displayName,
           state: 'visible',
           reportCount: 0,

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { isMuted, messageTextSchema, unreadLabel, waitBeforeSending } from '..';
+import { isMuted, messageTextSchema, tagNamesakes, unreadLabel, waitBeforeSending } from '..';
 
 const NOW = Date.parse('2026-03-01T20:00:00Z');
 
@@ -19,6 +19,17 @@ describe('chat rules', () => {
     expect(isMuted('2026-03-01T20:00:01Z', NOW)).toBe(true);
     expect(isMuted('2026-03-01T20:00:00Z', NOW)).toBe(false);
     expect(isMuted(null, NOW)).toBe(false);
+  });
+
+  it('tags only the people who share a name, however it is typed', () => {
+    const people = [
+      { id: 'aa01', displayName: 'Ben' },
+      { id: 'aa01', displayName: 'Ben' },
+      { id: 'bb02', displayName: 'BÉN' },
+      { id: 'cc03', displayName: 'Cleo' },
+      { id: 'cc03', displayName: 'Cleo' },
+    ];
+    expect(Object.fromEntries(tagNamesakes(people))).toEqual({ aa01: '#AA01', bb02: '#BB02' });
   });
 
   it('shortens large unread counts', () => {
