@@ -8,6 +8,7 @@ import { AlertDelivery } from '@components/alerts/AlertDelivery';
 import { ChatConnection } from '@components/chat/ChatConnection';
 import { ErrorBoundary } from '@components/feedback/ErrorBoundary';
 import { StatusStrip } from '@components/feedback/StatusStrip';
+import { RemainingInsets } from '@components/layout/RemainingInsets';
 import { APP_NAME } from '@config/release';
 import { useSessionUpkeep } from '@hooks/account/useSessionUpkeep';
 import { useNavigationTheme } from '@navigation/appearance';
@@ -42,10 +43,10 @@ function Screens() {
   return (
     <>
       <StatusStrip />
-      {/* Providers of their own, so that only the topmost of these takes the top inset. */}
-      <SafeAreaProvider>
+      {/* Only the topmost of these takes the top inset. */}
+      <RemainingInsets>
         {isSignedIn && <WhileSignedIn />}
-        <SafeAreaProvider>
+        <RemainingInsets>
           <NavigationContainer
             ref={navigationRef}
             theme={navigationTheme}
@@ -55,8 +56,8 @@ function Screens() {
             onStateChange={resumeNavigation}>
             <TopStack />
           </NavigationContainer>
-        </SafeAreaProvider>
-      </SafeAreaProvider>
+        </RemainingInsets>
+      </RemainingInsets>
     </>
   );
 }

@@ -50,7 +50,7 @@ export const GLOSSARY = {
   ],
   jetStream: [
     'Jet stream',
-    'The strongest wind 9 to 12 km up. A fast jet stirs the air, so stars twinkle and fine detail blurs.',
+    'The strongest wind at the height where airliners cruise. A fast jet stirs the air, so stars twinkle and fine detail blurs.',
   ],
   aerosol: [
     'Aerosol depth',

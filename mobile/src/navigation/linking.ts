@@ -1,6 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { LINK_PREFIX, WEB_BASE_PATH } from '@config/release';
+import { takeLaunchLink } from './launchLink';
 import type { TopRoutes } from './routes';
 
 const sitePaths = (base: string) => ({
@@ -12,6 +13,7 @@ const sitePaths = (base: string) => ({
 // Each `initialRouteName` puts a screen under a linked one, so that Back has somewhere to go.
 export const linking: LinkingOptions<TopRoutes> = {
   prefixes: [LINK_PREFIX],
+  ...(Platform.OS === 'ios' && { getInitialURL: takeLaunchLink }),
   config: {
     ...(Platform.OS === 'web' && { path: WEB_BASE_PATH }),
     initialRouteName: 'Tabs',

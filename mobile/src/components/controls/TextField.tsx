@@ -1,6 +1,7 @@
 import { useState, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '@hooks/common/useAnnouncement';
 import { makeStyles, radii, spacing, touch, typography, useTheme } from '@theme';
 import { Text } from '@components/content/Text';
 
@@ -18,6 +19,12 @@ export function Input({ label, hideLabel, hint, error, style, ...props }: InputP
   const styles = useStyles();
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
+  useAnnouncement(error);
+  const errorLine = error ? (
+    <Text role="alert" aria-live="assertive" variant="label" tone="poor">
+      {error}
+    </Text>
+  ) : null;
   return (
     <View style={styles.field}>
       {!hideLabel && (
@@ -25,6 +32,8 @@ export function Input({ label, hideLabel, hint, error, style, ...props }: InputP
           {label}
         </Text>
       )}
+      {/* A tall field is scrolled only just into view, so what is under it may be covered. */}
+      {props.multiline && errorLine}
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
@@ -48,11 +57,7 @@ export function Input({ label, hideLabel, hint, error, style, ...props }: InputP
           style,
         ]}
       />
-      {error ? (
-        <Text role="alert" aria-live="assertive" variant="label" tone="poor">
-          {error}
-        </Text>
-      ) : null}
+      {!props.multiline && errorLine}
       {hint && !error ? (
         <Text variant="caption" tone="soft">
           {hint}

@@ -7,6 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useLongPress } from '@hooks/common/useLongPress';
 import { opacity } from '@theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -31,6 +32,7 @@ function spaceBarProps({ role, onPress, disabled }: TouchableProps): object {
 export function Touchable({ style, busy, ...given }: TouchableProps) {
   const props = {
     ...given,
+    ...useLongPress(given.onLongPress),
     'aria-busy': busy ?? given['aria-busy'],
     disabled: given.disabled || busy,
   };

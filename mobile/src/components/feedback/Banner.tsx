@@ -4,6 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '@hooks/common/useAnnouncement';
 import { makeStyles, radii, spacing, tint, useTheme } from '@theme';
 import { Button } from '@components/controls/Button';
 import { Icon } from '@components/content/Icon';
@@ -36,6 +37,7 @@ export function Banner({ kind = 'info', title, message, icon, action, style }: B
   const { statusColors, statusTint } = useTheme();
   const { status, icon: usualIcon } = kinds[kind];
   const colour = statusColors[status];
+  useAnnouncement(kind === 'info' ? null : [title, message].filter(Boolean).join('. '));
   return (
     <View style={[styles.backing, style]}>
       <View

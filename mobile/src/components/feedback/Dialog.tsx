@@ -35,12 +35,15 @@ export function Dialog({
   const styles = useStyles();
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
+  // A request that is on its way cannot be called back, so closing must not seem to cancel it.
+  const isBusy = actions.some(action => action.busy);
+  const close = isBusy ? () => {} : onClose;
   return (
     <Modal
       isVisible={visible}
       aria-label={title}
-      onBackdropPress={onClose}
-      onBackButtonPress={onClose}
+      onBackdropPress={close}
+      onBackButtonPress={close}
       onModalHide={onHidden ?? (() => {})}
       animationIn="fadeIn"
       animationOut="fadeOut"
@@ -66,7 +69,7 @@ export function Dialog({
               {actions.map(action => (
                 <Button key={action.label} {...action} />
               ))}
-              <Button label={closeLabel} variant="plain" onPress={onClose} />
+              <Button label={closeLabel} variant="plain" disabled={isBusy} onPress={onClose} />
             </View>
           </ScrollView>
         </View>

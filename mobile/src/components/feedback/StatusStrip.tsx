@@ -2,6 +2,7 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '@hooks/common/useAnnouncement';
 import { useIsOnline } from '@hooks/common/useIsOnline';
 import { useServerInfo } from '@hooks/common/useServerInfo';
 import { layout, makeStyles, spacing, useTheme } from '@theme';
@@ -18,6 +19,7 @@ export function StatusStrip() {
   const { top } = useSafeAreaInsets();
   const online = useIsOnline();
   const sampleWeather = useServerInfo()?.sampleWeather;
+  useAnnouncement(online ? null : OFFLINE.title);
   if (online && !sampleWeather) {
     return null;
   }

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, type LatLng, type Region } from 'react-native-maps';
 import { useTheme } from '@theme';
 import type { SiteMapProps } from './types';
@@ -26,7 +26,8 @@ export function SystemMap({ pin, focus, onPick }: SiteMapProps) {
       testID="system-map"
       initialRegion={regionOf(focus)}
       userInterfaceStyle="dark"
-      loadingEnabled
+      // iOS ignores the colour, and would flash white.
+      loadingEnabled={Platform.OS === 'android'}
       loadingBackgroundColor={colors.page}
       rotateEnabled={false}
       pitchEnabled={false}

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@hooks/common/useAnnouncement';
 import { spacing, useTheme } from '@theme';
 import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
@@ -16,6 +17,7 @@ interface SpotLineProps {
 
 export function SpotLine({ title, detail, icon = MapPin, children }: SpotLineProps) {
   const { colors } = useTheme();
+  useAnnouncement(title);
   return (
     <View style={styles.line}>
       <Icon icon={icon} color={colors.accentText} />

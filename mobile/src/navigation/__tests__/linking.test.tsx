@@ -1,4 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+import '@navigation/launchLink';
 import { navigationRef, openForecast } from '@navigation/navigationRef';
 import { currentRoute, renderApp } from '@testing/renderApp';
 
@@ -30,3 +32,12 @@ test('a bad link says so and offers a way on', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Go to Locations' }));
   expect(currentRoute().name).toBe('Locations');
 });
+
+if (Platform.OS === 'ios') {
+  test('a link is followed although a background wake had already started the script', async () => {
+    const [[, hearLink]] = Linking.addEventListener.mock.calls;
+    hearLink({ url: 'stargazing://settings' });
+    await renderApp();
+    expect(currentRoute().name).toBe('Settings');
+  });
+}
