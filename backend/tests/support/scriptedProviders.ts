@@ -4,7 +4,7 @@ import { errorReply, startStandIn, type Feed, type Reply } from '../../src/demo/
 import { requestWeight } from '../../src/providers/openMeteo/variables';
 
 /** Clear, calm and dry: a dark moonless hour scores 100. */
-export const PERFECT_SKY: Conditions = {
+export const PERFECT_SKY: Partial<Conditions> = {
   cloudTotal: 0,
   cloudLow: 0,
   cloudMid: 0,

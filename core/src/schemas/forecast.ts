@@ -64,10 +64,17 @@ const nightSchema = judgementSchema.extend({
   cells: z.array(cellSchema),
 });
 
+const refreshProblemSchema = z.enum(['provider-failing', 'server-budget', 'personal-share']);
+
+/** Why the places that have an alert rule cannot all be kept fresh. */
+export const watchProblemSchema = z.enum(['over-budget', 'key-refused']);
+
 export const forecastSchema = z.object({
   fetchedAt: instantSchema,
   tier: tierSchema,
   elevation: measureSchema,
+  modelGround: z.number().optional().describe("On a summit: the height of the models' ground"),
+  refreshProblem: refreshProblemSchema.optional().describe('Why these hours are not newer'),
   utcOffsets: utcOffsetsSchema,
   now: hourSchema,
   station: stationSchema.nullable(),
@@ -79,4 +86,6 @@ export type BlockWeather = z.infer<typeof blockWeatherSchema>;
 export type Cell = z.infer<typeof cellSchema>;
 export type DayWeather = z.infer<typeof dayWeatherSchema>;
 export type Night = z.infer<typeof nightSchema>;
+export type RefreshProblem = z.infer<typeof refreshProblemSchema>;
+export type WatchProblem = z.infer<typeof watchProblemSchema>;
 export type Forecast = z.infer<typeof forecastSchema>;

@@ -27,6 +27,9 @@ const weatherMeasuresSchema = z.object({
   weatherCode: measure.describe('WMO weather code'),
   visibility: measure,
   aerosolDepth: measure,
+  cloudAbove: measure.describe('On a summit: the cloud over the site'),
+  cloudBelow: measure.describe("On a summit: the cloud between the models' ground and the site"),
+  cloudTop: measure.describe('On a summit: the height of the top of a cloud deck under the site'),
 });
 
 export const WEATHER_MEASURES = weatherMeasuresSchema.keyof().options;
