@@ -9,8 +9,10 @@ import { ChatConnection } from '@components/chat/ChatConnection';
 import { ErrorBoundary } from '@components/feedback/ErrorBoundary';
 import { StatusStrip } from '@components/feedback/StatusStrip';
 import { RemainingInsets } from '@components/layout/RemainingInsets';
+import { RedVeil } from '@components/redLight/RedVeil';
 import { APP_NAME } from '@config/release';
 import { useSessionUpkeep } from '@hooks/account/useSessionUpkeep';
+import { useRedLight } from '@hooks/settings/useRedLight';
 import { useNavigationTheme } from '@navigation/appearance';
 import { linking } from '@navigation/linking';
 import { navigationRef, resumeNavigation } from '@navigation/navigationRef';
@@ -19,8 +21,7 @@ import { watchConnectivity } from '@services/connectivity';
 import { queryClient } from '@services/queryClient';
 import { restoreSession } from '@services/account/session';
 import { useSession } from '@store/session';
-import { useChosenTheme } from '@store/theme';
-import { makeStyles, ThemeContext } from '@theme';
+import { makeStyles, redLightTheme, standardTheme, ThemeContext } from '@theme';
 
 function WhileSignedIn() {
   useSessionUpkeep();
@@ -64,6 +65,7 @@ function Screens() {
 
 function Root() {
   const styles = useStyles();
+  const redLight = useRedLight();
   const [restored, setRestored] = useState(false);
 
   useEffect(() => {
@@ -73,18 +75,20 @@ function Root() {
 
   return (
     <GestureHandlerRootView style={styles.page}>
-      <StatusBar barStyle="light-content" />
+      {/* An app cannot tint the status bar, so red light hides it. */}
+      <StatusBar barStyle="light-content" hidden={redLight} />
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <ErrorBoundary>{restored && <Screens />}</ErrorBoundary>
         </QueryClientProvider>
       </SafeAreaProvider>
+      <RedVeil />
     </GestureHandlerRootView>
   );
 }
 
 export function App() {
-  const { theme } = useChosenTheme();
+  const theme = useRedLight() ? redLightTheme : standardTheme;
   return (
     <ThemeContext value={theme}>
       <Root />

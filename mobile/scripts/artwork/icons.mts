@@ -82,7 +82,7 @@ const androidGlyph = (
 </vector>
 `;
 
-/** Every icon and launch image, by its path under mobile/. */
+/** Every icon, by its path under mobile/. */
 export async function iconFiles(): Promise<Record<string, Buffer | string>> {
   const files: Record<string, Buffer | string> = {
     'assets/icons/favicon.png': await png(
@@ -97,12 +97,8 @@ export async function iconFiles(): Promise<Record<string, Buffer | string>> {
     [`${IOS_IMAGES}/AppIcon.appiconset/icon-tinted.png`]: await storeIcon(
       scaled(0.76, white(GLYPH))
     ),
-    [`${IOS_IMAGES}/LaunchMark.imageset/mark@2x.png`]: await png(320, scaled(0.75, MARK)),
-    [`${IOS_IMAGES}/LaunchMark.imageset/mark@3x.png`]: await png(480, scaled(0.75, MARK)),
     [`${ANDROID_RES}/drawable/ic_notification.xml`]: androidGlyph(SMALL_GLYPH, 24, 1),
     [`${ANDROID_RES}/drawable/ic_launcher_monochrome.xml`]: androidGlyph(GLYPH, 108, 0.5),
-    // 288 dp, with the mark as large as on the iOS launch screen. Android scales it down.
-    [`${ANDROID_RES}/drawable-xxxhdpi/launch_mark.png`]: await png(1152, scaled(0.42, MARK)),
   };
   for (const [name, density] of Object.entries(DENSITIES)) {
     const folder = `${ANDROID_RES}/mipmap-${name}`;

@@ -19,7 +19,7 @@ const manifestPath = join(main, 'AndroidManifest.xml');
 
 const text = (path: string) => readFileSync(path, 'utf8');
 
-/** Such as "drawable/launch_mark" for a file, or "color/page" for an entry under values/. */
+/** Such as "drawable/ic_notification" for a file, or "color/page" for an entry under values/. */
 function resourcesIn(file: string): string[] {
   const [kind] = basename(dirname(file)).split('-');
   return kind === 'values'

@@ -70,10 +70,6 @@ export async function checkIosProject(): Promise<string> {
   const targets = objects.flatMap(({ buildSettings }) =>
     buildSettings?.INFOPLIST_FILE ? [buildSettings] : []
   );
-  const storyboard = readFileSync(
-    join(appFolder, `${info.UILaunchStoryboardName}.storyboard`),
-    'utf8'
-  );
   const named = [
     ...ofKind('PBXFileReference')
       .filter(file => unquoted(file.sourceTree) === '<group>')
@@ -88,9 +84,7 @@ export async function checkIosProject(): Promise<string> {
       ].map(unquoted)
     ),
     ...catalogueImages().map(file => relative(iosRoot, file)),
-    ...[...storyboard.matchAll(/<imageView [^>]*image="(\w+)"/g)].map(
-      ([, image]) => `StargazingForecast/Images.xcassets/${image}.imageset`
-    ),
+    `StargazingForecast/${info.UILaunchStoryboardName}.storyboard`,
   ];
   refuseAny(
     'missing files',

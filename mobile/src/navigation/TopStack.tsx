@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useRedLight } from '@hooks/settings/useRedLight';
 import { OnboardingScreen } from '@screens/auth/OnboardingScreen';
 import { SignInScreen } from '@screens/auth/SignInScreen';
 import { BadLinkScreen } from '@screens/links/BadLinkScreen';
@@ -15,8 +16,18 @@ const { Navigator, Group, Screen } = createNativeStackNavigator<StackRoutes>();
 export function TopStack() {
   const signedIn = useSession(session => session.profile !== null);
   const onboarded = usePreferences(preferences => preferences.onboarded);
+  const redLight = useRedLight();
+  // The home bar and Android's buttons are white, and an app cannot tint them.
+  const screenOptions = {
+    ...stackDefaults.screenOptions,
+    autoHideHomeIndicator: redLight,
+    navigationBarHidden: redLight,
+  };
   return (
-    <Navigator {...stackDefaults} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
+    <Navigator
+      {...stackDefaults}
+      screenOptions={screenOptions}
+      UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
       {signedIn ? (
         <>
           <Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />

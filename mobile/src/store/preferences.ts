@@ -8,6 +8,8 @@ const preferencesSchema = z.object({
   darkMode: z.boolean(),
   detailLevel: z.enum(['casual', 'observer', 'photographer']),
   onboarded: z.boolean(),
+  /** Belongs to the device: it stays on through signing out. */
+  redLight: z.boolean().default(false),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;
@@ -17,6 +19,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   darkMode: false,
   detailLevel: 'observer',
   onboarded: false,
+  redLight: false,
 };
 
 export const usePreferences = create<Preferences>()(

@@ -1,4 +1,4 @@
-import { standardPalette, type Palette } from './palettes';
+import { redLightPalette, standardPalette, type Palette } from './palettes';
 
 /** A `#RRGGBB` colour at an opacity from 0 to 1. */
 export function tint(colour: string, opacity: number): string {
@@ -30,8 +30,19 @@ export function createTheme(palette: Palette) {
     accent: colors.accentText,
     neutral: colors.textSoft,
   };
+  const filled = (status: Status) => ({ fill: statusColors[status], ink: colors.onStatus });
+  const scoreColors: Record<Status, { fill: string; ink: string }> = {
+    good: { fill: colors.goodFill, ink: colors.onGoodFill },
+    fair: { fill: colors.fairFill, ink: colors.onFairFill },
+    poor: { fill: colors.poorFill, ink: colors.onPoorFill },
+    info: filled('info'),
+    accent: filled('accent'),
+    neutral: filled('neutral'),
+  };
   return {
     colors,
+    /** For a solid box with a figure on it. In red light, only brightness tells the bands apart. */
+    scoreColors,
     statusColors,
     statusTint: (status: Status) => tint(statusColors[status], 0.12),
     textColors: {
@@ -78,3 +89,4 @@ export type Theme = ReturnType<typeof createTheme>;
 export type ColorName = keyof Theme['colors'];
 
 export const standardTheme = createTheme(standardPalette);
+export const redLightTheme = createTheme(redLightPalette);

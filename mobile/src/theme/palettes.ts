@@ -20,6 +20,13 @@ export const standardPalette = {
   good: '#34D399',
   fair: '#FBBF24',
   poor: '#F87171',
+  /** A score's box, and the figure on it. */
+  goodFill: '#34D399',
+  fairFill: '#FBBF24',
+  poorFill: '#F87171',
+  onGoodFill: '#020617',
+  onFairFill: '#020617',
+  onPoorFill: '#020617',
   lowCloud: '#CBD5E1',
   midCloud: '#7DD3FC',
   highCloud: '#C4B5FD',
@@ -34,3 +41,46 @@ export const standardPalette = {
 };
 
 export type Palette = typeof standardPalette;
+
+const black = '#000000';
+/** The dimmest red that has a contrast of 4.5 on every surface below. */
+const legibleRed = '#F80000';
+
+/** No green or blue at all, which is what dark-adapted eyes are most sensitive to. */
+export const redLightPalette: Palette = {
+  page: black,
+  surface: '#0C0000',
+  highlight: '#FF0000',
+  muted: '#200000',
+  raised: '#480000',
+  control: '#900000',
+  strip: '#200000',
+  textStrong: '#FF0000',
+  text: legibleRed,
+  textSoft: legibleRed,
+  textFaint: legibleRed,
+  accent: '#900000',
+  accentText: legibleRed,
+  button: '#3C0000',
+  link: legibleRed,
+  good: '#FF0000',
+  fair: legibleRed,
+  poor: legibleRed,
+  goodFill: '#BC0000',
+  fairFill: '#580000',
+  poorFill: '#200000',
+  onGoodFill: black,
+  onFairFill: '#FF0000',
+  onPoorFill: legibleRed,
+  lowCloud: '#A00000',
+  midCloud: '#A00000',
+  highCloud: '#A00000',
+  civilTwilight: '#340000',
+  nauticalTwilight: '#240000',
+  astroTwilight: '#160000',
+  sun: '#C00000',
+  moon: '#C00000',
+  rain: legibleRed,
+  snow: legibleRed,
+  frost: legibleRed,
+};

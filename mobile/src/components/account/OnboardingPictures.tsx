@@ -16,7 +16,7 @@ const NIGHTS = [
 
 export function ScorePicture() {
   const styles = useStyles();
-  const { statusColors } = useTheme();
+  const { scoreColors } = useTheme();
   return (
     <Card style={styles.row}>
       {NIGHTS.map(({ name, verdict, status, scores }) => (
@@ -27,8 +27,11 @@ export function ScorePicture() {
           {scores.map(score => (
             <View
               key={score}
-              style={[styles.cell, { backgroundColor: statusColors[scoreStatus(score)] }]}>
-              <Text variant="figure" tone="onStatus" align="center">
+              style={[styles.cell, { backgroundColor: scoreColors[scoreStatus(score)].fill }]}>
+              <Text
+                variant="figure"
+                align="center"
+                style={{ color: scoreColors[scoreStatus(score)].ink }}>
                 {score}
               </Text>
             </View>

@@ -14,6 +14,8 @@ import { SwitchRow } from '@components/controls/SwitchRow';
 import { useRuleEditor } from '@hooks/alerts/useAlertRuleScreen';
 import { describeError } from '@services/requestError';
 import { RulePreviewCard } from './RulePreviewCard';
+import { TimeSlider } from '@components/redLight/TimeSlider';
+import { useRedLight } from '@hooks/settings/useRedLight';
 import { TimeField } from './TimeField';
 
 export function RuleEditor({ site, stored }: { site: Location; stored: AlertRule | undefined }) {
@@ -21,6 +23,8 @@ export function RuleEditor({ site, stored }: { site: Location; stored: AlertRule
   const { settings, errors, change, preview } = editor;
   const { quietStart, quietEnd } = settings;
   const problem = (errors.quietStart ?? errors.quietEnd ?? errors.root)?.message;
+
+  const QuietTime = useRedLight() ? TimeSlider : TimeField;
 
   return (
     <Screen
@@ -79,14 +83,14 @@ export function RuleEditor({ site, stored }: { site: Location; stored: AlertRule
           onChange={editor.setQuietHours}
         />
         {quietStart !== null && (
-          <TimeField
+          <QuietTime
             label="From"
             value={quietStart}
             onChange={time => change({ quietStart: time })}
           />
         )}
         {quietEnd !== null && (
-          <TimeField label="Until" value={quietEnd} onChange={time => change({ quietEnd: time })} />
+          <QuietTime label="Until" value={quietEnd} onChange={time => change({ quietEnd: time })} />
         )}
       </SettingsGroup>
 

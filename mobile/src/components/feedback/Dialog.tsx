@@ -4,6 +4,7 @@ import Modal from 'react-native-modal';
 import { layout, makeStyles, radii, spacing, useTheme } from '@theme';
 import { Banner } from './Banner';
 import { Button, type ButtonProps } from '@components/controls/Button';
+import { RedVeil } from '@components/redLight/RedVeil';
 import { Text } from '@components/content/Text';
 
 interface DialogProps {
@@ -72,6 +73,8 @@ export function Dialog({
               <Button label={closeLabel} variant="plain" disabled={isBusy} onPress={onClose} />
             </View>
           </ScrollView>
+          {/* A dialog is a window of its own, over the app's veil. */}
+          <RedVeil />
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -85,6 +88,7 @@ const useStyles = makeStyles(({ colors }) => ({
     width: '100%',
     maxWidth: layout.formWidth,
     maxHeight: '90%',
+    overflow: 'hidden',
     backgroundColor: colors.surface,
     borderColor: colors.edge,
     borderWidth: 1,

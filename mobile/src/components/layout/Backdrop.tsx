@@ -11,11 +11,11 @@ const skies = {
 
 export type Sky = keyof typeof skies;
 
-/** The app's only background image. Dark mode renders none. */
+/** The app's only background image. Dark mode and red light render none. */
 export function Backdrop({ sky }: { sky: Sky }) {
   const styles = useStyles();
-  const darkMode = usePreferences(preferences => preferences.darkMode);
-  if (darkMode) {
+  const isPlain = usePreferences(({ darkMode, redLight }) => darkMode || redLight);
+  if (isPlain) {
     return null;
   }
   return (

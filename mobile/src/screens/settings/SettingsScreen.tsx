@@ -15,6 +15,7 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '@components/content/Badge';
 import { Dialog } from '@components/feedback/Dialog';
 import { DisplayNameDialog } from '@components/account/DisplayNameDialog';
+import { RedLightRow } from '@components/redLight/RedLightRow';
 import { Screen } from '@components/layout/Screen';
 import { SegmentedControl } from '@components/controls/SegmentedControl';
 import { SettingsGroup } from '@components/layout/SettingsGroup';
@@ -66,6 +67,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           value={profile.darkMode}
           onChange={darkMode => choose({ darkMode })}
         />
+        <RedLightRow />
         <SettingsRow icon={Ruler} label="Units">
           <SegmentedControl
             label="Units"

@@ -46,8 +46,8 @@ export async function endSession(reason: SignOutReason): Promise<void> {
   await Promise.allSettled([forgetQueries(), ...[...signOutHooks].map(async hook => hook(reason))]);
   if (reason === 'deleted') {
     // Sign-in is on screen by now, perhaps in a dark field, so its look stays until the app closes.
-    const { darkMode } = usePreferences.getState();
-    setPreferences({ ...DEFAULT_PREFERENCES, darkMode, onboarded: true });
+    const { darkMode, redLight } = usePreferences.getState();
+    setPreferences({ ...DEFAULT_PREFERENCES, darkMode, redLight, onboarded: true });
     await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
   }
 }

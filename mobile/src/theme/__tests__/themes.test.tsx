@@ -1,14 +1,9 @@
 import { act, renderHook, screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { StatusBar, StyleSheet } from 'react-native';
 import { setPreferences } from '@store/preferences';
-import { useChosenTheme } from '@store/theme';
 import { RIDGE, serverWithForecast } from '@testing/fakeForecast';
 import { renderApp } from '@testing/renderApp';
-import { createTheme, makeStyles, standardPalette, standardTheme, tint } from '@theme';
-
-const allRed = createTheme(
-  Object.fromEntries(Object.keys(standardPalette).map(name => [name, '#AA0000']))
-);
+import { makeStyles, redLightPalette, standardPalette, tint } from '@theme';
 
 function standardColoursOnScreen() {
   const drawn = screen.UNSAFE_root.findAll(node => typeof node.type === 'string')
@@ -20,17 +15,24 @@ function standardColoursOnScreen() {
   );
 }
 
-afterEach(() => useChosenTheme.setState({ theme: standardTheme }));
-
-test('a change of theme recolours the running app and leaves no colour behind', async () => {
+test('red light recolours the running app and leaves no colour behind', async () => {
   setPreferences({ detailLevel: 'photographer' });
   await renderApp({ server: serverWithForecast(), path: `sites/${RIDGE.id}` });
   await screen.findByTestId('night-chart');
   expect(standardColoursOnScreen()).toContain(standardPalette.good);
 
-  act(() => useChosenTheme.setState({ theme: allRed }));
+  act(() => setPreferences({ redLight: true }));
   expect(standardColoursOnScreen()).toEqual([]);
   expect(screen.getByTestId('verdict')).toBeOnTheScreen();
+  expect(screen.queryByTestId('background-image', { hidden: true })).toBeNull();
+  expect(screen.getByTestId('red-veil', { hidden: true })).toBeOnTheScreen();
+  expect(screen.UNSAFE_getByType(StatusBar).props.hidden).toBe(true);
+});
+
+test('red light has no green or blue, and its scores dim from good to poor', () => {
+  expect(Object.values(redLightPalette).filter(colour => !colour.endsWith('0000'))).toEqual([]);
+  const { goodFill, fairFill, poorFill } = redLightPalette;
+  expect([goodFill, fairFill, poorFill].sort()).toEqual([poorFill, fairFill, goodFill]);
 });
 
 test('styles are made once for a theme, however many components use them', () => {

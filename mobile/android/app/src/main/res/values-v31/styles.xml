@@ -1,6 +1,6 @@
 <resources>
   <style name="LaunchTheme" parent="AppTheme">
     <item name="android:windowSplashScreenBackground">@color/page</item>
-    <item name="android:windowSplashScreenAnimatedIcon">@drawable/launch_mark</item>
+    <item name="android:windowSplashScreenAnimatedIcon">@android:color/transparent</item>
   </style>
 </resources>

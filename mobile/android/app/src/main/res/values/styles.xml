@@ -9,8 +9,8 @@
     <item name="android:windowBackground">@color/page</item>
   </style>
 
+  <!-- Plain, since it shows before the app knows whether red light is on. -->
   <style name="LaunchTheme" parent="AppTheme">
-    <item name="android:windowBackground">@drawable/launch_screen</item>
     <item name="android:windowDrawsSystemBarBackgrounds">true</item>
   </style>
 </resources>

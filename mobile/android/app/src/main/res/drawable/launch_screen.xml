@@ -1,8 +1,0 @@
-<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
-  <item android:drawable="@color/page" />
-  <item
-    android:width="288dp"
-    android:height="288dp"
-    android:drawable="@drawable/launch_mark"
-    android:gravity="center" />
-</layer-list>
