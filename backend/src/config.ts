@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import envPaths from 'env-paths';
+import addressparser from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
 import { StartupError } from './errors';
 
@@ -14,10 +15,26 @@ function wholeNumber(min: number, max: number) {
 const urlOf = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be a URL such as ${example}` });
 
-const origin = (fallback: string) =>
-  urlOf(/^https?$/, fallback)
-    .transform(url => url.replace(/\/+$/, ''))
-    .default(fallback);
+/** With no slash at its end, so that a path can be added. */
+const baseUrl = (example: string) =>
+  urlOf(/^https?$/, example)
+    .refine(url => !/[?#]/.test(url), `must be a URL such as ${example}`)
+    .transform(url => url.replace(/\/+$/, ''));
+
+const origin = (fallback: string) => baseUrl(fallback).default(fallback);
+
+const mailSender = z.string().refine(text => {
+  const [sender, ...others] = addressparser(text, { flatten: true });
+  const address = sender?.address ?? '';
+  return others.length === 0 && text.includes(address) && z.regexes.html5Email.test(address);
+}, 'must be one sender, such as Stargazing Forecast <sky@example.org>');
+
+const proxyAddress = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be IP addresses or CIDR ranges')
+  .refine(
+    range => !range.endsWith('/0'),
+    "must name your proxy, not every address: anyone could then forge a caller's address"
+  );
 
 const listOf = (item: z.ZodType<string, string>) =>
   z
@@ -45,15 +62,15 @@ const environmentSchema = z
     OPEN_METEO_URL: origin('https://api.open-meteo.com'),
     OPEN_METEO_AIR_URL: origin('https://air-quality-api.open-meteo.com'),
     OPEN_METEO_KEY: z.string().optional(),
+    OPEN_METEO_DAILY_CALLS: wholeNumber(1, 1_000_000_000).optional(),
     STATIONS_URL: origin('https://aviationweather.gov'),
     SMTP_URL: urlOf(/^smtps?$/, 'smtps://user:password@mail.example.org').optional(),
-    MAIL_FROM: z.string().includes('@', 'must hold an email address').optional(),
+    MAIL_FROM: mailSender.optional(),
+    PUBLIC_URL: baseUrl('https://sky.example.org').optional(),
     MODERATOR_EMAILS: listOf(z.email('must be email addresses with commas between them')),
     ALLOW_TEST_PURCHASES: z.stringbool('must be true or false').optional(),
     RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(600),
-    TRUSTED_PROXIES: listOf(
-      z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be IP addresses or CIDR ranges')
-    ),
+    TRUSTED_PROXIES: listOf(proxyAddress),
     CORS_ORIGINS: listOf(urlOf(/^https?$/, 'https://app.example.org')),
     DISABLED_JOBS: listOf(z.string()),
     LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
@@ -67,10 +84,13 @@ const environmentSchema = z
 
 export type Environment = Record<string, string | undefined>;
 
+/** Docker's `--env-file` and Windows' `set` keep the quotes that a shell would remove. */
+const unquoted = (value: string) => value.replace(/^"(.*)"$|^'(.*)'$/, '$1$2');
+
 export function readConfig(environment: Environment, { demo = false } = {}) {
   const given = Object.entries(environment).map(([name, value]) => [
     name,
-    value?.trim() || undefined,
+    unquoted(value?.trim() ?? '') || undefined,
   ]);
   const { data: env, error } = environmentSchema.safeParse(Object.fromEntries(given));
   if (!env) {
@@ -86,8 +106,10 @@ export function readConfig(environment: Environment, { demo = false } = {}) {
     openMeteoUrl: env.OPEN_METEO_URL,
     openMeteoAirUrl: env.OPEN_METEO_AIR_URL,
     openMeteoKey: env.OPEN_METEO_KEY,
+    openMeteoDailyCalls: env.OPEN_METEO_DAILY_CALLS,
     stationsUrl: env.STATIONS_URL,
     mail: env.SMTP_URL && env.MAIL_FROM ? { url: env.SMTP_URL, from: env.MAIL_FROM } : undefined,
+    publicUrl: env.PUBLIC_URL,
     moderatorEmails: env.MODERATOR_EMAILS,
     allowTestPurchases: env.ALLOW_TEST_PURCHASES ?? !env.SMTP_URL,
     rateLimitPerMinute: env.RATE_LIMIT_PER_MINUTE,

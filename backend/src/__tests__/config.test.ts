@@ -31,6 +31,10 @@ describe('readConfig', () => {
     });
   });
 
+  it.each([`"${MAIL.MAIL_FROM}"`, `'${MAIL.MAIL_FROM}'`])('takes the quotes off %s', MAIL_FROM => {
+    expect(readConfig({ ...MAIL, MAIL_FROM }).mail.from).toBe(MAIL.MAIL_FROM);
+  });
+
   it('refuses test purchases once mail is set up, unless told otherwise', () => {
     expect(readConfig(MAIL).allowTestPurchases).toBe(false);
     expect(readConfig({ ...MAIL, ALLOW_TEST_PURCHASES: '1' }).allowTestPurchases).toBe(true);
@@ -47,6 +51,11 @@ describe('readConfig', () => {
     ['ALLOW_TEST_PURCHASES', 'perhaps'],
     ['RATE_LIMIT_PER_MINUTE', '0'],
     ['TRUSTED_PROXIES', 'true'],
+    ['TRUSTED_PROXIES', '0.0.0.0/0'],
+    ['TRUSTED_PROXIES', '127.0.0.1, ::/0'],
+    ['MAIL_FROM', 'Sky @ Night'],
+    ['MAIL_FROM', 'sky@example.org, moon@example.org'],
+    ['PUBLIC_URL', 'sky.example.org'],
     ['LOG_LEVEL', 'loud'],
   ])('names %s when it is %s', (name, value) => {
     expect(() => readConfig({ ...MAIL, [name]: value })).toThrow(
