@@ -4,3 +4,6 @@ export interface Clock {
 }
 
 export const systemClock: Clock = { now: () => Date.now() };
+
+/** How far apart two backends' clocks may be. A stored time further ahead came from a wrong clock. */
+export const CLOCK_SKEW_MS = 60_000;

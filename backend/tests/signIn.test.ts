@@ -1,15 +1,17 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '@stargazing/core/time';
-import { httpClient, newEmail, openSession } from './support';
+import { httpClient, newEmail, openSession, postFrom } from './support';
 import { atOnce, countStatuses, serverForFile, serverForTest } from './support/suite';
 
-const server = await serverForFile();
+const server = await serverForFile({ env: { TRUSTED_PROXIES: '127.0.0.1' } });
 beforeEach(() => server.clock.advance(MINUTE_MS));
 
 async function requestCode(email = newEmail()) {
   expect((await server.post('/auth/code', { email })).status).toBe(204);
   const code = server.codeFor(email);
-  const verify = typed => server.post('/auth/verify', { email, code: typed });
+  const verify = (typed, clientId?) =>
+    server.post('/auth/verify', { email, code: typed, clientId });
   return { email, code, wrongCode: code === '111111' ? '222222' : '111111', verify };
 }
 
@@ -61,6 +63,53 @@ describe('signing in', () => {
     const { code, wrongCode, verify } = await requestCode();
     expect(countStatuses(await atOnce(tries, () => verify(wrongCode)))).toEqual({ 401: tries });
     expect((await verify(code)).status).toBe(status);
+  });
+
+  it('says that the tries are used up, from the fifth wrong one on', async () => {
+    const { code, wrongCode, verify } = await requestCode();
+    const refusals = [];
+    for (const typed of [...Array(5).fill(wrongCode), code]) {
+      refusals.push((await verify(typed)).body.code);
+    }
+    expect(refusals).toEqual([...Array(4).fill('invalid_code'), 'tries_used_up', 'tries_used_up']);
+  });
+
+  it('accepts a code again from the device whose reply was lost, and from no other', async () => {
+    const { code, wrongCode, verify } = await requestCode();
+    const clientId = randomUUID();
+    await verify(code, clientId);
+    const { token } = (await verify(code, clientId)).body;
+    expect((await httpClient(server, token).get('/profile')).body.code).toBe('profile_required');
+
+    const others = [verify(code), verify(code, randomUUID()), verify(wrongCode, clientId)];
+    expect(countStatuses(await Promise.all(others))).toEqual({ 401: 3 });
+    server.clock.advance(10 * MINUTE_MS);
+    expect((await verify(code, clientId)).status).toBe(401);
+  });
+
+  it('accepts a code from a phone that has changed networks since it asked', async () => {
+    const { email, code } = await requestCode();
+    expect((await postFrom(server, '192.0.2.9', '/auth/verify', { email, code })).status).toBe(200);
+  });
+
+  it.each(['192.0.2.7', '[2001:db8::7]'])(
+    'counts %s as one caller, whatever its port',
+    async address => {
+      const email = newEmail();
+      const replies = await atOnce(11, index =>
+        postFrom(server, `${address}:${5000 + index}`, '/auth/code', { email })
+      );
+      expect(countStatuses(replies)).toEqual({ 204: 10, 429: 1 });
+    }
+  );
+
+  it('forgets the codes asked for while the clock ran two days ahead', async () => {
+    const email = newEmail();
+    server.clock.advance(2 * DAY_MS);
+    await atOnce(10, () => server.post('/auth/code', { email }));
+    server.clock.advance(-2 * DAY_MS);
+    const { code, verify } = await requestCode(email);
+    expect((await verify(code)).status).toBe(200);
   });
 
   it('lets a code expire after 10 minutes', async () => {

@@ -7,10 +7,17 @@ import { NO_CONTENT } from './replies';
 export function authRoutes(api: Api, signIn: SignIn, sessions: Sessions): void {
   api.post(
     '/auth/code',
-    { schema: { summary: 'Send a sign-in code', body: codeRequestSchema, response: NO_CONTENT } },
+    {
+      schema: {
+        summary: 'Send a sign-in code',
+        description: '202 means that the mail server is slow, and the code is still on its way.',
+        body: codeRequestSchema,
+        response: { ...NO_CONTENT, 202: NO_CONTENT[204] },
+      },
+    },
     async (request, reply) => {
-      await signIn.requestCode(request.body.email, callerOf(request));
-      return reply.code(204).send();
+      const state = await signIn.requestCode(request.body.email, callerOf(request));
+      return reply.code(state === 'sent' ? 204 : 202).send();
     }
   );
 
@@ -23,7 +30,7 @@ export function authRoutes(api: Api, signIn: SignIn, sessions: Sessions): void {
         response: { 200: signedInSchema },
       },
     },
-    ({ body }) => signIn.verifyCode(body.email, body.code)
+    request => signIn.verifyCode(request.body, callerOf(request))
   );
 
   routesFor(api, 'account', scope => {

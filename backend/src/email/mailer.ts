@@ -12,22 +12,43 @@ export interface Mail {
 /** Resolves once the mail server has taken the mail. */
 export type Mailer = (mail: Mail) => Promise<unknown>;
 
-/** The mail server is up, and will not deliver to that address. */
+// RFC 3463: no such mailbox or domain, bad syntax, moved, no mail host; a disabled mailbox.
+const RECIPIENT_STATUS = /^5\.(1\.(1|2|3|6|10)|2\.1)$/;
+const ABOUT_THE_SET_UP = /relay|authenticat|sender|not permitted|access denied|blocked/i;
+
+/**
+ * The address itself is at fault. A server that will not relay, wants a login or dislikes the
+ * sender also refuses at `RCPT TO`, and that is the operator's to fix.
+ */
 export function isRecipientRefusal(error: unknown): boolean {
-  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
-  return command === 'RCPT TO' && responseCode >= 500;
+  const {
+    command,
+    responseCode,
+    response = '',
+  } = error as { command?: string; responseCode?: number; response?: string };
+  if (command !== 'RCPT TO') {
+    return false;
+  }
+  const words = response.replace(/\S+@\S+/g, '');
+  const status = /^\d{3}[ -](\d\.\d+\.\d+)/.exec(words)?.[1];
+  const namesTheAddress = status
+    ? RECIPIENT_STATUS.test(status)
+    : responseCode === 550 || responseCode === 551;
+  // Postfix ends "no such user" with the name of its table, such as "relay recipient table".
+  return namesTheAddress && (/user unknown/i.test(words) || !ABOUT_THE_SET_UP.test(words));
 }
 
-// Under the app's 8 s, so that it can say the mail failed rather than that the server is away.
-const MAIL_TIMEOUT_MS = 6000;
+// Short enough for the app, which waits 8 s, to hear that the mail server cannot be reached.
+const CONNECT_TIMEOUT_MS = 5000;
+const REPLY_TIMEOUT_MS = 30_000;
 
 export function createMailer({ url, from }: NonNullable<Config['mail']>): Mailer {
   const transport = createTransport({
     url,
-    dnsTimeout: MAIL_TIMEOUT_MS,
-    connectionTimeout: MAIL_TIMEOUT_MS,
-    greetingTimeout: MAIL_TIMEOUT_MS,
-    socketTimeout: MAIL_TIMEOUT_MS,
+    dnsTimeout: CONNECT_TIMEOUT_MS,
+    connectionTimeout: CONNECT_TIMEOUT_MS,
+    greetingTimeout: CONNECT_TIMEOUT_MS,
+    socketTimeout: REPLY_TIMEOUT_MS,
   });
   return ({ to, ...mail }) => transport.sendMail({ ...mail, from, to: { name: '', address: to } });
 }

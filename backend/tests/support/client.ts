@@ -17,13 +17,14 @@ export interface Reachable {
 
 export const BERLIN = { name: 'Berlin', lat: 52.52, lon: 13.41 };
 
-export function httpClient(server: Pick<Reachable, 'url'>, token?: string) {
+export function httpClient(server: Pick<Reachable, 'url'>, token?: string, headers = {}) {
   const call =
     (method: string) =>
     async (path: string, body?: unknown): Promise<Reply> => {
       const response = await fetch(server.url + path, {
         method,
         headers: {
+          ...headers,
           ...(token && { authorization: `Bearer ${token}` }),
           ...(body !== undefined && { 'content-type': 'application/json' }),
         },
@@ -35,6 +36,14 @@ export function httpClient(server: Pick<Reachable, 'url'>, token?: string) {
   const [get, post, put, patch] = [call('GET'), call('POST'), call('PUT'), call('PATCH')];
   return { get, post, put, patch, delete: call('DELETE') };
 }
+
+/** A request as a proxy passes it on, from a caller at `address`. */
+export const postFrom = (
+  server: Pick<Reachable, 'url'>,
+  address: string,
+  path: string,
+  body: unknown
+) => httpClient(server, undefined, { 'x-forwarded-for': address }).post(path, body);
 
 /** The body of a reply that must have succeeded. */
 export async function bodyOf(request: Promise<Reply>): Promise<Json> {

@@ -21,7 +21,12 @@ const codeSchema = z
   .regex(/^\d{6}$/, CODE_RULE);
 
 export const codeRequestSchema = z.object({ email: emailSchema });
-export const verifyRequestSchema = z.object({ email: emailSchema, code: codeSchema });
+export const verifyRequestSchema = z.object({
+  email: emailSchema,
+  code: codeSchema,
+  /** Random, and known to one device only. With it, a repeat after a lost reply signs in too. */
+  clientId: z.string().min(16).max(100).optional(),
+});
 
 const displayNameSchema = typedName('Display name', 3, 24).refine(
   name => nameKey(name) !== nameKey(DELETED_USER_NAME),
@@ -79,5 +84,6 @@ export type ClockStyle = z.infer<typeof clockSchema>;
 export type Profile = z.infer<typeof profileSchema>;
 export type NewProfile = z.infer<typeof newProfileSchema>;
 export type ProfileChanges = z.infer<typeof profileChangesSchema>;
+export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
 export type SignedIn = z.infer<typeof signedInSchema>;
 export type ServerInfo = z.infer<typeof serverInfoSchema>;

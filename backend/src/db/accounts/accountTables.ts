@@ -9,7 +9,14 @@ export interface AccountTables {
     emailHash: string;
     callerHash: string;
     codeHash: string;
+    /** For the caller who asked for the code. */
     triesLeft: number;
+    /** For all other callers together. */
+    triesLeftElsewhere: number;
+    /** This code, or another for the same email, has signed someone in. */
+    isSpent: Generated<boolean>;
+    /** The `clientId` that used it. */
+    spentByHash: string | null;
     createdAt: string;
   };
   sessions: {
