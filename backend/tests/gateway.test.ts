@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
 import { connectSocket, newEmail, openSession } from './support';
-import { serverForFile, serverForTest } from './support/suite';
+import { atOnce, serverForFile, serverForTest } from './support/suite';
 
 const server = await serverForFile({ socketLimits: { windowMs: 600_000 } });
 const { sockets } = server.backend.platform;
@@ -76,7 +76,7 @@ describe('the socket gateway', () => {
   });
 
   it('refuses frames past its rate, and closes a socket that goes on', async () => {
-    const socket = await ana.openSocket();
+    const socket = await (await server.signIn()).openSocket();
     const ping = count => Array.from({ length: count }, () => socket.send({ type: 'ping' }));
     ping(100);
     expect(await socket.next('error')).toMatchObject({
@@ -86,6 +86,34 @@ describe('the socket gateway', () => {
     expect(socket.frames.filter(frame => frame.type === 'pong')).toHaveLength(99);
     ping(100);
     expect(await socket.closed).toBe(1008);
+  });
+
+  it('limits the sockets of one person, and frees a place when one closes', async () => {
+    const ben = await server.signIn();
+    const [first] = await atOnce(20, () => ben.openSocket());
+    const extra = await server.connectSocket();
+    extra.send({ type: 'auth', token: ben.token });
+    expect(await extra.closed).toBe(1013);
+    expect(extra.frames).toMatchObject([{ type: 'error', code: 'rate_limited' }]);
+
+    await first.close();
+    await expect.poll(() => sockets.connectionsOf(ben.id)).toHaveLength(19);
+    await ben.openSocket();
+  });
+
+  it("counts a person's frames over all their sockets, old and new", async () => {
+    const ben = await server.signIn();
+    const flooders = await atOnce(10, () => ben.openSocket());
+    flooders.forEach(socket => Array.from({ length: 99 }, () => socket.send({ type: 'ping' })));
+    await Promise.race(flooders.map(socket => socket.closed));
+    await Promise.all(flooders.map(socket => socket.close()));
+    const pongs = flooders.flatMap(socket => socket.frames).filter(frame => frame.type === 'pong');
+    expect(pongs.length).toBeLessThanOrEqual(190);
+
+    const again = await server.connectSocket();
+    again.send({ type: 'auth', token: ben.token });
+    expect(await again.closed).toBe(1008);
+    await (await ana.openSocket()).settle();
   });
 
   it("sends to each of a person's sockets, and drops one that has stopped reading", async () => {

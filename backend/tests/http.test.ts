@@ -1,10 +1,13 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { errorSchema } from '@stargazing/core/schemas';
+import { DAY_MS } from '@stargazing/core/time';
 import { newEmail } from './support';
 import { atOnce, countStatuses, serverForFile, serverForTest } from './support/suite';
 
@@ -52,6 +55,20 @@ describe('request bodies', () => {
       );
     }
   );
+
+  it('cuts off a body that stalls, after 30 s', async () => {
+    const http = server.backend.app.server;
+    const limits = { requestTimeout: 30_000, headersTimeout: 30_000 };
+    expect(http).toMatchObject({ ...limits, connectionsCheckingInterval: 1000 });
+    Object.assign(http, { requestTimeout: 100, headersTimeout: 100 });
+    onTestFinished(() => void Object.assign(http, limits));
+
+    const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+    socket.write(
+      'POST /auth/code HTTP/1.1\r\nhost: sky\r\ncontent-type: application/json\r\ncontent-length: 99\r\n\r\n{'
+    );
+    expect(await text(socket)).toContain('HTTP/1.1 408');
+  });
 });
 
 describe('the request rate', () => {
@@ -69,6 +86,11 @@ describe('the request rate', () => {
     });
     expect((await ben.get('/profile')).status).toBe(200);
     expect((await phone.get('/health')).status).toBe(200);
+
+    // A clock that is put back does not make the wait longer.
+    const date = vi.spyOn(Date, 'now').mockReturnValue(Date.now() - 2 * DAY_MS);
+    const later = await phone.get('/profile').finally(() => date.mockRestore());
+    expect(later.body.retryAfterSeconds).toBeLessThanOrEqual(60);
   });
 
   it.each([

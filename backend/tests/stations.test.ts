@@ -159,6 +159,22 @@ describe('the import', () => {
     expect(stations().chosenFor(place, clock.now()).name).toBe('Renamed');
   });
 
+  it.each([
+    ['the real time', -2 * DAY_MS],
+    ['the wrong time too', 0],
+  ])('goes on after the clock has run two days ahead, with a feed on %s', async (_what, offset) => {
+    clock.advance(2 * DAY_MS);
+    providers.setReports([north(5, 'SKC', { observedAt: clock.now() + offset })]);
+    await runAfter(0);
+    clock.advance(-2 * DAY_MS);
+    providers.setReports([north(5, 'OVC020')]);
+    await runAfter(MINUTE_MS);
+    expect(stations().chosenFor(place, clock.now())).toMatchObject({
+      stationId: 'K5',
+      cloudCover: 100,
+    });
+  });
+
   it("shows the count, the feed's age and what was rejected", async () => {
     await report(
       north(5, 'SKC'),

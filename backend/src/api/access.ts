@@ -1,4 +1,4 @@
-import rateLimit, { normalizeIP } from '@fastify/rate-limit';
+import rateLimit, { normalizeIP, type FastifyRateLimitStore } from '@fastify/rate-limit';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -11,6 +11,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { MINUTE_MS } from '@stargazing/core/time';
 import { profileRequired, rateLimited, signInRequired } from '../errors';
 import type { Foundation } from '../services/foundation';
+import { createRateCounter } from '../services/rateCounter';
 import type { People, Person } from '../services/accounts/people';
 import type { Session, Sessions } from '../services/accounts/sessions';
 
@@ -43,6 +44,22 @@ const NO_LIMIT_HEADERS = {
   'x-ratelimit-reset': false,
 };
 
+/** The plugin's own store goes by the date, so a clock put back would prolong every refusal. */
+class ElapsedTimeStore implements FastifyRateLimitStore {
+  private readonly countOne = createRateCounter(MINUTE_MS);
+
+  incr: FastifyRateLimitStore['incr'] = (key, done) => {
+    const { count, leftMs } = this.countOne(key);
+    done(null, { current: count, ttl: leftMs });
+  };
+
+  child = () => new ElapsedTimeStore();
+}
+
+/** Some proxies forward `192.0.2.1:51234` or `[2001:db8::1]:51234`, a new port for each connection. */
+const withoutPorts = (forwarded: string) =>
+  forwarded.replace(/\[([\w:.%]{2,64})\](?::\d+)?|((?:\d{1,3}\.){3}\d{1,3}):\d+/g, '$1$2');
+
 /** The caller's address. With IPv6 it is their whole /64, in which they can pick any address. */
 export const callerOf = (request: FastifyRequest): string => normalizeIP(request.ip, 64);
 
@@ -53,6 +70,10 @@ export async function identifySenders(api: Api, { config, sessions, people }: Se
   api.decorateRequest('session');
   api.decorateRequest('person');
   api.addHook('onRequest', async request => {
+    const forwarded = request.raw.headers['x-forwarded-for'];
+    if (typeof forwarded === 'string') {
+      request.raw.headers['x-forwarded-for'] = withoutPorts(forwarded);
+    }
     const token = BEARER.exec(request.headers.authorization ?? '')?.[1];
     const session = token && (await sessions.byToken(token));
     if (session) {
@@ -64,7 +85,7 @@ export async function identifySenders(api: Api, { config, sessions, people }: Se
   const perAddress = Math.max(config.rateLimitPerMinute, MIN_REQUESTS_PER_ADDRESS);
   await api.register(rateLimit, {
     timeWindow: MINUTE_MS,
-    cache: 50_000,
+    store: ElapsedTimeStore,
     keyGenerator: request => request.session?.accountId ?? callerOf(request),
     max: request => (request.session ? config.rateLimitPerMinute : perAddress),
     addHeadersOnExceeding: NO_LIMIT_HEADERS,

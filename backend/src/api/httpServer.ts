@@ -16,6 +16,8 @@ import { identifySenders, type Api, type Senders } from './access';
 import { BODY_LIMIT_BYTES, errorReplier } from './errorReplies';
 import { serveWebApp } from './webApp';
 
+const REQUEST_TIMEOUT_MS = 30_000;
+
 /** HTTP clients often name a content type on a request that has no body. */
 function acceptEmptyBodies(app: FastifyInstance) {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -52,7 +54,9 @@ export async function createHttpServer(
   // Fastify's own logger stays off: its lines hold addresses and whole URLs.
   const app = fastify({
     bodyLimit: BODY_LIMIT_BYTES,
-    requestTimeout: 30_000,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // Node goes by the longer of its two limits, and by default looks only every 30 s.
+    http: { headersTimeout: REQUEST_TIMEOUT_MS, connectionsCheckingInterval: 1000 },
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     genReqId: () => randomUUID(),
     frameworkErrors: replyWithError,

@@ -10,12 +10,9 @@ export function createMemoryCache<Value>(
   { clock, bus }: Foundation,
   load: (key: string) => Promise<Value | undefined>
 ) {
-  const cache = new LRUCache<string, { value?: Value }>({
+  const cache = new LRUCache<string, { value?: Value; loadedAt: number }>({
     max: 20_000,
-    ttl: MINUTE_MS,
-    ttlResolution: 0,
-    perf: clock,
-    fetchMethod: async key => ({ value: await load(key) }),
+    fetchMethod: async key => ({ loadedAt: clock.now(), value: await load(key) }),
     // A read that is forgotten while under way still answers its callers, and is not kept.
     ignoreFetchAbort: true,
   });
@@ -23,7 +20,10 @@ export function createMemoryCache<Value>(
 
   return {
     async get(key: string): Promise<Value | undefined> {
-      const { value } = await cache.forceFetch(key);
+      const loadedAt = cache.peek(key)?.loadedAt ?? clock.now();
+      // Either way, as the clock may have been put back.
+      const forceRefresh = Math.abs(clock.now() - loadedAt) >= MINUTE_MS;
+      const { value } = await cache.forceFetch(key, { forceRefresh });
       if (value === undefined) {
         cache.delete(key);
       }

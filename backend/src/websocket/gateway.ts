@@ -12,6 +12,7 @@ import { accountDeleted, sessionEnded } from '../events/topics';
 import type { Foundation } from '../services/foundation';
 import type { People, Person } from '../services/accounts/people';
 import type { Session, Sessions } from '../services/accounts/sessions';
+import { createRateCounter } from '../services/rateCounter';
 import type { OutgoingFrame } from '../services/sockets';
 import { encodeFrame, openLink, type Link, type SocketLimits } from './link';
 
@@ -26,6 +27,8 @@ type ConnectionListener = (connection: Connection) => unknown;
 
 const envelopeSchema = z.looseObject({ type: z.string().max(40) });
 const authFrameSchema = z.object({ type: z.literal('auth'), token: z.string() });
+
+const tooManyFrames = (waitMs: number) => rateLimited('Too many frames. Slow down', waitMs);
 
 function readEnvelope(text: string) {
   try {
@@ -44,6 +47,7 @@ export function createGateway(
   const listeners = { connect: [] as ConnectionListener[], close: [] as ConnectionListener[] };
   const byProfile = new Map<string, Set<Connection>>();
   const links = new Map<WebSocket, ReturnType<typeof openLink>>();
+  const countFrameOf = createRateCounter(limits.windowMs);
 
   const connectionsOf = (profileId: string) => [...(byProfile.get(profileId) ?? [])];
   const allConnections = () => [...byProfile.keys()].flatMap(connectionsOf);
@@ -77,9 +81,23 @@ export function createGateway(
     refuse(connection, signInRequired());
   }
 
+  function checkFrameRate(connection: Connection) {
+    const { count, leftMs } = countFrameOf(connection.profileId);
+    if (count > 2 * limits.framesPerPerson) {
+      connection.close('flooding');
+    }
+    if (count > limits.framesPerPerson) {
+      throw tooManyFrames(leftMs);
+    }
+  }
+
   function register(socket: WebSocket, connection: Connection) {
     const { profileId } = connection;
     const own = byProfile.get(profileId) ?? new Set();
+    if (own.size >= limits.socketsPerPerson) {
+      const message = `An account can have ${limits.socketsPerPerson} connections at once. Close the app somewhere else`;
+      throw rateLimited(message, limits.pingMs);
+    }
     byProfile.set(profileId, own.add(connection));
     socket.once('close', async () => {
       own.delete(connection);
@@ -125,8 +143,11 @@ export function createGateway(
     const link = openLink(socket, limits, async (text, overLimitMs) => {
       const frame = readEnvelope(text);
       try {
+        if (connection) {
+          checkFrameRate(connection);
+        }
         if (overLimitMs > 0) {
-          throw rateLimited('Too many frames. Slow down', overLimitMs);
+          throw tooManyFrames(overLimitMs);
         }
         if (Buffer.byteLength(text) > limits.frameBytes) {
           const message = `A frame must be at most ${limits.frameBytes / 1024} KB`;
@@ -138,8 +159,9 @@ export function createGateway(
         }
         const admitted = link.isOpen() ? await authenticate(link, frame) : undefined;
         if (admitted && link.isOpen()) {
+          checkFrameRate(admitted);
+          register(socket, admitted);
           connection = admitted;
-          register(socket, connection);
           link.send({ type: 'ready' });
           await tell('connect', connection);
         }

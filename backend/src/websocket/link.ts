@@ -6,6 +6,9 @@ export const SOCKET_LIMITS = {
   /** A frame between the two sizes is answered with an error. A larger one closes the socket unread. */
   readableBytes: 256 * 1024,
   framesPerWindow: 100,
+  /** Over all of a person's sockets on one backend, closed ones included. */
+  framesPerPerson: 200,
+  socketsPerPerson: 20,
   windowMs: 10_000,
   backlogBytes: 1024 * 1024,
   authMs: 10_000,

@@ -1,6 +1,6 @@
 import { sql, type Selectable } from 'kysely';
 import type { StationReport } from '@stargazing/core/schemas';
-import { toIso } from '@stargazing/core/time';
+import { toIso, type Span } from '@stargazing/core/time';
 import type { Observation, ObservationBatch } from '../../providers/types';
 import type { Db } from '../database';
 import type { Tables } from '../tables';
@@ -102,11 +102,12 @@ export async function listReportsBefore(db: Db, latest: StationReport, since: nu
   return rows.map(row => toReport(row, latest.name));
 }
 
-export async function deleteObservationsBefore(db: Db, time: number): Promise<void> {
+export async function deleteObservationsOutside(db: Db, kept: Span): Promise<void> {
   for (let isFull = true; isFull;) {
     const { numAffectedRows } = await sql`
       delete from station_obs where ctid = any(array(
-        select ctid from station_obs where observed_at < ${toIso(time)}
+        select ctid from station_obs
+        where observed_at < ${toIso(kept.start)} or observed_at > ${toIso(kept.end)}
         limit ${4 * BATCH} for update skip locked
       ))
     `.execute(db);
@@ -116,15 +117,25 @@ export async function deleteObservationsBefore(db: Db, time: number): Promise<vo
 
 export const listFeeds = (db: Db) => db.selectFrom('stationFeeds').selectAll().execute();
 
-/** Moves the feed's next import to `next`. True for the one backend that found it due at `now`. */
-export async function claimFeed(db: Db, feed: StationFeed, now: number | 'anyway', next: number) {
+/**
+ * Moves the feed's next import to `next`. True for the one backend that found it due: that is, not
+ * set for a time within `notDue`.
+ */
+export async function claimFeed(db: Db, feed: StationFeed, notDue: Span | 'anyway', next: number) {
   const dueAt = toIso(next);
   const claimed = await db
     .insertInto('stationFeeds')
     .values({ feed, dueAt })
     .onConflict(conflict => {
       const update = conflict.column('feed').doUpdateSet({ dueAt });
-      return now === 'anyway' ? update : update.where('stationFeeds.dueAt', '<=', toIso(now));
+      return notDue === 'anyway'
+        ? update
+        : update.where(({ eb, or }) =>
+            or([
+              eb('stationFeeds.dueAt', '<=', toIso(notDue.start)),
+              eb('stationFeeds.dueAt', '>', toIso(notDue.end)),
+            ])
+          );
     })
     .returning('feed')
     .executeTakeFirst();

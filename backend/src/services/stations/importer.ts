@@ -1,8 +1,9 @@
 import pTimeout from 'p-timeout';
-import { DAY_MS, MINUTE_MS } from '@stargazing/core/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@stargazing/core/time';
+import { CLOCK_SKEW_MS } from '../../clock';
 import {
   claimFeed,
-  deleteObservationsBefore,
+  deleteObservationsOutside,
   recordImport,
   saveObservations,
   saveStationNames,
@@ -69,16 +70,21 @@ export function createImporter(
 
   return async function importDue({ anyway }: { anyway: boolean }): Promise<void> {
     const now = clock.now();
-    if (!(await claimFeed(db, 'reports', anyway ? 'anyway' : now, now + REPORTS_RETRY_MS))) {
+    // A time beyond the feed's interval was set while the clock ran ahead, and so is due too.
+    const nextInterval = (everyMs: number) => ({ start: now, end: now + everyMs + CLOCK_SKEW_MS });
+    const reportsNotDue = anyway ? 'anyway' : nextInterval(REPORTS_EVERY_MS);
+    if (!(await claimFeed(db, 'reports', reportsNotDue, now + REPORTS_RETRY_MS))) {
       return;
     }
     const newStations = await importReports(now).catch(skipFault('reports'));
-    await deleteObservationsBefore(db, now - REPORTS_KEPT_MS);
+    // Only a file with usable reports shows that the clock is right, and so what is old.
+    if (newStations === undefined) {
+      return;
+    }
+    await deleteObservationsOutside(db, { start: now - REPORTS_KEPT_MS, end: now + HOUR_MS });
 
-    const wantsNames =
-      newStations !== undefined &&
-      (await claimFeed(db, 'names', newStations > 0 ? 'anyway' : now, now + NAMES_RETRY_MS));
-    if (wantsNames) {
+    const namesNotDue = newStations > 0 ? 'anyway' : nextInterval(NAMES_EVERY_MS);
+    if (await claimFeed(db, 'names', namesNotDue, now + NAMES_RETRY_MS)) {
       // New stations appear with their names, unless the names are slow to come.
       const naming = importNames().catch(skipFault('names'));
       await pTimeout(naming, { milliseconds: NAMES_PATIENCE_MS, fallback: publish });
