@@ -5,7 +5,11 @@ import root from '../package.json' with { type: 'json' };
 const unbundled = Object.keys(root.dependencies).map(name => new RegExp(`^${name}(/|$)`));
 
 export default defineConfig({
-  entry: { main: 'src/main.ts', embeddedWorker: 'src/db/embedded/embeddedWorker.mjs' },
+  entry: {
+    main: 'src/main.ts',
+    embeddedWorker: 'src/db/embedded/embeddedWorker.mjs',
+    createFolder: 'src/db/embedded/createFolder.mjs',
+  },
   platform: 'node',
   target: 'node20',
   dts: false,

@@ -76,8 +76,12 @@ export async function startBackend(config: Config, parts: BackendParts = {}) {
   let stopping: Promise<void> | undefined;
   const stop = () => (stopping ??= shutDown(steps, log));
 
+  let reportFault: (line: string) => void = () => {};
+  /** Resolves, with a line for the operator, if the server can no longer serve. */
+  const failed = new Promise<string>(resolve => (reportFault = resolve));
+
   try {
-    const { db, close } = await openDatabase(config, log);
+    const { db, close } = await openDatabase(config, log, reportFault);
     onStop('database', 10_000, close);
     const bus = config.databaseUrl
       ? await connectPostgresBus(config.databaseUrl, db, log)
@@ -116,7 +120,7 @@ export async function startBackend(config: Config, parts: BackendParts = {}) {
     jobs.start();
 
     const url = urlOf(app.server.address() as AddressInfo);
-    return { url, app, platform, weather, alerts, chat, jobs, stop };
+    return { url, app, platform, weather, alerts, chat, jobs, failed, stop };
   } catch (error) {
     await stop();
     throw error;

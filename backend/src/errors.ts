@@ -48,7 +48,8 @@ export function invalidInput(issues: readonly Pick<core.$ZodIssue, 'path' | 'mes
 }
 
 const FOREIGN_KEY_VIOLATION = '23503';
-const DATABASE_AWAY = /^(08|53|57)\w{3}$|^E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN)$/;
+// A lost connection, a full disk, a timeout, a lock that was not granted, or a network fault.
+const DATABASE_AWAY = /^(08|53|57)\w{3}$|^55P03$|^E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN)$/;
 const CONNECTION_LOST = /Connection terminated|not queryable|when trying to connect|read timeout/;
 
 /** What the caller is told about anything thrown. An unexpected error's text stays in the log. */

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { defineTopic } from '../src/events/bus';
 import {
@@ -70,6 +71,19 @@ describe.runIf(onPostgres)('two backends on one PostgreSQL', () => {
         ['Clear here', true],
       ],
     ]);
+  });
+
+  it('answer 503 while a table is locked, and go on serving the rest', async () => {
+    const [locker, server] = await twoBackends();
+    const ana = await server.signIn();
+    await ana.get('/profile');
+    await locker.db.transaction().execute(async tx => {
+      await sql`lock locations`.execute(tx);
+      const replies = await atOnce(12, () => ana.post('/locations', BERLIN));
+      expect(countStatuses(replies)).toEqual({ 503: 12 });
+      expect((await server.get('/health')).status).toBe(200);
+    });
+    expect((await ana.post('/locations', BERLIN)).status).toBe(201);
   });
 
   it('ride out a crash of PostgreSQL during writes, and catch up on what they missed', async () => {
