@@ -2,6 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    globalSetup: ['../core/scripts/generateLights.mts'],
     include: ['src/**/__tests__/*.test.ts', 'tests/**/*.test.ts'],
     // Long simulations and killed processes run once, in `npm run test:postgres`.
     exclude: process.env.TEST_DATABASE_URL ? [] : ['tests/**/*.slow.test.ts'],

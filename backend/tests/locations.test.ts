@@ -23,6 +23,14 @@ describe('saved sites', () => {
     expect(locationSchema.strict().array().safeParse(body).error).toBeUndefined();
   });
 
+  it('get an estimate of their darkness from their position, whatever their class', async () => {
+    const ana = await server.signIn();
+    const munich = await ana.addSite({ lat: 48.14, lon: 11.58, bortle: 1 });
+    const desert = await ana.addSite({ lat: -25, lon: 16 });
+    expect(munich).toMatchObject({ bortle: 1, estimatedSqm: expect.closeTo(17.85, 1) });
+    expect(desert).toMatchObject({ bortle: null, estimatedSqm: 21.7 });
+  });
+
   it('keep any text as text', async () => {
     const ana = await server.signIn();
     const details = { name: `<b>O'Neill's</b>"; drop table --`, horizonNote: 'Trees: $1 \\ %s 🌲' };

@@ -20,6 +20,7 @@ export const RIDGE = {
   timezone: 'Etc/UTC',
   utcOffsets: [{ from: toIso(onPhone(1, 0)), minutes: phoneOffset }],
   bortle: null,
+  estimatedSqm: 21.5,
   horizonNote: null,
   isCurrent: false,
   sortOrder: 1,

@@ -15,6 +15,7 @@ export const RIDGE: Location = {
   timezone: 'Europe/Berlin',
   utcOffsets: [{ from: toIso(0), minutes: 60 }],
   bortle: null,
+  estimatedSqm: 21.5,
   horizonNote: null,
   isCurrent: false,
   sortOrder: 0,

@@ -19,7 +19,7 @@ function filesIn(path, skips = () => false) {
 
 function fingerprintOf(sources) {
   const hash = createHash('sha256');
-  for (const source of [...sources, 'core/src', 'scripts/build', 'package-lock.json']) {
+  for (const source of [...sources, 'core', 'scripts/build', 'scripts/data', 'package-lock.json']) {
     for (const file of filesIn(join(ROOT, source), name => NOT_SOURCE.test(name))) {
       hash.update(file.slice(ROOT.length)).update(readFileSync(file));
     }

@@ -41,6 +41,7 @@ async function expectWorkingCommand(project) {
   const ana = await server.signIn();
   const site = await ana.addSite();
   expect(site.timezone).toBe('Europe/Berlin');
+  expect(site.estimatedSqm).toBeLessThan(19);
   expect((await ana.get(`/forecast?locationId=${site.id}`)).body.nights).toHaveLength(3);
   await (await ana.openSocket()).close();
 

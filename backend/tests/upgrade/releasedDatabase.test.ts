@@ -55,6 +55,7 @@ it('keeps the sites, with tonight from the stored hours', async () => {
   const expected = sites.map(
     ({ tonight: { date, bestScore, bestHour, fetchedAt }, ...stored }) => ({
       ...stored,
+      estimatedSqm: expect.any(Number),
       tonight: { date, bestScore, bestHour, fetchedAt },
     })
   );

@@ -2,6 +2,7 @@ import type { Coordinates } from '../schemas';
 
 export const RADIANS = Math.PI / 180;
 const EARTH_RADIUS_KM = 6371;
+export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS;
 
 export function distanceKm(from: Coordinates, to: Coordinates): number {
   const haversine =

@@ -6,9 +6,9 @@ import {
   regionOfRow,
   ROW_NUMBER_WIDTH,
   sizeOfRow,
-  unpack,
   type GazetteerFile,
 } from './gazetteerFile';
+import { unpack } from './packedDigits';
 
 export interface Place extends Coordinates {
   id: number;

@@ -1,5 +1,6 @@
 import type { Coordinates } from '../schemas';
 import { foldName } from './folding';
+import { pack, unpack } from './packedDigits';
 
 /**
  * The gazetteer as a few long strings, which Hermes maps from its bytecode without parsing.
@@ -34,33 +35,10 @@ export interface SourcePlace extends Coordinates {
   country: Area;
 }
 
-// Digits are the characters from "#" to "[" and "]" to "~": none needs escaping in a string.
-const BASE = 91;
-const FIRST_DIGIT = 35;
-const BACKSLASH = 92;
-
 export const ROW_WIDTH = 9;
 export const ROW_NUMBER_WIDTH = 3;
 const STEPS_PER_DEGREE = 2000;
 const POPULATION_FOR_LATER_WORDS = 2000;
-
-function pack(value: number, width: number): string {
-  let digits = '';
-  for (let rest = Math.round(value); digits.length < width; rest = Math.floor(rest / BASE)) {
-    const code = FIRST_DIGIT + (rest % BASE);
-    digits = String.fromCharCode(code < BACKSLASH ? code : code + 1) + digits;
-  }
-  return digits;
-}
-
-export function unpack(text: string, start: number, width: number): number {
-  let value = 0;
-  for (let at = start; at < start + width; at++) {
-    const code = text.charCodeAt(at);
-    value = value * BASE + code - FIRST_DIGIT - (code > BACKSLASH ? 1 : 0);
-  }
-  return value;
-}
 
 export const latOfRow = (rows: string, row: number): number =>
   (unpack(rows, row * ROW_WIDTH, 3) - 90 * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;

@@ -1,4 +1,4 @@
-import { distanceKm, RADIANS } from '../geo';
+import { distanceKm, KM_PER_DEGREE, RADIANS } from '../geo';
 import type { Coordinates } from '../schemas';
 import { wrapLongitude } from './coordinates';
 import type { Gazetteer, Place } from './gazetteer';
@@ -10,8 +10,8 @@ import {
   lonOfRow,
   ROW_NUMBER_WIDTH,
   sizeOfRow,
-  unpack,
 } from './gazetteerFile';
+import { unpack } from './packedDigits';
 
 /** `east` is never less than `west`: across the date line one of them runs past ±180. */
 export interface Bounds {
@@ -21,7 +21,6 @@ export interface Bounds {
   east: number;
 }
 
-const KM_PER_DEGREE = 111.2;
 const SEARCH_RADII_KM = [10, 50, 250];
 
 function cellsIn({ file }: Gazetteer, { south, north, west, east }: Bounds): string[] {

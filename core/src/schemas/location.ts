@@ -48,6 +48,13 @@ export const locationSchema = z.object({
   timezone: z.string(),
   utcOffsets: utcOffsetsSchema,
   bortle: z.int().nullable(),
+  estimatedSqm: z
+    .number()
+    .nullable()
+    .default(null)
+    .describe(
+      'The moonless sky overhead in mag/arcsec², from the position alone. Higher is darker'
+    ),
   horizonNote: z.string().nullable(),
   isCurrent: z.boolean(),
   sortOrder: z.int(),

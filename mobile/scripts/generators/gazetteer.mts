@@ -7,6 +7,7 @@ const code = [
   '../data/geonames.mts',
   '../../../core/src/places/folding.ts',
   '../../../core/src/places/gazetteerFile.ts',
+  '../../../core/src/places/packedDigits.ts',
 ].map(path => new URL(path, import.meta.url));
 
 generateJson('gazetteer', [PLACES_TABLE, REGIONS_TABLE, ...code], () =>

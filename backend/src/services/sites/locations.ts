@@ -14,6 +14,7 @@ import { siteChanged } from '../../events/topics';
 import type { Foundation } from '../foundation';
 import { siteOf, type Person } from '../accounts/people';
 import type { SiteForecasts } from './siteForecasts';
+import { estimatedSqmAt } from './skyEstimates';
 import { utcOffsetsIn, zoneAt } from './zones';
 
 const CURRENT_ROW = { name: 'Current location', isCurrent: true, sortOrder: 0 };
@@ -31,6 +32,7 @@ const blankToNull = (note: string | null | undefined) => (note === '' ? null : n
 export function createLocations({ db, bus, clock }: Foundation, forecasts: SiteForecasts) {
   const toLocation = (site: Site, tonight: Tonight | null = null): Location => ({
     ...site,
+    estimatedSqm: estimatedSqmAt(site),
     utcOffsets: utcOffsetsIn(site.timezone, clock.now(), OFFSET_DAYS),
     tonight,
   });

@@ -1,0 +1,3 @@
+import generateLights from './generateLights.mts';
+
+await generateLights();

@@ -1,0 +1,3 @@
+export * from './lights';
+export * from './lightsFile';
+export * from './skyglow';

@@ -1,0 +1,104 @@
+import { KM_PER_DEGREE, RADIANS } from '../geo';
+import type { Coordinates } from '../schemas';
+import type { Light } from './lights';
+import { readSquare, squareKey, type LightsFile } from './lightsFile';
+
+/** In mag/arcsec². No estimate is darker. */
+export const NATURAL_SKY = 21.7;
+const REACH_KM = 200;
+/** A square of lights counts as one light from this many times its side away. */
+const FAR_IN_SIDES = 2.5;
+
+/** The lights of a square taken as one, at their centre of strength. */
+interface Cluster extends Light {
+  /** The square's side in degrees, or 0 for a single light. */
+  side: number;
+  members: Light[];
+  /** Its quarters, made when a site first lies close enough to need them. */
+  parts: Cluster[] | null;
+}
+
+function clusterOf(members: Light[], side: number): Cluster {
+  let [strength, lat, lon, spreadKm2] = [0, 0, 0, 0];
+  for (const light of members) {
+    strength += light.strength;
+    lat += light.strength * light.lat;
+    lon += light.strength * light.lon;
+    spreadKm2 += light.strength * light.spreadKm2;
+  }
+  return {
+    lat: lat / strength,
+    lon: lon / strength,
+    strength,
+    spreadKm2: spreadKm2 / strength,
+    side: members.length > 1 ? side : 0,
+    members,
+    parts: null,
+  };
+}
+
+const FEW_LIGHTS = 6;
+
+function partsOf({ members, side }: Cluster): Cluster[] {
+  if (members.length <= FEW_LIGHTS) {
+    return members.map(light => clusterOf([light], 0));
+  }
+  const half = side / 2;
+  const quarters: Light[][] = [[], [], [], []];
+  for (const light of members) {
+    quarters[(light.lat % side < half ? 0 : 2) + (light.lon % side < half ? 0 : 1)]?.push(light);
+  }
+  return quarters.filter(lights => lights.length > 0).map(lights => clusterOf(lights, half));
+}
+
+/** In natural skies, at a site whose position is counted from the same corner as the cluster's. */
+function glowFrom(cluster: Cluster, lat: number, lon: number, kmPerLon: number): number {
+  const north = (cluster.lat - lat) * KM_PER_DEGREE;
+  const east = (cluster.lon - lon) * kmPerLon;
+  const km2 = north * north + east * east;
+  const farKm = cluster.side * KM_PER_DEGREE * FAR_IN_SIDES;
+  // Lights at one point never come apart, so a cluster well inside its own spread is one light too.
+  if (km2 + 1 > farKm * farKm) {
+    const spread = km2 + cluster.spreadKm2;
+    return km2 > REACH_KM * REACH_KM ? 0 : cluster.strength / (spread * Math.sqrt(spread));
+  }
+  const parts = (cluster.parts ??= partsOf(cluster));
+  let glow = 0;
+  for (let at = 0; at < parts.length; at++) {
+    glow += glowFrom(parts[at] as Cluster, lat, lon, kmPerLon);
+  }
+  return glow;
+}
+
+/** Estimates how dark the sky is anywhere, unpacking each square's lights when first wanted. */
+export class Skyglow {
+  private readonly file: LightsFile;
+  private readonly squares = new Map<number, Cluster>();
+
+  constructor(file: LightsFile) {
+    this.file = file;
+  }
+
+  /** The clear, moonless sky overhead in mag/arcsec², where higher is darker. */
+  sqmAt({ lat, lon }: Coordinates): number {
+    const kmPerLon = KM_PER_DEGREE * Math.cos(lat * RADIANS);
+    const latReach = REACH_KM / KM_PER_DEGREE;
+    const lonReach = Math.min(179, REACH_KM / kmPerLon);
+    let glow = 0;
+    for (let south = Math.floor(lat - latReach); south < lat + latReach; south++) {
+      for (let west = Math.floor(lon - lonReach); west < lon + lonReach; west++) {
+        const square = this.square(squareKey(south, west));
+        glow += square ? glowFrom(square, lat - south, lon - west, kmPerLon) : 0;
+      }
+    }
+    return NATURAL_SKY - 2.5 * Math.log10(1 + glow);
+  }
+
+  private square(key: number): Cluster | undefined {
+    const text = this.file[key];
+    if (text && !this.squares.has(key)) {
+      this.squares.set(key, clusterOf(readSquare(text), 1));
+    }
+    return this.squares.get(key);
+  }
+}
