@@ -3,6 +3,7 @@ import { listSitesToRefresh, listWatchedSites, markRulesDue } from '../../db/ale
 import { siteChanged } from '../../events/topics';
 import type { WeatherServices } from '../forecasts/weatherServices';
 import type { Foundation } from '../foundation';
+import { createBackground } from './background';
 import { batchesByPerson } from './batches';
 import type { Dispatch } from './dispatch';
 import { createEvaluator } from './evaluator';
@@ -18,34 +19,24 @@ export function createWatcher(
 ) {
   const { db, bus, clock, log } = foundation;
   const evaluateDue = createEvaluator(foundation, weather, dispatch);
-  const underWay = new Set<Promise<unknown>>();
-  const shutdown = new AbortController();
+  const background = createBackground(log, 'Alert rules could not be evaluated, and stay due');
   // These places are evaluated together once the sweep has refreshed them all.
   let sweeping = new Set<number>();
 
   const checkAll = () =>
     evaluateDue('all', {
-      signal: shutdown.signal,
+      signal: background.signal,
       isRefreshing: placeKey => sweeping.has(placeKey),
     });
 
-  function inBackground(work: () => Promise<unknown>) {
-    if (!shutdown.signal.aborted) {
-      const done = work()
-        .catch(err => log.error({ err }, 'Alert rules could not be evaluated, and stay due'))
-        .finally(() => underWay.delete(done));
-      underWay.add(done);
-    }
-  }
-
   weather.forecasts.onRefreshed(placeKey => {
     if (!sweeping.has(placeKey)) {
-      inBackground(() => evaluateDue({ placeKeys: [placeKey] }));
+      background.run(() => evaluateDue({ placeKeys: [placeKey] }));
     }
   });
 
   weather.stations.onChanged(isAffected =>
-    inBackground(async () => {
+    background.run(async () => {
       const affected = (await listWatchedSites(db)).filter(isAffected);
       await markRulesDue(
         db,
@@ -58,7 +49,7 @@ export function createWatcher(
 
   bus.subscribe(siteChanged, ({ profileId, locationId, change }, { local }) => {
     if (local && change !== 'added') {
-      inBackground(async () => {
+      background.run(async () => {
         if (change === 'moved') {
           await markRulesDue(db, [locationId], toIso(clock.now()));
           await evaluateDue({ locationId });
@@ -69,19 +60,13 @@ export function createWatcher(
     }
   });
 
-  async function settle() {
-    while (underWay.size > 0) {
-      await Promise.all(underWay);
-    }
-  }
-
   return {
     checkAll,
     checkSite: (locationId: string) => evaluateDue({ locationId }),
 
     /** Refreshes every place that has an enabled rule and is due, and evaluates its rules. */
     async sweep(): Promise<void> {
-      const { signal } = shutdown;
+      const { signal } = background;
       const due = await listSitesToRefresh(db, toIso(clock.now()));
       for (const batch of batchesByPerson(due, SWEEP_BATCH_SIZE)) {
         if (signal.aborted) {
@@ -96,12 +81,8 @@ export function createWatcher(
     },
 
     /** Resolves when the evaluations that news has started have ended. */
-    settle,
-
-    stop() {
-      shutdown.abort();
-      return settle();
-    },
+    settle: background.settle,
+    stop: background.stop,
   };
 }
 
