@@ -61,6 +61,13 @@ it.each([
   ['////', { visibility: null }],
   ['M03/M09', { temp: -3, dewPoint: -9 }],
   ['M00/', { temp: 0, dewPoint: null }],
+  ['1/4SM SN FZFG', { cloudCover: null, visibility: 402, weather: ['SN', 'FZFG'] }],
+  ['1/2SM FU CLR', { cloudCover: 0, visibility: 805, weather: ['FU'] }],
+  ['0600 DS NSC', { cloudCover: 0, visibility: 600, weather: ['DS'] }],
+  ['2000DU BKN030', { cloudCover: 75, visibility: 2000, weather: ['DU'] }],
+  ['2600NDV 1500SE', { visibility: 2600, weather: [] }],
+  ['+SNBLSN -VCTSRA TSSHRA', { weather: ['+SNBLSN', '-VCTSRA', 'TSSHRA'] }],
+  ['-RA TE MPO TL0800 3000 TSRA', { weather: ['-RA'] }],
   ['-SHRA BR VCTS RERA TEMPO +TSRA', { weather: ['-SHRA', 'BR', 'VCTS'] }],
 ])('reads %s', (groups, expected) => {
   expect(read(groups)).toMatchObject(expected);

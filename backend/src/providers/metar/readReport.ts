@@ -18,15 +18,17 @@ const UNLIMITED_VISIBILITY_MILES = 10;
 const PREFIX = /^(METAR|SPECI|COR|AMD)$/;
 // Remarks, or a forecast: after a trend word or, at military fields, after the colour state.
 const END_OF_OBSERVATION =
-  /^(RMKS?|TEMPO|BECMG|NOSIG|INTER|PROB\d\d|FM\d{4,6}|(BLACK)?(BLU|WHT|GRN|YLO[12]?|AMB|RED)\+?)$/;
+  /^(RMKS?|TEMPO|BECMG|NOSIG|INTER|PROB\d\d|(FM|TL)\d{4,6}|(BLACK)?(BLU|WHT|GRN|YLO[12]?|AMB|RED)\+?)$/;
 const LAYER = /^(FEW|SCT|BKN|OVC|VV)(\d{3}|\/{3})(CB|TCU|\/{3})?$/;
-const RUN_TOGETHER_LAYERS = /(?<=\d{3}|CB|TCU)(?=(?:FEW|SCT|BKN|OVC)\d{3})/;
+// Reports typed by hand lose spaces: "FEW010BKN020", "3000DU".
+const MISSING_SPACE =
+  /(?<=\d{3}|CB|TCU)(?=(?:FEW|SCT|BKN|OVC)\d{3})|(?<=^\d{4})(?=[+-]?[A-Z]{2,6}$)(?!NDV|[NS][EW]$|SM|KT)/;
 const WIND = /^E?(\d{3}|VRB|\/{3})P?(\d{2,3})(?:GP?(\d{2,3}))?(KT|MPS|KMH)$/;
 const METRES = /^(\d{4})(NDV|[NS]?[EW]?)$/;
 const MILES = /^([MP])?(\d{1,3})(?:\/(\d{1,2}))?SM$/;
 const TEMPERATURES = /^(M?\d\d)\/(M?\d\d|\/\/|XX)?$/;
 const PRESENT_WEATHER =
-  /^(?:[+-]|VC)?(?:TS|SH|(?:MI|BC|PR|DR|BL|SH|TS|FZ)?(?:DZ|RA|SN|SG|IC|PL|GR|GS|UP|BR|FG|FU|VA|DU|SA|HZ|PY|PO|SQ|FC|SS|DS){1,3})$/;
+  /^[+-]?(?:VC)?(?:TS|SH|(?:(?:MI|BC|PR|DR|BL|SH|TS|FZ){0,2}(?:DZ|RA|SN|SG|IC|PL|GR|GS|UP|BR|FG|FU|VA|DU|SA|HZ|PY|PO|SQ|FC|SS|DS)){1,3})$/;
 
 /** The groups after the station's id that say what was observed. */
 function observedGroups(raw: string): string[] {
@@ -36,7 +38,7 @@ function observedGroups(raw: string): string[] {
     .filter(Boolean);
   const groups = words.slice(words.findIndex(word => !PREFIX.test(word)) + 1);
   const end = groups.findIndex(group => END_OF_OBSERVATION.test(group));
-  return end === -1 ? groups : groups.slice(0, end);
+  return groups.slice(0, end === -1 ? undefined : end).flatMap(group => group.split(MISSING_SPACE));
 }
 
 function firstMatch(groups: string[], pattern: RegExp): string[] {
@@ -44,8 +46,7 @@ function firstMatch(groups: string[], pattern: RegExp): string[] {
 }
 
 function readSky(groups: string[]): Sky {
-  const spaced = groups.flatMap(group => group.split(RUN_TOGETHER_LAYERS));
-  const layers = spaced.flatMap((group): CloudLayer[] => {
+  const layers = groups.flatMap((group): CloudLayer[] => {
     const [, cover, hundredsOfFeet] = LAYER.exec(group) ?? [];
     const base = Math.round(Number(hundredsOfFeet) * 100 * FOOT_M);
     return cover ? [{ cover: cover as CloudLayer['cover'], base: isNaN(base) ? null : base }] : [];
