@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { darknessOf, scoreHours, scoreOf } from '../scoring';
+import { darknessOf, missingWeather, scoreHours, scoreOf } from '../scoring';
 import { DAY_MS, HOUR_MS, offsetLookup, toIso } from '../time';
 
 export const PROPERTY_RUNS = { seed: 20270106, numRuns: 300 };
@@ -17,7 +17,7 @@ export const zoneOf = zoneName => offsetLookup(offsetsOf(zoneName));
 export const localTime = (text, zoneName) => moment.tz(text, zoneName).valueOf();
 
 export const fineWeather = (time, changes = {}) => ({
-  time: toIso(time),
+  ...missingWeather(toIso(time)),
   cloudTotal: 0,
   cloudLow: 0,
   cloudMid: 0,

@@ -1,10 +1,12 @@
-import type { WeatherHour } from '../schemas';
+import type { Hour, Observation, WeatherHour } from '../schemas';
 
 export type Condition =
   | 'clear'
   | 'partly-cloudy'
   | 'overcast'
   | 'fog'
+  | 'smoke'
+  | 'dust'
   | 'drizzle'
   | 'rain'
   | 'freezing-rain'
@@ -16,6 +18,8 @@ export const CONDITION_WORDS: Record<Condition, string> = {
   'partly-cloudy': 'Partly cloudy',
   overcast: 'Overcast',
   fog: 'Fog',
+  smoke: 'Smoke',
+  dust: 'Dust',
   drizzle: 'Drizzle',
   rain: 'Rain',
   'freezing-rain': 'Freezing rain',
@@ -32,25 +36,51 @@ const WMO_CODES: [Condition, number[]][] = [
   ['thunder', [95, 96, 99]],
 ];
 
+const CONDITION_BY_CODE = new Map(
+  WMO_CODES.flatMap(([condition, codes]) => codes.map(code => [code, condition] as const))
+);
+
+export const CLEAR_MAX_CLOUD = 20;
+export const FOG_VISIBILITY_M = 1000;
+const OVERCAST_FROM = 75;
 const SNOW_AT_OR_BELOW = 0.5;
 
-type Sky = Pick<WeatherHour, 'weatherCode' | 'cloudTotal'>;
+type Sky = Pick<WeatherHour, 'weatherCode' | 'cloudTotal'> &
+  Partial<Pick<Hour, 'visibility' | 'observed'>>;
+
+/** The fog or wet weather that a WMO code names. Null for a dry code. */
+export const codedConditionOf = (weatherCode: number | null): Condition | null =>
+  CONDITION_BY_CODE.get(weatherCode ?? 0) ?? null;
+
+function observedCondition({ cautions, weather }: Observation): Condition | undefined {
+  const worst = (['thunder', 'rain', 'fog', 'smoke', 'dust'] as const).find(kind =>
+    cautions.includes(kind)
+  );
+  return worst === 'rain' && weather.some(group => /SN|SG/.test(group)) ? 'snow' : worst;
+}
 
 /** Dry weather goes by our own cloud figure, so that the icon never contradicts the score. */
-export function conditionOf({ weatherCode, cloudTotal }: Sky): Condition | null {
-  const wet = WMO_CODES.find(([, codes]) => weatherCode !== null && codes.includes(weatherCode));
-  if (wet) {
-    return wet[0];
+export function conditionOf(sky: Sky): Condition | null {
+  const { weatherCode, cloudTotal, visibility, observed } = sky;
+  const named = (observed && observedCondition(observed)) ?? codedConditionOf(weatherCode);
+  if (named) {
+    return named;
+  }
+  if ((visibility ?? Infinity) < FOG_VISIBILITY_M) {
+    return 'fog';
   }
   if (cloudTotal === null) {
     return null;
   }
-  return cloudTotal <= 20 ? 'clear' : cloudTotal < 75 ? 'partly-cloudy' : 'overcast';
+  if (cloudTotal <= CLEAR_MAX_CLOUD) {
+    return 'clear';
+  }
+  return cloudTotal < OVERCAST_FROM ? 'partly-cloudy' : 'overcast';
 }
 
 /** What would fall: by the weather code when it names something, else by the temperature. */
 export function precipitationKindOf(weather: Sky & Pick<WeatherHour, 'temp'>): 'rain' | 'snow' {
-  const condition = conditionOf({ weatherCode: weather.weatherCode, cloudTotal: null });
+  const condition = codedConditionOf(weather.weatherCode);
   if (condition === null || condition === 'fog') {
     return weather.temp !== null && weather.temp <= SNOW_AT_OR_BELOW ? 'snow' : 'rain';
   }

@@ -1,7 +1,18 @@
-import type { BlockWeather, Cell, CellWeather, DayWeather, Hour, Tier } from '../schemas';
+import type {
+  BlockWeather,
+  Caution,
+  Cell,
+  CellWeather,
+  DayWeather,
+  Hour,
+  IsoSpan,
+  Tier,
+  WeatherMeasure,
+} from '../schemas';
 import { bestOf, highestOf, isDark, lowestOf, maxBy, meanOf } from '../scoring';
 import { withoutBlend } from '../stations';
-import { HOUR_MS, toMs, type Span } from '../time';
+import { ceilToHour, HOUR_MS, overlapOf, toMs, toSpan, type Span } from '../time';
+import { cautionsOf, forecastCautionsOf, mergeCautions } from '../verdict';
 
 export const CELL_HOURS: Record<Tier, number> = { free: 3, premium: 1 };
 
@@ -18,14 +29,16 @@ function hourCell(hour: Hour): Cell {
   return { start: hour.time, score: hour.score, hour, weather };
 }
 
-function blockCell(hours: Hours): Cell {
+/** A block's hours before `openFrom` are over, and it does not open them. */
+function blockCell(hours: Hours, elevation: number | null, openFrom: number): Cell {
   const dark = hours.filter(isDark);
-  const column = (field: Exclude<keyof BlockWeather | keyof CellWeather, 'darkness'>) =>
-    hours.map(hour => hour[field]);
+  const column = (field: WeatherMeasure) => hours.map(hour => hour[field]);
+  const hoursOver = (openFrom - toMs(hours[0].time)) / HOUR_MS;
+  const left = hoursOver > 0 && hoursOver < hours.length ? hours.slice(hoursOver) : hours;
   return {
     start: hours[0].time,
     score: dark.length > 0 ? meanOf(dark.map(hour => hour.score)) : 0,
-    hour: bestOf(dark.length > 0 ? dark : hours) ?? hours[0],
+    hour: bestOf(left.some(isDark) ? left.filter(isDark) : left) ?? hours[0],
     weather: {
       temp: meanOf(column('temp'), 1),
       windSpeed: highestOf(column('windSpeed')),
@@ -43,20 +56,45 @@ function blockCell(hours: Hours): Cell {
       cloudLow: meanOf(column('cloudLow')),
       cloudMid: meanOf(column('cloudMid')),
       cloudHigh: meanOf(column('cloudHigh')),
+      visibility: lowestOf(column('visibility')),
+      cautions: mergeCautions(hours.map(hour => forecastCautionsOf(hour, elevation))),
     },
   };
 }
 
-const plainCell = (hours: Hours) => (hours.length === 1 ? hourCell(hours[0]) : blockCell(hours));
-
-export function cellOf(hours: Hours): Cell {
+export function cellOf(hours: Hours, elevation: number | null, openFrom: number): Cell {
+  const plainCell = (own: Hours) =>
+    own.length === 1 ? hourCell(own[0]) : blockCell(own, elevation, openFrom);
   const cell = plainCell(hours);
   if (hours.some(hour => hour.blend)) {
     const [first, ...rest] = hours;
     const { score, hour, block } = plainCell([withoutBlend(first), ...rest.map(withoutBlend)]);
     cell.withoutStation = block ? { score, hour, block } : { score, hour };
   }
-  return cell;
+  const observed = cell.block && hours.find(hour => hour.observed)?.observed;
+  return observed ? { ...cell, observed } : cell;
+}
+
+/** What to mark a cell with. A block answers for all of its hours; daylight needs no warning. */
+export function cellCautions(cell: Cell, elevation: number | null): Caution[] {
+  if (!isDark(cell.hour)) {
+    return [];
+  }
+  // The highest rain chance stands in for the cautions that older saved blocks lack.
+  const hour = cell.block ? { ...cell.hour, precipProb: cell.weather.precipProb } : cell.hour;
+  const own = cautionsOf(hour, elevation);
+  return cell.block ? mergeCautions([own, cell.block.cautions, cell.observed?.cautions]) : own;
+}
+
+/** Whether a cell holds one of the hours whose scores make the window. */
+export function isInWindow(cell: Pick<Cell, 'start'>, tier: Tier, window: IsoSpan | null): boolean {
+  if (!window) {
+    return false;
+  }
+  const { start, end } = toSpan(window);
+  // The minutes before the first whole hour belong to a cell that was scored in another sky.
+  const from = ceilToHour(start) < end ? ceilToHour(start) : start;
+  return overlapOf(cellSpan(cell, tier), { start: from, end }) !== null;
 }
 
 /** Every weather value of a cell, whether it is one hour or a block. */

@@ -1,5 +1,6 @@
 export * from './ageing';
 export * from './buildForecast';
-export { CELL_HOURS, cellSpan, weatherOf } from './cells';
+export { describeBlockHour, type AgedHour } from './blockHours';
+export { CELL_HOURS, cellCautions, cellSpan, isInWindow, weatherOf } from './cells';
 export { blendedHours, type ForecastSource } from './source';
 export * from './tonight';

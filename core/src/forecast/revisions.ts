@@ -1,44 +1,77 @@
-import type { Judgement, Night } from '../schemas';
-import { isDark } from '../scoring';
-import { withoutBlend } from '../stations';
-import { toIso, toMs } from '../time';
-import { judgeHour, judgeNight, type JudgedHour } from '../verdict';
+import type { Coordinates, Judgement, Night } from '../schemas';
+import { hourStretches } from '../sky';
+import { withoutBlend, withoutOldObservation, type BlendedHour } from '../stations';
+import { floorToHour, HOUR_MS, toIso, toMs } from '../time';
+import { judgeNight, nightHoursOf, type NightHours } from '../verdict';
 
 type Revision = Night['revisions'][number];
+
+/** One night's consecutive hours, with what is needed to judge them. */
+export interface NightSource {
+  site: Coordinates;
+  elevation: number | null;
+  hours: readonly BlendedHour[];
+}
+
+export const judgementAt = ({ site, elevation, hours }: NightSource, now: number): Judgement =>
+  judgeNight(nightHoursOf(hours, hourStretches(site, hours), elevation), now);
+
+const isSame = (a: unknown, b: unknown) =>
+  a === b || (typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b));
 
 function changesBetween(before: Judgement, after: Judgement): Partial<Judgement> {
   return Object.fromEntries(
     Object.entries(after).filter(
-      ([field, value]) => JSON.stringify(value) !== JSON.stringify(before[field as keyof Judgement])
+      ([field, value]) => !isSame(value, before[field as keyof Judgement])
     )
   );
 }
 
-/** How a night's judgement will change as its hours pass and the station blend ends. */
-export function revisionsOf(
-  hours: readonly JudgedHour[],
-  elevation: number | null,
+/** When the hour in progress ends, or before that a span that is on show. */
+function nextLapse({ parts }: NightHours, standing: Judgement, now: number): number {
+  const first = parts.find(part => part.start >= floorToHour(now))?.start ?? Infinity;
+  const shown = [standing.window, standing.prime[0], standing.clear?.[0]];
+  const ends = shown.map(span => (span ? toMs(span.end) : Infinity));
+  return Math.min(floorToHour(first) + HOUR_MS, ...ends);
+}
+
+/** A night's judgement, and how it will change as hours pass and station reports grow old. */
+export function judgementWithRevisions(
+  { site, elevation, hours }: NightSource,
   now: number,
   blendEndsAt: number | null
-): Revision[] {
-  const unblended = hours.map(hour =>
-    hour.shown.blend ? judgeHour(withoutBlend(hour.shown), elevation) : hour
-  );
-  const moments = hours.filter(hour => hour.endsAt > now && isDark(hour)).map(hour => hour.endsAt);
-  if (blendEndsAt !== null && hours.some(hour => hour.shown.blend)) {
-    moments.unshift(blendEndsAt);
-  }
+): Judgement & { revisions: Revision[] } {
+  const stretches = hourStretches(site, hours);
+  const observed = hours.find(hour => hour.observed)?.observed;
+  const stationEnds = [
+    blendEndsAt !== null && hours.some(hour => hour.blend) ? blendEndsAt : Infinity,
+    observed ? toMs(observed.endsAt) : Infinity,
+  ];
+  const hoursAt = (time: number) =>
+    hours.map(hour =>
+      withoutOldObservation(time >= (blendEndsAt ?? Infinity) ? withoutBlend(hour) : hour, time)
+    );
+
+  let night = nightHoursOf(hours, stretches, elevation);
+  const first = judgeNight(night, now);
   const revisions: Revision[] = [];
-  let standing = judgeNight(hours, now);
-  for (const moment of moments) {
-    const next = judgeNight(unblended, moment);
+  let [standing, time] = [first, now];
+  for (;;) {
+    const since = time;
+    time = Math.min(nextLapse(night, standing, since), ...stationEnds.filter(end => end > since));
+    if (time === Infinity) {
+      return { ...first, revisions };
+    }
+    if (stationEnds.includes(time)) {
+      night = nightHoursOf(hoursAt(time), stretches, elevation);
+    }
+    const next = judgeNight(night, time);
     const changes = changesBetween(standing, next);
     if (Object.keys(changes).length > 0) {
-      revisions.push({ from: toIso(moment), ...changes });
+      revisions.push({ from: toIso(time), ...changes });
     }
     standing = next;
   }
-  return revisions;
 }
 
 export function revisedNight(night: Night, now: number): Night {

@@ -1,7 +1,15 @@
 import { bearing, distanceKm } from '../geo';
 import type { Coordinates, ScoredHour, Station, StationReport, UtcOffsets } from '../schemas';
 import { missingWeather, scoreHour } from '../scoring';
-import { blendEndOf, blendHour, blendStatusOf, cloudChecks, type BlendedHour } from '../stations';
+import {
+  blendEndOf,
+  blendHour,
+  blendStatusOf,
+  cloudChecks,
+  isFreshAndNear,
+  observationOf,
+  type BlendedHour,
+} from '../stations';
 import { floorToHour, HOUR_MS, toIso, toMs } from '../time';
 
 /** Everything that a site's forecast is made from. */
@@ -14,6 +22,8 @@ export interface ForecastSource {
   hours: readonly ScoredHour[];
   /** The chosen station's reports, newest first. */
   reports: readonly StationReport[];
+  /** A nearer station's fresh report, passed over for the blend because it has no sky group. */
+  nearerReport?: StationReport;
 }
 
 /** The stored hour that starts at `time`; beyond the stored ones, an hour with no weather. */
@@ -31,10 +41,32 @@ export function currentHourOf(source: ForecastSource, now: number): BlendedHour 
     : hour;
 }
 
-/** The stored hours, with the station blended into the current one. */
-export function blendedHours(source: ForecastSource, now: number): BlendedHour[] {
+function observationAt(source: ForecastSource, now: number) {
+  const models = modelHourAt(source, floorToHour(now));
+  return [source.nearerReport, source.reports[0]]
+    .flatMap(report => report ?? [])
+    .filter(report => isFreshAndNear(report, distanceKm(source.site, report), now))
+    .map(report => observationOf(report, models, source.elevation))
+    .find(observation => observation !== undefined);
+}
+
+/** Any hour as it is read: a station is blended into the current one, and warns of the next too. */
+export function hourLookup(source: ForecastSource, now: number): (time: number) => BlendedHour {
+  const hourStart = floorToHour(now);
   const current = currentHourOf(source, now);
-  return source.hours.map(hour => (current.blend && hour.time === current.time ? current : hour));
+  const observed = observationAt(source, now);
+  return time => {
+    const hour = time === hourStart ? current : modelHourAt(source, time);
+    const isSoon = time === hourStart || time === hourStart + HOUR_MS;
+    return observed && isSoon ? { ...hour, observed } : hour;
+  };
+}
+
+/** The stored hours, with what a station adds to them. */
+export function blendedHours(source: ForecastSource, now: number): BlendedHour[] {
+  const hourAt = hourLookup(source, now);
+  const start = source.hours[0] ? toMs(source.hours[0].time) : 0;
+  return source.hours.map((_, index) => hourAt(start + index * HOUR_MS));
 }
 
 export function stationOf(source: ForecastSource, now: number): Station | null {

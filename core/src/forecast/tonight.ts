@@ -1,9 +1,24 @@
 import type { Coordinates, Forecast, Night, Tonight } from '../schemas';
-import { maxBy } from '../scoring';
 import { nightOverAt } from '../sky';
 import { offsetLookup, toIso, toMs } from '../time';
 
-const SUMMARISED = ['verdict', 'bestScore', 'bestHour', 'window', 'reason'] as const;
+const SUMMARISED = [
+  'verdict',
+  'bestScore',
+  'bestHour',
+  'window',
+  'reason',
+  'goodHours',
+  'darkHours',
+] as const;
+
+const glanceAt = ({ date, verdict, bestScore, goodHours, darkHours }: Night) => ({
+  date,
+  verdict,
+  bestScore,
+  goodHours,
+  darkHours,
+});
 
 /** What a Locations row shows. Null when the forecast holds no night that is still to come. */
 export function summariseTonight(
@@ -20,26 +35,25 @@ export function summariseTonight(
   );
   const over = nightOverAt(site, night.date, offsetLookup(forecast.utcOffsets));
   return {
-    date: night.date,
-    verdict: night.verdict,
-    bestScore: night.bestScore,
+    ...glanceAt(night),
     bestHour: night.bestHour,
     window: night.window,
     reason: night.reason,
     fetchedAt: forecast.fetchedAt,
     validUntil: toIso(Math.min(over, change ? toMs(change.from) : over)),
-    nights: forecast.nights.map(({ date, verdict, bestScore }) => ({ date, verdict, bestScore })),
+    nights: forecast.nights.map(glanceAt),
   };
 }
 
-/** The night most worth going out for, if any is. */
-export function bestNightOf<T extends Pick<Night, 'verdict' | 'bestScore'>>(
-  nights: readonly T[]
-): T | undefined {
-  const bestWith = (verdict: Night['verdict']) =>
-    maxBy(
-      nights.filter(night => night.verdict === verdict),
-      night => night.bestScore ?? 0
-    );
-  return bestWith('go') ?? bestWith('maybe');
+type Ranked = Pick<Night, 'verdict' | 'bestScore'> & Partial<Pick<Night, 'goodHours'>>;
+
+/** The night most worth going out for, if any is: by verdict, then good hours, then best score. */
+export function bestNightOf<T extends Ranked>(nights: readonly T[]): T | undefined {
+  const worthIt = nights.filter(night => night.verdict === 'go' || night.verdict === 'maybe');
+  return worthIt.sort(
+    (a, b) =>
+      Number(b.verdict === 'go') - Number(a.verdict === 'go') ||
+      Math.round(b.goodHours ?? 0) - Math.round(a.goodHours ?? 0) ||
+      (b.bestScore ?? 0) - (a.bestScore ?? 0)
+  )[0];
 }

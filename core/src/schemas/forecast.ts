@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { hourSchema } from './hour';
-import { judgementSchema } from './judgement';
+import {
+  cautionSchema,
+  judgementChangesSchema,
+  judgementSchema,
+  observationSchema,
+} from './judgement';
 import { tierSchema } from './premium';
 import {
   idSchema,
@@ -23,17 +28,22 @@ const cellWeatherSchema = z.object({
   precipProb: measureSchema,
 });
 
-const blockWeatherSchema = hourSchema.pick({
-  darkness: true,
-  dewPoint: true,
-  windGust: true,
-  windDirection: true,
-  weatherCode: true,
-  cloudTotal: true,
-  cloudLow: true,
-  cloudMid: true,
-  cloudHigh: true,
-});
+const blockWeatherSchema = hourSchema
+  .pick({
+    darkness: true,
+    dewPoint: true,
+    windGust: true,
+    windDirection: true,
+    weatherCode: true,
+    cloudTotal: true,
+    cloudLow: true,
+    cloudMid: true,
+    cloudHigh: true,
+    visibility: true,
+  })
+  .extend({
+    cautions: z.array(cautionSchema).optional().describe("The forecast's, in any of its hours"),
+  });
 
 const cellSchema = z.object({
   start: instantSchema,
@@ -41,6 +51,7 @@ const cellSchema = z.object({
   hour: hourSchema,
   weather: cellWeatherSchema,
   block: blockWeatherSchema.optional().describe("A free cell's other values, over its 3 hours"),
+  observed: observationSchema.optional().describe("A station's warning for any of a block's hours"),
   withoutStation: z
     .object({ score: measureSchema, hour: hourSchema, block: blockWeatherSchema.optional() })
     .optional()
@@ -59,8 +70,10 @@ const nightSchema = judgementSchema.extend({
   date: nightDateSchema,
   weather: dayWeatherSchema,
   revisions: z
-    .array(judgementSchema.partial().extend({ from: instantSchema }))
-    .describe('What changes in the judgement as hours pass, so that a saved copy stays right'),
+    .array(judgementChangesSchema.extend({ from: instantSchema }))
+    .describe(
+      'What changes in the judgement as hours pass, so that a saved copy stays right. With Premium, for tonight only: later nights can be judged from their cells'
+    ),
   cells: z.array(cellSchema),
 });
 
@@ -78,6 +91,10 @@ export const forecastSchema = z.object({
   utcOffsets: utcOffsetsSchema,
   now: hourSchema,
   station: stationSchema.nullable(),
+  morningCells: z
+    .array(cellSchema)
+    .default([])
+    .describe('From the next hour to the noon at which `nights` begin, for a copy read offline'),
   nights: z.array(nightSchema),
 });
 

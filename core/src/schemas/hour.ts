@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { blindSpotSchema, cloudLevelSchema, observationSchema } from './judgement';
 import { instantSchema, measureSchema } from './primitives';
 
 export const CLOUD_MODELS = ['ECMWF', 'GFS', 'ICON'] as const;
@@ -51,13 +52,11 @@ const scoredHourSchema = weatherHourSchema.extend({
   score: measureSchema,
 });
 
-/** What a station cannot see of the site's sky. */
-const blindSpotSchema = z.enum(['high-cloud', 'mid-and-high-cloud', 'below-site']);
-
 const blendSchema = z.object({
   modelCloud: z.number(),
   modelScore: measureSchema,
   stationCloud: z.number(),
+  stationLevel: cloudLevelSchema.nullable().default(null),
   blindSpot: blindSpotSchema.nullable(),
   fog: z.boolean(),
   precipitation: z.boolean(),
@@ -66,6 +65,7 @@ const blendSchema = z.object({
 export const hourSchema = scoredHourSchema.extend({
   utcOffsetMinutes: z.int(),
   blend: blendSchema.optional().describe('Present when `cloudTotal` and `score` include a station'),
+  observed: observationSchema.optional(),
 });
 
 export type ModelCloud = z.infer<typeof modelCloudSchema>;
@@ -74,6 +74,5 @@ export type WeatherMeasure = keyof WeatherMeasures;
 export type WeatherHour = z.infer<typeof weatherHourSchema>;
 export type Darkness = z.infer<typeof darknessSchema>;
 export type ScoredHour = z.infer<typeof scoredHourSchema>;
-export type BlindSpot = z.infer<typeof blindSpotSchema>;
 export type Blend = z.infer<typeof blendSchema>;
 export type Hour = z.infer<typeof hourSchema>;

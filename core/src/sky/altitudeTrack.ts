@@ -1,7 +1,7 @@
 import { MINUTE_MS, type Span } from '../time';
+import { crossingBetween } from './crossing';
 
 const SAMPLE_STEP_MS = 10 * MINUTE_MS;
-const PRECISION_MS = 1000;
 
 /** A body's altitude through a span, sampled once and then asked about several heights. */
 export interface AltitudeTrack {
@@ -14,30 +14,18 @@ export function trackAltitude(altitudeAt: (time: number) => number, within: Span
   const timeOf = (step: number) => within.start + ((within.end - within.start) * step) / steps;
   const samples = Array.from({ length: steps + 1 }, (_, step) => altitudeAt(timeOf(step)));
 
-  function crossingBefore(step: number, passes: (altitude: number) => boolean, becomes: boolean) {
-    let early = timeOf(step - 1);
-    let late = timeOf(step);
-    while (late - early > PRECISION_MS) {
-      const middle = (early + late) / 2;
-      if (passes(altitudeAt(middle)) === becomes) {
-        late = middle;
-      } else {
-        early = middle;
-      }
-    }
-    return Math.round(late);
-  }
-
-  function spansWhere(passes: (altitude: number) => boolean): Span[] {
+  function spansWhere(degrees: number, passes: (altitude: number) => boolean): Span[] {
+    const crossingBefore = (step: number) =>
+      crossingBetween(time => altitudeAt(time) - degrees, timeOf(step - 1), timeOf(step));
     const spans: Span[] = [];
     let open: Span | null = null;
     samples.forEach((altitude, step) => {
       if (passes(altitude) && !open) {
-        const start = step === 0 ? within.start : crossingBefore(step, passes, true);
+        const start = step === 0 ? within.start : crossingBefore(step);
         open = { start, end: within.end };
         spans.push(open);
       } else if (!passes(altitude) && open) {
-        open.end = crossingBefore(step, passes, false);
+        open.end = crossingBefore(step);
         open = null;
       }
     });
@@ -45,8 +33,8 @@ export function trackAltitude(altitudeAt: (time: number) => number, within: Span
   }
 
   return {
-    spansAbove: degrees => spansWhere(altitude => altitude > degrees),
-    spansBelow: degrees => spansWhere(altitude => altitude <= degrees),
+    spansAbove: degrees => spansWhere(degrees, altitude => altitude > degrees),
+    spansBelow: degrees => spansWhere(degrees, altitude => altitude <= degrees),
   };
 }
 

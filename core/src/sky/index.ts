@@ -1,4 +1,5 @@
 export * from './darkSeason';
+export * from './hourStretches';
 export * from './moonPhase';
 export * from './nightSky';
 export { skyAt, type HourSky, type SkyPosition } from './positions';

@@ -1,14 +1,33 @@
-import type { Blend, BlendStatus, BlindSpot, ScoredHour, StationReport } from '../schemas';
-import { scoreOf } from '../scoring';
+import type {
+  Blend,
+  BlendStatus,
+  BlindSpot,
+  Caution,
+  CloudLevel,
+  IsoSpan,
+  Observation,
+  ScoredHour,
+  StationReport,
+} from '../schemas';
+import { maxBy, scoreOf } from '../scoring';
 import { floorToHour, HOUR_MS, MINUTE_MS, toMs } from '../time';
+import { isFalling, isFog } from './presentWeather';
 
 export const BLEND_RADIUS_KM = 30;
 export const BLEND_MAX_AGE_MS = 90 * MINUTE_MS;
 
 const UNSEEN_CLOUD_THAT_MATTERS = 20;
-const DECK_DEPTH_M = 500;
+export const FAR_BELOW_M = 500;
+// Where the levels meet, in metres above the ground.
+const LOW_CLOUD_BELOW = 2000;
+const HIGH_CLOUD_FROM = 6000;
 
-export type BlendedHour = ScoredHour & { blend?: Blend };
+export type BlendedHour = ScoredHour & {
+  blend?: Blend;
+  observed?: Observation;
+  /** Only on a phone: the 3-hour block whose weather stands in for this hour's own. */
+  average?: IsoSpan & { cautions: Caution[] };
+};
 
 export function blendStatusOf(
   report: Pick<StationReport, 'observedAt' | 'cloudCover'>,
@@ -22,6 +41,12 @@ export function blendStatusOf(
     return 'too-old';
   }
   return report.cloudCover === null ? 'no-cloud' : 'blended';
+}
+
+/** Whether a report counts as evidence, with or without a sky group. */
+export function isFreshAndNear(report: StationReport, distanceKm: number, now: number): boolean {
+  const status = blendStatusOf(report, distanceKm, now);
+  return status === 'blended' || status === 'no-cloud';
 }
 
 /** The first instant without the blend: the report ages out, or the hour passes. */
@@ -47,15 +72,25 @@ export function blindSpotOf(
   const liesUnderSite = layers.some(({ cover, base }) => {
     // A hidden sky (VV) starts at the ground even when its depth is not reported.
     const height = base ?? (cover === 'VV' ? 0 : Infinity);
-    return cover !== 'FEW' && cover !== 'SCT' && siteElevation - elevation - height > DECK_DEPTH_M;
+    return cover !== 'FEW' && cover !== 'SCT' && siteElevation - elevation - height > FAR_BELOW_M;
   });
   return liesUnderSite ? 'below-site' : null;
 }
 
-// VC is "in the vicinity", and MI, BC and PR are fog that leaves the sky open.
-const isFog = (group: string) => /^[+-]?(FZ)?FG$/.test(group);
-const isFalling = (group: string) =>
-  !/^[+-]?(VC|RE|DR|BL)/.test(group) && /DZ|RA|SN|SG|PL|GR|GS|UP/.test(group);
+const COVER_RANK = { FEW: 1, SCT: 2, BKN: 3, OVC: 4, VV: 4 };
+
+/** The level of the layer that sets the station's cloud figure. */
+function levelOf({ layers }: StationReport): CloudLevel | null {
+  const main = maxBy(layers, layer => COVER_RANK[layer.cover]);
+  const base = main?.cover === 'VV' ? 0 : (main?.base ?? null);
+  if (base === null) {
+    return null;
+  }
+  if (base < LOW_CLOUD_BELOW) {
+    return 'low';
+  }
+  return base < HIGH_CLOUD_FROM ? 'mid' : 'high';
+}
 
 /** The spec's 50/50 blend. With either side's cloud missing, the hour is left as it is. */
 export function blendHour(
@@ -75,6 +110,7 @@ export function blendHour(
       modelCloud: hour.cloudTotal,
       modelScore: hour.score,
       stationCloud: report.cloudCover,
+      stationLevel: levelOf(report),
       blindSpot: blindSpotOf(report, hour, siteElevation),
       fog: report.weather.some(isFog),
       precipitation: report.weather.some(isFalling),

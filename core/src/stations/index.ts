@@ -1,3 +1,4 @@
 export * from './blend';
 export * from './history';
+export * from './observation';
 export * from './wording';

@@ -82,9 +82,12 @@ function describeGroup(group: string): string {
     .join(' ');
 }
 
+export const describeWeatherGroups = (groups: readonly string[]): string[] =>
+  groups.map(describeGroup).filter(Boolean);
+
 /** "-SHRA" and "BR" become "Light rain showers, mist". Empty when nothing is reported. */
 export const describePresentWeather = ({ weather }: Pick<StationReport, 'weather'>): string =>
-  capitalised(weather.map(describeGroup).filter(Boolean).join(', '));
+  capitalised(describeWeatherGroups(weather).join(', '));
 
 const LEVEL_WITHIN_M = 25;
 

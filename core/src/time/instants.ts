@@ -13,6 +13,10 @@ export interface Span {
 export const toIso = (time: number): string => new Date(time).toISOString();
 export const toMs = (iso: string): number => Date.parse(iso);
 export const toSpan = (span: IsoSpan): Span => ({ start: toMs(span.start), end: toMs(span.end) });
+export const toIsoSpan = (span: Span): IsoSpan => ({
+  start: toIso(span.start),
+  end: toIso(span.end),
+});
 
 export const floorToHour = (time: number): number => Math.floor(time / HOUR_MS) * HOUR_MS;
 export const ceilToHour = (time: number): number => Math.ceil(time / HOUR_MS) * HOUR_MS;

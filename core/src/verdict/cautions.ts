@@ -1,26 +1,85 @@
-import { agreementOf, transparencyOf } from '../estimates';
-import type { Caution } from '../schemas';
+import { agreementOf, codedConditionOf, FOG_VISIBILITY_M, transparencyOf } from '../estimates';
+import { cautionSchema, type Caution } from '../schemas';
+import { GALE_WIND } from '../scoring';
 import type { BlendedHour } from '../stations';
 
 export const RAIN_CAUTION_PERCENT = 30;
 export const GUST_CAUTION = 12;
-const FOG_VISIBILITY_M = 1000;
+const RAIN_CAUTION_MM = 1;
+const RAIN_LIKELY_PERCENT = 70;
+const BLINDING_VISIBILITY_M = 300;
 
 /** In order of how surely each spoils a night. */
-export const CAUTIONS: readonly Caution[] = ['rain', 'fog', 'gusts', 'haze', 'models'];
+export const CAUTIONS: readonly Caution[] = cautionSchema.options;
 
-/** What the score cannot see. */
+/** Each caution that any of the lists holds, once and in order. */
+export const mergeCautions = (lists: readonly (readonly Caution[] | undefined)[]): Caution[] =>
+  CAUTIONS.filter(kind => lists.some(list => list?.includes(kind)));
+
+export function forecastCautionsOf(hour: BlendedHour, elevation: number | null): Caution[] {
+  const coded = codedConditionOf(hour.weatherCode);
+  const isFalling = coded !== null && coded !== 'fog';
+  const isThick = (hour.visibility ?? Infinity) < FOG_VISIBILITY_M;
+  const cautions: Caution[] = [];
+  if (coded === 'thunder') {
+    cautions.push('thunder');
+  }
+  if (
+    isFalling ||
+    (hour.precipProb ?? 0) >= RAIN_CAUTION_PERCENT ||
+    (hour.precipitation ?? 0) >= RAIN_CAUTION_MM
+  ) {
+    cautions.push('rain');
+  }
+  if (isThick || coded === 'fog') {
+    // Thick snow or rain is not fog.
+    cautions.push(isFalling ? 'visibility' : 'fog');
+  }
+  if ((hour.windGust ?? 0) > GUST_CAUTION) {
+    cautions.push('gusts');
+  }
+  if (transparencyOf(hour, elevation)?.rating === 'poor') {
+    cautions.push('haze');
+  }
+  if (agreementOf(hour)?.level === 'disagree') {
+    cautions.push('models');
+  }
+  return cautions;
+}
+
+/** What the score cannot see, from the forecast and from a station nearby. */
 export function cautionsOf(hour: BlendedHour, elevation: number | null): Caution[] {
-  // Weather in a valley under the site says nothing about the site.
-  const observed = hour.blend?.blindSpot === 'below-site' ? undefined : hour.blend;
-  const applies: Record<Caution, boolean | undefined> = {
-    rain: (hour.precipProb ?? 0) >= RAIN_CAUTION_PERCENT || observed?.precipitation,
-    fog: (hour.visibility ?? Infinity) < FOG_VISIBILITY_M || observed?.fog,
-    gusts: (hour.windGust ?? 0) > GUST_CAUTION,
-    haze: transparencyOf(hour, elevation)?.rating === 'poor',
-    models: agreementOf(hour)?.level === 'disagree',
-  };
-  return CAUTIONS.filter(caution => applies[caution]);
+  const forecast = forecastCautionsOf(hour, elevation);
+  return hour.observed || hour.average
+    ? mergeCautions([forecast, hour.observed?.cautions, hour.average?.cautions])
+    : forecast;
+}
+
+export type RulingWeather = Caution | 'wind';
+
+/** The forecast weather in which nobody should go out, whatever the score. */
+export function forecastRulesOut(hour: BlendedHour): RulingWeather | null {
+  const coded = codedConditionOf(hour.weatherCode);
+  if (coded === 'thunder') {
+    return 'thunder';
+  }
+  if ((hour.precipProb ?? 0) >= RAIN_LIKELY_PERCENT) {
+    return 'rain';
+  }
+  if ((hour.visibility ?? Infinity) < BLINDING_VISIBILITY_M) {
+    return coded === null || coded === 'fog' ? 'fog' : 'visibility';
+  }
+  return (hour.windSpeed ?? 0) > GALE_WIND ? 'wind' : null;
+}
+
+/** The same, as a station nearby reports it. */
+export function stationRulesOut({ observed }: BlendedHour): RulingWeather | null {
+  if (!observed) {
+    return null;
+  }
+  const isBlinding = (observed.visibility ?? Infinity) < BLINDING_VISIBILITY_M;
+  const [worst = null] = mergeCautions([observed.cautions]);
+  return isBlinding || worst === 'thunder' ? worst : null;
 }
 
 const NOTABLE_GUST = 8;

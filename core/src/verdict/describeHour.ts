@@ -1,27 +1,73 @@
-import type { Judgement } from '../schemas';
+import type { Hour, Judgement } from '../schemas';
+import type { NightSky } from '../sky';
+import { HOUR_MS, MINUTE_MS, toIso, toMs } from '../time';
+import { misleadingBlindSpot } from './causes';
 import { countsForGo, countsForMaybe, type JudgedHour } from './judgedHour';
-import { reasonForMaybe, reasonForNo, reasonToGo } from './reason';
-import { describeReason } from './wording';
+import { flawOfFairHours, flawOfGoodHours, reasonForNo } from './reason';
+import { judgeAboveCloud } from './summit';
+import { describeReason, describeReported, type TimeOf } from './wording';
 
 function decide(hour: JudgedHour): Pick<Judgement, 'verdict' | 'reason'> {
   if (countsForGo(hour)) {
-    return { verdict: 'go', reason: reasonToGo([hour], [hour]) };
+    return { verdict: 'go', reason: flawOfGoodHours([hour]) };
+  }
+  if (countsForGo(judgeAboveCloud(hour))) {
+    return { verdict: 'maybe', reason: { cause: 'above-cloud' } };
   }
   return countsForMaybe(hour)
-    ? { verdict: 'maybe', reason: reasonForMaybe([hour]) }
+    ? { verdict: 'maybe', reason: flawOfFairHours([hour]) }
     : { verdict: 'no', reason: reasonForNo([hour]) };
 }
 
-/** One sentence on a single hour, by the same rules as a night's reason. */
+/** A sentence or two on a single hour, by the same rules as a night's reason. */
 export function describeHour(hour: JudgedHour): string {
-  switch (hour.darkness) {
-    case 'day':
-      return 'The sun is up.';
-    case 'civil':
-      return 'The sky is too bright for stars.';
-    default:
-      return hour.score === null
-        ? 'No cloud forecast for this hour.'
-        : describeReason(decide(hour));
+  if (hour.darkness === 'day') {
+    return 'The sun is up.';
   }
+  if (hour.darkness === 'civil') {
+    return 'The sky is too bright for stars.';
+  }
+  const { observed } = hour.shown;
+  if (observed) {
+    return `The station at ${observed.stationName} reports ${describeReported(observed)}.`;
+  }
+  if (hour.score === null) {
+    return 'No cloud forecast for this hour.';
+  }
+  const { verdict, reason } = decide(hour);
+  const blindSpot = reason.cause === 'above-cloud' ? undefined : misleadingBlindSpot([hour]);
+  return describeReason({ verdict, reason: { ...reason, blindSpot } });
+}
+
+/** An hour is scored as it starts. This says what the sun and the Moon change before it ends. */
+export function describeSkyChanges(
+  hour: Pick<Hour, 'time' | 'darkness'>,
+  { stages, span, sunset, sunrise, moonUp }: NightSky,
+  timeOf: TimeOf
+): string | null {
+  const isNight = (time: number) =>
+    !!stages.nautical && time > stages.nautical.start && time < stages.nautical.end;
+  const events: [number | null | undefined, string][] = [
+    [sunset, 'The sun sets at'],
+    [stages.nautical?.start, 'Bright stars are out from'],
+    [stages.night?.start, 'It is fully dark from'],
+    [stages.night?.end, 'Full darkness ends at'],
+    [stages.nautical?.end, 'The stars fade at'],
+    [sunrise, 'The sun rises at'],
+  ];
+  for (const { start, end } of moonUp) {
+    events.push([isNight(start) ? start : null, 'The Moon rises at']);
+    events.push([isNight(end) ? end : null, 'The Moon sets at']);
+  }
+  const start = toMs(hour.time);
+  const sentences = events
+    .flatMap(([time, words]) =>
+      time && time > span.start && time < span.end
+        ? { minute: Math.round(time / MINUTE_MS) * MINUTE_MS, words }
+        : []
+    )
+    .filter(({ minute }) => minute >= start && minute < start + HOUR_MS)
+    .sort((a, b) => a.minute - b.minute)
+    .map(({ minute, words }) => `${words} ${timeOf(toIso(minute))}.`);
+  return sentences.join(' ') || null;
 }

@@ -1,83 +1,166 @@
 import { dewOnset, feelsLike } from '../estimates';
-import type { Judgement } from '../schemas';
-import { bestOf, isDark, maxBy } from '../scoring';
-import { runsOf, spanOfRun } from '../time';
-import { CAUTIONS } from './cautions';
-import { countsForGo, countsForMaybe, type JudgedHour } from './judgedHour';
+import type { Judgement, Reason } from '../schemas';
+import { bestOf, maxBy } from '../scoring';
+import { ceilToHour, floorToHour, HOUR_MS, toIso, toIsoSpan, toMs } from '../time';
+import { misleadingBlindSpot, type Surroundings } from './causes';
+import { mergeCautions } from './cautions';
+import {
+  countsForGo,
+  countsForMaybe,
+  isClearHour,
+  isFullyDark,
+  isMoonUp,
+  type JudgedHour,
+} from './judgedHour';
+import { closestRun, spanOf, unbrokenRuns, type NightHours, type Run } from './nightHours';
 import { reasonForMaybe, reasonForNo, reasonToGo } from './reason';
 
 const MIN_GO_HOURS = 2;
 const MAYBE_WINDOW_REACH = 20;
-export const PRIME_MAX_CLOUD = 20;
 
-type Run = [JudgedHour, ...JudgedHour[]];
-type Decision = Pick<Judgement, 'verdict' | 'reason'> & { window?: Run };
+type Test = (hour: JudgedHour) => boolean;
+
+interface Decision extends Pick<Judgement, 'verdict' | 'reason'> {
+  /** The window's whole hours, and the parts that give it its exact ends. */
+  window?: { hours: Run; parts: Run };
+}
 
 const totalScore = (run: Run) => run.reduce((sum, hour) => sum + (hour.score ?? 0), 0);
 
-/** The hours around the best one that come close to it. */
-function maybeWindow(ahead: readonly JudgedHour[]): Run | undefined {
-  const best = bestOf(ahead.filter(countsForMaybe));
-  const floor = (best?.score ?? 0) - MAYBE_WINDOW_REACH;
-  const runs = runsOf(ahead, hour => countsForMaybe(hour) && (hour.score ?? 0) >= floor);
-  return runs.find(run => run.some(hour => hour === best));
+function hoursAhead({ hours, parts, aboveCloud }: NightHours, hourStart: number): NightHours {
+  return {
+    hours: hours.filter(hour => hour.start >= hourStart),
+    parts: parts.filter(part => part.start >= hourStart),
+    aboveCloud: aboveCloud && hoursAhead(aboveCloud, hourStart),
+  };
 }
 
-function decide(night: readonly JudgedHour[], ahead: readonly JudgedHour[]): Decision {
-  const dark = ahead.filter(isDark);
-  if (dark.length === 0) {
-    return { verdict: 'no', reason: { cause: night.some(isDark) ? 'over' : 'daylight' } };
+function windowOf(hours: Run, { parts }: NightHours, passes: Test) {
+  // A Moon that skims the horizon can be up by the almanac and down for the score, hours on end.
+  const exact =
+    closestRun(unbrokenRuns(parts, passes), spanOf(hours)) ??
+    unbrokenRuns(parts, part => hours.some(hour => hour.time === part.time))[0];
+  return { hours, parts: exact ?? hours };
+}
+
+function surroundingsOf(inside: Run, { parts }: NightHours): Surroundings {
+  const { start, end } = spanOf(inside);
+  const dark = closestRun(
+    unbrokenRuns(parts, () => true),
+    { start, end }
+  );
+  return {
+    inside,
+    before: dark?.filter(part => part.end <= start).reverse() ?? [],
+    after: dark?.filter(part => part.start >= end) ?? [],
+  };
+}
+
+function goWindow(ahead: NightHours) {
+  const runs = unbrokenRuns(ahead.hours, countsForGo).filter(run => run.length >= MIN_GO_HOURS);
+  const best = maxBy(runs, totalScore);
+  return best && windowOf(best, ahead, countsForGo);
+}
+
+/** The hours around the best one that come close to it. */
+function decideMaybe(ahead: NightHours, isNeverFullyDark: boolean): Decision | undefined {
+  const best = bestOf(ahead.hours.filter(countsForMaybe));
+  const minScore = (best?.score ?? 0) - MAYBE_WINDOW_REACH;
+  const comesClose: Test = hour => countsForMaybe(hour) && (hour.score ?? 0) >= minScore;
+  const run = unbrokenRuns(ahead.hours, comesClose).find(one => one.some(hour => hour === best));
+  if (!run) {
+    return undefined;
   }
-  if (dark.every(hour => hour.score === null)) {
+  const window = windowOf(run, ahead, comesClose);
+  const around = surroundingsOf(window.parts, ahead);
+  const reason = reasonForMaybe(around, ahead.hours, minScore, isNeverFullyDark);
+  return { verdict: 'maybe', window, reason };
+}
+
+function decide(night: NightHours, ahead: NightHours): Decision {
+  if (ahead.hours.length === 0) {
+    return { verdict: 'no', reason: { cause: night.hours.length > 0 ? 'over' : 'daylight' } };
+  }
+  if (ahead.hours.every(hour => hour.score === null)) {
     return { verdict: null, reason: { cause: 'no-data' } };
   }
-  const goRuns = runsOf(ahead, countsForGo).filter(run => run.length >= MIN_GO_HOURS);
-  const go = maxBy(goRuns, totalScore);
+  const isNeverFullyDark = !night.parts.some(isFullyDark);
+  const go = goWindow(ahead);
   if (go) {
-    return { verdict: 'go', window: go, reason: reasonToGo(go, ahead) };
+    const reason = reasonToGo(surroundingsOf(go.parts, ahead), isNeverFullyDark);
+    return { verdict: 'go', window: go, reason };
   }
-  const maybe = maybeWindow(ahead);
-  return maybe
-    ? { verdict: 'maybe', window: maybe, reason: reasonForMaybe(maybe) }
-    : { verdict: 'no', reason: reasonForNo(dark) };
+  const aboveCloud = ahead.aboveCloud && goWindow(ahead.aboveCloud);
+  if (aboveCloud) {
+    return { verdict: 'maybe', window: aboveCloud, reason: { cause: 'above-cloud' } };
+  }
+  return (
+    decideMaybe(ahead, isNeverFullyDark) ?? { verdict: 'no', reason: reasonForNo(ahead.hours) }
+  );
+}
+
+function fullReason({ reason, window }: Decision, hours: readonly JudgedHour[]): Reason {
+  const full = { ...reason };
+  if (window && reason.cause === 'moon' && reason.timing) {
+    const { start, end } = spanOf(window.parts);
+    full.at = toIso(reason.timing === 'before' ? start : end);
+  }
+  const blindSpot = reason.cause !== 'above-cloud' && misleadingBlindSpot(hours);
+  return blindSpot ? { ...full, blindSpot } : full;
 }
 
 function coldestOf(hours: readonly JudgedHour[]): Judgement['coldest'] {
-  const felt = hours.flatMap(hour => {
-    const temperature = feelsLike(hour.shown);
-    return temperature === null ? [] : [{ feelsLike: temperature, at: hour.time }];
-  });
-  return maxBy(felt, hour => -hour.feelsLike) ?? null;
+  const coldest = maxBy(hours, hour => -(feelsLike(hour.shown) ?? Infinity));
+  const felt = coldest ? feelsLike(coldest.shown) : null;
+  return coldest && felt !== null ? { feelsLike: felt, at: coldest.time } : null;
 }
 
-const isPrime = ({ trusted, ruledOutBy }: JudgedHour) =>
-  trusted.darkness === 'night' &&
-  trusted.moonAlt <= 0 &&
-  trusted.cloudTotal !== null &&
-  trusted.cloudTotal <= PRIME_MAX_CLOUD &&
-  !ruledOutBy;
+/** To a tenth of an hour. */
+function hoursOf(parts: readonly JudgedHour[]): number {
+  const length = parts.reduce((sum, part) => sum + part.end - part.start, 0);
+  return Math.round((length / HOUR_MS) * 10) / 10;
+}
 
-/** Judges one night's consecutive hours, counting only those not yet over. */
-export function judgeNight(night: readonly JudgedHour[], now: number): Judgement {
-  const ahead = night.filter(hour => hour.endsAt > now);
-  const dark = ahead.filter(isDark);
-  const { verdict, reason, window } = decide(night, ahead);
-  const outing = window ?? dark;
-  const best = bestOf(dark.map(hour => hour.shown));
+const isDarkAndMoonless: Test = part => isFullyDark(part) && !isMoonUp(part);
+
+/** Judges a night from the hours that are not yet over. */
+export function judgeNight(night: NightHours, now: number): Judgement {
+  const ahead = hoursAhead(night, floorToHour(now));
+  const decision = decide(night, ahead);
+  const { verdict, window } = decision;
+  if (window && spanOf(window.parts).end <= now) {
+    // Dawn or moonrise has ended the window part-way through this hour, so the hour is over.
+    return judgeNight(night, ceilToHour(now));
+  }
+
+  const { hours, parts } = ahead;
+  const best = bestOf(hours.map(hour => hour.shown));
+  const good = verdict === 'no' ? [] : parts.filter(countsForGo);
+  const dew = dewOnset(hours.map(hour => hour.shown));
+  const spansWhere = (passes: Test) =>
+    unbrokenRuns(hours.length > 0 ? parts : [], passes)
+      .map(spanOf)
+      .filter(span => span.end > now)
+      .map(toIsoSpan);
   return {
     verdict,
     bestScore: best ? best.score : 0,
     bestHour: best?.score ? best.time : null,
-    window: window ? spanOfRun(window) : null,
-    reason,
-    // A Go window has no cautions of its own, but rain later that night still threatens gear.
-    cautions: CAUTIONS.filter(kind =>
-      (kind === 'rain' ? dark : outing).some(hour => hour.cautions.includes(kind))
-    ),
-    hasGaps: verdict !== null && dark.some(hour => hour.score === null),
-    coldest: coldestOf(outing),
-    windowDew: dewOnset(outing.map(hour => hour.shown)),
-    nightDew: dewOnset(dark.map(hour => hour.shown)),
-    prime: runsOf(ahead, isPrime).map(spanOfRun),
+    window: window ? toIsoSpan(spanOf(window.parts)) : null,
+    reason: fullReason(decision, hours),
+    goodHours: verdict && hoursOf(good),
+    darkHours: verdict && hoursOf(good.filter(isDarkAndMoonless)),
+    cautions: mergeCautions([
+      ...(window?.parts ?? hours).map(hour => hour.cautions),
+      // These matter outside the window too: they threaten gear, or are happening now.
+      ...hours.map(hour => hour.cautions.filter(kind => kind === 'thunder' || kind === 'rain')),
+      ...hours.map(hour => hour.shown.observed?.cautions),
+    ]),
+    hasGaps: verdict !== null && hours.some(hour => hour.score === null),
+    coldest: coldestOf(window?.hours ?? hours),
+    windowDew: dew && (!window || toMs(dew.from) < spanOf(window.parts).end) ? dew : null,
+    nightDew: dew,
+    clear: spansWhere(isClearHour),
+    prime: spansWhere(part => isClearHour(part) && isDarkAndMoonless(part)),
   };
 }

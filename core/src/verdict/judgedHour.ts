@@ -1,48 +1,100 @@
-import type { Caution } from '../schemas';
-import { FAIR_SCORE, GALE_WIND, GOOD_SCORE, isDark, scoreOf } from '../scoring';
+import { CLEAR_MAX_CLOUD } from '../estimates';
+import type { Caution, ScoreFactor } from '../schemas';
+import { FAIR_SCORE, GOOD_SCORE, isDark, scoreOf, scoreSteps } from '../scoring';
 import { withoutBlend, type BlendedHour } from '../stations';
-import { HOUR_MS, toMs } from '../time';
-import { cautionsOf } from './cautions';
+import { HOUR_MS, toMs, type Span } from '../time';
+import { cautionsOf, forecastRulesOut, stationRulesOut, type RulingWeather } from './cautions';
 
-const RAIN_LIKELY_PERCENT = 70;
+type Costs = Record<ScoreFactor, number>;
 
-/** A dark hour with everything that the verdict asks of it, worked out once. */
-export interface JudgedHour {
+/** An hour, or part of one, with everything that the verdict asks of it worked out once. */
+export interface JudgedHour extends Span {
   time: string;
-  endsAt: number;
   shown: BlendedHour;
   /** The same hour, on the models alone where the station could not see the site's sky. */
   trusted: BlendedHour;
   score: number | null;
+  /** The points that each factor takes from `score`. */
+  costs: Costs;
   darkness: BlendedHour['darkness'];
   cautions: Caution[];
-  ruledOutBy: 'wind' | 'rain' | null;
+  ruledOutBy: RulingWeather | null;
   isGoodButForMoon: boolean;
-  isPromising: boolean;
+  elevation: number | null;
+}
+
+function costsOf(hour: BlendedHour): Costs {
+  const costs = { cloud: 0, moon: 0, wind: 0, dew: 0, twilight: 0 };
+  for (const { factor, cost } of isDark(hour) ? scoreSteps(hour) : []) {
+    if (factor !== 'daylight') {
+      costs[factor] = cost;
+    }
+  }
+  return costs;
+}
+
+function judge(
+  shown: BlendedHour,
+  trusted: BlendedHour,
+  elevation: number | null,
+  { start, end }: Span
+): JudgedHour {
+  const { score, darkness } = trusted;
+  const costs = costsOf(trusted);
+  const { cloudTotal, windSpeed, temp, dewPoint } = trusted;
+  const moonless = { cloudTotal, windSpeed, temp, dewPoint, darkness, moonAlt: 0, moonIllum: 0 };
+  return {
+    time: shown.time,
+    start,
+    end,
+    shown,
+    trusted,
+    score,
+    costs,
+    darkness,
+    cautions: isDark(trusted) ? cautionsOf(trusted, elevation) : [],
+    ruledOutBy: forecastRulesOut(trusted) ?? stationRulesOut(trusted),
+    isGoodButForMoon:
+      costs.moon > 0 && (score ?? 0) < GOOD_SCORE && (scoreOf(moonless) ?? 0) >= GOOD_SCORE,
+    elevation,
+  };
 }
 
 export function judgeHour(shown: BlendedHour, elevation: number | null): JudgedHour {
   const trusted = shown.blend?.blindSpot ? withoutBlend(shown) : shown;
-  const { score } = trusted;
-  const isGale = (shown.windSpeed ?? 0) > GALE_WIND;
-  const isWet = (shown.precipProb ?? 0) >= RAIN_LIKELY_PERCENT;
-  const isGoodButForMoon =
-    (score ?? 0) < GOOD_SCORE && (scoreOf({ ...trusted, moonIllum: 0 }) ?? 0) >= GOOD_SCORE;
-  return {
-    time: shown.time,
-    endsAt: toMs(shown.time) + HOUR_MS,
-    shown,
-    trusted,
-    score,
-    darkness: shown.darkness,
-    cautions: isDark(shown) ? cautionsOf(shown, elevation) : [],
-    ruledOutBy: isWet ? 'rain' : isGale ? 'wind' : null,
-    isGoodButForMoon,
-    isPromising: (score ?? 0) >= FAIR_SCORE || isGoodButForMoon,
-  };
+  const start = toMs(shown.time);
+  return judge(shown, trusted, elevation, { start, end: start + HOUR_MS });
 }
 
-export const countsForMaybe = (hour: JudgedHour): boolean => hour.isPromising && !hour.ruledOutBy;
+/** The hour as it would be judged if some of its values were different. */
+export function judgeWith(
+  hour: JudgedHour,
+  changes: Partial<BlendedHour>,
+  span: Span = hour
+): JudgedHour {
+  const trusted = { ...hour.trusted, ...changes };
+  trusted.score = scoreOf(trusted);
+  return judge(hour.shown, trusted, hour.elevation, span);
+}
+
+export const scoresWell = (hour: JudgedHour): boolean => (hour.score ?? 0) >= GOOD_SCORE;
+
+export const isPromising = (hour: JudgedHour): boolean =>
+  (hour.score ?? 0) >= FAIR_SCORE || hour.isGoodButForMoon;
+
+export const countsForMaybe = (hour: JudgedHour): boolean => isPromising(hour) && !hour.ruledOutBy;
 
 export const countsForGo = (hour: JudgedHour): boolean =>
-  (hour.score ?? 0) >= GOOD_SCORE && !hour.ruledOutBy && hour.cautions.length === 0;
+  scoresWell(hour) && !hour.ruledOutBy && hour.cautions.length === 0;
+
+const LEAVES_SKY_OPEN: readonly Caution[] = ['gusts', 'haze', 'models'];
+
+/** Dark, with little cloud and no weather that hides the stars. The Moon may be up. */
+export const isClearHour = (hour: JudgedHour): boolean =>
+  isDark(hour) &&
+  (hour.trusted.cloudTotal ?? Infinity) <= CLEAR_MAX_CLOUD &&
+  !hour.ruledOutBy &&
+  hour.cautions.every(caution => LEAVES_SKY_OPEN.includes(caution));
+
+export const isMoonUp = (hour: JudgedHour): boolean => hour.trusted.moonAlt > 0;
+export const isFullyDark = (hour: JudgedHour): boolean => hour.darkness === 'night';

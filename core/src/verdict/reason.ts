@@ -1,68 +1,134 @@
-import type { CloudLevel, Reason, ScoreFactor } from '../schemas';
-import { GOOD_SCORE, maxBy, meanOf, SCORE_FACTORS, scoreSteps } from '../scoring';
-import { CAUTIONS } from './cautions';
-import type { JudgedHour } from './judgedHour';
+import { CLEAR_MAX_CLOUD } from '../estimates';
+import type { Reason, ScoreFactor } from '../schemas';
+import { maxBy } from '../scoring';
+import { HOUR_MS } from '../time';
+import {
+  cloudOf,
+  edgeCause,
+  factorCause,
+  factorsByCost,
+  meanOver,
+  stationCause,
+  type Surroundings,
+} from './causes';
+import { forecastRulesOut, mergeCautions } from './cautions';
+import { isFullyDark, isPromising, scoresWell, type JudgedHour } from './judgedHour';
+import { spanOf } from './nightHours';
+
+type Hours = readonly JudgedHour[];
 
 const COST_WORTH_NAMING = 10;
+const SHORT_WINDOW_MS = 2 * HOUR_MS;
+// From here on, cloud alone makes an hour poor.
+const HIDING_CLOUD = 47;
+// The most cloud under which an hour can still score 70.
+const GOOD_MAX_CLOUD = CLEAR_MAX_CLOUD + 1;
 
-function mainCloudLevel(hours: readonly JudgedHour[]): CloudLevel | undefined {
-  const levels: [CloudLevel, number][] = [
-    ['low', meanOf(hours.map(hour => hour.trusted.cloudLow)) ?? 0],
-    ['mid', meanOf(hours.map(hour => hour.trusted.cloudMid)) ?? 0],
-    ['high', meanOf(hours.map(hour => hour.trusted.cloudHigh)) ?? 0],
-  ];
-  const thickest = maxBy(levels, ([, cover]) => cover);
-  return thickest && thickest[1] > 0 ? thickest[0] : undefined;
+const hasLittleCloud = (hour: JudgedHour) => hour.score !== null && cloudOf(hour) <= GOOD_MAX_CLOUD;
+
+/** Twilight is said of the whole night only when the whole night has it. */
+function causeOf(factor: ScoreFactor, hours: Hours, isNeverFullyDark: boolean): Reason {
+  return factor === 'twilight' && !isNeverFullyDark
+    ? { cause: 'not-fully-dark' }
+    : factorCause(factor, hours);
 }
 
-function costliestFactor(hours: readonly JudgedHour[]): Reason {
-  const steps = hours.flatMap(hour => scoreSteps(hour.trusted));
-  const meanCost = (factor: ScoreFactor) =>
-    meanOf(steps.filter(step => step.factor === factor).map(step => step.cost)) ?? 0;
-  const factor = maxBy(SCORE_FACTORS, meanCost);
-  if (!factor || meanCost(factor) < COST_WORTH_NAMING) {
-    return { cause: 'nothing' };
+/** The one thing, if any, that keeps good hours from being simply clear and dark. */
+export function flawOfGoodHours(hours: Hours, isNeverFullyDark = false): Reason {
+  const [costliest] = factorsByCost(hours);
+  if (costliest && costliest.cost >= COST_WORTH_NAMING) {
+    return causeOf(costliest.factor, hours, isNeverFullyDark);
   }
-  const cloudLevel = factor === 'cloud' ? mainCloudLevel(hours) : undefined;
-  return cloudLevel ? { cause: factor, cloudLevel } : { cause: factor };
+  if (hours.some(hour => hour.costs.moon >= COST_WORTH_NAMING)) {
+    return { cause: 'moon' };
+  }
+  return hours.some(isFullyDark)
+    ? { cause: 'nothing' }
+    : causeOf('twilight', hours, isNeverFullyDark);
 }
 
-/** What opens or closes a Go window, when that is the Moon or cloud; else its greatest cost. */
-export function reasonToGo(window: readonly JudgedHour[], ahead: readonly JudgedHour[]): Reason {
-  const firstIndex = ahead.findIndex(hour => hour === window[0]);
-  const edges = [
-    { timing: 'before', outside: ahead[firstIndex - 1], inside: window[0] },
-    { timing: 'after', outside: ahead[firstIndex + window.length], inside: window.at(-1) },
-  ] as const;
-  for (const { timing, outside, inside } of edges) {
-    if (outside && inside && outside.score !== null && outside.score < GOOD_SCORE) {
-      const reason = costliestFactor([outside]);
-      if (reason.cause === 'cloud' || (reason.cause === 'moon' && inside.shown.moonAlt <= 0)) {
-        return { ...reason, timing };
-      }
-    }
+export function reasonToGo(window: Surroundings, isNeverFullyDark: boolean): Reason {
+  const reported = stationCause(window.before);
+  if (reported) {
+    return { ...reported, timing: 'before' };
   }
-  return costliestFactor(window);
+  return edgeCause(window) ?? flawOfGoodHours(window.inside, isNeverFullyDark);
 }
 
-export function reasonForMaybe(window: readonly JudgedHour[]): Reason {
-  const good = window.filter(hour => (hour.score ?? 0) >= GOOD_SCORE);
-  const caution = CAUTIONS.find(kind => good.some(hour => hour.cautions.includes(kind)));
-  if (caution) {
-    return { cause: caution };
+/** A station's warning, or a caution on hours that would otherwise be good. */
+function warningOf(hours: Hours): Reason | undefined {
+  const [caution] = mergeCautions(hours.filter(scoresWell).map(hour => hour.cautions));
+  return stationCause(hours) ?? (caution && { cause: caution });
+}
+
+/** What keeps fair hours from being good. */
+export function flawOfFairHours(hours: Hours, isNeverFullyDark = false): Reason {
+  const warning = warningOf(hours);
+  if (warning) {
+    return warning;
   }
-  if (good.length * 2 >= window.length) {
+  const [costliest] = factorsByCost(hours);
+  if (!costliest) {
+    return { cause: 'short-window' };
+  }
+  const suitsPlanets =
+    costliest.factor === 'moon' &&
+    meanOver(hours, cloudOf) <= GOOD_MAX_CLOUD &&
+    hours.some(hour => hour.isGoodButForMoon);
+  return suitsPlanets ? { cause: 'moon-only' } : causeOf(costliest.factor, hours, isNeverFullyDark);
+}
+
+/** Why a clear, good window is too short for a Go. `ahead` is the night's whole hours. */
+function whySoShort(window: Surroundings, ahead: Hours, minScore: number): Reason {
+  if (window.before.length === 0 && window.after.length === 0) {
+    return { cause: 'short-night' };
+  }
+  const edge = edgeCause(window, minScore);
+  const isOnlyClearHour = ahead.filter(hasLittleCloud).length === 1;
+  if (edge?.cause === 'cloud' && isOnlyClearHour) {
     return { cause: 'brief' };
   }
-  const reason = costliestFactor(window);
-  const suitsPlanets = reason.cause === 'moon' && window.some(hour => hour.isGoodButForMoon);
-  return suitsPlanets ? { cause: 'moon-only' } : reason;
+  return edge ?? { cause: 'short-window' };
 }
 
-export function reasonForNo(ahead: readonly JudgedHour[]): Reason {
-  const costliest = costliestFactor(ahead);
+export function reasonForMaybe(
+  window: Surroundings,
+  ahead: Hours,
+  minScore: number,
+  isNeverFullyDark: boolean
+): Reason {
+  const { inside } = window;
+  const { start, end } = spanOf(inside);
+  const isGoodButShort =
+    end - start <= SHORT_WINDOW_MS && inside.every(hasLittleCloud) && inside.some(scoresWell);
+  if (!isGoodButShort || warningOf(inside)) {
+    return flawOfFairHours(inside, isNeverFullyDark);
+  }
+  const reported = stationCause(window.before);
+  return reported ? { ...reported, timing: 'before' } : whySoShort(window, ahead, minScore);
+}
+
+/** The weather that rules out most of some hours. */
+function rulingCause(ruledOut: Hours): Reason | undefined {
+  const causes = ruledOut.flatMap(hour => forecastRulesOut(hour.trusted) ?? []);
+  const commonest = maxBy(causes, cause => causes.filter(other => other === cause).length);
+  return commonest ? { cause: commonest } : stationCause(ruledOut);
+}
+
+export function reasonForNo(darkHours: Hours): Reason {
+  const hours = darkHours.filter(hour => hour.score !== null);
+  const isHidden = meanOver(hours, cloudOf) >= HIDING_CLOUD;
   // Nobody stays in for the Moon or dew on a night of rain or gales.
-  const isStormy = costliest.cause !== 'cloud' && ahead.every(hour => hour.ruledOutBy);
-  const ruledOutBy = ahead.find(hour => hour.isPromising || isStormy)?.ruledOutBy;
-  return ruledOutBy ? { cause: ruledOutBy } : costliest;
+  const isStormy = !isHidden && hours.every(hour => hour.ruledOutBy);
+  const ruling = rulingCause(isStormy ? hours : hours.filter(isPromising));
+  if (ruling) {
+    return ruling;
+  }
+  const [first, second] = factorsByCost(hours);
+  if (isHidden || !first) {
+    return factorCause('cloud', hours);
+  }
+  // No other factor makes an hour poor by itself, so it takes two.
+  const cloud = [first, second].some(one => one?.factor === 'cloud') && factorCause('cloud', hours);
+  return { ...cloud, cause: first.factor, also: second?.factor ?? 'twilight' };
 }

@@ -1,15 +1,9 @@
 import { expect, test } from 'vitest';
-import { darkHour, EVENING, reportOf } from '../../__tests__/builders';
-import { blendHour } from '../../stations';
+import { EVENING } from '../../__tests__/builders';
+import { judge, nightOf } from '../../__tests__/nights';
 import { HOUR_MS, toIso } from '../../time';
-import { describeReason, judgeHour, judgeNight } from '..';
+import { describeGoodHours, describeReason } from '..';
 
-const judge = (hours, now = EVENING) =>
-  judgeNight(
-    hours.map(hour => judgeHour(hour, 0)),
-    now
-  );
-const nightOf = (...changes) => changes.map(darkHour);
 const allNight = changes => nightOf(changes, changes, changes, changes);
 const hourAt = index => toIso(EVENING + index * HOUR_MS);
 
@@ -34,7 +28,50 @@ test.each([
     'Clear but moonlit: good for the Moon and planets.',
     [],
   ],
-  [{ cloudTotal: 40, cloudMid: 40 }, 'maybe', 'Expect gaps in the mid-level cloud.', []],
+  [{ cloudTotal: 40, cloudMid: 40 }, 'maybe', 'Some mid-level cloud gets in the way.', []],
+  [
+    { weatherCode: 95, precipitation: 4, precipProb: 25 },
+    'no',
+    'Thunderstorms are forecast.',
+    ['thunder', 'rain'],
+  ],
+  [
+    { weatherCode: 71, precipProb: 10 },
+    'maybe',
+    'Mostly clear, but rain or snow is possible.',
+    ['rain'],
+  ],
+  [
+    { weatherCode: null, precipitation: 4 },
+    'maybe',
+    'Mostly clear, but rain or snow is possible.',
+    ['rain'],
+  ],
+  [
+    { weatherCode: 45, visibility: null },
+    'maybe',
+    'Mostly clear above, but fog may hide it.',
+    ['fog'],
+  ],
+  [
+    { weatherCode: 75, visibility: 200 },
+    'no',
+    'Thick rain or snow hides the stars.',
+    ['rain', 'visibility'],
+  ],
+  [
+    { ...MOONLIT, cloudTotal: 30, cloudLow: 30 },
+    'no',
+    'Low cloud and moonlight spoil the view.',
+    [],
+  ],
+  [
+    { cloudTotal: 100, cloudLow: 35, cloudMid: 35, cloudHigh: 40 },
+    'no',
+    'Cloud hides the stars.',
+    [],
+  ],
+  [{ sunAlt: -14 }, 'go', 'Clear, though never fully dark.', []],
   [OVERCAST, 'no', 'Low cloud hides the stars.', []],
   [{ sunAlt: 5 }, 'no', 'The sky never gets dark.', []],
   [{ cloudTotal: null }, null, 'No cloud forecast for this night.', []],
@@ -52,15 +89,19 @@ test('rain and gales leave the score alone', () => {
 test('the window is the best run, and the reason says what opens it', () => {
   const judgement = judge(nightOf(MOONLIT, MOONLIT, {}, {}, {}, OVERCAST, {}, {}));
   expect(judgement.window).toEqual({ start: hourAt(2), end: hourAt(5) });
-  expect(describeReason(judgement, { moonset: '21:40' })).toBe(
-    'Clear once the Moon sets at 21:40.'
+  expect(describeReason(judgement, at => at.slice(11, 16))).toBe(
+    'Clear once the Moon sets at 22:00.'
   );
   expect(judgement.prime).toEqual([judgement.window, { start: hourAt(6), end: hourAt(8) }]);
 });
 
 test('one good hour is a Maybe, and a missing hour breaks a run', () => {
   const judgement = judge(nightOf({}, { cloudTotal: null }, {}));
-  expect(judgement).toMatchObject({ verdict: 'maybe', reason: { cause: 'brief' }, hasGaps: true });
+  expect(judgement).toMatchObject({
+    verdict: 'maybe',
+    reason: { cause: 'short-window' },
+    hasGaps: true,
+  });
 });
 
 test('hours that are over do not count', () => {
@@ -79,32 +120,65 @@ test('the observing window has its coldest hour and the start of frost', () => {
   expect(judgement.windowDew).toEqual({ from: hourAt(1), frost: true });
 });
 
-const CLEAR_SENSOR = { cloudCover: 0, clearCode: 'CLR', layers: [] };
-const CAVOK = { cloudCover: 0, clearCode: 'CAVOK', layers: [] };
-const FOG = { cloudCover: 100, layers: [{ cover: 'VV', base: 30 }], weather: ['FZFG'] };
-const DECK = { cloudCover: 100, layers: [{ cover: 'OVC', base: 610 }], weather: ['-RA'] };
+test('fog all night scores 80, but is a No with no clear hour', () => {
+  const judgement = judge(allNight({ visibility: 200, dewPoint: 10, humidity: 100 }));
+  expect(judgement).toMatchObject({
+    verdict: 'no',
+    bestScore: 80,
+    goodHours: 0,
+    prime: [],
+    clear: [],
+  });
+  expect(describeReason(judgement)).toBe('Fog hides the stars.');
+});
+
+test('frost starts at one time, inside the window or before it', () => {
+  const judgement = judge(nightOf({ ...OVERCAST, temp: 1 }, { temp: 1 }, { temp: 1 }));
+  expect(judgement.window.start).toBe(hourAt(1));
+  expect(judgement.nightDew).toEqual({ from: hourAt(0), frost: true });
+  expect(judgement.windowDew).toEqual(judgement.nightDew);
+});
+
+const STEADY = { cloudTotal: 20, cloudLow: 20 };
 
 test.each([
-  ['fog at the station', {}, FOG, 40, 50, null, 50, ['fog']],
-  ['unseen cirrus', { cloudTotal: 40, cloudHigh: 40 }, CLEAR_SENSOR, 40, 20, 'high-cloud', 40, []],
-  ['low cloud that is gone', { cloudTotal: 80, cloudLow: 80 }, CLEAR_SENSOR, 40, 40, null, 40, []],
-  [
-    'CAVOK under cloud',
-    { cloudTotal: 20, cloudMid: 20 },
-    CAVOK,
-    40,
-    10,
-    'mid-and-high-cloud',
-    20,
-    [],
-  ],
-  ['a deck under a summit', {}, DECK, 2400, 50, 'below-site', 0, []],
-  ['a wet deck over a hill', {}, DECK, 1140, 50, null, 50, ['rain']],
-])('%s', (_, models, sky, elevation, blended, blindSpot, judgedCloud, cautions) => {
-  const hour = blendHour(darkHour(models), reportOf(EVENING, sky), elevation);
-  expect(hour).toMatchObject({ cloudTotal: blended, blend: { blindSpot } });
-  expect(hour.score).toBe(darkHour({ cloudTotal: blended }).score);
-  const judged = judgeHour(hour, elevation);
-  expect(judged.score).toBe(darkHour({ cloudTotal: judgedCloud }).score);
-  expect(judged.cautions).toEqual(cautions);
+  [[OVERCAST, {}, OVERCAST], 'Only a short clear spell.'],
+  [[{}, OVERCAST, {}], 'Clear until low cloud moves in.'],
+  [[OVERCAST, {}, {}], 'Clear once the low cloud moves off.'],
+  [[{ ...STEADY, sunAlt: -9 }, STEADY, STEADY], 'Mostly clear, with a little low cloud.'],
+  [[STEADY, STEADY, { cloudTotal: 22, cloudLow: 22 }], 'Mostly clear, with a little low cloud.'],
+  [[MOONLIT, {}, {}, { precipProb: 50 }], 'Clear at first, then a risk of rain or snow.'],
+  [[{ visibility: 500 }, {}, {}], 'Clear once the risk of fog has passed.'],
+  [[{}, {}, { windSpeed: 13 }], 'Clear, and best until the wind picks up.'],
+  [[{}, MOONLIT, MOONLIT], 'Clear, but best only until the Moon rises.'],
+  [[{ sunAlt: -9 }], 'Clear, but there is little dark time.'],
+])('hours of %j read: %s', (hours, sentence) => {
+  expect(describeReason(judge(nightOf(...hours)))).toBe(sentence);
 });
+
+test.each([
+  [11.1, 9.3, '9 clear, dark hours'],
+  [11.1, 3, '11 good hours'],
+  [1, 1, '1 clear, dark hour'],
+  [0.4, 0.4, 'Under an hour of good sky'],
+  [0, 0, null],
+  [null, null, null],
+])('%s good hours, %s of them dark, read: %s', (goodHours, darkHours, phrase) => {
+  expect(describeGoodHours({ goodHours, darkHours })).toBe(phrase);
+});
+
+const SEA_OF_CLOUD = { ...OVERCAST, visibility: 100, cloudAbove: 0, cloudBelow: 100 };
+
+test('a summit over a sea of cloud is a Maybe that says why, and keeps its score', () => {
+  const judgement = judge(allNight(SEA_OF_CLOUD), EVENING, 2400);
+  expect(judgement).toMatchObject({ verdict: 'maybe', bestScore: 0, cautions: [] });
+  expect(judgement.window).toEqual({ start: hourAt(0), end: hourAt(4) });
+  expect(describeReason(judgement)).toMatch(/cloud that may lie below this summit/);
+});
+
+test.each([[{ cloudAbove: 60 }], [{ cloudAbove: null }], [{ windSpeed: 20 }], [MOONLIT]])(
+  'with %o the sky above a summit would be no Go, so it stays a No',
+  changes => {
+    expect(judge(allNight({ ...SEA_OF_CLOUD, ...changes }), EVENING, 2400).verdict).toBe('no');
+  }
+);

@@ -19,6 +19,8 @@ test('the advice names the cold and the frost, or what to wear', () => {
 
 test.each([
   [{}, 'Clear and dark.'],
+  [{ sunAlt: -9 }, 'Clear, but not fully dark.'],
+  [{ sunAlt: -15 }, 'Clear, but not fully dark.'],
   [{ sunAlt: -3 }, 'The sky is too bright for stars.'],
   [{ cloudTotal: null }, 'No cloud forecast for this hour.'],
   [{ cloudTotal: 90, cloudHigh: 90 }, 'High cloud hides the stars.'],

@@ -50,14 +50,10 @@ function BetterNight({ view, onChoose }: Pick<VerdictCardProps, 'view' | 'onChoo
   );
 }
 
-export function VerdictCard({ view, night, sky, onChoose }: VerdictCardProps) {
+export function VerdictCard({ view, night, onChoose }: VerdictCardProps) {
   const { format, offsetAt, tonight, outlookFrom } = view;
   const explain = useExplain();
-  const timeOf = (time: number | null) => (time === null ? undefined : format.time(time, offsetAt));
-  const reason = describeReason(night, {
-    moonrise: timeOf(sky.moonrise),
-    moonset: timeOf(sky.moonset),
-  });
+  const reason = describeReason(night, time => format.time(time, offsetAt));
 
   return (
     <Card testID="verdict" style={styles.card}>

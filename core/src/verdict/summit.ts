@@ -1,0 +1,47 @@
+import { codedConditionOf } from '../estimates';
+import type { Formatter } from '../format';
+import type { Hour } from '../schemas';
+import { judgeWith, type JudgedHour } from './judgedHour';
+
+// With this much cloud under the site, the models' fog is that cloud and not the site's air.
+const DECK_COVER = 50;
+const SOME_CLOUD = 20;
+
+/** A summit's hour, judged on the sky above it alone. Off summits it is the hour itself. */
+export function judgeAboveCloud(hour: JudgedHour): JudgedHour {
+  const { cloudAbove, cloudBelow, cloudTotal, blend, weatherCode } = hour.trusted;
+  if (cloudAbove === null || cloudTotal === null) {
+    return hour;
+  }
+  // A station that sees the site's sky keeps its half of the blend.
+  const above = blend ? Math.round((cloudAbove + blend.stationCloud) / 2) : cloudAbove;
+  if (above >= cloudTotal) {
+    return hour;
+  }
+  const isFogCode = codedConditionOf(weatherCode) === 'fog';
+  const overDeck =
+    (cloudBelow ?? 0) >= DECK_COVER
+      ? { visibility: null, weatherCode: isFogCode ? null : weatherCode }
+      : {};
+  return judgeWith(hour, { ...overDeck, cloudTotal: above, modelCloud: [] });
+}
+
+/** Where a summit stands against the cloud in one hour. Null off summits. */
+export function describeSummit(
+  { cloudAbove, cloudBelow, cloudTop }: Pick<Hour, 'cloudAbove' | 'cloudBelow' | 'cloudTop'>,
+  elevation: number | null,
+  format: Formatter
+): string | null {
+  if (cloudAbove === null || elevation === null) {
+    return null;
+  }
+  const above = cloudAbove <= SOME_CLOUD ? 'little or no cloud' : 'cloud';
+  if (cloudBelow === null || cloudBelow <= SOME_CLOUD) {
+    return `Expect ${above} above you${cloudBelow === null ? '' : ', and no sea of cloud below'}.`;
+  }
+  const below =
+    cloudTop === null || cloudTop >= elevation
+      ? 'Cloud may lie below you'
+      : `The cloud below may top out about ${format.height(elevation - cloudTop)} under you`;
+  return `${below}, with ${above} above.`;
+}
