@@ -1,6 +1,10 @@
 const shipsUncompiled =
   'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@notifee|@shopify|lucide-react-native|d3-|internmap|nanoid|p-limit|yocto-queue';
 
+// Babel is left with the app, React Native's Flow, Expo's settings and the swipe's worklets.
+const needsNoBabel =
+  '/(core/src|node_modules/(react-native-(reanimated|svg|screens)|@react-navigation|lucide-react-native|d3-[a-z]+))/.+\\.m?[jt]sx?$';
+
 function project(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
@@ -8,7 +12,11 @@ function project(platform) {
     roots: ['<rootDir>/src', '<rootDir>/testing'],
     testMatch: [`**/__tests__/**/*.test?(.${platform}).ts?(x)`],
     resolver: 'react-native-worklets/jest/resolver',
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: {
+      [needsNoBabel]: '<rootDir>/testing/transformWithEsbuild.js',
+      ...preset.transform,
+      '\\.mjs$': preset.transform['\\.[jt]sx?$'],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${shipsUncompiled})`,
       ...preset.transformIgnorePatterns.slice(1),

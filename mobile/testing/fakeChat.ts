@@ -15,7 +15,9 @@ export class FakeChat extends FakeServer {
     super();
     this.onFrame('join', ({ roomId }) => this.emit({ type: 'joined', roomId }));
     this.onFrame('send', frame => this.echo(frame));
-    this.onFrame('report', ({ messageId }) => this.emit({ type: 'reported', messageId }));
+    this.onFrame('report', ({ messageId }) =>
+      this.emit({ type: 'reported', messageId, awaitsReview: true })
+    );
 
     this.on('GET /rooms', () =>
       ROOM_IDS.map((id, index) => ({

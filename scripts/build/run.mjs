@@ -1,6 +1,7 @@
 // The root package's commands, each of which works on a fresh clone.
 import { existsSync, realpathSync } from 'node:fs';
-import { installMissing, npm, ROOT } from './npm.mjs';
+import { runChecks } from './checks.mjs';
+import { installMissing, ROOT } from './npm.mjs';
 import { build } from './targets.mjs';
 
 const SERVER = new URL('../../backend/dist/main.mjs', import.meta.url);
@@ -23,7 +24,7 @@ const COMMANDS = {
 
   test() {
     installMissing();
-    ['format:check', 'lint', 'typecheck', 'test --workspaces'].forEach(step => npm(`run ${step}`));
+    return runChecks();
   },
 
   // npm runs this hook when it packs or installs from git, but also on a plain install in a clone.
