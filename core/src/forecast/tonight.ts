@@ -45,7 +45,7 @@ export function summariseTonight(
   };
 }
 
-type Ranked = Pick<Night, 'verdict' | 'bestScore'> & Partial<Pick<Night, 'goodHours'>>;
+type Ranked = Pick<Night, 'verdict' | 'bestScore' | 'goodHours'>;
 
 /** The night most worth going out for, if any is: by verdict, then good hours, then best score. */
 export function bestNightOf<T extends Ranked>(nights: readonly T[]): T | undefined {

@@ -27,11 +27,19 @@ export const newLocationSchema = siteDetailsSchema.extend(coordinatesSchema.shap
 export const locationChangesSchema = siteDetailsSchema.partial();
 
 const nightGlanceSchema = judgementSchema
-  .pick({ verdict: true, bestScore: true })
+  .pick({ verdict: true, bestScore: true, goodHours: true, darkHours: true })
   .extend({ date: nightDateSchema });
 
 const tonightSchema = judgementSchema
-  .pick({ verdict: true, bestScore: true, bestHour: true, window: true, reason: true })
+  .pick({
+    verdict: true,
+    bestScore: true,
+    bestHour: true,
+    window: true,
+    reason: true,
+    goodHours: true,
+    darkHours: true,
+  })
   .extend({
     date: nightDateSchema,
     fetchedAt: instantSchema,
