@@ -1,7 +1,6 @@
+import { siteSkyBrightness, type SiteSky } from '../darkness';
 import { RADIANS } from '../geo';
 import type { ScoredHour } from '../schemas';
-
-const BORTLE_BRIGHTNESS = [21.98, 21.83, 21.5, 21.05, 20.55, 19.95, 19.25, 18.45, 17.5];
 
 // Moonlight depends little on extinction, so a clear lowland sky stands in beyond the haze forecast.
 const TYPICAL_EXTINCTION = 0.25;
@@ -37,14 +36,14 @@ export function moonlightBrightness(geometry: MoonGeometry): number {
   );
 }
 
-/** The sky overhead in mag/arcsec². Unknown without a Bortle class, or before full darkness. */
-export function skyBrightnessOf(
+/** A site's sky overhead in mag/arcsec², with the hour's moonlight. Unknown before full darkness. */
+export function skyBrightnessAt(
+  site: SiteSky,
   hour: Pick<ScoredHour, 'darkness' | 'moonAlt' | 'moonIllum'>,
-  bortle: number | null,
   extinction: number | null
 ): number | null {
-  const moonless = bortle === null ? undefined : BORTLE_BRIGHTNESS[bortle - 1];
-  if (moonless === undefined || hour.darkness !== 'night') {
+  const moonless = siteSkyBrightness(site);
+  if (moonless === null || hour.darkness !== 'night') {
     return null;
   }
   if (hour.moonAlt <= 0) {
@@ -59,6 +58,12 @@ export function skyBrightnessOf(
   });
   return toBrightness(toNanolamberts(moonless) + toNanolamberts(moonlight));
 }
+
+export const skyBrightnessOf = (
+  hour: ScoredHour,
+  bortle: number | null,
+  extinction: number | null
+) => skyBrightnessAt({ bortle, estimatedSqm: null }, hour, extinction);
 
 /** The faintest star by eye, to half a magnitude, after Schaefer (1990). */
 export const faintestStar = (skyBrightness: number): number =>

@@ -11,7 +11,7 @@ import {
   precipitationKindOf,
   relativeHumidity,
   seeingOf,
-  skyBrightnessOf,
+  skyBrightnessAt,
   transparencyOf,
 } from '..';
 
@@ -83,10 +83,11 @@ test("the faintest star and moonlight match their papers' check values", () => {
 });
 
 test('sky brightness needs a Bortle class and full darkness, and rises with the moon', () => {
-  expect(skyBrightnessOf(darkHour(), 3, 0.2)).toBe(21.5);
-  expect(skyBrightnessOf(darkHour(), null, 0.2)).toBeNull();
-  expect(skyBrightnessOf(darkHour({ sunAlt: -15 }), 3, 0.2)).toBeNull();
-  expect(skyBrightnessOf(darkHour({ moonAlt: 60, moonIllum: 100 }), 3, 0.2)).toBeLessThan(18.5);
+  const site = { bortle: 3, estimatedSqm: 18.4 };
+  expect(skyBrightnessAt(site, darkHour(), 0.2)).toBe(21.5);
+  expect(skyBrightnessAt({ ...site, bortle: null }, darkHour(), 0.2)).toBe(18.4);
+  expect(skyBrightnessAt(site, darkHour({ sunAlt: -15 }), 0.2)).toBeNull();
+  expect(skyBrightnessAt(site, darkHour({ moonAlt: 60, moonIllum: 100 }), 0.2)).toBeLessThan(18.5);
 });
 
 test.each([
