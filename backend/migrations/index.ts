@@ -2,6 +2,7 @@ import accounts from './001_accounts';
 import weather from './002_weather';
 import alerts from './003_alerts';
 import chat from './004_chat';
+import budget from './005_budget';
 import signIn from './006_sign_in';
 import alertNotices from './008_alert_notices';
 import deletedSenders from './011_deleted_senders';
@@ -12,6 +13,7 @@ export const MIGRATIONS: Record<string, string> = {
   '002_weather': weather,
   '003_alerts': alerts,
   '004_chat': chat,
+  '005_budget': budget,
   '006_sign_in': signIn,
   '008_alert_notices': alertNotices,
   '011_deleted_senders': deletedSenders,

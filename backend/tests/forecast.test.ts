@@ -174,7 +174,7 @@ describe('refreshing', () => {
   });
 
   it.each([
-    ['answers', [], 4],
+    ['answers', [], 2],
     ['fails', ['air'], 12],
   ])('averages at most 3 calls when the aerosol service %s', async (_name, failing, airCalls) => {
     failing.forEach(feed => providers.fail('down', feed));
@@ -197,7 +197,7 @@ describe('refreshing', () => {
     };
     expect(await depthAfter(1)).toBe(0.05);
     providers.fail('hang', 'air');
-    expect(await depthAfter(5)).toBe(0.05);
+    expect(await depthAfter(11)).toBe(0.05);
     providers.recover();
     expect(await depthAfter(2)).toBe(0.4);
   });

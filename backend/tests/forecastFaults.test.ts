@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, toIso } from '@stargazing/core/time';
 import { sql } from 'kysely';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createWeather } from '../src/features/weather';
+import { OWN_HOST } from '../src/services/budget/hostLimits';
 import { placeKeyOf } from '../src/services/forecasts/place';
 import { onPostgres, startSecondServer } from './support';
 import { forecastOf, startWeatherServer } from './support/weather';
@@ -11,7 +12,8 @@ const forecasts = () => server.backend.weather.forecasts;
 let places = 0;
 let ana;
 
-const newPlace = () => ({ lat: 52.5, lon: 13 + places++ / 50, timezone: 'Europe/Berlin' });
+const newPlace = () => ({ lat: 52.5, lon: 13 + places++ / 50 });
+const unsavedSite = () => ({ ...newPlace(), profileId: ana.id, isCurrent: false });
 const ask = site => ana.get(`/forecast?locationId=${site.id}`);
 
 async function storedSite(details = newPlace()) {
@@ -37,6 +39,7 @@ describe.each(['down', 'limited', 'rubbish', 'truncated', 'hang'])(
       providers.setWeather({ cloudTotal: 60 });
       clock.advance(2 * HOUR_MS);
       const kept = await forecastOf(ana, site, { pull: true });
+      expect(kept.refreshProblem).toBe('provider-failing');
       expect([kept.fetchedAt, kept.nights[1].cells]).toEqual([
         stored.fetchedAt,
         stored.nights[1].cells,
@@ -45,7 +48,8 @@ describe.each(['down', 'limited', 'rubbish', 'truncated', 'hang'])(
       providers.recover();
       await forecasts().settle();
       clock.advance(MINUTE_MS);
-      expect((await forecastOf(ana, site)).now.cloudTotal).toBe(60);
+      const back = await forecastOf(ana, site);
+      expect([back.now.cloudTotal, back.refreshProblem]).toEqual([60, undefined]);
     });
 
     it('gives 503 when nothing is stored', async () => {
@@ -81,7 +85,7 @@ it('keeps the same tonight in Chicago at 22:00 and 01:30 through an outage, with
 });
 
 it('backs off further with each failure, up to 15 minutes', async () => {
-  const place = newPlace();
+  const place = unsavedSite();
   providers.fail('down');
   const attempts = [];
   for (let seconds = 0; seconds <= 2745; seconds += 15, clock.advance(15_000)) {
@@ -101,7 +105,7 @@ it('serves hours with no weather once the stored ones have run out', async () =>
 });
 
 it('takes over a place whose backend died while fetching it', async () => {
-  const place = newPlace();
+  const place = unsavedSite();
   const now = toIso(clock.now());
   const lease = { placeKey: placeKeyOf(place), leasedUntil: toIso(clock.now() + 20_000) };
   await server.db
@@ -122,11 +126,12 @@ it('stops without waiting for a provider that hangs, and frees the place', async
 });
 
 describe('pacing', () => {
-  const pacedBy = pacing => createWeather(server.backend.platform, { pacing });
+  const pacedBy = limits =>
+    createWeather(server.backend.platform, { limits: { ...OWN_HOST, concurrency: 1, ...limits } });
 
   it('puts a person ahead of background work', async () => {
-    const weather = await pacedBy({ concurrency: 1, quotas: [] });
-    const [first, second, third, wanted] = Array.from({ length: 4 }, newPlace);
+    const weather = await pacedBy({});
+    const [first, second, third, wanted] = Array.from({ length: 4 }, unsavedSite);
     providers.fail('hang');
     [first, second, third].forEach(weather.forecasts.refreshIfDue);
     weather.forecasts.startFetchIfOld(wanted);
@@ -137,11 +142,11 @@ describe('pacing', () => {
   });
 
   it('puts off what a quota does not allow until it opens', async () => {
-    const weather = await pacedBy({ concurrency: 1, quotas: [{ periodMs: HOUR_MS, calls: 10 }] });
-    const sites = Array.from({ length: 3 }, newPlace);
+    const weather = await pacedBy({ hourCalls: 10 });
+    const sites = Array.from({ length: 3 }, unsavedSite);
     const sweep = () => Promise.all(sites.map(weather.forecasts.refreshIfDue));
     clock.set(Math.ceil(clock.now() / HOUR_MS) * HOUR_MS + 50 * MINUTE_MS);
-    expect(await sweep()).toEqual(['refreshed', 'refreshed', 'skipped']);
+    expect(await sweep()).toEqual(['refreshed', 'refreshed', 'server-budget']);
     clock.advance(10 * MINUTE_MS);
     expect(await sweep()).toEqual(['skipped', 'skipped', 'refreshed']);
   });

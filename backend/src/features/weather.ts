@@ -4,11 +4,12 @@ import { forecastRoutes } from '../api/forecast';
 import type { Feature, Platform } from './feature';
 import { createStationFeed } from '../providers/metar/client';
 import { createOpenMeteo } from '../providers/openMeteo/client';
-import { hostFor, isFreeHost } from '../providers/openMeteo/hosts';
+import { hostFor } from '../providers/openMeteo/hosts';
 import type { WeatherProvider } from '../providers/types';
+import { hostLimitsFor, type HostLimits } from '../services/budget/hostLimits';
+import { createProviderBudget } from '../services/budget/providerBudget';
 import { createForecastService } from '../services/forecasts/forecastService';
 import { createForecastViews } from '../services/forecasts/forecastViews';
-import { FREE_HOST_PACING, OWN_HOST_PACING, type Pacing } from '../services/forecasts/pacing';
 import type { WeatherServices } from '../services/forecasts/weatherServices';
 import type { SiteForecasts } from '../services/sites/siteForecasts';
 import { createStationService } from '../services/stations/stationService';
@@ -19,7 +20,7 @@ export interface Weather extends Feature, WeatherServices {
 
 export async function createWeather(
   platform: Platform,
-  parts: { provider?: WeatherProvider; pacing?: Pacing } = {}
+  parts: { provider?: WeatherProvider; limits?: HostLimits } = {}
 ): Promise<Weather> {
   const { config, clock } = platform;
   const shutdown = new AbortController();
@@ -32,12 +33,19 @@ export async function createWeather(
   const airUrl = hostFor(config.openMeteoAirUrl, apiKey);
   const {
     provider = createOpenMeteo({ url, airUrl, apiKey, clock, signal }),
-    pacing = isFreeHost(url) ? FREE_HOST_PACING : OWN_HOST_PACING,
+    limits = hostLimitsFor(url, apiKey, config.openMeteoDailyCalls),
   } = parts;
 
   const feed = createStationFeed({ url: config.stationsUrl, signal });
   const stations = await createStationService(platform, feed);
-  const forecasts = createForecastService(platform, stations, { provider, pacing, signal });
+  const budget = createProviderBudget(platform, limits);
+  const { concurrency } = limits;
+  const forecasts = createForecastService(platform, stations, {
+    provider,
+    budget,
+    concurrency,
+    signal,
+  });
   const views = createForecastViews(platform, forecasts, stations);
 
   return {
@@ -53,7 +61,7 @@ export async function createWeather(
       { name: 'import-stations', everyMs: MINUTE_MS, run: stations.importIfDue },
       { name: 'prune-forecasts', everyMs: HOUR_MS, run: forecasts.prune },
     ],
-    health: stations.health,
+    health: async () => ({ ...(await stations.health()), forecasts: await budget.health() }),
     async stop() {
       shutdown.abort();
       await Promise.all([forecasts.settle(), stations.settle()]);

@@ -1,5 +1,5 @@
-/** `limited` is the provider's quota or our own pacing; `refused` is a fault in our request. */
-export type ProviderFault = 'unreachable' | 'limited' | 'refused' | 'malformed';
+/** `limited` is the provider's quota; `refused` is a fault in our request. */
+export type ProviderFault = 'unreachable' | 'limited' | 'refused' | 'key-refused' | 'malformed';
 
 /** Its message is safe to log: it holds no address, key or coordinates. */
 export class ProviderError extends Error {

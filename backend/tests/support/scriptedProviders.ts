@@ -1,7 +1,7 @@
 import type { Coordinates } from '@stargazing/core/schemas';
 import type { Conditions, SourceReport, WeatherQuery } from '../../src/demo/source';
 import { errorReply, startStandIn, type Feed, type Reply } from '../../src/demo/standIn';
-import { requestWeight } from '../../src/providers/openMeteo/variables';
+import { requestWeight } from '../../src/providers/openMeteo/costs';
 
 /** Clear, calm and dry: a dark moonless hour scores 100. */
 export const PERFECT_SKY: Partial<Conditions> = {
@@ -59,6 +59,7 @@ function logEntry(feed: Feed, query: URLSearchParams): LoggedRequest {
 export async function startScriptedProviders(clock: { now(): number } = Date) {
   let weather: WeatherScript = {};
   let elevation: number | null = 100;
+  let modelGround: number | null = 100;
   let reports: SourceReport[] = [];
   const faults = new Map<Feed, Fault>();
   const held: (() => void)[] = [];
@@ -72,6 +73,7 @@ export async function startScriptedProviders(clock: { now(): number } = Date) {
         ...(typeof weather === 'function' ? weather(query) : weather),
       }),
       elevation: () => elevation,
+      modelGround: () => modelGround,
       reports: () => reports,
     },
     async ({ feed, query }, answer) => {
@@ -102,14 +104,17 @@ export async function startScriptedProviders(clock: { now(): number } = Date) {
       STATIONS_URL: standIn.url,
     },
     requests,
-    /** How many times a forecast has been asked for. Each refresh asks for the models once. */
-    forecastFetches: () => requests.filter(({ query }) => query.has('models')).length,
+    /** How many times a forecast has been asked for. Each refresh asks for all the models once. */
+    forecastFetches: () =>
+      requests.filter(({ query }) => query.get('models')?.includes(',')).length,
     /** What is left out stays as in `PERFECT_SKY`. */
     setWeather(script: WeatherScript) {
       weather = script;
     },
-    setElevation(metres: number | null) {
+    /** A `ground` that lies 500 m or more under the site makes it a summit. */
+    setElevation(metres: number | null, ground = metres) {
       elevation = metres;
+      modelGround = ground;
     },
     setReports(scripted: ScriptedReport[]) {
       const defaults = { stationId: 'TEST', name: 'Test Field', elevation: 100 };
@@ -121,7 +126,7 @@ export async function startScriptedProviders(clock: { now(): number } = Date) {
     recover,
     reset() {
       recover();
-      [weather, elevation, reports, requests.length] = [{}, 100, [], 0];
+      [weather, elevation, modelGround, reports, requests.length] = [{}, 100, 100, [], 0];
     },
   };
 }

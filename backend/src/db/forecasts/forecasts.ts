@@ -1,25 +1,65 @@
 import { sql, type Updateable } from 'kysely';
-import { toIso } from '@stargazing/core/time';
+import { HOUR_MS, MINUTE_MS, toIso } from '@stargazing/core/time';
+import { CLOCK_SKEW_MS } from '../../clock';
+import { AEROSOL_EVERY_MS } from '../../providers/openMeteo/costs';
 import type { Db } from '../database';
 import type { Tables } from '../tables';
 
 type Changes = Updateable<Tables['forecasts']>;
 
-export const findFetchState = (db: Db, placeKey: number) =>
+/**
+ * Whether a wait has ended. One that ends further ahead than any that we set was written while the
+ * clock was wrong, and is over too.
+ */
+const isOver = (column: string, now: number, longestWaitMs = HOUR_MS) => {
+  const [from, until] = [toIso(now + 1), toIso(now + longestWaitMs + CLOCK_SKEW_MS)];
+  return sql<boolean>`coalesce(${sql.ref(`forecasts.${column}`)} not between ${from} and ${until}, true)`;
+};
+
+export const listFetchTimes = (db: Db, placeKeys: readonly number[]) =>
   db
     .selectFrom('forecasts')
-    .select(['fetchedAt', 'leasedUntil'])
+    .select(['placeKey', 'fetchedAt'])
+    .where(sql<boolean>`place_key = any(${placeKeys})`)
+    .execute();
+
+export const findLeaseEnd = (db: Db, placeKey: number) =>
+  db
+    .selectFrom('forecasts')
+    .select('leasedUntil')
     .where('placeKey', '=', placeKey)
     .executeTakeFirst();
 
 export const listStoredForecasts = (db: Db, placeKeys: readonly number[]) =>
   db
     .selectFrom('forecasts')
-    .select(['placeKey', 'fetchedAt', 'elevation', 'hours'])
+    .select(['placeKey', 'fetchedAt', 'elevation', 'modelGround', 'hours'])
     .where(sql<boolean>`place_key = any(${placeKeys})`)
     .where('hours', 'is not', null)
     .$narrowType<{ fetchedAt: string; hours: string }>()
     .execute();
+
+/** Every site with an enabled alert rule, the longest unfetched first. */
+export const listWatchedSites = (db: Db, now: number) =>
+  db
+    .withTables<{ locations: { placeKey: number } }>()
+    .selectFrom('alertRules')
+    .innerJoin('locations', 'locations.id', 'alertRules.locationId')
+    .leftJoin('forecasts', 'forecasts.placeKey', 'locations.placeKey')
+    .select([
+      'locations.placeKey',
+      'locations.profileId',
+      'locations.timezone',
+      'isCurrent',
+      'lat',
+      'lon',
+    ])
+    .select(['fetchedAt', 'elevation', 'modelGround', isOver('dueAt', now).as('isDue')])
+    .where('enabled', '=', true)
+    .orderBy('fetchedAt', order => order.asc().nullsFirst())
+    .execute();
+
+export type WatchedSite = Awaited<ReturnType<typeof listWatchedSites>>[number];
 
 interface LeaseRequest {
   now: number;
@@ -31,11 +71,12 @@ interface LeaseRequest {
 /** Takes the sole right to fetch a place, in one statement. Undefined if it is not to be had. */
 export function leasePlace(db: Db, placeKey: number, request: LeaseRequest) {
   const [now, leasedUntil] = [toIso(request.now), toIso(request.until)];
+  const { unlessFetchedAfter } = request;
   const isWanted =
-    request.unlessFetchedAfter === undefined
-      ? sql<boolean>`forecasts.due_at <= ${now}`
-      : sql<boolean>`forecasts.retry_at <= ${now}
-          and coalesce(forecasts.fetched_at <= ${toIso(request.unlessFetchedAfter)}, true)`;
+    unlessFetchedAfter === undefined
+      ? isOver('dueAt', request.now)
+      : sql<boolean>`${isOver('retryAt', request.now, MINUTE_MS)}
+          and ${isOver('fetchedAt', unlessFetchedAfter, request.now - unlessFetchedAfter)}`;
   return db
     .insertInto('forecasts')
     .values({ placeKey, leasedUntil, dueAt: now, retryAt: now, aerosolDueAt: now })
@@ -43,10 +84,19 @@ export function leasePlace(db: Db, placeKey: number, request: LeaseRequest) {
       conflict
         .column('placeKey')
         .doUpdateSet({ leasedUntil })
-        .where(sql<boolean>`coalesce(forecasts.leased_until <= ${now}, true)`)
+        .where(isOver('leasedUntil', request.now, request.until - request.now))
         .where(isWanted)
     )
-    .returning(['placeKey', 'hours', 'failures', 'dueAt', 'aerosolDueAt', 'leasedUntil'])
+    .returning([
+      'placeKey',
+      'fetchedAt',
+      'hours',
+      'elevation',
+      'modelGround',
+      'failures',
+      'leasedUntil',
+    ])
+    .returning(isOver('aerosolDueAt', request.now, AEROSOL_EVERY_MS).as('isAerosolDue'))
     .$narrowType<{ leasedUntil: string }>()
     .executeTakeFirst();
 }

@@ -75,6 +75,9 @@ it('serves the real clients, and adds a station with history once a place is ask
   const own = observations.filter(report => report.stationId === stationId);
   expect(Object.entries(hours[30]!).filter(([, value]) => value === null)).toEqual([
     ['aerosolDepth', null],
+    ['cloudAbove', null],
+    ['cloudBelow', null],
+    ['cloudTop', null],
   ]);
   expect(added).toHaveBeenCalledOnce();
   expect(rejected).toEqual({});

@@ -6,7 +6,7 @@ import { errorReply } from '../../demo/standIn';
 import { createOpenMeteo } from '../openMeteo/client';
 import { readHourlyTable } from '../openMeteo/hourlyTable';
 import { mergeHours } from '../openMeteo/mergeHours';
-import { FORECAST_WEIGHT } from '../openMeteo/variables';
+import { CALLS } from '../openMeteo/costs';
 
 const now = Date.parse('2026-03-10T21:20:30Z');
 const clock = { now: () => now };
@@ -22,7 +22,7 @@ it('gives ten days of hours for 2.5 weighted calls', async () => {
   const { hours, elevation } = await openMeteo.forecast(place);
   expect([hours.length, hours[0]?.time, elevation]).toEqual([240, '2026-03-09T00:00:00.000Z', 100]);
   expect(providers.requests.reduce((sum, { weight }) => sum + weight, 0)).toBe(2.5);
-  expect(FORECAST_WEIGHT).toBe(2.5);
+  expect(CALLS.forecast).toBe(2.5);
 });
 
 it.each([
@@ -53,6 +53,25 @@ it('rounds at the source, and takes impossible values as missing', async () => {
   expect((await openMeteo.aerosolDepth(place)).get(Date.parse('2026-03-11T00:00Z'))).toBe(0.13);
 });
 
+it.each([
+  [550, 0],
+  [2400, 600],
+  [4200, 1500],
+  [8849, 5500],
+])(
+  'gives the cloud round %i m, over ground at %i m, for one call',
+  async (elevation, modelGround) => {
+    const levels = await openMeteo.cloudLevels(place, { elevation, modelGround });
+    const heights = levels.get(Date.parse('2026-03-11T00:00Z')).map(level => level.height);
+    expect(heights).toEqual([...heights].sort((a, b) => a - b));
+    expect(heights[0]).toBeGreaterThan(modelGround);
+    expect(heights[0]).toBeLessThan(elevation - 150);
+    expect(Math.min(...heights.map(height => Math.abs(height - elevation)))).toBeLessThan(350);
+    expect(heights.at(-1)).toBeGreaterThan(10_000);
+    expect(providers.requests.map(({ weight }) => weight)).toEqual([CALLS.cloudLevels]);
+  }
+);
+
 it('sends the key to both hosts', async () => {
   const paid = createOpenMeteo({ ...options, apiKey: 'a key&more' });
   await Promise.all([paid.forecast(place), paid.aerosolDepth(place)]);
@@ -82,6 +101,15 @@ describe('a made-up reply', () => {
       { precipProb: 3, precipitation: 6, windGust: 9, windSpeed: 2 },
       { precipProb: null, precipitation: null, windGust: null, windSpeed: 3 },
     ]);
+  });
+
+  it('gives an hour the wet code that is stamped with its end, and the dry one of its start', () => {
+    const codesOf = (codes: number[]) =>
+      mergeHours(cloud, tableOf({ weather_code: ['wmo code', codes] })).map(
+        hour => hour.weatherCode
+      );
+    expect(codesOf([3, 95, 2])).toEqual([95, 2, 2]);
+    expect(codesOf([45, 1, 0])).toEqual([45, 1, 0]);
   });
 
   it('is read by its own units, and the strongest jet level counts', () => {
@@ -115,6 +143,8 @@ describe('a made-up reply', () => {
 it.each<[string, Fault, string]>([
   ['an outage', 'down', 'unreachable'],
   ['a bad request', errorReply(400, 'Latitude 52.52 is wrong'), 'refused'],
+  ['no key', errorReply(401, 'API key required'), 'key-refused'],
+  ['a bad key', errorReply(400, 'The supplied API key is invalid.'), 'key-refused'],
   ['plain text', 'rubbish', 'malformed'],
   ['cut-off JSON', 'truncated', 'malformed'],
   ['a bare nan', { status: 200, body: '{"latitude":nan}' }, 'malformed'],

@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@stargazing/core/time';
 import { download } from '../download';
 import { ProviderError } from '../providerError';
 import type { WeatherProvider } from '../types';
+import { CLOUD_LEVEL_MODEL, cloudLevelQuery } from './cloudLevels';
 import { readHourlyTable } from './hourlyTable';
 import { mergeHours } from './mergeHours';
 import {
@@ -28,9 +29,12 @@ const QUOTA_PERIODS = { Minutely: MINUTE_MS, Hourly: HOUR_MS, Daily: DAY_MS };
 
 const namesOf = (variables: readonly Variable[]) => variables.map(({ name }) => name).join(',');
 
-function refusal(status: number, body: string, now: number): ProviderError {
+function refusal(status: number, body: string, hasKey: boolean, now: number): ProviderError {
   // A reason may quote the request's coordinates or key, so only the status is kept.
   const message = `Open-Meteo answered ${status}`;
+  if (status === 401 || (status === 403 && hasKey) || (status === 400 && /api ?key/i.test(body))) {
+    return new ProviderError('key-refused', message);
+  }
   if (status !== 429) {
     return new ProviderError(status === 400 ? 'refused' : 'unreachable', message);
   }
@@ -62,7 +66,7 @@ export function createOpenMeteo(options: OpenMeteoOptions): WeatherProvider {
     }).toString();
     const { status, body } = await download(url, { timeoutMs, maxBytes: MAX_REPLY_BYTES, signal });
     if (status !== 200) {
-      throw refusal(status, body.toString(), clock.now());
+      throw refusal(status, body.toString(), Boolean(apiKey), clock.now());
     }
     const table = readHourlyTable(parseJson(body.toString()));
     const now = clock.now();
@@ -99,6 +103,22 @@ export function createOpenMeteo(options: OpenMeteoOptions): WeatherProvider {
       });
       const depth = table.column(AEROSOL_VARIABLE);
       return new Map(table.times.map(time => [time, depth(time)]));
+    },
+
+    async modelGround(place) {
+      const table = await request(forecastEndpoint, place, {
+        forecast_days: '1',
+        hourly: CLOUD_VARIABLES[0].name,
+        models: MODEL_IDS[0],
+        elevation: 'nan',
+      });
+      return table.elevation;
+    },
+
+    async cloudLevels(place, summit) {
+      const { variables, read } = cloudLevelQuery(summit);
+      const query = { forecast_days: '9', hourly: namesOf(variables), models: CLOUD_LEVEL_MODEL };
+      return read(await request(forecastEndpoint, place, query));
     },
   };
 }

@@ -1,11 +1,12 @@
 import type { ModelCloud, WeatherHour } from '@stargazing/core/schemas';
 import { highestOf, meanOfModels, missingWeather } from '@stargazing/core/scoring';
-import { toIso } from '@stargazing/core/time';
+import { HOUR_MS, toIso } from '@stargazing/core/time';
 import { ProviderError } from '../providerError';
-import type { HourlyTable } from './hourlyTable';
+import type { Column, HourlyTable } from './hourlyTable';
 import {
   CLOUD_MEASURES,
   CLOUD_VARIABLES,
+  isWetCode,
   JET_VARIABLES,
   MODEL_IDS,
   SURFACE_MEASURES,
@@ -22,6 +23,12 @@ function cloudOf(table: HourlyTable, model?: string): (time: number) => ModelClo
   return time => [total(time), low(time), mid(time), high(time)];
 }
 
+/** A dry code describes its instant, but a wet one the hour that ends at its stamp. */
+function weatherCodeOf(codeAt: Column, time: number): number | null {
+  const [atStart, atEnd] = [codeAt(time), codeAt(time + HOUR_MS)];
+  return isWetCode(atStart) || isWetCode(atEnd) ? atEnd : atStart;
+}
+
 /** Joins the models' cloud and the best match's weather into our hours. */
 export function mergeHours(cloud: HourlyTable, weather: HourlyTable): WeatherHour[] {
   const named = MODEL_IDS.some(model => cloud.has(TOTAL, model));
@@ -32,6 +39,7 @@ export function mergeHours(cloud: HourlyTable, weather: HourlyTable): WeatherHou
   // When only one model is left its columns lose their suffix, so it cannot be named.
   const unnamed = cloudOf(cloud);
   const jets = JET_VARIABLES.map(variable => weather.column(variable));
+  const codeAt = weather.column(SURFACE_VARIABLES.weatherCode);
   const surface = SURFACE_MEASURES.map(
     measure => [measure, weather.column(SURFACE_VARIABLES[measure])] as const
   );
@@ -46,6 +54,7 @@ export function mergeHours(cloud: HourlyTable, weather: HourlyTable): WeatherHou
     for (const [measure, valueAt] of surface) {
       hour[measure] = valueAt(time);
     }
+    hour.weatherCode = weatherCodeOf(codeAt, time);
     hour.jetWind = highestOf(jets.map(jet => jet(time)));
     return hour;
   });

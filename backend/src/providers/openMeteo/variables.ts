@@ -98,11 +98,13 @@ export const AEROSOL_VARIABLE: Variable = {
   plausible: PLAUSIBLE.aerosolDepth,
 };
 
-/** What Open-Meteo counts a request of up to 14 days as. */
-export const requestWeight = (columns: number): number => Math.max(1, columns / 10);
+export const levelCloudVariable = (hPa: number): Variable => percent(`cloud_cover_${hPa}hPa`);
 
-export const FORECAST_WEIGHT =
-  requestWeight(CLOUD_VARIABLES.length * MODEL_IDS.length) +
-  requestWeight(WEATHER_VARIABLES.length);
+export const levelHeightVariable = (hPa: number): Variable => ({
+  name: `geopotential_height_${hPa}hPa`,
+  units: { m: same },
+  plausible: { min: -1000, max: 15_000, decimals: 0 },
+});
 
-export const AEROSOL_WEIGHT = requestWeight(1);
+/** Drizzle, rain, snow or thunder. */
+export const isWetCode = (code: number | null): boolean => code !== null && code >= 51;

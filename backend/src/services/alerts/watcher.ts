@@ -1,5 +1,5 @@
 import { toIso } from '@stargazing/core/time';
-import { listSitesToRefresh, listWatchedSites, markRulesDue } from '../../db/alerts/alertRules';
+import { listWatchedSites, markRulesDue } from '../../db/alerts/alertRules';
 import { siteChanged } from '../../events/topics';
 import type { WeatherServices } from '../forecasts/weatherServices';
 import type { Foundation } from '../foundation';
@@ -64,10 +64,10 @@ export function createWatcher(
     checkAll,
     checkSite: (locationId: string) => evaluateDue({ locationId }),
 
-    /** Refreshes every place that has an enabled rule and is due, and evaluates its rules. */
+    /** Refreshes every place with an enabled rule whose turn has come, and evaluates its rules. */
     async sweep(): Promise<void> {
       const { signal } = background;
-      const due = await listSitesToRefresh(db, toIso(clock.now()));
+      const due = await weather.forecasts.watchedSitesToRefresh();
       for (const batch of batchesByPerson(due, SWEEP_BATCH_SIZE)) {
         if (signal.aborted) {
           return;

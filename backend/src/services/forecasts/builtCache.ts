@@ -31,7 +31,7 @@ export function createBuiltCache<Value>(maxBytes: number, bytesOf: (value: Value
       const built = entries.get(key);
       const holds =
         built &&
-        built.fetchedAt >= fetchedAt &&
+        built.fetchedAt === fetchedAt &&
         spanHolds(built.valid, now) &&
         isSameReport(built.report, report) &&
         built.report?.name === report?.name;

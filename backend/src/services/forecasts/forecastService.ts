@@ -1,17 +1,22 @@
+import DataLoader from 'dataloader';
 import pTimeout from 'p-timeout';
-import { REFETCH_AFTER_MS, type ForecastSource } from '@stargazing/core/forecast';
-import { DAY_MS, MINUTE_MS, toMs } from '@stargazing/core/time';
-import { deleteForecasts, findFetchState, listStoredForecasts } from '../../db/forecasts/forecasts';
+import type { ForecastSource } from '@stargazing/core/forecast';
+import { REFRESH_PROBLEM_WORDS } from '@stargazing/core/refresh';
+import type { RefreshProblem } from '@stargazing/core/schemas';
+import { isSummit } from '@stargazing/core/summits';
+import { DAY_MS, toMs } from '@stargazing/core/time';
+import { deleteForecasts, listFetchTimes, listStoredForecasts } from '../../db/forecasts/forecasts';
 import { ApiError } from '../../errors';
 import type { Foundation } from '../foundation';
 import { createMemoryCache } from '../memoryCache';
-import type { StationService } from '../stations/stationService';
 import { utcOffsetsIn } from '../sites/zones';
+import type { StationService } from '../stations/stationService';
+import { isYoungerThan } from './fetchAge';
+import { placeRefreshed } from './fetchAttempt';
+import { maxAgeOf, type FetchRequest } from './fetchRequest';
 import { unpackHours } from './packedHours';
-import { placeKeyOf, type ForecastSite, type PlaceKey } from './place';
-import { createRefresher, placeRefreshed, type RefreshSettings } from './refresher';
-
-const PULL_AFTER_MS = MINUTE_MS;
+import { placeKeyOf, type ForecastSite, type OwnedSite, type PlaceKey } from './place';
+import { createRefresher, isRefusal, type RefreshSettings } from './refresher';
 
 /** How long a reply waits for the provider. The app gives up at 8 seconds. */
 const PATIENCE_MS = { withStoredHours: 3000, withNothing: 5000 };
@@ -19,12 +24,23 @@ const PATIENCE_MS = { withStoredHours: 3000, withNothing: 5000 };
 /** The stored hours reach this far past their fetch. */
 const HORIZON_DAYS = 9;
 
-export const forecastUnavailable = () =>
+export interface StoredSource extends ForecastSource {
+  /** Only on a summit. */
+  modelGround?: number;
+}
+
+export interface FetchState {
+  fetchedAt: number;
+  /** Present when a newer forecast was wanted and could not be had. */
+  problem?: RefreshProblem;
+}
+
+export const forecastUnavailable = (problem: RefreshProblem = 'provider-failing') =>
   new ApiError(
     503,
     'forecast_unavailable',
-    'The weather service is not answering, and nothing is stored for this site yet',
-    { retryAfterSeconds: 5 }
+    `${REFRESH_PROBLEM_WORDS[problem]} Nothing is stored for this site yet.`,
+    { retryAfterSeconds: problem === 'provider-failing' ? 5 : 600 }
   );
 
 /** Stored forecasts, and the rules for when they are fetched again. */
@@ -36,13 +52,22 @@ export function createForecastService(
   const { db, bus, clock } = foundation;
   const refresher = createRefresher(foundation, settings);
 
+  // One query for all the places of a list.
+  const storedFetchTimes = new DataLoader(
+    async (keys: readonly PlaceKey[]) => {
+      const rows = await listFetchTimes(db, keys);
+      const times = new Map(rows.map(row => [row.placeKey, row.fetchedAt]));
+      return keys.map(key => times.get(key));
+    },
+    { cache: false }
+  );
   const fetchTimes = createMemoryCache<number>(foundation, async key => {
-    const fetchedAt = (await findFetchState(db, Number(key)))?.fetchedAt;
+    const fetchedAt = await storedFetchTimes.load(Number(key));
     return fetchedAt ? toMs(fetchedAt) : undefined;
   });
   bus.subscribe(placeRefreshed, ({ placeKey }) => fetchTimes.forget(String(placeKey)));
 
-  async function sourcesOf(sites: readonly ForecastSite[]): Promise<(ForecastSource | null)[]> {
+  async function sourcesOf(sites: readonly ForecastSite[]): Promise<(StoredSource | null)[]> {
     const rows = await listStoredForecasts(db, [...new Set(sites.map(placeKeyOf))]);
     const stored = new Map(
       rows.map(row => [row.placeKey, { ...row, hours: unpackHours(row.hours) }])
@@ -54,10 +79,12 @@ export function createForecastService(
         return null;
       }
       const report = stations.chosenFor(site, now);
+      const { elevation, modelGround } = forecast;
       return {
         site: { lat: site.lat, lon: site.lon },
         utcOffsets: utcOffsetsIn(site.timezone, now, HORIZON_DAYS + 1),
-        elevation: forecast.elevation,
+        elevation,
+        ...(modelGround !== null && isSummit(elevation, modelGround) && { modelGround }),
         fetchedAt: forecast.fetchedAt,
         hours: forecast.hours,
         reports: report ? [report] : [],
@@ -65,13 +92,21 @@ export function createForecastService(
     });
   }
 
+  const isRecent = (request: FetchRequest, fetchedAt: number) =>
+    isYoungerThan(maxAgeOf(request), fetchedAt, clock.now());
+
   return {
     /** What is stored, with the chosen station's latest report. Never fetches. */
     sourcesOf,
     sourceOf: async (site: ForecastSite) => (await sourcesOf([site]))[0] ?? null,
 
-    /** Fetches the site's place if it is due, behind everyone who is waiting. */
-    refreshIfDue: (site: ForecastSite) => refresher.inBackground(placeKeyOf(site)).outcome,
+    watchedSitesToRefresh: settings.budget.watchedSitesToRefresh,
+
+    /** Why watched places cannot be kept fresh, if they cannot. Up to a minute old. */
+    watchProblem: settings.budget.watchProblem,
+
+    /** Fetches a watched site's place if it is due, behind everyone who is waiting. */
+    refreshIfDue: (site: OwnedSite) => refresher.startOrJoin({ site, cause: 'watch' }).outcome,
 
     /** Called on the backend that fetched. */
     onRefreshed(listener: (placeKey: PlaceKey) => unknown) {
@@ -79,50 +114,50 @@ export function createForecastService(
     },
 
     /** When the stored forecast was fetched. Starts a fetch if it is old or missing. */
-    async fetchTimeWithoutWaiting(site: ForecastSite): Promise<number | undefined> {
-      const key = placeKeyOf(site);
-      const fetchedAt = await fetchTimes.get(String(key));
-      if (fetchedAt === undefined) {
-        refresher.forPerson(key, REFETCH_AFTER_MS);
-      } else if (clock.now() - fetchedAt >= REFETCH_AFTER_MS) {
-        refresher.inBackground(key);
+    async fetchTimeWithoutWaiting(site: OwnedSite): Promise<number | undefined> {
+      const fetchedAt = await fetchTimes.get(String(placeKeyOf(site)));
+      const request: FetchRequest = { site, cause: fetchedAt === undefined ? 'save' : 'list' };
+      if (fetchedAt === undefined || !isRecent(request, fetchedAt)) {
+        refresher.startOrJoin(request);
       }
       return fetchedAt;
     },
 
     /** Waits a few seconds for a fetch if the stored one is old. Throws a 503 if there is none. */
-    async waitForRecentFetch(site: ForecastSite, { isPull = false } = {}): Promise<number> {
-      const key = placeKeyOf(site);
-      const maxAgeMs = isPull ? PULL_AFTER_MS : REFETCH_AFTER_MS;
-      const stored = await fetchTimes.get(String(key));
-      if (stored !== undefined && clock.now() - stored < maxAgeMs) {
-        return stored;
+    async waitForRecentFetch(site: OwnedSite, { isPull = false } = {}): Promise<FetchState> {
+      const key = String(placeKeyOf(site));
+      const request: FetchRequest = { site, cause: isPull ? 'pull' : 'open' };
+      const stored = await fetchTimes.get(key);
+      if (stored !== undefined && isRecent(request, stored)) {
+        return { fetchedAt: stored };
       }
-      const { outcome, startedAt } = refresher.forPerson(key, maxAgeMs);
+      const pending = refresher.startOrJoin(request);
       // Once a fetch has proved slow, those who come later get the stored hours at once.
       const patienceMs =
         stored === undefined
           ? PATIENCE_MS.withNothing
-          : PATIENCE_MS.withStoredHours - (performance.now() - startedAt);
+          : PATIENCE_MS.withStoredHours - (performance.now() - pending.startedAt);
       const waiting = { milliseconds: Math.max(1, patienceMs), message: false as const };
-      if ((await pTimeout(outcome, waiting)) === 'skipped') {
+      const outcome = await pTimeout(pending.outcome, waiting);
+      if (outcome === 'skipped') {
         // Another backend may have stored it, and its event may still be on the way.
-        fetchTimes.forget(String(key));
+        fetchTimes.forget(key);
       }
-      const fetchedAt = await fetchTimes.get(String(key));
+      const fetchedAt = await fetchTimes.get(key);
+      const problem = isRefusal(outcome) ? outcome : 'provider-failing';
       if (fetchedAt === undefined) {
-        throw forecastUnavailable();
+        throw forecastUnavailable(problem);
       }
-      return fetchedAt;
+      return isRecent(request, fetchedAt) ? { fetchedAt } : { fetchedAt, problem };
     },
 
-    startFetchIfOld: (site: ForecastSite) =>
-      void refresher.forPerson(placeKeyOf(site), REFETCH_AFTER_MS),
+    startFetchIfOld: (site: OwnedSite) => void refresher.startOrJoin({ site, cause: 'save' }),
 
     async prune(): Promise<void> {
       const now = clock.now();
       await deleteForecasts(db, { unused: now, spent: now - HORIZON_DAYS * DAY_MS });
       fetchTimes.forgetAll();
+      await settings.budget.prune();
     },
 
     /** Resolves when the fetches now under way have ended. */

@@ -1,4 +1,5 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import {
   blendedHours,
   buildForecast,
@@ -6,14 +7,14 @@ import {
   summariseTonight,
   type ForecastSource,
 } from '@stargazing/core/forecast';
-import type { Forecast, Tier, Tonight } from '@stargazing/core/schemas';
+import type { Forecast, RefreshProblem, Tier, Tonight } from '@stargazing/core/schemas';
 import { toMs } from '@stargazing/core/time';
 import type { Foundation } from '../foundation';
 import type { StationService } from '../stations/stationService';
 import { createBuiltCache, type Built } from './builtCache';
 import { encodeReply, type EncodedReply, type Encoding } from './encodedReply';
-import { forecastUnavailable, type ForecastService } from './forecastService';
-import type { ForecastSite } from './place';
+import { forecastUnavailable, type ForecastService, type StoredSource } from './forecastService';
+import type { ForecastSite, OwnedSite } from './place';
 
 const MEGABYTE = 1024 * 1024;
 const TONIGHT_BYTES = 1000;
@@ -48,9 +49,11 @@ export function createForecastViews(
 ) {
   const replies = createBuiltCache<EncodedReply>(64 * MEGABYTE, ({ body }) => body.length);
   const tonights = createBuiltCache<Tonight | null>(48 * MEGABYTE, () => TONIGHT_BYTES);
+  // One is read while another is built. More would only make every other request wait for them.
+  const fewListsAtOnce = pLimit(2);
   const building = new Map<string, Promise<EncodedReply>>();
 
-  async function storedSource(site: ForecastSite): Promise<ForecastSource> {
+  async function storedSource(site: ForecastSite): Promise<StoredSource> {
     const source = await forecasts.sourceOf(site);
     if (!source) {
       throw forecastUnavailable();
@@ -58,12 +61,18 @@ export function createForecastViews(
     return source;
   }
 
-  async function buildReply(key: string, site: ForecastSite, { tier, encoding }: ReplyRequest) {
+  async function buildReply(
+    key: string,
+    site: ForecastSite,
+    { tier, encoding }: ReplyRequest,
+    refreshProblem?: RefreshProblem
+  ) {
     const source = await storedSource(site);
     const now = clock.now();
     const latest = stations.chosenFor(site, now);
     source.reports = latest ? await stations.withHistory(latest, now) : [];
-    const forecast = buildForecast(source, tier, now);
+    const { modelGround } = source;
+    const forecast = { ...buildForecast(source, tier, now), modelGround, refreshProblem };
     const reply = await encodeReply(forecast, encoding);
     replies.set(key, builtFrom(source, forecast, now, reply));
     return reply;
@@ -80,23 +89,24 @@ export function createForecastViews(
   }
 
   return {
-    async replyFor(site: ForecastSite, request: ReplyRequest): Promise<EncodedReply> {
-      const fetchedAt = await forecasts.waitForRecentFetch(site, request);
+    async replyFor(site: OwnedSite, request: ReplyRequest): Promise<EncodedReply> {
+      const { fetchedAt, problem } = await forecasts.waitForRecentFetch(site, request);
       const now = clock.now();
       const report = stations.chosenFor(site, now);
-      const key = `${keyOf(site, request.tier)} ${request.encoding}`;
+      const key = `${keyOf(site, request.tier)} ${request.encoding} ${problem}`;
       const built = replies.get(key, { fetchedAt, report }, now);
       if (built) {
         return built.value;
       }
       const work = `${key} ${fetchedAt} ${report?.raw}`;
       const reply =
-        building.get(work) ?? buildReply(key, site, request).finally(() => building.delete(work));
+        building.get(work) ??
+        buildReply(key, site, request, problem).finally(() => building.delete(work));
       building.set(work, reply);
       return reply;
     },
 
-    async tonightAt(sites: readonly ForecastSite[], tier: Tier): Promise<(Tonight | null)[]> {
+    async tonightAt(sites: readonly OwnedSite[], tier: Tier): Promise<(Tonight | null)[]> {
       const fetchTimes = await Promise.all(sites.map(forecasts.fetchTimeWithoutWaiting));
       const now = clock.now();
       const found = new Map<ForecastSite, Tonight | null>();
@@ -115,16 +125,20 @@ export function createForecastViews(
         }
       }
 
-      const sources = unbuilt.length > 0 ? await forecasts.sourcesOf(unbuilt) : [];
-      for (const [index, site] of unbuilt.entries()) {
-        const source = sources[index];
-        found.set(site, source ? buildTonight(site, source, tier) : null);
-        await yieldToRequests();
+      if (unbuilt.length > 0) {
+        await fewListsAtOnce(async () => {
+          const sources = await forecasts.sourcesOf(unbuilt);
+          for (const [index, site] of unbuilt.entries()) {
+            const source = sources[index];
+            found.set(site, source ? buildTonight(site, source, tier) : null);
+            await yieldToRequests();
+          }
+        });
       }
       return sites.map(site => found.get(site) ?? null);
     },
 
-    async hoursAt(site: ForecastSite) {
+    async hoursAt(site: OwnedSite) {
       let source = await forecasts.sourceOf(site);
       if (!source) {
         await forecasts.waitForRecentFetch(site);

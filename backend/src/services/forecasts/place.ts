@@ -5,6 +5,12 @@ export interface ForecastSite extends Coordinates {
   timezone: string;
 }
 
+/** A fetch for a site counts against its owner's share of the budget. */
+export interface OwnedSite extends ForecastSite {
+  profileId: string;
+  isCurrent: boolean;
+}
+
 /** A 0.01° cell, whose sites share one forecast. `locations.place_key` holds the same number. */
 export type PlaceKey = number;
 
