@@ -47,7 +47,15 @@ function createPlatform(foundation: Foundation, parts: BackendParts): Platform {
   const limits = { ...SOCKET_LIMITS, ...parts.socketLimits };
   const sockets = createGateway(foundation, { sessions, people }, limits);
   const mailer = foundation.config.mail && createMailer(foundation.config.mail);
-  return { ...foundation, sessions, entitlements, people, sockets, mailer };
+  return {
+    ...foundation,
+    sessions,
+    entitlements,
+    people,
+    sockets,
+    mailer,
+    terminal: parts.output ?? process.stdout,
+  };
 }
 
 function cannotListen({ host, port }: Config, error: NodeJS.ErrnoException) {
@@ -93,7 +101,7 @@ export async function startBackend(config: Config, parts: BackendParts = {}) {
     const alerts = await createAlerts(platform, weather, parts.pushSender);
     const chat = await createChat(platform);
     const features: Feature[] = [
-      createAccounts(platform, output),
+      createAccounts(platform),
       createSites(platform, weather.siteForecasts),
       createPremium(platform, weather.siteForecasts),
       weather,

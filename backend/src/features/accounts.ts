@@ -4,13 +4,13 @@ import { profileRoutes } from '../api/profile';
 import { deleteIdleSessions } from '../db/accounts/sessions';
 import { deleteCodesBefore } from '../db/accounts/signInCodes';
 import { deleteUsageBefore } from '../db/premium/premium';
-import { createCodeSender, type Output } from '../email/codeSender';
+import { createCodeSender } from '../email/codeSender';
 import { SESSION_IDLE_MS } from '../services/accounts/sessions';
 import { createSignIn } from '../services/accounts/signIn';
 import type { Feature, Platform } from './feature';
 
-export function createAccounts(platform: Platform, terminal: Output): Feature {
-  const { mailer, db, clock, sessions, people } = platform;
+export function createAccounts(platform: Platform): Feature {
+  const { mailer, terminal, db, clock, sessions, people } = platform;
   const signIn = createSignIn(platform, createCodeSender(mailer, terminal));
 
   async function prune() {

@@ -1,4 +1,5 @@
 import type { Api } from '../api/access';
+import type { Output } from '../email/codeSender';
 import type { Mailer } from '../email/mailer';
 import type { Job } from '../jobs/scheduler';
 import type { People } from '../services/accounts/people';
@@ -15,6 +16,8 @@ export interface Platform extends Foundation {
   sockets: Gateway;
   /** Undefined in local mode. */
   mailer: Mailer | undefined;
+  /** Where local mode prints what would be mailed. */
+  terminal: Output;
 }
 
 /** What a feature adds to the server. */
