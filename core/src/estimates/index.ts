@@ -4,4 +4,5 @@ export * from './condition';
 export * from './dew';
 export * from './seeing';
 export * from './skyBrightness';
+export * from './skyGlow';
 export * from './transparency';

@@ -27,7 +27,7 @@ interface Knot {
 // runs twice a day and a cubic fills in between, to about 0.0003°.
 const KNOT_STEP_MS = 12 * HOUR_MS;
 const MAX_KNOTS = 512;
-const EARTH_SPIN_PER_MS = (360.98564736629 * RADIANS) / DAY_MS;
+export const EARTH_SPIN_PER_MS = (360.98564736629 * RADIANS) / DAY_MS;
 const knots = new Map<number, Knot>();
 
 export function apparentVector(body: Body, time: number): Vector {

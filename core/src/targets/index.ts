@@ -1,0 +1,10 @@
+export { isPlannedAsClear, type ObservingSite } from './conditions';
+export * from './entry';
+export * from './nightPlan';
+export { moonDistanceOf, placeTargets } from './placement';
+export type { Prospect } from './prospect';
+export * from './search';
+export * from './season';
+export * from './sights';
+export * from './target';
+export { describeBestNight, type Telling } from './wording';

@@ -1,0 +1,62 @@
+import {
+  degreesBetween,
+  fixedCourse,
+  moonCourse,
+  planetDirection,
+  precessionTo,
+  type Course,
+  type NightSky,
+  type Peak,
+} from '../sky';
+import type { Coordinates } from '../schemas';
+import type { Span } from '../time';
+import { isBrightBody, isFixed, type Target } from './target';
+
+/** Where a target is during one night, whatever the weather and the hour. */
+export interface Placement {
+  target: Target;
+  course: Course;
+  /** When the sky is as dark as the target wants, or failing that as dark as it gets. */
+  darkness: Span | null;
+  /** Its highest point in that darkness, or in the whole night where there is none. */
+  peak: Peak;
+  /** Its greatest altitude by night or day. */
+  culmination: number;
+}
+
+function darknessFor(target: Target, { stages }: NightSky): Span | null {
+  if (target.kind === 'moon') {
+    return stages.civil;
+  }
+  const showsInTwilight = isBrightBody(target) || target.kind === 'pattern';
+  return showsInTwilight ? stages.nautical : (stages.night ?? stages.astro ?? stages.nautical);
+}
+
+export function placeTargets(targets: readonly Target[], site: Coordinates, sky: NightSky) {
+  const midnight = (sky.span.start + sky.span.end) / 2;
+  const directionOf = precessionTo(midnight);
+
+  function courseOf(target: Target, span: Span): Course {
+    if (isFixed(target)) {
+      return fixedCourse(site, directionOf(target));
+    }
+    if (target.kind === 'moon') {
+      return moonCourse(site);
+    }
+    // A planet is held still where it is at its peak, so that its height there is exact.
+    const roughly = fixedCourse(site, planetDirection(target.id, midnight));
+    return fixedCourse(site, planetDirection(target.id, roughly.peakIn(span).time));
+  }
+
+  return targets.map((target): Placement => {
+    const darkness = darknessFor(target, sky);
+    const span = darkness ?? sky.stages.civil ?? sky.span;
+    const course = courseOf(target, span);
+    const culmination = course.peakIn(sky.span).altitude;
+    return { target, course, darkness, peak: course.peakIn(span), culmination };
+  });
+}
+
+/** In degrees, at the target's peak. */
+export const moonDistanceOf = ({ course, peak }: Placement, site: Coordinates): number =>
+  degreesBetween(course.directionAt(peak.time), moonCourse(site).directionAt(peak.time));

@@ -1,0 +1,141 @@
+import { capitalised } from '../format';
+import { moonCourse, type LunarEclipse } from '../sky';
+import { MINUTE_MS } from '../time';
+import type { Plan } from './nightPlan';
+import type { Prospect } from './prospect';
+import { shortlistOf } from './shortlist';
+import type { ShowerProspect, ShowerRate } from './showers';
+import type { Purpose, TargetKind } from './target';
+import {
+  describeHours,
+  describePosition,
+  describeProspect,
+  titleOf,
+  type Description,
+  type Telling,
+  describeNothing,
+  describeOutlook,
+} from './wording';
+
+/** One row of what to look at. */
+export interface Sight extends Description {
+  kind: TargetKind | 'shower' | 'eclipse';
+  /** Null for an event. */
+  targetId: string | null;
+  title: string;
+  time: number | null;
+  /** Beside the title: the time by eye, and the usable hours for a camera. */
+  figure: string | null;
+}
+
+function targetSight(prospect: Prospect, telling: Telling): Sight {
+  const { target, purpose, bestTime, hours } = prospect;
+  return {
+    kind: target.kind,
+    targetId: target.id,
+    title: titleOf(target, purpose),
+    time: bestTime,
+    figure: purpose === 'camera' && hours > 0 ? describeHours(hours) : null,
+    ...describeProspect(prospect, telling),
+  };
+}
+
+/** No finer than such an estimate deserves. */
+const roundedRate = (perHour: number) =>
+  perHour < 10
+    ? Math.round(perHour)
+    : perHour < 30
+      ? Math.round(perHour / 5) * 5
+      : Math.round(perHour / 10) * 10;
+
+const roundTime = ({ time }: ShowerRate) => Math.ceil(time / (5 * MINUTE_MS)) * 5 * MINUTE_MS;
+
+function showerSight(shower: ShowerProspect, purpose: Purpose, telling: Telling): Sight {
+  const { name, isPeakNight, best, early } = shower;
+  const timeOf = (rate: ShowerRate) => telling.format.time(roundTime(rate), telling.offsetAt);
+  const shown = purpose === 'eye' ? early : best;
+  const [count, most] = [roundedRate(shown.perHour), roundedRate(best.perHour)];
+  const when = purpose === 'eye' ? '' : ` at best, around ${timeOf(best)}`;
+  const rising = most > count ? `, rising to ${most} by ${timeOf(best)}` : '';
+  const rate =
+    count === 0
+      ? 'Hardly any show in this sky'
+      : `About ${count} an hour in this sky${when}${rising}`;
+  const advice = [
+    best.isMoonlit && 'Moonlight hides the faint ones.',
+    count > 0 && 'Lie back and look anywhere, by eye.',
+  ];
+  return {
+    kind: 'shower',
+    targetId: null,
+    title: `${name.replace(/s$/, '')} meteors${isPeakNight ? ', at their peak' : ''}`,
+    time: roundTime(shown),
+    figure: null,
+    detail: rate,
+    note: advice.filter(Boolean).join(' ') || null,
+  };
+}
+
+function eclipseSight(eclipse: LunarEclipse, { conditions, format, offsetAt }: Telling): Sight {
+  const { kind, seen, totality, deepest } = eclipse;
+  const range = format.timeRange(seen, offsetAt);
+  const looks = {
+    total: `Copper red ${totality && format.timeRange(totality, offsetAt)}, and in shadow ${range}`,
+    partial: `The Earth's shadow bites into it ${range}`,
+    penumbral: `Only a faint shading on one side, ${range}`,
+  }[kind];
+  const time = totality?.start ?? deepest;
+  const where = describePosition(moonCourse(conditions.site).positionAt(time), format);
+  const { start, end } = totality ?? seen;
+  const isClouded = [start, deepest, end].every(
+    moment => conditions.weather.coverAt(moment) === 'closed'
+  );
+  return {
+    kind: 'eclipse',
+    targetId: null,
+    title: `${capitalised(kind)} eclipse of the Moon`,
+    time,
+    figure: null,
+    detail: looks,
+    note: `${capitalised(where)}.${isClouded ? ' The weather is likely to hide it.' : ''}`,
+  };
+}
+
+/** By eye, everything runs earliest first. Otherwise events lead, and targets keep their rank. */
+function sightsOf(plan: Plan, starred: readonly string[], telling: Telling): Sight[] {
+  const { purpose, showers, eclipse } = plan;
+  const events = [
+    ...(eclipse ? [eclipseSight(eclipse, telling)] : []),
+    ...showers.slice(0, purpose === 'eye' ? 1 : 2).map(one => showerSight(one, purpose, telling)),
+  ];
+  const sights = [...events, ...shortlistOf(plan, starred).map(one => targetSight(one, telling))];
+  if (purpose !== 'eye') {
+    return sights;
+  }
+  return sights
+    .sort((a, b) => (a.time ?? 0) - (b.time ?? 0))
+    .map(sight => ({
+      ...sight,
+      figure: sight.time ? telling.format.time(sight.time, telling.offsetAt) : null,
+    }));
+}
+
+export interface SightList {
+  title: string;
+  sights: Sight[];
+  /** To show when there are none. */
+  whyEmpty: string;
+}
+
+export function sightListOf(
+  plan: Plan,
+  starred: readonly string[],
+  { format, offsetAt }: Pick<Telling, 'format' | 'offsetAt'>
+): SightList {
+  const { conditions, purpose } = plan;
+  return {
+    title: describeOutlook(conditions, purpose),
+    sights: sightsOf(plan, starred, { conditions, format, offsetAt }),
+    whyEmpty: describeNothing(conditions, purpose),
+  };
+}
