@@ -13,6 +13,7 @@ import { RedVeil } from '@components/redLight/RedVeil';
 import { APP_NAME } from '@config/release';
 import { useSessionUpkeep } from '@hooks/account/useSessionUpkeep';
 import { useRedLight } from '@hooks/settings/useRedLight';
+import { useTargetsUpkeep } from '@hooks/targets/useTargetsUpkeep';
 import { useNavigationTheme } from '@navigation/appearance';
 import { linking } from '@navigation/linking';
 import { navigationRef, resumeNavigation } from '@navigation/navigationRef';
@@ -25,6 +26,7 @@ import { makeStyles, redLightTheme, standardTheme, ThemeContext } from '@theme';
 
 function WhileSignedIn() {
   useSessionUpkeep();
+  useTargetsUpkeep();
   return (
     <>
       <ChatConnection />

@@ -48,6 +48,16 @@ export const CREDITS = [
         url: 'https://github.com/cosinekitty/astronomy',
       },
       {
+        name: 'd3-celestial',
+        use: 'Positions, sizes and magnitudes of deep-sky objects. © 2015 Olaf Frohn. BSD 3-Clause License.',
+        url: 'https://github.com/ofrohn/d3-celestial/blob/master/LICENSE',
+      },
+      {
+        name: 'ical.js',
+        use: 'Writes calendar files. Mozilla Public License 2.0.',
+        url: 'https://github.com/kewisch/ical.js',
+      },
+      {
         name: 'Inter',
         use: 'The typeface, by Rasmus Andersson. SIL Open Font License 1.1.',
         url: 'https://rsms.me/inter/',

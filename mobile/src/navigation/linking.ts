@@ -7,6 +7,7 @@ import type { TopRoutes } from './routes';
 const sitePaths = (base: string) => ({
   Forecast: `${base}/:locationId`,
   HourDetail: `${base}/:locationId/hours/:start`,
+  Targets: `${base}/:locationId/targets`,
   AlertRule: `${base}/:locationId/alert`,
 });
 

@@ -11,6 +11,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 export type SiteRoutes = {
   Forecast: { locationId: string; night?: string };
   HourDetail: { locationId: string; start: string };
+  Targets: { locationId: string; night?: string };
   AlertRule: { locationId: string };
 };
 

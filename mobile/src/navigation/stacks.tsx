@@ -14,6 +14,7 @@ import { ReportsScreen } from '@screens/chat/ReportsScreen';
 import { RoomScreen } from '@screens/chat/RoomScreen';
 import { SettingsScreen } from '@screens/settings/SettingsScreen';
 import { SubscriptionScreen } from '@screens/premium/SubscriptionScreen';
+import { TargetsScreen } from '@screens/targets/TargetsScreen';
 import { ThresholdsScreen } from '@screens/premium/ThresholdsScreen';
 import { stackDefaults } from './appearance';
 import type { StackRoutes } from './routes';
@@ -24,6 +25,7 @@ const siteScreens = (
   <>
     <Screen name="Forecast" component={ForecastScreen} />
     <Screen name="HourDetail" component={HourDetailScreen} options={{ title: 'Hour Detail' }} />
+    <Screen name="Targets" component={TargetsScreen} />
     <Screen name="AlertRule" component={AlertRuleScreen} options={{ title: 'Alert Rule' }} />
   </>
 );

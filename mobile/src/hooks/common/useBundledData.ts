@@ -9,8 +9,8 @@ interface BundledData<T> {
   retry: () => void;
 }
 
-/** A hook for megabytes of data that load once, when a screen first needs them. */
-function loadedOnDemand<T>(load: () => Promise<T>): () => BundledData<T> {
+/** A hook for data that loads once, when a screen first needs it. */
+export function loadedOnDemand<T>(load: () => Promise<T>): () => BundledData<T> {
   let attempt: Promise<void> | null = null;
   const useData = create<BundledData<T>>(set => ({
     data: null,

@@ -1,0 +1,130 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Text } from '@components/content/Text';
+import { SegmentedControl } from '@components/controls/SegmentedControl';
+import { Input } from '@components/controls/TextField';
+import { Skeleton } from '@components/feedback/Skeleton';
+import { EmptyState, OfflineState } from '@components/feedback/StateViews';
+import { ForecastUnavailable } from '@components/forecast/ForecastUnavailable';
+import { Screen } from '@components/layout/Screen';
+import { RedLightButton } from '@components/redLight/RedLightButton';
+import { TargetRow } from '@components/targets/TargetRow';
+import {
+  useTargetsScreen,
+  type PlannedNight,
+  type TargetsScreenState,
+} from '@hooks/targets/useTargetsScreen';
+import type { ScreenProps } from '@navigation/routes';
+import { useHeader } from '@navigation/useHeader';
+import { layout, spacing } from '@theme';
+import { siteTimeNote } from '@utils/siteTime';
+
+const PURPOSES = [
+  { value: 'instrument', label: 'To look at' },
+  { value: 'camera', label: 'To photograph' },
+] as const;
+
+const LONGEST_SEARCH = 60;
+const headerRight = () => <RedLightButton />;
+
+type ListProps = TargetsScreenState & { planned: PlannedNight };
+
+function ListHeading({ planned, siteState, purpose, setPurpose, now }: ListProps) {
+  const { nightName, assumesClearSky, telling } = planned;
+  const { conditions, offsetAt, format } = telling;
+  const weather =
+    conditions.outlook === 'unknown' ? 'There is no cloud forecast' : 'No clear time is forecast';
+  const sentences = [
+    `${nightName} at ${siteState.site?.name}, best first, each with its greatest height`,
+    assumesClearSky && conditions.slots.length > 0 && `${weather}: these times are for a clear sky`,
+    siteTimeNote(offsetAt, now, format),
+    purpose === 'camera' && 'Starred targets lead at the Astrophoto level',
+  ];
+  return (
+    <View style={styles.heading}>
+      <SegmentedControl
+        label="Rank targets"
+        options={PURPOSES}
+        value={purpose}
+        onChange={setPurpose}
+      />
+      <Text variant="caption" tone="soft">
+        {sentences.filter(Boolean).join('. ')}.
+      </Text>
+    </View>
+  );
+}
+
+function TargetList(props: ListProps) {
+  const { planned, found, starred, star } = props;
+  return (
+    <FlatList
+      tabIndex={0}
+      data={found}
+      extraData={starred}
+      keyExtractor={({ target }) => target.id}
+      renderItem={({ item }) => (
+        <TargetRow
+          prospect={item}
+          planned={planned}
+          isStarred={starred.includes(item.target.id)}
+          onStar={star}
+        />
+      )}
+      ListHeaderComponent={<ListHeading {...props} />}
+      ListEmptyComponent={
+        <EmptyState
+          icon={SearchX}
+          title="No such target"
+          message="Try a number such as M42 or NGC 7000, a name such as Orion, or a kind such as galaxy."
+        />
+      }
+      indicatorStyle="white"
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+export function TargetsScreen({ route }: ScreenProps<'Targets'>) {
+  const state = useTargetsScreen(route.params);
+  const { siteState, catalogue, planned, query, setQuery } = state;
+  useHeader({ headerRight });
+
+  if (!siteState.site) {
+    return <ForecastUnavailable {...siteState} />;
+  }
+  return (
+    <Screen scroll={false} padded={false}>
+      <View style={styles.search}>
+        <Input
+          hideLabel
+          label="Search targets"
+          placeholder="Search: M42, Saturn, galaxy…"
+          value={query}
+          onChangeText={setQuery}
+          maxLength={LONGEST_SEARCH}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="search"
+        />
+      </View>
+      {planned ? (
+        <TargetList {...state} planned={planned} />
+      ) : catalogue.hasFailed ? (
+        <OfflineState title="The list of targets did not load" onRetry={catalogue.retry} />
+      ) : (
+        <View style={styles.list}>
+          <Skeleton label="Loading the targets" cards={4} lines={2} />
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { padding: layout.gutter, paddingBottom: spacing.sm },
+  heading: { gap: spacing.sm, marginBottom: spacing.xs },
+  list: { gap: spacing.sm, padding: layout.gutter, paddingTop: 0 },
+});
