@@ -103,6 +103,17 @@ describe('the blend', () => {
     expect(station).toMatchObject({ stationId: 'K20', blended: true });
   });
 
+  it('heeds a nearer station that is silent on cloud, in a cached reply too', async () => {
+    const first = await forecastWith({}, north(3, '9999 10/02'), north(20, 'SKC'));
+    clock.advance(MINUTE_MS);
+    await report(north(3, '1/4SM SN FZFG'), north(20, 'SKC', minutesAgo(1)));
+    const { now, station, nights } = await forecastOf(ana, first.site);
+    expect(first.nights[0].window.start).toBe(now.time);
+    expect([station.stationId, station.witness, now.score]).toEqual(['K20', undefined, 100]);
+    expect(nights[0].cautions).toEqual(['rain', 'fog']);
+    expect(nights[0].window.start).toBe(toIso(Date.parse(now.time) + 2 * HOUR_MS));
+  });
+
   it('goes to the next station when a report ages out, in a cached reply too', async () => {
     const first = await forecastWith({}, north(5, 'OVC020', minutesAgo(80)), north(20, 'SCT030'));
     clock.advance(11 * MINUTE_MS);

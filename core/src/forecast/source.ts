@@ -1,5 +1,5 @@
 import { bearing, distanceKm } from '../geo';
-import type { Coordinates, ScoredHour, Station, StationReport, UtcOffsets } from '../schemas';
+import type { Coordinates, ScoredHour, Station, UtcOffsets } from '../schemas';
 import { missingWeather, scoreHour } from '../scoring';
 import {
   blendEndOf,
@@ -9,6 +9,7 @@ import {
   isFreshAndNear,
   observationOf,
   type BlendedHour,
+  type ChosenReport,
 } from '../stations';
 import { floorToHour, HOUR_MS, toIso, toMs } from '../time';
 
@@ -21,9 +22,7 @@ export interface ForecastSource {
   /** Consecutive whole UTC hours. */
   hours: readonly ScoredHour[];
   /** The chosen station's reports, newest first. */
-  reports: readonly StationReport[];
-  /** A nearer station's fresh report, passed over for the blend because it has no sky group. */
-  nearerReport?: StationReport;
+  reports: readonly ChosenReport[];
 }
 
 /** The stored hour that starts at `time`; beyond the stored ones, an hour with no weather. */
@@ -43,7 +42,8 @@ export function currentHourOf(source: ForecastSource, now: number): BlendedHour 
 
 function observationAt(source: ForecastSource, now: number) {
   const models = modelHourAt(source, floorToHour(now));
-  return [source.nearerReport, source.reports[0]]
+  const [chosen] = source.reports;
+  return [chosen?.witness, chosen]
     .flatMap(report => report ?? [])
     .filter(report => isFreshAndNear(report, distanceKm(source.site, report), now))
     .map(report => observationOf(report, models, source.elevation))
@@ -70,10 +70,10 @@ export function blendedHours(source: ForecastSource, now: number): BlendedHour[]
 }
 
 export function stationOf(source: ForecastSource, now: number): Station | null {
-  const [report] = source.reports;
-  if (!report) {
+  if (!source.reports[0]) {
     return null;
   }
+  const { witness, ...report } = source.reports[0];
   const distance = distanceKm(source.site, report);
   const status = blendStatusOf(report, distance, now);
   const blended = currentHourOf(source, now).blend !== undefined;

@@ -9,6 +9,9 @@ const CLOUD_EXCESS = 50;
 // These reach a site from cloud above it. The others lie on the ground where the station is.
 const FROM_CLOUD: readonly Caution[] = ['thunder', 'rain'];
 
+/** The report on show at a site. `witness` is the nearest fresh one, when that is another. */
+export type ChosenReport = StationReport & { witness?: StationReport };
+
 /** What a fresh report nearby warns of, beside the models' current hour. Undefined for nothing. */
 export function observationOf(
   report: StationReport,

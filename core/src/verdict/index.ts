@@ -6,4 +6,4 @@ export * from './sights';
 export * from './wording';
 export { isClearHour, judgeHour, type JudgedHour } from './judgedHour';
 export { exactSpanOf, nightHoursOf, type NightHours } from './nightHours';
-export { describeSummit } from './summit';
+export { describeSummit, scoreAboveCloud } from './summit';

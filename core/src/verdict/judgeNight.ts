@@ -17,6 +17,7 @@ import { reasonForMaybe, reasonForNo, reasonToGo } from './reason';
 
 const MIN_GO_HOURS = 2;
 const MAYBE_WINDOW_REACH = 20;
+const SHORTEST_OUTING_MS = HOUR_MS / 2;
 
 type Test = (hour: JudgedHour) => boolean;
 
@@ -26,6 +27,8 @@ interface Decision extends Pick<Judgement, 'verdict' | 'reason'> {
 }
 
 const totalScore = (run: Run) => run.reduce((sum, hour) => sum + (hour.score ?? 0), 0);
+const lengthOf = (parts: readonly JudgedHour[]) =>
+  parts.reduce((sum, part) => sum + part.end - part.start, 0);
 
 function hoursAhead({ hours, parts, aboveCloud }: NightHours, hourStart: number): NightHours {
   return {
@@ -62,18 +65,38 @@ function goWindow(ahead: NightHours) {
   return best && windowOf(best, ahead, countsForGo);
 }
 
-/** The hours around the best one that come close to it. */
-function decideMaybe(ahead: NightHours, isNeverFullyDark: boolean): Decision | undefined {
-  const best = bestOf(ahead.hours.filter(countsForMaybe));
+/** The hours around the best of `candidates` that count and come close to it. */
+function windowAround(candidates: readonly JudgedHour[], ahead: NightHours, counts: Test) {
+  const best = bestOf(candidates);
   const minScore = (best?.score ?? 0) - MAYBE_WINDOW_REACH;
-  const comesClose: Test = hour => countsForMaybe(hour) && (hour.score ?? 0) >= minScore;
+  const comesClose: Test = hour => counts(hour) && (hour.score ?? 0) >= minScore;
   const run = unbrokenRuns(ahead.hours, comesClose).find(one => one.some(hour => hour === best));
-  if (!run) {
+  return run && { ...windowOf(run, ahead, comesClose), minScore };
+}
+
+const isWorthGoingOut = ({ parts }: { parts: Run }) => lengthOf(parts) >= SHORTEST_OUTING_MS;
+
+/** A few minutes before moonrise or dawn give way to the next best hours. */
+function maybeWindow(ahead: NightHours, counts: Test) {
+  const candidates = ahead.hours.filter(counts);
+  const first = windowAround(candidates, ahead, counts);
+  if (!first || isWorthGoingOut(first)) {
+    return first;
+  }
+  const others = candidates.filter(hour => !first.hours.includes(hour));
+  const second = windowAround(others, ahead, counts);
+  return second && isWorthGoingOut(second) ? second : first;
+}
+
+function decideMaybe(ahead: NightHours, isNeverFullyDark: boolean): Decision | undefined {
+  const window =
+    maybeWindow(ahead, hour => countsForMaybe(hour) && !hour.shown.observed) ??
+    maybeWindow(ahead, countsForMaybe);
+  if (!window) {
     return undefined;
   }
-  const window = windowOf(run, ahead, comesClose);
   const around = surroundingsOf(window.parts, ahead);
-  const reason = reasonForMaybe(around, ahead.hours, minScore, isNeverFullyDark);
+  const reason = reasonForMaybe(around, ahead.hours, window.minScore, isNeverFullyDark);
   return { verdict: 'maybe', window, reason };
 }
 
@@ -116,10 +139,7 @@ function coldestOf(hours: readonly JudgedHour[]): Judgement['coldest'] {
 }
 
 /** To a tenth of an hour. */
-function hoursOf(parts: readonly JudgedHour[]): number {
-  const length = parts.reduce((sum, part) => sum + part.end - part.start, 0);
-  return Math.round((length / HOUR_MS) * 10) / 10;
-}
+const hoursOf = (parts: readonly JudgedHour[]) => Math.round((lengthOf(parts) / HOUR_MS) * 10) / 10;
 
 const isDarkAndMoonless: Test = part => isFullyDark(part) && !isMoonUp(part);
 
@@ -154,7 +174,7 @@ export function judgeNight(night: NightHours, now: number): Judgement {
       ...(window?.parts ?? hours).map(hour => hour.cautions),
       // These matter outside the window too: they threaten gear, or are happening now.
       ...hours.map(hour => hour.cautions.filter(kind => kind === 'thunder' || kind === 'rain')),
-      ...hours.map(hour => hour.shown.observed?.cautions),
+      ...(hours.length > 0 ? parts : []).map(part => part.shown.observed?.cautions),
     ]),
     hasGaps: verdict !== null && hours.some(hour => hour.score === null),
     coldest: coldestOf(window?.hours ?? hours),

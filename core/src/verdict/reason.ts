@@ -47,13 +47,14 @@ export function flawOfGoodHours(hours: Hours, isNeverFullyDark = false): Reason 
     : causeOf('twilight', hours, isNeverFullyDark);
 }
 
-export function reasonToGo(window: Surroundings, isNeverFullyDark: boolean): Reason {
-  const reported = stationCause(window.before);
-  if (reported) {
-    return { ...reported, timing: 'before' };
-  }
-  return edgeCause(window) ?? flawOfGoodHours(window.inside, isNeverFullyDark);
+/** A station's warning for the time just before a clear window. */
+function waitingOnStation({ inside, before }: Surroundings): Reason | undefined {
+  const reported = inside.every(hasLittleCloud) ? stationCause(before.slice(0, 1)) : undefined;
+  return reported && { ...reported, timing: 'before' };
 }
+
+export const reasonToGo = (window: Surroundings, isNeverFullyDark: boolean): Reason =>
+  waitingOnStation(window) ?? edgeCause(window) ?? flawOfGoodHours(window.inside, isNeverFullyDark);
 
 /** A station's warning, or a caution on hours that would otherwise be good. */
 function warningOf(hours: Hours): Reason | undefined {
@@ -101,11 +102,13 @@ export function reasonForMaybe(
   const { start, end } = spanOf(inside);
   const isGoodButShort =
     end - start <= SHORT_WINDOW_MS && inside.every(hasLittleCloud) && inside.some(scoresWell);
-  if (!isGoodButShort || warningOf(inside)) {
-    return flawOfFairHours(inside, isNeverFullyDark);
-  }
-  const reported = stationCause(window.before);
-  return reported ? { ...reported, timing: 'before' } : whySoShort(window, ahead, minScore);
+  return (
+    warningOf(inside) ??
+    waitingOnStation(window) ??
+    (isGoodButShort
+      ? whySoShort(window, ahead, minScore)
+      : flawOfFairHours(inside, isNeverFullyDark))
+  );
 }
 
 /** The weather that rules out most of some hours. */

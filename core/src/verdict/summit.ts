@@ -1,7 +1,8 @@
 import { codedConditionOf } from '../estimates';
 import type { Formatter } from '../format';
 import type { Hour } from '../schemas';
-import { judgeWith, type JudgedHour } from './judgedHour';
+import type { BlendedHour } from '../stations';
+import { judgeHour, judgeWith, type JudgedHour } from './judgedHour';
 
 // With this much cloud under the site, the models' fog is that cloud and not the site's air.
 const DECK_COVER = 50;
@@ -26,6 +27,9 @@ export function judgeAboveCloud(hour: JudgedHour): JudgedHour {
   return judgeWith(hour, { ...overDeck, cloudTotal: above, modelCloud: [] });
 }
 
+export const scoreAboveCloud = (hour: BlendedHour, elevation: number | null): number | null =>
+  judgeAboveCloud(judgeHour(hour, elevation)).score;
+
 /** Where a summit stands against the cloud in one hour. Null off summits. */
 export function describeSummit(
   { cloudAbove, cloudBelow, cloudTop }: Pick<Hour, 'cloudAbove' | 'cloudBelow' | 'cloudTop'>,
@@ -43,5 +47,5 @@ export function describeSummit(
     cloudTop === null || cloudTop >= elevation
       ? 'Cloud may lie below you'
       : `The cloud below may top out about ${format.height(elevation - cloudTop)} under you`;
-  return `${below}, with ${above} above.`;
+  return `${below}, ${cloudAbove <= SOME_CLOUD ? 'with little or no cloud' : 'but there is more'} above.`;
 }

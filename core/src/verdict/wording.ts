@@ -9,6 +9,7 @@ import type {
   Verdict,
 } from '../schemas';
 import { describeWeatherGroups } from '../stations';
+import { HOUR_MS, toMs } from '../time';
 import { mergeCautions } from './cautions';
 
 export const VERDICT_WORDS: Record<Verdict, string> = { go: 'Go', maybe: 'Maybe', no: 'No' };
@@ -180,11 +181,15 @@ const NEARLY_AN_HOUR = 0.8;
 // With less than this share of the good time dark, counting only that would undersell the night.
 const MOSTLY = 0.6;
 
-/** "9 clear, dark hours" or "4 good hours". Null when there are none, or nobody can tell. */
+/**
+ * "9 clear, dark hours" or "4 good hours", with "in all" when they outlast the window shown beside
+ * them. Null when there are none, or nobody can tell.
+ */
 export function describeGoodHours({
   goodHours,
   darkHours,
-}: Pick<Judgement, 'goodHours' | 'darkHours'>): string | null {
+  window,
+}: Pick<Judgement, 'goodHours' | 'darkHours'> & Partial<Pick<Judgement, 'window'>>): string | null {
   if (!goodHours) {
     return null;
   }
@@ -193,5 +198,7 @@ export function describeGoodHours({
   }
   const isMostlyDark = !!darkHours && darkHours >= Math.max(NEARLY_AN_HOUR, goodHours * MOSTLY);
   const count = Math.round(isMostlyDark ? darkHours : goodHours);
-  return `${count} ${isMostlyDark ? 'clear, dark' : 'good'} ${count === 1 ? 'hour' : 'hours'}`;
+  const windowHours = window ? (toMs(window.end) - toMs(window.start)) / HOUR_MS : Infinity;
+  const total = count > Math.ceil(windowHours) ? ' in all' : '';
+  return `${count} ${isMostlyDark ? 'clear, dark' : 'good'} ${count === 1 ? 'hour' : 'hours'}${total}`;
 }

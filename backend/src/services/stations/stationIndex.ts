@@ -1,6 +1,11 @@
 import { distanceKm } from '@stargazing/core/geo';
 import type { Coordinates, StationReport } from '@stargazing/core/schemas';
-import { BLEND_RADIUS_KM, blendStatusOf } from '@stargazing/core/stations';
+import {
+  BLEND_RADIUS_KM,
+  blendStatusOf,
+  isFreshAndNear,
+  type ChosenReport,
+} from '@stargazing/core/stations';
 import { toMs } from '@stargazing/core/time';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
@@ -9,16 +14,19 @@ import { REPORTS_KEPT_MS } from '../../providers/metar/readCache';
 // The tree's distances may differ from core's in the last digit, and core's decide the edge.
 const SEARCH_RADIUS_KM = BLEND_RADIUS_KM + 0.01;
 
-type Identified = Pick<StationReport, 'stationId' | 'observedAt' | 'raw'>;
+type Identified = Pick<ChosenReport, 'stationId' | 'observedAt' | 'raw' | 'witness'>;
+
+const isSameText = (a?: Identified, b?: Identified): boolean =>
+  a?.stationId === b?.stationId && a?.observedAt === b?.observedAt && a?.raw === b?.raw;
 
 export const isSameReport = (a?: Identified, b?: Identified): boolean =>
-  a?.stationId === b?.stationId && a?.observedAt === b?.observedAt && a?.raw === b?.raw;
+  isSameText(a, b) && isSameText(a?.witness, b?.witness);
 
 export interface StationIndex {
   /** By station id. */
   latest: ReadonlyMap<string, StationReport>;
   /** The nearest station that can be blended, else the nearest that has reported. */
-  chosenFor(site: Coordinates, now: number): StationReport | undefined;
+  chosenFor(site: Coordinates, now: number): ChosenReport | undefined;
   hasStationInRange(site: Coordinates): boolean;
 }
 
@@ -43,9 +51,15 @@ export function indexStations(reports: readonly StationReport[]): StationIndex {
       const canBlend = (report: StationReport) =>
         blendStatusOf(report, distanceKm(site, report), now) === 'blended';
       const closest = nearest(site, Infinity, r => now - toMs(r.observedAt) <= REPORTS_KEPT_MS);
-      return !closest || canBlend(closest) || distanceKm(site, closest) > BLEND_RADIUS_KM
-        ? closest
-        : (nearest(site, SEARCH_RADIUS_KM, canBlend) ?? closest);
+      if (!closest || canBlend(closest) || distanceKm(site, closest) > BLEND_RADIUS_KM) {
+        return closest;
+      }
+      const chosen = nearest(site, SEARCH_RADIUS_KM, canBlend) ?? closest;
+      // A station in a blizzard often sends no sky group, and that is when it matters most.
+      const witness = nearest(site, SEARCH_RADIUS_KM, report =>
+        isFreshAndNear(report, distanceKm(site, report), now)
+      );
+      return witness && witness !== chosen ? { ...chosen, witness } : chosen;
     },
     hasStationInRange: site => nearest(site, SEARCH_RADIUS_KM, () => true) !== undefined,
   };

@@ -42,12 +42,11 @@ test('a window that the Moon ends, ends at the minute in its sentence', () => {
 });
 
 test('a cloudless night that the Moon cuts short is not called a short clear spell', () => {
-  const { forecast, sky, time } = nightAt(HANLE, '2027-01-24');
-  const [night] = forecastAt(forecast, HANLE, sky.moonrise - 60_000).nights;
-  expect(night.verdict).toBe('maybe');
-  expect(describeReason(night, time)).toBe(
-    `Clear, but best only until the Moon rises at ${time(sky.moonrise)}.`
-  );
+  const { forecast, sky, time, sentence } = nightAt(HANLE, '2027-01-24');
+  expect(sentence).toBe(`Clear until the Moon rises at ${time(sky.moonrise)}.`);
+  // In its last half hour, the moonlit hours after it are the better advice.
+  const [later] = forecastAt(forecast, HANLE, sky.moonrise - 60_000).nights;
+  expect(describeReason(later, time)).toBe('Clear but moonlit: good for the Moon and planets.');
 });
 
 test('cloud that stays all night does not move off when twilight opens the window', () => {

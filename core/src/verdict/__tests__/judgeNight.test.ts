@@ -167,6 +167,11 @@ test.each([
   expect(describeGoodHours({ goodHours, darkHours })).toBe(phrase);
 });
 
+test('good hours outside the window are counted "in all"', () => {
+  const judgement = judge(nightOf({}, {}, {}, OVERCAST, {}, {}));
+  expect(describeGoodHours(judgement)).toBe('5 clear, dark hours in all');
+});
+
 const SEA_OF_CLOUD = { ...OVERCAST, visibility: 100, cloudAbove: 0, cloudBelow: 100 };
 
 test('a summit over a sea of cloud is a Maybe that says why, and keeps its score', () => {

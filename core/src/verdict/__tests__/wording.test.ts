@@ -2,7 +2,14 @@ import { expect, test } from 'vitest';
 import { darkHour, reportOf } from '../../__tests__/builders';
 import { createFormatter } from '../../format';
 import { describeLayers, describePresentWeather, describeWhereabouts } from '../../stations';
-import { describeComfort, describeHour, describePosition, judgeHour, milkyWayChance } from '..';
+import {
+  describeComfort,
+  describeHour,
+  describeSummit,
+  describePosition,
+  judgeHour,
+  milkyWayChance,
+} from '..';
 
 const format = createFormatter({ units: 'metric', clock: 'h24' });
 const utc = () => 0;
@@ -38,6 +45,20 @@ test.each([
   [{ cloudTotal: 80 }, 1, 'hidden'],
 ])('with %o at Bortle %s the Milky Way is %s', (changes, bortle, expected) => {
   expect(milkyWayChance(darkHour(changes), bortle)).toBe(expected);
+});
+
+test.each([
+  [
+    0,
+    100,
+    1500,
+    'The cloud below may top out about 900 m under you, with little or no cloud above.',
+  ],
+  [60, 80, null, 'Cloud may lie below you, but there is more above.'],
+  [5, 0, null, 'Expect little or no cloud above you, and no sea of cloud below.'],
+  [null, null, null, null],
+])('a summit with %s above and %s below', (cloudAbove, cloudBelow, cloudTop, sentence) => {
+  expect(describeSummit({ cloudAbove, cloudBelow, cloudTop }, 2400, format)).toBe(sentence);
 });
 
 test('positions are given without degrees', () => {
