@@ -9,11 +9,14 @@ import {
 } from 'react-native';
 import { useLongPress } from '@hooks/common/useLongPress';
 import { opacity } from '@theme';
+import { shieldTappedSpot } from './DoubleTapShield';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   /** At work on the last press, and so not to be pressed again. */
   busy?: boolean;
+  /** Made for quick taps in a row, as a stepper is. Any other control takes a double tap as one. */
+  repeatable?: boolean;
 }
 
 // In a browser the space bar presses a switch or a radio too. react-native-web knows only buttons.
@@ -29,9 +32,16 @@ function spaceBarProps({ role, onPress, disabled }: TouchableProps): object {
 }
 
 /** A button with no look of its own, which shows that it is pressed or disabled. */
-export function Touchable({ style, busy, ...given }: TouchableProps) {
+export function Touchable({ style, busy, repeatable, ...given }: TouchableProps) {
+  function onPress(event: GestureResponderEvent) {
+    if (!repeatable) {
+      shieldTappedSpot(event);
+    }
+    given.onPress?.(event);
+  }
   const props = {
     ...given,
+    onPress,
     ...useLongPress(given.onLongPress),
     'aria-busy': busy ?? given['aria-busy'],
     disabled: given.disabled || busy,

@@ -4,6 +4,7 @@ import Modal from 'react-native-modal';
 import { layout, makeStyles, radii, spacing, useTheme } from '@theme';
 import { Banner } from './Banner';
 import { Button, type ButtonProps } from '@components/controls/Button';
+import { DoubleTapShield } from '@components/controls/DoubleTapShield';
 import { RedVeil } from '@components/redLight/RedVeil';
 import { Text } from '@components/content/Text';
 
@@ -77,13 +78,20 @@ export function Dialog({
           <RedVeil />
         </View>
       </KeyboardAvoidingView>
+      <DoubleTapShield />
     </Modal>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  modal: { marginHorizontal: layout.gutter, marginVertical: 0 },
-  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  modal: { margin: 0 },
+  frame: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: layout.gutter,
+    pointerEvents: 'box-none',
+  },
   panel: {
     width: '100%',
     maxWidth: layout.formWidth,

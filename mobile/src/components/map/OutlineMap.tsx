@@ -69,6 +69,7 @@ function SizedMap({ size, ...props }: SiteMapProps & { size: Size }) {
       </View>
       <View style={styles.zoom}>
         <IconButton
+          repeatable
           icon={Plus}
           label="Zoom in"
           variant="secondary"
@@ -77,6 +78,7 @@ function SizedMap({ size, ...props }: SiteMapProps & { size: Size }) {
           style={styles.button}
         />
         <IconButton
+          repeatable
           icon={Minus}
           label="Zoom out"
           variant="secondary"

@@ -27,7 +27,12 @@ export function HourStepper({ view, open, onStep }: HourStepperProps) {
   });
   return (
     <View style={styles.stepper}>
-      <IconButton icon={ChevronLeft} label={`Previous ${unit}`} {...stepping(previous)} />
+      <IconButton
+        repeatable
+        icon={ChevronLeft}
+        label={`Previous ${unit}`}
+        {...stepping(previous)}
+      />
       <Text aria-live="polite" variant="figure" tone="strong" align="center" style={styles.place}>
         {format.weekday(date)} night, {format.time(hour.time, offsetAt)}
         {hour.score !== null && (
@@ -36,7 +41,7 @@ export function HourStepper({ view, open, onStep }: HourStepperProps) {
           </Text>
         )}
       </Text>
-      <IconButton icon={ChevronRight} label={`Next ${unit}`} {...stepping(next)} />
+      <IconButton repeatable icon={ChevronRight} label={`Next ${unit}`} {...stepping(next)} />
     </View>
   );
 }
