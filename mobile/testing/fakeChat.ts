@@ -25,6 +25,12 @@ export class FakeChat extends FakeServer {
         title: ROOM_TITLES[id],
         order: index + 1,
         lastPosition: this.messages.length,
+        ownHidden: this.messages
+          .filter(
+            ({ roomId, senderId, state }) =>
+              roomId === id && senderId === this.profile?.id && state === 'hidden'
+          )
+          .map(message => ({ ...message, messageId: message.id, awaitsReview: true })),
         unreadCount: this.visibleIn(id).filter(
           ({ senderId, position }) =>
             senderId !== this.profile?.id && position > (this.readMarks.get(id) ?? 0)
@@ -57,6 +63,7 @@ export class FakeChat extends FakeServer {
       roomId: 'general',
       position,
       senderId: BEN.id,
+      deletedSenderId: null,
       senderName: BEN.displayName,
       clientId: `sent-${position}`,
       text,

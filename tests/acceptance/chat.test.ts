@@ -65,8 +65,12 @@ it('10. Report and hide', async () => {
   await moderator.text('Hidden').waitFor();
   await expectAccessible(moderator, 'room-moderator');
 
+  const sender = await openRoom(sam, 'equipment', { viewport: SMALL_PHONE });
+  await sender.text(/^Your message of .* is hidden until a moderator reviews it/).waitFor();
+  await expectAccessible(sender, 'room-own-hidden-small');
+
   await moderator.openTab('Settings');
-  await moderator.button(/^Reports/).click();
+  await moderator.button(/^Reports.*1 waiting/).click();
   await moderator.text('2 × Spam, 1 × Off-topic').waitFor();
   await expectAccessible(moderator, 'reports');
   await moderator.page.setViewportSize(SMALL_PHONE);
@@ -86,6 +90,7 @@ it('sends what was written offline exactly once, across restarts of the app and 
       await send(device, 'Is M31 up?');
       await send(device, 'And M33?');
       await expect.poll(() => device.page.getByText('pending').count()).toBe(2);
+      await device.text('Reconnecting').waitFor();
       await expectAccessible(device, 'room-pending');
       await device.page.goto('about:blank');
     },
@@ -120,8 +125,12 @@ it('counts unread messages, pages upward, blocks and unblocks', async () => {
   const { y } = await reading.boundingBox();
   await ben.say('A new one leaves the reader in place', { roomId: 'astrophotography' });
   await device.text('A new one leaves').waitFor();
-  await expect.poll(() => ana.unread('astrophotography')).toBe(0);
+  await device.button('1 new message').waitFor();
+  await expectAccessible(device, 'room-new-below-small');
+  expect(await ana.unread('astrophotography')).toBe(1);
   expect(Math.abs((await reading.boundingBox()).y - y)).toBeLessThan(8);
+  await device.button('1 new message').click();
+  await expect.poll(() => ana.unread('astrophotography')).toBe(0);
 
   await device.goBack();
   await device.button(/^Tonight.* 1 unread$/).click();
@@ -162,4 +171,36 @@ it('shows markup as text, fits long words on a small phone, and tells a muted se
   expect(await device.field('Message').inputValue()).toBe('One more thing');
   await device.page.setViewportSize({ width: 390, height: 844 });
   await expectAccessible(device, 'room-muted');
+});
+
+it('shows a moderator new reports and the present mute, and fits the widest name', async () => {
+  const name = 'W'.repeat(24);
+  const [moderator, wide, ana] = [
+    await person('Warden', MODERATOR_EMAIL),
+    await person(name),
+    await person('Ana'),
+  ];
+  const device = await stage.open({
+    user: moderator,
+    path: 'settings/reports',
+    viewport: SMALL_PHONE,
+  });
+  await device.text('Nothing to review').waitFor();
+  await ana.report(await wide.say('Cheap lasers', { roomId: 'tonights-sky' }));
+  await moderator.put(`/moderation/mutes/${wide.id}`, { hours: 48 });
+
+  await device.button(`Mute ${name}`).click();
+  await device.text(/^Muted until .* They can still read/).waitFor();
+  await device.button('Shorten to 1 day').waitFor();
+  await device.button('Extend to 1 week').waitFor();
+  await expectAccessible(device, 'mute-dialog-small');
+
+  await device.goto('chat/tonights-sky');
+  await optionsFor(device, name).click();
+  for (const text of [`Block ${name}`, `Block ${name}?`]) {
+    const { x, width } = await device.text(text).boundingBox();
+    expect([x > 16, x + width < SMALL_PHONE.width - 16]).toEqual([true, true]);
+    await device.screenshot(`wide-name-${text.length}-small`);
+    await device.button(/^Block/).click();
+  }
 });

@@ -5,7 +5,9 @@ import { SERVER_ADDRESS } from '@config/serverAddress';
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 30_000;
 const ANSWER_TIMEOUT_MS = 8000;
-const QUIET_BEFORE_PING_MS = 30_000;
+/** How long a connection may be quiet before a ping, and how long the answer may take. */
+const USUAL_WATCH = { quietMs: 30_000, answerMs: ANSWER_TIMEOUT_MS };
+const CLOSE_WATCH = { quietMs: 4000, answerMs: 4000 };
 const TOKEN_REFUSED = 4401;
 
 export interface TransportEvents {
@@ -55,6 +57,7 @@ class ServerSocket {
   private connection: Connection | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failures = 0;
+  private watch = USUAL_WATCH;
   private readonly listeners = new Set<(frame: Frame) => void>();
 
   start(token: string, onRefused = () => {}): void {
@@ -79,8 +82,15 @@ class ServerSocket {
     if (useSocketStatus.getState() === 'closed') {
       this.reconnect();
     } else if (this.send({ type: 'ping' })) {
-      this.after(ANSWER_TIMEOUT_MS, () => this.reconnect());
+      this.after(this.watch.answerMs, () => this.reconnect());
     }
+  }
+
+  /** Finds a dead connection within seconds, until the returned function is called. */
+  watchClosely(): () => void {
+    this.watch = CLOSE_WATCH;
+    this.check();
+    return () => void (this.watch = USUAL_WATCH);
   }
 
   /** False if the frame was not sent. Nothing is queued. */
@@ -146,7 +156,7 @@ class ServerSocket {
       useSocketStatus.setState('ready', true);
     }
     if (useSocketStatus.getState() === 'ready') {
-      this.after(QUIET_BEFORE_PING_MS, () => this.check());
+      this.after(this.watch.quietMs, () => this.check());
     }
     listeners.forEach(listener => listener(frame));
   }

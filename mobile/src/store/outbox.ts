@@ -18,6 +18,8 @@ const savedOutboxSchema = z.object({
   /** Oldest first. */
   unsent: z.array(unsentSchema),
   drafts: z.partialRecord(roomIdSchema, z.string()),
+  /** How far each room has been read, where the server has yet to hear of it. */
+  readMarks: z.partialRecord(roomIdSchema, z.int()).default({}),
 });
 
 export type Unsent = z.infer<typeof unsentSchema>;
@@ -25,9 +27,17 @@ export type Unsent = z.infer<typeof unsentSchema>;
 interface Outbox extends z.infer<typeof savedOutboxSchema> {
   /** Whether the rate limit is what holds the next message back. */
   pacing: boolean;
+  /** The `clientId` that has gone out and awaits its answer, and so cannot be cancelled. */
+  awaited: string | null;
 }
 
-export const EMPTY_OUTBOX: Outbox = { unsent: [], drafts: {}, pacing: false };
+export const EMPTY_OUTBOX: Outbox = {
+  unsent: [],
+  drafts: {},
+  readMarks: {},
+  pacing: false,
+  awaited: null,
+};
 
 export const useOutbox = create<Outbox>()(
   persist(() => EMPTY_OUTBOX, savedAs('outbox', savedOutboxSchema))
@@ -61,4 +71,16 @@ export function setRefusal(clientId: string, refusal: string | null): void {
 export function returnToDraft({ clientId, roomId, text }: Unsent): void {
   setDraft(roomId, [useOutbox.getState().drafts[roomId], text].filter(Boolean).join('\n'));
   removeUnsent(clientId);
+}
+
+export function queueReadMark(roomId: RoomId, position: number): void {
+  useOutbox.setState(({ readMarks }) => ({ readMarks: { ...readMarks, [roomId]: position } }));
+}
+
+/** Leaves a mark that has moved on since it was sent. */
+export function dropReadMark(roomId: RoomId, sent: number): void {
+  const { [roomId]: position, ...others } = useOutbox.getState().readMarks;
+  if (position === sent) {
+    useOutbox.setState({ readMarks: others });
+  }
 }

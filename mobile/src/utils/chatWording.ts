@@ -13,6 +13,8 @@ export const REASON_LABELS: Record<ReportReason, string> = {
   'off-topic': 'Off-topic',
 };
 
+export const taggedName = (name: string, tag?: string): string => (tag ? `${name} ${tag}` : name);
+
 export function excerptOf(text: string): string {
   const characters = Array.from(text.replace(/\s+/g, ' '));
   const start = characters.slice(0, EXCERPT_LENGTH).join('');

@@ -5,8 +5,10 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { useProfile } from '@hooks/account/useProfile';
-import { removeUnsent, returnToDraft, setRefusal, type Unsent } from '@store/outbox';
+import { useLongPress } from '@hooks/common/useLongPress';
+import { removeUnsent, returnToDraft, setRefusal, useOutbox, type Unsent } from '@store/outbox';
 import { makeStyles, spacing, touch, useTheme } from '@theme';
+import { taggedName } from '@utils/chatWording';
 import { Badge } from '@components/content/Badge';
 import { Button } from '@components/controls/Button';
 import { Card } from '@components/layout/Card';
@@ -15,12 +17,15 @@ import { Text } from '@components/content/Text';
 
 interface MessageRowProps {
   message: Message;
+  /** Tells the sender apart from another of the same name. */
+  tag?: string;
   time: string;
   onOpenMenu: (message: Message) => void;
 }
 
 export const MessageRow = memo(function SentMessage({
   message,
+  tag,
   time,
   onOpenMenu,
 }: MessageRowProps) {
@@ -29,17 +34,18 @@ export const MessageRow = memo(function SentMessage({
   const { id, isModerator } = useProfile();
   const isOwn = message.senderId === id;
   const openMenu = isOwn && !isModerator ? undefined : () => onOpenMenu(message);
+  const longPress = useLongPress(openMenu);
   const nameTone = isOwn ? 'accent' : message.senderId ? 'strong' : 'faint';
   return (
     <View style={[styles.row, isOwn && styles.ownRow]}>
-      <Pressable onLongPress={openMenu} tabIndex={-1} style={styles.holder}>
+      <Pressable {...longPress} tabIndex={-1} style={styles.holder}>
         <Card style={[styles.bubble, isOwn && styles.ownBubble]}>
           <View style={styles.byline}>
             <Text variant="bodyStrong" tone={nameTone} numberOfLines={1} style={styles.name}>
               {message.senderName}
             </Text>
             <Text variant="caption" tone="faint">
-              {time}
+              {tag ? `${tag} · ${time}` : time}
             </Text>
           </View>
           <Text variant="large">{message.text}</Text>
@@ -50,7 +56,7 @@ export const MessageRow = memo(function SentMessage({
         <IconButton
           icon={Ellipsis}
           color={colors.textFaint}
-          label={`Options for ${message.senderName}'s message at ${time}`}
+          label={`Options for ${taggedName(message.senderName, tag)}'s message at ${time}`}
           onPress={openMenu}
         />
       ) : (
@@ -63,12 +69,27 @@ export const MessageRow = memo(function SentMessage({
 export function UnsentRow({ entry }: { entry: Unsent }) {
   const styles = useStyles();
   const { clientId, text, refusal } = entry;
+  const isOnItsWay = useOutbox(outbox => outbox.awaited === clientId);
   return (
     <View style={[styles.row, styles.ownRow]}>
       <Card style={[styles.holder, styles.bubble, styles.ownBubble]}>
         <Text variant="large">{text}</Text>
         {refusal === null ? (
-          <Badge label="pending" icon={Clock} />
+          <View style={styles.pending}>
+            <View>
+              <Badge label="pending" icon={Clock} />
+            </View>
+            {!isOnItsWay && (
+              <Button
+                compact
+                variant="plain"
+                label="Cancel"
+                aria-label="Cancel sending"
+                style={styles.cancel}
+                onPress={() => returnToDraft(entry)}
+              />
+            )}
+          </View>
         ) : (
           <>
             <Text role="alert" variant="label" tone="poor">
@@ -106,5 +127,7 @@ const useStyles = makeStyles(({ colors }) => ({
   byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   name: { flexShrink: 1 },
   gap: { width: touch.target },
+  pending: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  cancel: { marginVertical: -spacing.sm, marginRight: -spacing.md },
   choices: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.md },
 }));

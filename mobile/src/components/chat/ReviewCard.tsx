@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '@hooks/settings/useFormatter';
 import type { ReportsScreenModel } from '@hooks/chat/useReportsScreen';
 import { spacing } from '@theme';
-import { chatTime, describeReports } from '@utils/chatWording';
+import { chatTime, describeReports, taggedName } from '@utils/chatWording';
 import { Badge } from '@components/content/Badge';
 import { Banner } from '@components/feedback/Banner';
 import { Button } from '@components/controls/Button';
@@ -19,6 +19,7 @@ interface ReviewCardProps {
 export function ReviewCard({ item, model, now }: ReviewCardProps) {
   const { message, reports, senderMutedUntil } = item;
   const format = useFormatter();
+  const name = taggedName(message.senderName, model.tagOf(message));
   const isHidden = message.state === 'hidden';
   const error = model.errorFor(message);
   return (
@@ -26,7 +27,7 @@ export function ReviewCard({ item, model, now }: ReviewCardProps) {
       <View style={styles.top}>
         <View style={styles.grow}>
           <Text variant="heading" tone="strong">
-            {message.senderName}
+            {name}
           </Text>
           <Text variant="caption" tone="faint">
             {ROOM_TITLES[message.roomId]} · {chatTime(format, message.createdAt, now)}
@@ -64,7 +65,7 @@ export function ReviewCard({ item, model, now }: ReviewCardProps) {
             compact
             variant="secondary"
             label="Mute"
-            aria-label={`Mute ${message.senderName}`}
+            aria-label={`Mute ${name}`}
             style={styles.action}
             onPress={() => model.menu.open(message, 'mute')}
           />

@@ -1,5 +1,5 @@
 import { isMuted, MAX_MESSAGE_LENGTH, messageTextSchema, type RoomId } from '@stargazing/core/chat';
-import { countCodePoints } from '@stargazing/core/schemas';
+import { countCodePoints, tidyText } from '@stargazing/core/schemas';
 import { queueMessage, setDraft, useOutbox } from '@store/outbox';
 import { chatTime } from '@utils/chatWording';
 import { useFormatter } from '@hooks/settings/useFormatter';
@@ -19,7 +19,7 @@ export function useComposer(roomId: RoomId) {
   );
 
   const text = messageTextSchema.safeParse(draft);
-  const length = countCodePoints(draft.trim().normalize('NFC'));
+  const length = countCodePoints(tidyText(draft));
   const muteEnds = isMuted(mutedUntil, now) ? chatTime(format, mutedUntil, now) : null;
   const canSend = text.success && !muteEnds;
 

@@ -1,19 +1,15 @@
-import { REPORT_REASONS, REPORTS_TO_HIDE, type Message } from '@stargazing/core/chat';
+import { blockIdOf, REPORT_REASONS, REPORTS_TO_HIDE, type Message } from '@stargazing/core/chat';
 import { useCallback, useEffect, useState } from 'react';
-import { block } from '@services/chat/blocks';
-import { mute, report, review, unmute } from '@services/chat/moderation';
-import { haptics } from '@services/haptics';
-import { excerptOf, REASON_LABELS } from '@utils/chatWording';
-import { useChatChange } from './useChatChange';
 import { useProfile } from '@hooks/account/useProfile';
+import { block } from '@services/chat/blocks';
+import { report, review } from '@services/chat/moderation';
+import { haptics } from '@services/haptics';
+import { excerptOf, REASON_LABELS, taggedName } from '@utils/chatWording';
+import { useChatChange } from './useChatChange';
+import { useMuteChoices } from './useMuteChoices';
+import type { TagOf } from './useSenderTags';
 
 const NOTICE_MS = 6000;
-
-const MUTE_LENGTHS = [
-  { label: '1 hour', hours: 1 },
-  { label: '1 day', hours: 24 },
-  { label: '1 week', hours: 7 * 24 },
-];
 
 type Step = 'choose' | 'report' | 'block' | 'mute';
 
@@ -31,13 +27,21 @@ interface Page {
   actions: MenuAction[];
 }
 
+const reportOutcome = ({ awaitsReview }: { awaitsReview: boolean }) =>
+  awaitsReview ? 'Reported. Thank you.' : 'A moderator has already reviewed this message.';
+
 /** What can be done about a message, as the pages of one dialog. */
-export function useMessageMenu() {
+export function useMessageMenu(tagOf: TagOf) {
   const me = useProfile();
-  const { error, reset, buttonFor } = useChatChange();
+  const { error, reset, buttonFor } = useChatChange<string>();
   const [shown, setShown] = useState<{ message: Message; step: Step } | null>(null);
   const [visible, setVisible] = useState(false);
   const [notice, setNotice] = useState<string | null>(null);
+  const name = shown ? taggedName(shown.message.senderName, tagOf(shown.message)) : '';
+  const muting = useMuteChoices(
+    visible && shown?.step === 'mute' ? shown.message.senderId : null,
+    name
+  );
 
   useEffect(() => {
     const timer = notice ? setTimeout(() => setNotice(null), NOTICE_MS) : undefined;
@@ -54,23 +58,24 @@ export function useMessageMenu() {
     [reset]
   );
 
-  const action = (label: string, request: () => Promise<unknown>, done: string): MenuAction => ({
+  /** The request gives the notice that says what it did. */
+  const action = (label: string, request: () => Promise<string>): MenuAction => ({
     label,
     variant: 'secondary',
     ...buttonFor({
       key: label,
       request,
-      onDone() {
+      onDone(outcome) {
         setVisible(false);
-        setNotice(done);
+        setNotice(outcome);
       },
     }),
   });
 
   function pageFor(message: Message, step: Step): Page {
-    const { id, senderId, senderName: name } = message;
+    const { id, senderId } = message;
     const isOwn = senderId === me.id;
-    const isOthers = senderId !== null && !isOwn;
+    const blockId = isOwn ? null : blockIdOf(message);
     const goTo = (label: string, next: Step): MenuAction => ({
       label,
       variant: 'secondary',
@@ -80,14 +85,14 @@ export function useMessageMenu() {
     if (step === 'report') {
       return {
         title: 'Why are you reporting this?',
-        message: `A moderator will review it. Reports from ${REPORTS_TO_HIDE} people hide it until then.`,
+        message: `Each person's report counts once. Reports from ${REPORTS_TO_HIDE} people hide a message until a moderator reviews it.`,
         actions: REPORT_REASONS.map(reason =>
-          action(REASON_LABELS[reason], () => report(id, reason), 'Reported. Thank you.')
+          action(REASON_LABELS[reason], () => report(id, reason).then(reportOutcome))
         ),
       };
     }
-    if (step === 'block' && isOthers) {
-      const blocking = action('Block', () => block(senderId), `${name} is blocked.`);
+    if (step === 'block' && blockId) {
+      const blocking = action('Block', () => block(blockId).then(() => `${name} is blocked.`));
       return {
         title: `Block ${name}?`,
         message:
@@ -95,30 +100,25 @@ export function useMessageMenu() {
         actions: [{ ...blocking, variant: 'danger' }],
       };
     }
-    if (step === 'mute' && isOthers) {
+    if (step === 'mute') {
       return {
         title: `Mute ${name}`,
-        message: 'They can still read, but cannot send in any room.',
-        actions: [
-          ...MUTE_LENGTHS.map(({ label, hours }) =>
-            action(`For ${label}`, () => mute(senderId, hours), `${name} is muted for ${label}.`)
-          ),
-          action('Unmute', () => unmute(senderId), `${name} can send again.`),
-        ],
+        message: muting.status,
+        actions: muting.choices.map(({ label, request }) => action(label, request)),
       };
     }
     const decision =
       message.state === 'hidden'
-        ? action('Restore message', () => review(id, 'restore'), 'Message restored.')
-        : action('Hide message', () => review(id, 'hide'), 'Message hidden.');
+        ? action('Restore message', () => review(id, 'restore').then(() => 'Message restored.'))
+        : action('Hide message', () => review(id, 'hide').then(() => 'Message hidden.'));
     return {
       title: name,
       message: excerptOf(message.text),
       actions: [
         !isOwn && message.state === 'visible' && goTo('Report message', 'report'),
-        isOthers && goTo(`Block ${name}`, 'block'),
+        blockId !== null && goTo(`Block ${name}`, 'block'),
         me.isModerator && decision,
-        me.isModerator && isOthers && goTo(`Mute ${name}`, 'mute'),
+        me.isModerator && senderId !== null && !isOwn && goTo(`Mute ${name}`, 'mute'),
       ].filter(choice => choice !== false),
     };
   }
@@ -130,7 +130,7 @@ export function useMessageMenu() {
     dialog: shown && {
       ...pageFor(shown.message, shown.step),
       visible,
-      error,
+      error: error ?? muting.error,
       onClose: () => setVisible(false),
     },
   };

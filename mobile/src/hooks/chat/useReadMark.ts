@@ -1,25 +1,29 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { RoomId } from '@stargazing/core/chat';
-import { focusManager, useQuery } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
-import { clearUnread, keepInView, roomsQuery, saveReadMark } from '@services/chat/rooms';
+import { clearUnread, keepInView } from '@services/chat/rooms';
+import { queueReadMark } from '@store/outbox';
 
 const watchForeground = (onChange: () => void) => focusManager.subscribe(onChange);
 
-/** Keeps a room read up to its newest message for as long as it is in front of the person. */
-export function useReadMark(roomId: RoomId, newestPosition: number | undefined): void {
+interface Reading {
+  newestPosition: number | undefined;
+  /** False while the person has scrolled up to earlier messages. */
+  showsNewest: boolean;
+  hasUnread: boolean;
+}
+
+/** Keeps a room read up to its newest message for as long as that is in front of the person. */
+export function useReadMark(roomId: RoomId, { newestPosition, showsNewest, hasUnread }: Reading) {
   const inForeground = useSyncExternalStore(watchForeground, () => focusManager.isFocused());
-  const inView = useIsFocused() && inForeground;
-  const { data: hasUnread } = useQuery({
-    ...roomsQuery,
-    select: rooms => rooms.some(room => room.id === roomId && room.unreadCount > 0),
-  });
+  const inView = useIsFocused() && inForeground && showsNewest;
 
   useEffect(() => (inView ? keepInView(roomId) : undefined), [inView, roomId]);
 
   useEffect(() => {
     if (inView && newestPosition) {
-      void saveReadMark(roomId, newestPosition);
+      queueReadMark(roomId, newestPosition);
     }
   }, [inView, roomId, newestPosition]);
 

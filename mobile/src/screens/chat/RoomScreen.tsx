@@ -1,10 +1,12 @@
-import { ROOM_TITLES, roomIdSchema, type RoomId } from '@stargazing/core/chat';
+import { ROOM_TITLES, roomIdSchema, unreadLabel, type RoomId } from '@stargazing/core/chat';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useRef } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { Banner } from '@components/feedback/Banner';
 import { Button } from '@components/controls/Button';
 import { Composer } from '@components/chat/Composer';
+import { HiddenNoteRow } from '@components/chat/HiddenNoteRow';
 import { MessageRow, UnsentRow } from '@components/chat/MessageRow';
 import { QueryStates, SavedCopyBanner } from '@components/chat/QueryStates';
 import { Dialog } from '@components/feedback/Dialog';
@@ -18,10 +20,17 @@ import { useHeader } from '@navigation/useHeader';
 import { layout, spacing } from '@theme';
 import { chatTime } from '@utils/chatWording';
 
-/** New messages leave someone who is reading further up where they are. */
-const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+const NEAR_NEWEST = 80;
 
-const keyOf = (row: RoomRow) => ('id' in row ? row.id : row.clientId);
+/** New messages leave someone who is reading further up where they are. */
+const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_NEWEST };
+
+function keyOf(row: RoomRow): string {
+  if ('messageId' in row) {
+    return row.messageId;
+  }
+  return 'id' in row ? row.id : row.clientId;
+}
 
 export function RoomScreen({ route, navigation }: ScreenProps<'Room'>) {
   const roomId = roomIdSchema.safeParse(route.params.roomId).data;
@@ -40,15 +49,42 @@ export function RoomScreen({ route, navigation }: ScreenProps<'Room'>) {
 }
 
 function Conversation({ roomId }: { roomId: RoomId }) {
-  const { history, rows, menu, loadOlder } = useRoomScreen(roomId);
+  const room = useRoomScreen(roomId);
+  const { history, rows, menu, unseenCount, loadOlder } = room;
   const format = useFormatter();
   const now = useNow();
   const list = useRef<FlatList<RoomRow>>(null);
 
+  const showNewest = () => list.current?.scrollToOffset({ offset: 0 });
+
+  function renderRow(row: RoomRow) {
+    if ('refusal' in row) {
+      return <UnsentRow entry={row} />;
+    }
+    const time = chatTime(format, row.createdAt, now);
+    return 'messageId' in row ? (
+      <HiddenNoteRow note={row} time={time} />
+    ) : (
+      <MessageRow message={row} tag={room.tagOf(row)} time={time} onOpenMenu={menu.open} />
+    );
+  }
+
   const footer = (
     <>
+      {unseenCount > 0 && (
+        <Button
+          compact
+          variant="secondary"
+          icon={ArrowDown}
+          label={`${unreadLabel(unseenCount)} new ${unseenCount === 1 ? 'message' : 'messages'}`}
+          onPress={showNewest}
+        />
+      )}
       {menu.notice && <Banner kind="success" message={menu.notice} />}
-      <Composer roomId={roomId} onSent={() => list.current?.scrollToOffset({ offset: 0 })} />
+      {room.isReconnecting && (
+        <Banner kind="warning" message="Reconnecting. New messages will show once that works." />
+      )}
+      <Composer roomId={roomId} onSent={showNewest} />
     </>
   );
 
@@ -79,16 +115,9 @@ function Conversation({ roomId }: { roomId: RoomId }) {
             tabIndex={0}
             data={rows}
             keyExtractor={keyOf}
-            renderItem={({ item }) =>
-              'id' in item ? (
-                <MessageRow
-                  message={item}
-                  time={chatTime(format, item.createdAt, now)}
-                  onOpenMenu={menu.open}
-                />
-              ) : (
-                <UnsentRow entry={item} />
-              )
+            renderItem={({ item }) => renderRow(item)}
+            onScroll={event =>
+              room.setShowsNewest(event.nativeEvent.contentOffset.y <= NEAR_NEWEST)
             }
             initialNumToRender={16}
             onEndReached={history.error ? undefined : loadOlder}

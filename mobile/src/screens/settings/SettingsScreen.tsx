@@ -1,6 +1,5 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Clock from 'lucide-react-native/icons/clock';
-import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Moon from 'lucide-react-native/icons/moon';
@@ -15,6 +14,7 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '@components/content/Badge';
 import { Dialog } from '@components/feedback/Dialog';
 import { DisplayNameDialog } from '@components/account/DisplayNameDialog';
+import { ReportsRow } from '@components/chat/ReportsRow';
 import { RedLightRow } from '@components/redLight/RedLightRow';
 import { Screen } from '@components/layout/Screen';
 import { SegmentedControl } from '@components/controls/SegmentedControl';
@@ -111,14 +111,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           value={profile.blockedIds.length > 0 ? String(profile.blockedIds.length) : undefined}
           onPress={() => navigation.navigate('BlockedPeople')}
         />
-        {profile.isModerator && (
-          <SettingsRow
-            icon={Flag}
-            label="Reports"
-            description="Only moderators see this"
-            onPress={() => navigation.navigate('Reports')}
-          />
-        )}
+        {profile.isModerator && <ReportsRow onPress={() => navigation.navigate('Reports')} />}
         <SettingsRow
           icon={BookOpen}
           label="Credits"

@@ -63,6 +63,17 @@ test('keeps a quiet connection that answers, and replaces one that does not', as
   expect(attempts).toHaveBeenCalledTimes(2);
 });
 
+test('finds a dead connection within 8 seconds while it is watched closely', async () => {
+  await pass(0);
+  const stop = socket.watchClosely();
+  await pass(20_000);
+  expect(attempts).toHaveBeenCalledTimes(1);
+  server.onFrame('ping', () => {});
+  await pass(8000);
+  stop();
+  expect(attempts).toHaveBeenCalledTimes(2);
+});
+
 test('stays closed once it is stopped', async () => {
   await pass(0);
   socket.stop();

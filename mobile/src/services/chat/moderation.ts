@@ -1,10 +1,10 @@
 import { muteSchema, reviewItemSchema } from '@stargazing/core/chat';
 import type { ReportReason } from '@stargazing/core/chat';
-import { queryOptions } from '@tanstack/react-query';
+import { queryOptions, skipToken } from '@tanstack/react-query';
 import { api } from '../http';
 import { refreshProfile } from '../account/profile';
 import { RequestError, unreachableError } from '../requestError';
-import { ANSWER_TIMEOUT_MS, onChatEvent, sendChatFrame } from './events';
+import { ANSWER_TIMEOUT_MS, onChatEvent, sendChatFrame, type EventOf } from './events';
 import { CHAT_KEY, fetchAgain } from './liveQueries';
 
 const reviewQueueSchema = reviewItemSchema.array();
@@ -15,6 +15,14 @@ export const reviewQueueQuery = queryOptions({
   staleTime: 0,
   meta: { savedAs: reviewQueueSchema },
 });
+
+/** Fetched for each dialog, and not kept: another moderator may have changed it. */
+export const muteQuery = (profileId: string | null) =>
+  queryOptions({
+    queryKey: [...CHAT_KEY, 'mute', profileId],
+    queryFn: profileId ? () => api.get(`/moderation/mutes/${profileId}`, muteSchema) : skipToken,
+    gcTime: 0,
+  });
 
 /** Brings everything about chat that is on screen up to date. The rest is fetched when opened. */
 export const refreshChat = (): Promise<unknown> =>
@@ -29,16 +37,16 @@ export const mute = (profileId: string, hours: number) =>
 export const unmute = (profileId: string) => api.delete(`/moderation/mutes/${profileId}`);
 
 /** Resolves once the server has taken the report. */
-export function report(messageId: string, reason: ReportReason): Promise<void> {
+export function report(messageId: string, reason: ReportReason): Promise<EventOf<'reported'>> {
   if (!sendChatFrame({ type: 'report', messageId, reason })) {
     return Promise.reject(unreachableError());
   }
   let stops: (() => void)[] = [];
-  return new Promise<void>((resolve, reject) => {
+  return new Promise<EventOf<'reported'>>((resolve, reject) => {
     const timer = setTimeout(() => reject(unreachableError()), ANSWER_TIMEOUT_MS);
     stops = [
       () => clearTimeout(timer),
-      onChatEvent('reported', event => event.messageId === messageId && resolve()),
+      onChatEvent('reported', event => event.messageId === messageId && resolve(event)),
       onChatEvent(
         'error',
         error => error.about === 'report' && reject(new RequestError(400, error))

@@ -1,9 +1,8 @@
 import { roomSchema, type Message, type Room, type RoomId } from '@stargazing/core/chat';
 import { queryOptions } from '@tanstack/react-query';
 import { api } from '../http';
-import { CHAT_KEY, editQuery } from './liveQueries';
-
-const MARK_INTERVAL_MS = 1000;
+import { queryClient } from '../queryClient';
+import { CHAT_KEY, editQuery, fetchAgain } from './liveQueries';
 
 const roomsSchema = roomSchema.array();
 
@@ -14,8 +13,6 @@ export const roomsQuery = queryOptions({
 });
 
 let roomInView: RoomId | null = null;
-const unsavedMarks = new Map<RoomId, number>();
-let savingMarks = false;
 
 const editRoom = (roomId: RoomId, edit: (room: Room) => Room) =>
   editQuery(roomsQuery.queryKey, rooms =>
@@ -41,19 +38,14 @@ export function keepInView(roomId: RoomId): () => void {
 export const clearUnread = (roomId: RoomId): void =>
   editRoom(roomId, room => ({ ...room, unreadCount: 0 }));
 
-/** One request a second at most, however busy the room. A lost mark only leaves messages unread. */
-export async function saveReadMark(roomId: RoomId, position: number): Promise<void> {
-  unsavedMarks.set(roomId, position);
-  if (savingMarks) {
-    return;
+/** The person has read this far, perhaps on another device. */
+export function noteRead({ roomId, position }: { roomId: RoomId; position: number }): void {
+  const room = queryClient.getQueryData(roomsQuery.queryKey)?.find(({ id }) => id === roomId);
+  if (room && position < room.lastPosition && room.unreadCount > 0) {
+    void fetchAgain(roomsQuery.queryKey);
+  } else {
+    editRoom(roomId, known =>
+      position < known.lastPosition ? known : { ...known, unreadCount: 0 }
+    );
   }
-  savingMarks = true;
-  for (const [id, mark] of unsavedMarks) {
-    unsavedMarks.delete(id);
-    await api.put(`/rooms/${id}/read`, { position: mark }).catch(() => {});
-    await new Promise<void>(resolve => setTimeout(resolve, MARK_INTERVAL_MS));
-  }
-  savingMarks = false;
 }
-
-export const forgetReadMarks = (): void => unsavedMarks.clear();

@@ -12,8 +12,7 @@ const NOT_WORTH_RETRYING = ['muted', 'invalid_input'];
  * answered it. A repeat is harmless, as the server knows it by its `clientId`.
  */
 export function startSending(senderId: string): () => void {
-  /** The message that has been sent but not yet answered. */
-  let awaited: string | null = null;
+  const awaited = () => useOutbox.getState().awaited;
   /** Set while waiting, whether for an answer or for the next turn. */
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
@@ -27,8 +26,8 @@ export function startSending(senderId: string): () => void {
     }
     const { roomId, text, clientId } = next;
     if (sendChatFrame({ type: 'send', roomId, text, clientId })) {
-      awaited = clientId;
       timer = setTimeout(replaceDeadSocket, ANSWER_TIMEOUT_MS);
+      useOutbox.setState({ awaited: clientId });
     }
   }
 
@@ -39,19 +38,18 @@ export function startSending(senderId: string): () => void {
 
   function rest(ms: number, { pacing = false } = {}) {
     clearTimeout(timer);
-    awaited = null;
     timer = setTimeout(() => {
       timer = undefined;
       useOutbox.setState({ pacing: false });
       sendNext();
     }, ms);
-    useOutbox.setState({ pacing });
+    useOutbox.setState({ pacing, awaited: null });
   }
 
   const backOff = () => rest(Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS));
 
   function accepted(clientId: string) {
-    if (clientId === awaited) {
+    if (clientId === awaited()) {
       failures = 0;
       rest(SEND_INTERVAL_MS, { pacing: true });
     }
@@ -59,7 +57,7 @@ export function startSending(senderId: string): () => void {
   }
 
   function refused({ clientId, code, message, retryAfterSeconds }: EventOf<'error'>) {
-    if (clientId !== awaited) {
+    if (clientId !== awaited()) {
       return;
     }
     if (NOT_WORTH_RETRYING.includes(code)) {
@@ -78,10 +76,11 @@ export function startSending(senderId: string): () => void {
     onChatEvent('error', refused),
     useOutbox.subscribe(sendNext),
     // An answer owed on the last connection will not come on this one.
-    socket.onReady(() => (awaited ? rest(0) : sendNext())),
+    socket.onReady(() => (awaited() ? rest(0) : sendNext())),
   ];
   return () => {
     stops.forEach(stop => stop());
     clearTimeout(timer);
+    useOutbox.setState({ pacing: false, awaited: null });
   };
 }

@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { beginSession, endSession } from '@services/account/session';
 import { EMPTY_OUTBOX, useOutbox } from '@store/outbox';
 import { BEN, FakeChat } from '@testing/fakeChat';
-import { aProfile } from '@testing/fakeServer';
+import { aProfile, TEST_TOKEN } from '@testing/fakeServer';
 import { closeApp, renderApp, setOnline } from '@testing/renderApp';
 
 let server;
@@ -23,13 +24,13 @@ async function send(text) {
   await press('Send');
 }
 
-async function relaunch() {
+async function relaunch(path = 'chat/general') {
   await closeApp();
   const saved = await AsyncStorage.getItem('outbox');
   useOutbox.setState(EMPTY_OUTBOX);
   await AsyncStorage.setItem('outbox', saved);
   await useOutbox.persist.rehydrate();
-  await openRoom();
+  await renderApp({ server, path });
 }
 
 describe('reading', () => {
@@ -104,6 +105,36 @@ describe('reading', () => {
     expect(screen.getByText('Clear in Kielder')).toBeOnTheScreen();
   });
 
+  it('keeps a read mark made offline through a restart, and then saves it', async () => {
+    server.store('First');
+    server.on('PUT /rooms/:id/read', () => new Promise(() => {}));
+    await openRoom();
+    await waitFor(() => expect(server.requestsTo('PUT /rooms/general/read')).toHaveLength(1));
+
+    server = new FakeChat();
+    server.reachable = false;
+    await relaunch('chat');
+    await setOnline(server, true);
+    await waitFor(() => expect(useOutbox.getState().readMarks).toEqual({}));
+    expect(server.requestsTo('PUT /rooms/general/read').at(-1).body).toEqual({ position: 1 });
+  });
+
+  it('tells a sender that their message was hidden, and tells namesakes apart', async () => {
+    const own = server.store('Rude', { senderId: server.profile.id, senderName: 'Ana' });
+    server.store('The real one');
+    server.store('The other one', { senderId: BEN.id.replace(/0001$/, 'beef'), senderName: 'ben' });
+    await openRoom();
+    await screen.findByText('Rude');
+    await joined();
+    await act(async () => server.setHidden(own.id, true));
+
+    await screen.findByText(/^Your message of .* is hidden until a moderator reviews it/);
+    expect(screen.queryByText('Rude')).toBeNull();
+    expect(screen.getByText(/^#0001/)).toBeOnTheScreen();
+    await press(/^Options for ben #BEEF/);
+    expect(await screen.findByText('Block ben #BEEF')).toBeOnTheScreen();
+  });
+
   it('explains a link to a room that does not exist', async () => {
     await renderApp({ server, path: 'chat/attic' });
     expect(await screen.findByText('There is no such room')).toBeOnTheScreen();
@@ -145,6 +176,35 @@ describe('sending', () => {
     await gone('pending');
     expect(await screen.findAllByText('From the field')).toHaveLength(1);
     expect(server.messages).toHaveLength(1);
+  });
+
+  it('gives a cancelled message back to the field, and never sends it', async () => {
+    server.reachable = false;
+    await openRoom();
+    await send('On second thoughts');
+    await press('Cancel sending');
+    await setOnline(server, true);
+    await joined();
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('On second thoughts');
+    expect(server.sends()).toEqual([]);
+  });
+
+  it.each([
+    ['sends it when its sender is back', {}, ['From the field']],
+    ['drops it for the next person', { id: BEN.id }, []],
+  ])('says that an ended session kept a pending message, and %s', async (_, who, sent) => {
+    server.reachable = false;
+    await openRoom();
+    await send('From the field');
+    await act(() => endSession('expired'));
+    await screen.findByText(/Your unsent message is kept until then/);
+
+    server.reachable = true;
+    server.profile = aProfile(who);
+    await act(() => beginSession({ token: TEST_TOKEN, profile: server.profile }));
+    await joined();
+    await waitFor(() => expect(useOutbox.getState().unsent).toEqual([]));
+    expect(server.messages.map(({ text }) => text)).toEqual(sent);
   });
 
   it('tells a rate-limited sender why, and keeps the text', async () => {
@@ -196,6 +256,21 @@ describe("a message's menu", () => {
     expect(server.frames).toContainEqual({ type: 'report', messageId: id, reason: 'spam' });
   });
 
+  it('promises no review of a message that has had one', async () => {
+    server.store('Cheap lasers');
+    server.onFrame('report', ({ messageId }) =>
+      server.emit({ type: 'reported', messageId, awaitsReview: false })
+    );
+    await openRoom();
+    await joined();
+    await press(/^Options for Ben/);
+    await press('Report message');
+    await press('Spam');
+    expect(
+      await screen.findByText('A moderator has already reviewed this message.')
+    ).toBeOnTheScreen();
+  });
+
   it('says so when a report cannot be sent', async () => {
     server.store('Cheap lasers');
     await openRoom();
@@ -220,6 +295,7 @@ describe("a message's menu", () => {
 
   it('lets a moderator hide, restore and mute', async () => {
     server.profile = aProfile({ isModerator: true });
+    server.on('GET /moderation/mutes/:id', () => ({ mutedUntil: null }));
     server.on('PUT /moderation/mutes/:id', () => ({ mutedUntil: '2999-01-01T12:00:00.000Z' }));
     server.store('Cheap lasers');
     await openRoom();

@@ -28,6 +28,14 @@ describe('Chat Rooms', () => {
     expect(await screen.findByLabelText('1 Chat unread')).toBeOnTheScreen();
   });
 
+  it('clears a count when the room is read on another device', async () => {
+    const { position } = server.store('Earlier');
+    await renderApp({ server, path: 'chat' });
+    await button(/^General.* 1 unread$/);
+    await act(async () => server.emit({ type: 'read', roomId: 'general', position }));
+    expect(await button('General. Anything under the stars')).toBeOnTheScreen();
+  });
+
   it('stops counting a message once it is hidden', async () => {
     const { id } = server.store('Cheap lasers');
     await renderApp({ server, path: 'chat' });
