@@ -5,6 +5,8 @@ import type { MultiPolygon, Position } from 'geojson';
 import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 import type { OutlineLayer, OutlineLevel } from '../../src/components/map/outlines';
+import { clipRing, type Box } from '../data/clipRing.mts';
+import { MISSING_ISLANDS } from '../data/missingIslands.mts';
 import { generateJson, readJson, resolveModule } from '../data/output.mts';
 
 type Atlas = Topology<Record<string, GeometryCollection>>;
@@ -19,7 +21,7 @@ const LEVELS = [
   { fromZoom: 5.5, depth: 5, extent: 4096, land: atlasPath('10m'), water: waterPath('50m') },
 ];
 const FILLED: OutlineLayer[] = ['land', 'lakes'];
-/** Tiles overlap, so that each one's fill hides the cut edge of its neighbour. */
+/** Tiles overlap, so that no seam shows between them. */
 const OVERLAP = 2;
 
 function objectOf(atlas: Atlas, name: string): GeometryCollection {
@@ -47,8 +49,10 @@ function polygonsOf(atlas: Atlas, name: string): MultiPolygon {
 }
 
 function layersOf(land: Atlas, water: Atlas): [OutlineLayer, GeoPermissibleObjects][] {
+  const shores = polygonsOf(land, 'land');
+  shores.coordinates.push(...Object.values(MISSING_ISLANDS).map(ring => [ring]));
   return [
-    ['land', polygonsOf(land, 'land')],
+    ['land', shores],
     ['lakes', polygonsOf(water, 'lakes')],
     ['rivers', mesh(water, objectOf(water, 'rivers'))],
     ['states', mesh(water, objectOf(water, 'subunits'), (a, b) => a !== b)],
@@ -69,17 +73,28 @@ function trace(projection: Parameters<typeof geoPath>[0], shape: GeoPermissibleO
   return lines;
 }
 
-/** Whole-number steps from the tile's corner, without those that rounding reduces to nothing. */
-function pathOf(line: Line, left: number, top: number, isFilled: boolean): string {
-  const points = line.map(([x = 0, y = 0]) => [Math.round(x - left), Math.round(y - top)] as const);
+/**
+ * Whole-number steps from the tile's corner, without those that rounding reduces to nothing. An
+ * edge where a ring was cut is written with a capital L, so that it can be left unstroked.
+ */
+function pathOf(line: Line, left: number, top: number, extent: number, isFilled: boolean): string {
+  const points = (isFilled ? [...line, ...line.slice(0, 1)] : line).map(
+    ([x = 0, y = 0]) => [Math.round(x - left), Math.round(y - top)] as const
+  );
+  const isOnCut = (a: number, b: number) => a === b && (a === -OVERLAP || a === extent + OVERLAP);
   const steps = points.slice(1).flatMap(([x, y], at) => {
     const [fromX, fromY] = points[at] ?? [x, y];
-    return x === fromX && y === fromY ? [] : [`${x - fromX} ${y - fromY}`];
+    if (x === fromX && y === fromY) {
+      return [];
+    }
+    return isOnCut(x, fromX) || isOnCut(y, fromY) ? `L${x} ${y}l` : `${x - fromX} ${y - fromY}`;
   });
   if (steps.length < (isFilled ? 3 : 1)) {
     return '';
   }
-  return `M${points[0]?.join(' ')}l${steps.join(' ')}${isFilled ? 'z' : ''}`.replaceAll(' -', '-');
+  return `M${points[0]?.join(' ')}l${steps.join(' ')}`
+    .replace(/l(?= ?L|$)/g, '')
+    .replace(/ (?=[-L])|(?<=l) /g, '');
 }
 
 function buildLevel({ fromZoom, depth, extent, land, water }: (typeof LEVELS)[0]): OutlineLevel {
@@ -93,16 +108,15 @@ function buildLevel({ fromZoom, depth, extent, land, water }: (typeof LEVELS)[0]
   // Quartering again and again clips each point a few times, and not once for every tile.
   function cut(layer: OutlineLayer, lines: Line[], left: number, top: number, size: number) {
     const isFilled = FILLED.includes(layer);
-    const clip = geoIdentity().clipExtent([
+    const box: Box = [
       [left - OVERLAP, top - OVERLAP],
       [left + size + OVERLAP, top + size + OVERLAP],
-    ]);
-    const inside = trace(clip, {
-      type: isFilled ? 'Polygon' : 'MultiLineString',
-      coordinates: lines,
-    });
+    ];
+    const inside = isFilled
+      ? lines.map(ring => clipRing(ring, box)).filter(ring => ring.length > 0)
+      : trace(geoIdentity().clipExtent(box), { type: 'MultiLineString', coordinates: lines });
     if (size === extent) {
-      const path = inside.map(line => pathOf(line, left, top, isFilled)).join('');
+      const path = inside.map(line => pathOf(line, left, top, extent, isFilled)).join('');
       if (path) {
         (tiles[`${left / extent},${top / extent}`] ??= {})[layer] = path;
       }
@@ -121,4 +135,7 @@ function buildLevel({ fromZoom, depth, extent, land, water }: (typeof LEVELS)[0]
 }
 
 const sources = LEVELS.flatMap(({ land, water }) => [land, water]);
-generateJson('outlines', [...sources, new URL(import.meta.url)], () => LEVELS.map(buildLevel));
+const code = ['./outlines.mts', '../data/clipRing.mts', '../data/missingIslands.mts'].map(
+  path => new URL(path, import.meta.url)
+);
+generateJson('outlines', [...sources, ...code], () => LEVELS.map(buildLevel));

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { G, Path } from 'react-native-svg';
 import { useTheme, type Theme } from '@theme';
-import { tilesInView, type OutlineLayer, type OutlineLevel } from './outlines';
+import { tilesInView, withoutCutEdges, type OutlineLayer, type OutlineLevel } from './outlines';
 import type { Viewport } from './viewport';
 
 type MapColor = keyof Theme['mapColors'];
@@ -15,7 +15,6 @@ interface Pass {
   zooms?: [number, number];
 }
 
-// Shores are stroked first and filled over, which hides the edges where tiles were cut.
 const PASSES: Pass[] = [
   { layer: 'land', stroke: 'coast', width: 1.6 },
   { layer: 'land', fill: 'land' },
@@ -30,7 +29,7 @@ const Outline = memo(({ path, pass, scale }: { path: string; pass: Pass; scale: 
   const { mapColors } = useTheme();
   return (
     <Path
-      d={path}
+      d={pass.stroke ? withoutCutEdges(path) : path}
       fill={pass.fill ? mapColors[pass.fill] : 'none'}
       stroke={pass.stroke && mapColors[pass.stroke]}
       strokeWidth={(pass.width ?? 0) / scale}

@@ -19,6 +19,9 @@ export interface PlacedTile {
   top: number;
 }
 
+/** Where a tile's side cuts through land or a lake, its path has a capital L: that is no shore. */
+export const withoutCutEdges = (path: string): string => path.replace(/L/g, 'M');
+
 /** The tiles that a view shows, repeating round the world, and the points per path unit. */
 export function tilesInView(levels: OutlineLevel[], view: Viewport) {
   const { tiles, tilesAcross, extent } = levels.reduce((held, level) =>
