@@ -1,12 +1,14 @@
 import { coordinatesSchema, type Coordinates } from '../schemas';
-
-export type CoordinatesReading = { coordinates: Coordinates } | { problem: string };
+import { readMapLink, type CoordinatesReading } from './mapLinks';
 
 interface Angle {
   /** Degrees, then minutes and seconds if given, as typed. */
   parts: string[];
   hemisphere?: string;
 }
+
+/** Google's links run to several hundred characters, and give the pin near their end. */
+export const MAX_LINK_LENGTH = 2000;
 
 const EXAMPLE = 'such as 48.85, 2.35';
 const NUMBER = /^[+-]?(\d+\.?\d*|\.\d+)$/;
@@ -24,16 +26,30 @@ function tidy(text: string): string {
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/([+-])\s+/g, '$1')
     .replace(/\b(n)orth\b|\b(s)outh\b|\b(e)ast\b|\b(w)est\b/g, '$1$2$3$4')
-    .replace(/[()[\]]/g, ' ')
     .trim();
 }
 
-/** The two numbers of a `geo:` address or of a map link, which are always latitude first. */
-function pairInLink(text: string): string | undefined {
-  const pair = /(?:^geo:|@|[?&](?:q|ll|query)=)(-?[\d.]+)(?:,|%2c)(-?[\d.]+)/.exec(text);
-  return pair ? `${pair[1]} ${pair[2]}` : undefined;
+/** Aviation and marine charts run degrees, minutes and seconds together: 012455N 1040120E. */
+const withChartDigitsSpaced = (text: string) =>
+  text.replace(
+    /^(\d\d)(\d\d)(\d\d)?(\.\d+)? ?([ns])[ ,/]*(\d{3})(\d\d)(\d\d)?(\.\d+)? ?([ew])$/,
+    (_all, ...parts: (string | undefined)[]) =>
+      [parts.slice(0, 5), parts.slice(5, 10)]
+        .map(([degrees, minutes, seconds, fraction = '', hemisphere]) =>
+          [degrees, minutes, seconds].filter(Boolean).join(' ').concat(fraction, ` ${hemisphere}`)
+        )
+        .join(', ')
+  );
+
+/** A dash between the angles may be a divider or a minus sign, and the two lie far apart. */
+function withSignsSettled(text: string): string {
+  const divided = text.replace(/([nsew])\s+-\s+(?=\d.*[nsew]$)|\s+-\s+(?=[nsew])/, '$1, ');
+  const spacesItsSigns = /^-\s/.test(divided);
+  if (!spacesItsSigns && /^[^,;]*(,\d+)?[\d°'"](\s+-\s+|-)\d[^-]*$/.test(divided)) {
+    throw new Unreadable('That dash may be a minus sign. Put a comma between the two numbers');
+  }
+  return divided.replace(/([+-])\s+/g, '$1');
 }
 
 /** A comma between digits is a decimal mark, unless it is all that divides the two angles. */
@@ -105,11 +121,22 @@ function degreesOf({ parts, hemisphere }: Angle): number {
 }
 
 function readPair(text: string): Coordinates {
-  const labelled = text.replace(/\blat(itude)?\b[:=]?|\b(lon|lng|long|longitude)\b[:=]?/g, ' ');
-  const halves = splitInTwo(withDecimalPoints(labelled.trim()).match(TOKEN) ?? []);
+  if (/(^|[^a-z])o($|[^a-z])/.test(text)) {
+    throw new Unreadable('“O” is east in some languages and west in others. Type E or W');
+  }
+  const bare = text.replace(
+    /\blat(itude)?\b[:=]?|\b(lon|lng|long|longitude)\b[:=]?|[()[\]&]/g,
+    ' '
+  );
+  const spaced = withSignsSettled(withChartDigitsSpaced(bare.trim()));
+  // One angle in degrees and minutes would otherwise be read as two in degrees.
+  if (/^([nsew] ?\d+ [\d.]+|\d+ [\d.]+ ?[nsew])$/.test(spaced)) {
+    throw new Unreadable(`Give a latitude and a longitude, ${EXAMPLE}`);
+  }
+  const halves = splitInTwo(withDecimalPoints(spaced).match(TOKEN) ?? []);
   const [first, second] = [readAngle(halves[0]), readAngle(halves[1])];
   const lonLeads =
-    /^l[on]/.test(text) ||
+    /^[([]?l[on]/.test(text) ||
     /[ew]/.test(first.hemisphere ?? '') ||
     /[ns]/.test(second.hemisphere ?? '');
   const [lat, lon] = lonLeads ? [second, first] : [first, second];
@@ -122,16 +149,20 @@ function readPair(text: string): Coordinates {
 /** Whether text in a search field is meant as coordinates and not as a name. */
 export function looksLikeCoordinates(typed: string): boolean {
   const text = tidy(typed);
-  const startsWithAngle = /^(lat\w*|lon\w*|lng|[nsew])?[\s:=]*[+-]?\.?\d/.test(text);
+  const startsWithAngle = /^[([\s]*(lat\w*|lon\w*|lng|[nsew])?[\s:=]*[+-]?\s*\.?\d/.test(text);
   const isNumberedName = /^\d+ [a-z]{2}/.test(text);
-  return pairInLink(text) !== undefined || (startsWithAngle && !isNumberedName);
+  return readMapLink(text) !== undefined || (startsWithAngle && !isNumberedName);
 }
 
-/** Reads decimal degrees, degrees with minutes and seconds, or a map link, however punctuated. */
+/** Reads decimal degrees, degrees with minutes and seconds, a map link or a plus code, however punctuated. */
 export function parseCoordinates(typed: string): CoordinatesReading {
   const text = tidy(typed);
   try {
-    const checked = coordinatesSchema.safeParse(readPair(pairInLink(text) ?? text));
+    const reading = readMapLink(text) ?? { coordinates: readPair(text) };
+    if ('problem' in reading) {
+      return reading;
+    }
+    const checked = coordinatesSchema.safeParse(reading.coordinates);
     return checked.success
       ? { coordinates: checked.data }
       : { problem: checked.error.issues.map(issue => issue.message).join('. ') };
