@@ -26,7 +26,6 @@ export function readGeoNames() {
         lon: Number(lon),
         country,
         regionCode: columns[10] ?? '',
-        countyCode: columns[11] ?? '',
         population: Number(columns[14]),
         isDistrict: kind === DISTRICT,
       };

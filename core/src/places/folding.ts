@@ -19,6 +19,10 @@ const ABBREVIATIONS: Record<string, string> = {
   ste: 'sainte',
   mt: 'mount',
   ft: 'fort',
+  gral: 'general',
+  pto: 'puerto',
+  sta: 'santa',
+  sto: 'santo',
 };
 
 const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');

@@ -9,6 +9,7 @@ import {
   type GazetteerFile,
 } from './gazetteerFile';
 import { unpack } from './packedDigits';
+import type { StargazingKind } from './placeKinds';
 
 export interface Place extends Coordinates {
   id: number;
@@ -17,6 +18,8 @@ export interface Place extends Coordinates {
   area: string;
   /** Ten points for each tenfold of population: 30 is a village, 60 a city of a million. */
   size: number;
+  /** Set for a stargazing place, whose size is only its rank. */
+  kind?: StargazingKind;
 }
 
 /** Folded names with one initial, from the largest place to the smallest. */
@@ -30,6 +33,7 @@ export class Gazetteer {
   readonly file: GazetteerFile;
   private readonly lastInitialFirst: [string, GazetteerFile['names'][string]][];
   private readonly splitTexts = new Map<string, string[]>();
+  private allAreaNames: string | undefined;
 
   constructor(file: GazetteerFile) {
     this.file = file;
@@ -55,10 +59,20 @@ export class Gazetteer {
     return { lat: latOfRow(this.file.rows, row), lon: lonOfRow(this.file.rows, row) };
   }
 
-  /** The folded words for a place's region and country, each after a space. */
-  areaWords(row: number): string {
+  kind(row: number): StargazingKind | undefined {
+    return this.file.kinds[row] as StargazingKind | undefined;
+  }
+
+  /** The folded names of a place's region and country, each between bars. */
+  areaNames(row: number): string {
     const { region, country } = this.areasOf(row);
-    return ` ${region?.words} ${country?.words}`;
+    return `${region?.names}${country?.names}`;
+  }
+
+  hasArea(foldedName: string): boolean {
+    const { regions, countries } = this.file;
+    this.allAreaNames ??= [...regions, ...countries].map(area => area.names).join('');
+    return this.allAreaNames.includes(`|${foldedName}|`);
   }
 
   place(row: number): Place {
@@ -69,6 +83,7 @@ export class Gazetteer {
       name,
       area: [region?.name === name ? '' : region?.name, country?.name].filter(Boolean).join(', '),
       size: sizeOfRow(this.file.rows, row),
+      kind: this.kind(row),
       ...this.coordinates(row),
     };
   }

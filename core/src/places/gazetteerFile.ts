@@ -1,6 +1,7 @@
 import type { Coordinates } from '../schemas';
 import { foldName } from './folding';
 import { pack, unpack } from './packedDigits';
+import { withoutKindWords, type StargazingKind } from './placeKinds';
 
 /**
  * The gazetteer as a few long strings, which Hermes maps from its bytecode without parsing.
@@ -15,9 +16,11 @@ export interface GazetteerFile {
   cells: Record<string, string>;
   /** Other names, by initial: a folded name on each line, and the row of each. */
   aliases: Record<string, { keys: string; rows: string }>;
-  /** `words` are the folded words that may stand for the area; `country` is a position. */
-  regions: { name: string; words: string; country: number }[];
-  countries: { name: string; words: string }[];
+  /** By row, for stargazing places. Each is a `StargazingKind`. */
+  kinds: Record<string, string | undefined>;
+  /** `names` are all the area's folded names, each between bars; `country` is a position. */
+  regions: { name: string; names: string; country: number }[];
+  countries: { name: string; names: string }[];
 }
 
 export interface Area {
@@ -31,6 +34,7 @@ export interface SourcePlace extends Coordinates {
   latinName: string;
   otherNames: string[];
   population: number;
+  kind?: StargazingKind;
   region: Area;
   country: Area;
 }
@@ -71,8 +75,11 @@ function aliasesOf(place: SourcePlace, key: string): string[] {
   const tails = words.flatMap((word, at) =>
     at > 0 && word.length >= 4 ? [words.slice(at).join(' ')] : []
   );
-  const aliases = new Set([...[place.name, ...place.otherNames].map(foldName), ...tails]);
-  return [...aliases].filter(alias => alias.length > 1 && !key.startsWith(alias));
+  const names = [place.name, ...place.otherNames].map(foldName);
+  const aliases = place.kind
+    ? [...names, ...names.map(withoutKindWords), ...tails.filter(withoutKindWords)]
+    : [...names, ...tails].filter(alias => !key.startsWith(alias));
+  return [...new Set(aliases)].filter(alias => alias.length > 1 && alias !== key);
 }
 
 function groupByInitial<T extends { key: string }>(entries: T[]): [string, T[]][] {
@@ -85,8 +92,8 @@ function groupByInitial<T extends { key: string }>(entries: T[]): [string, T[]][
   return [...groups];
 }
 
-const wordsOf = ({ name, otherNames }: Area) =>
-  [...new Set(foldName([name, ...otherNames].join(' ')).split(' '))].join(' ');
+const namesOf = ({ name, otherNames }: Area) =>
+  `|${[...new Set([name, ...otherNames].map(foldName))].join('|')}|`;
 
 /** Places in one region or country must share one `Area` object. */
 export function buildGazetteerFile(source: SourcePlace[]): GazetteerFile {
@@ -143,11 +150,14 @@ export function buildGazetteerFile(source: SourcePlace[]): GazetteerFile {
     rows: rows.join(''),
     names,
     aliases: Object.fromEntries(aliases),
+    kinds: Object.fromEntries(
+      largestFirst.flatMap(({ place, row }) => (place.kind ? [[row, place.kind]] : []))
+    ),
     regions: regions.map(([region, country]) => ({
       name: region.name,
-      words: wordsOf(region),
+      names: namesOf(region),
       country: countries.indexOf(country),
     })),
-    countries: countries.map(country => ({ name: country.name, words: wordsOf(country) })),
+    countries: countries.map(country => ({ name: country.name, names: namesOf(country) })),
   };
 }

@@ -3,4 +3,5 @@ export * from './folding';
 export * from './gazetteer';
 export * from './gazetteerFile';
 export * from './nearby';
+export * from './placeKinds';
 export * from './search';

@@ -4,14 +4,17 @@ import type { Coordinates } from '../schemas';
 import { foldName } from './folding';
 import type { Gazetteer, NameList, Place } from './gazetteer';
 import { sizeOfRow } from './gazetteerFile';
+import { withoutKindWords } from './placeKinds';
+import { bindingAreas, liesIn, typedArea, type TypedArea } from './typedAreas';
 
 export const MIN_QUERY_LENGTH = 2;
-export const MAX_QUERY_LENGTH = 200;
+const MAX_QUERY_LENGTH = 200;
 
 // Added to a place's size, so 10 points make up for a tenfold smaller population.
 const POINTS = {
-  name: { whole: 20, start: 0, typo: -8 },
-  alias: { whole: 6, start: -14, typo: -20 },
+  name: { whole: 20, wholeStargazing: 20, start: 0, typo: -8 },
+  // People say "Zion" for the park, but seldom use a town's other names.
+  alias: { whole: 6, wholeStargazing: 14, start: -14, typo: -20 },
   nextDoor: 12,
 };
 const NEIGHBOURHOOD_KM = 500;
@@ -23,6 +26,7 @@ const FEW_MATCHES = 6;
 const MIN_TYPO_LENGTH = 4;
 const MAX_TYPO_LENGTH = 40;
 const MAX_AREA_WORDS = 4;
+const MAX_NAME_WORDS = 4;
 
 // A space counts as a letter, so that a slip may add, drop or move one.
 const typoMatcher = new uFuzzy({
@@ -35,10 +39,17 @@ type Points = (typeof POINTS)['name'];
 
 interface Query {
   name: string;
-  /** Each must begin a word of the place's region or country. */
-  areaWords: string[];
+  areas: TypedArea[];
   /** Set where the split between name and area is a guess. */
   wholeNameOnly?: boolean;
+  stargazingOnly?: boolean;
+}
+
+export interface SearchResult {
+  /** Places with the name that was typed, or one that starts so, in the area that was typed. */
+  matches: Place[];
+  /** Places that may have been meant. None may be taken without asking. */
+  lookalikes: Place[];
 }
 
 export interface SearchOptions {
@@ -63,7 +74,8 @@ class Matches {
       for (let at = 0; at < keys.length; at++) {
         const key = keys[at] as string;
         if (key === name) {
-          this.hasWholeName = this.add(rowAt(at), points.whole, query) || this.hasWholeName;
+          const whole = this.gazetteer.kind(rowAt(at)) ? points.wholeStargazing : points.whole;
+          this.hasWholeName = this.add(rowAt(at), whole, query) || this.hasWholeName;
         } else if (partialsLeft > 0 && key.startsWith(name)) {
           partialsLeft -= this.add(rowAt(at), points.start, query) ? 1 : 0;
         }
@@ -105,9 +117,8 @@ class Matches {
     ];
   }
 
-  private add(row: number, points: number, { areaWords }: Query): boolean {
-    const area = areaWords.length > 0 ? this.gazetteer.areaWords(row) : '';
-    if (!areaWords.every(word => area.includes(` ${word}`))) {
+  private add(row: number, points: number, { areas, stargazingOnly }: Query): boolean {
+    if ((stargazingOnly && !this.gazetteer.kind(row)) || !liesIn(this.gazetteer, row, areas)) {
       return false;
     }
     const total = points + sizeOfRow(this.gazetteer.file.rows, row);
@@ -117,29 +128,63 @@ class Matches {
 }
 
 /** The ways to read "paris texas" as a name and then its area. */
-function splitsOf(query: Query): Query[] {
+function splitsOf(gazetteer: Gazetteer, query: Query): Query[] {
   const words = query.name.split(' ');
   const readings: Query[] = [];
   for (let cut = Math.max(1, words.length - MAX_AREA_WORDS); cut < words.length; cut++) {
     readings.push({
       name: words.slice(0, cut).join(' '),
-      areaWords: [...words.slice(cut), ...query.areaWords],
+      areas: [typedArea(gazetteer, words.slice(cut).join(' ')), ...query.areas],
       wholeNameOnly: true,
     });
   }
   return readings;
 }
 
-function match(gazetteer: Gazetteer, query: Query): Map<number, number> {
+function matchesOf(gazetteer: Gazetteer, query: Query): Matches {
   const matches = new Matches(gazetteer);
   matches.addSpelled(query);
   if (matches.points.size === 0) {
-    splitsOf(query).forEach(reading => matches.addSpelled(reading));
+    splitsOf(gazetteer, query).forEach(reading => matches.addSpelled(reading));
   }
-  if (!matches.hasWholeName && matches.points.size < FEW_MATCHES) {
-    matches.addMistyped(query);
+  return matches;
+}
+
+/** Parks have long official names. These are the ever shorter starts of one, without its kind. */
+function shortenedNames(gazetteer: Gazetteer, query: Query): Query[] {
+  const words = withoutKindWords(query.name).split(' ');
+  const readings: Query[] = [];
+  for (let count = Math.min(words.length, MAX_NAME_WORDS); count > 0; count--) {
+    const [name, rest] = [words.slice(0, count).join(' '), words.slice(count).join(' ')];
+    const areas = rest && gazetteer.hasArea(rest) ? [typedArea(gazetteer, rest)] : [];
+    readings.push({
+      name,
+      areas: [...areas, ...query.areas],
+      wholeNameOnly: true,
+      stargazingOnly: true,
+    });
   }
-  return matches.points;
+  return readings;
+}
+
+function lookalikesOf(gazetteer: Gazetteer, query: Query, matches: Matches): Matches {
+  const lookalikes = new Matches(gazetteer);
+  if (matches.hasWholeName || matches.points.size >= FEW_MATCHES) {
+    return lookalikes;
+  }
+  lookalikes.addMistyped(query);
+  if (matches.points.size === 0) {
+    shortenedNames(gazetteer, query).forEach(reading => lookalikes.addSpelled(reading));
+  }
+  if (query.areas.length > 0 && matches.points.size + lookalikes.points.size === 0) {
+    const loosened = { ...query, areas: bindingAreas(query.areas) };
+    lookalikes.addSpelled(loosened);
+    if (lookalikes.points.size === 0) {
+      lookalikes.addMistyped(loosened);
+    }
+  }
+  matches.points.forEach((_points, row) => lookalikes.points.delete(row));
+  return lookalikes;
 }
 
 /** Finds places by a name or its start, in any common spelling, with an optional ", area". */
@@ -147,23 +192,28 @@ export function searchPlaces(
   gazetteer: Gazetteer,
   typed: string,
   { limit = 12, near }: SearchOptions = {}
-): Place[] {
-  const [namePart = '', ...areaParts] = typed.slice(0, MAX_QUERY_LENGTH).split(',');
-  const name = foldName(namePart);
+): SearchResult {
+  const [name = '', ...areaNames] = typed
+    .slice(0, MAX_QUERY_LENGTH)
+    .split(/[,，、،]/)
+    .map(foldName);
   if (name.length < MIN_QUERY_LENGTH) {
-    return [];
+    return { matches: [], lookalikes: [] };
   }
-  const areaWords = foldName(areaParts.join(' ')).split(' ').filter(Boolean);
-  let found = match(gazetteer, { name, areaWords });
-  if (found.size === 0 && areaWords.length > 0) {
-    // Counties and districts are not in the file. Each result shows where it is.
-    found = match(gazetteer, { name, areaWords: [] });
-  }
+  const query = { name, areas: areaNames.filter(Boolean).map(text => typedArea(gazetteer, text)) };
   const nearness = (row: number) =>
     near ? Math.max(0, 1 - distanceKm(near, gazetteer.coordinates(row)) / NEIGHBOURHOOD_KM) : 0;
-  return [...found]
-    .map(([row, points]) => ({ row, points: points + POINTS.nextDoor * nearness(row) }))
-    .sort((a, b) => b.points - a.points || a.row - b.row)
-    .slice(0, limit)
-    .map(({ row }) => gazetteer.place(row));
+  const bestOf = (found: Matches, count: number) =>
+    [...found.points]
+      .map(([row, points]) => ({ row, points: points + POINTS.nextDoor * nearness(row) }))
+      .sort((a, b) => b.points - a.points || a.row - b.row)
+      .slice(0, count)
+      .map(({ row }) => gazetteer.place(row));
+
+  const found = matchesOf(gazetteer, query);
+  const matches = bestOf(found, limit);
+  return {
+    matches,
+    lookalikes: bestOf(lookalikesOf(gazetteer, query, found), limit - matches.length),
+  };
 }

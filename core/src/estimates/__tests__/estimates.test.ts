@@ -82,7 +82,7 @@ test("the faintest star and moonlight match their papers' check values", () => {
   expect(moonlight).toBeCloseTo(19.855, 2);
 });
 
-test('sky brightness needs a Bortle class and full darkness, and rises with the moon', () => {
+test('sky brightness follows the site, needs full darkness, and rises with the moon', () => {
   const site = { bortle: 3, estimatedSqm: 18.4 };
   expect(skyBrightnessAt(site, darkHour(), 0.2)).toBe(21.5);
   expect(skyBrightnessAt({ ...site, bortle: null }, darkHour(), 0.2)).toBe(18.4);

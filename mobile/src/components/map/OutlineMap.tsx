@@ -55,7 +55,7 @@ function SizedMap({ size, ...props }: SiteMapProps & { size: Size }) {
           collapsable={false}
           accessible
           role="img"
-          aria-label="Map. Tap it to drop a pin, or type a town or coordinates above.">
+          aria-label="Map. Tap it to drop a pin, or type a place or coordinates above.">
           <Svg {...size} pointerEvents="none" aria-hidden>
             {outlines.data && <Terrain levels={outlines.data} view={view} />}
             <Graticule view={view} />

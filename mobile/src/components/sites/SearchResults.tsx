@@ -1,7 +1,7 @@
-import { formatCoordinates } from '@stargazing/core/places';
+import { formatCoordinates, STARGAZING_KINDS } from '@stargazing/core/places';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { PlaceSearch } from '@hooks/sites/usePlaceSearch';
 import { makeStyles, spacing, touch } from '@theme';
 import type { Spot } from '@utils/sites/spot';
@@ -9,6 +9,7 @@ import { Skeleton } from '@components/feedback/Skeleton';
 import { EmptyState, OfflineState } from '@components/feedback/StateViews';
 import { Text } from '@components/content/Text';
 import { Touchable } from '@components/controls/Touchable';
+import { iconOfPlace } from './placeIcons';
 import { SpotLine } from './SpotLine';
 
 interface SearchResultsProps {
@@ -18,11 +19,13 @@ interface SearchResultsProps {
 
 function Result({ spot, onChoose }: { spot: Spot; onChoose: (spot: Spot) => void }) {
   const styles = useStyles();
-  const title = spot.place?.name ?? formatCoordinates(spot);
-  const detail = spot.place?.area ?? 'Go to these coordinates';
+  const { place } = spot;
+  const title = place?.name ?? formatCoordinates(spot);
+  const kind = place?.kind ? ` · ${STARGAZING_KINDS[place.kind]}` : '';
+  const detail = place ? place.area + kind : 'Go to these coordinates';
   return (
     <Touchable aria-label={`${title}, ${detail}`} onPress={() => onChoose(spot)} style={styles.row}>
-      <SpotLine title={title} detail={detail} icon={spot.place ? undefined : Crosshair} />
+      <SpotLine title={title} detail={detail} icon={place ? iconOfPlace(place) : Crosshair} />
     </Touchable>
   );
 }
@@ -33,19 +36,26 @@ export function SearchResults({ search, onChoose }: SearchResultsProps) {
   if (outcome.kind === 'idle' || outcome.kind === 'unreadable') {
     return null;
   }
+  const { spots = [], lookalikes = [] } = outcome.kind === 'found' ? outcome : {};
+  const rowFor = (spot: Spot) => (
+    <Result key={spot.place?.id ?? 'typed'} spot={spot} onChoose={onChoose} />
+  );
   return (
     <ScrollView
       testID="search-results"
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       style={styles.sheet}>
-      {outcome.kind === 'found' &&
-        outcome.spots.map(spot => (
-          <Result key={spot.place?.id ?? 'typed'} spot={spot} onChoose={onChoose} />
-        ))}
-      {outcome.kind === 'found' && outcome.spots[0]?.place && (
+      {spots.map(rowFor)}
+      {lookalikes.length > 0 && (
+        <Text role="heading" aria-level={2} variant="bodyStrong" tone="soft" style={styles.heading}>
+          Did you mean
+        </Text>
+      )}
+      {lookalikes.map(rowFor)}
+      {[...spots, ...lookalikes].some(spot => spot.place) && (
         <Text variant="caption" tone="faint" align="center" style={styles.credit}>
-          Place names from GeoNames
+          Town names from GeoNames
         </Text>
       )}
       {outcome.kind === 'loading' &&
@@ -58,8 +68,8 @@ export function SearchResults({ search, onChoose }: SearchResultsProps) {
         <EmptyState
           icon={SearchX}
           status="neutral"
-          title="No town by that name"
-          message="Search knows towns and villages. For a park or a summit, find the nearest one and move the pin, or type coordinates."
+          title="No place by that name"
+          message="Search knows towns, villages and well-known stargazing places. For anywhere else, find the nearest one and move the pin, or paste a map link."
           action={{ label: 'Use the map', onPress: () => setText('') }}
         />
       )}
@@ -68,7 +78,8 @@ export function SearchResults({ search, onChoose }: SearchResultsProps) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  sheet: { flex: 1, backgroundColor: colors.surface },
+  sheet: { ...StyleSheet.absoluteFill, backgroundColor: colors.surface },
+  heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xs },
   row: {
     minHeight: touch.row,
     justifyContent: 'center',

@@ -1,4 +1,4 @@
-import { formatCoordinates, MAX_QUERY_LENGTH } from '@stargazing/core/places';
+import { formatCoordinates, MAX_LINK_LENGTH } from '@stargazing/core/places';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Pointer from 'lucide-react-native/icons/pointer';
 import X from 'lucide-react-native/icons/x';
@@ -17,6 +17,9 @@ import { SpotLine } from './SpotLine';
 
 const SiteMap = lazy(() => import('../map/SiteMap'));
 
+/** Keeps a browser's Tab key off the covered map's buttons. */
+const OUT_OF_REACH = { inert: true };
+
 export function SpotPicker({ screen }: { screen: AddLocationState }) {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -30,14 +33,14 @@ export function SpotPicker({ screen }: { screen: AddLocationState }) {
         <Input
           label="Town or coordinates"
           hideLabel
-          placeholder="Town or coordinates"
+          placeholder="Town, park or coordinates"
           value={search.text}
           onChangeText={search.setText}
           onSubmitEditing={() =>
             'spots' in outcome && outcome.spots[0] && screen.goTo(outcome.spots[0])
           }
           error={'problem' in outcome ? outcome.problem : undefined}
-          maxLength={MAX_QUERY_LENGTH}
+          maxLength={MAX_LINK_LENGTH}
           autoCorrect={false}
           autoComplete="off"
           returnKeyType="search"
@@ -54,7 +57,8 @@ export function SpotPicker({ screen }: { screen: AddLocationState }) {
         )}
       </View>
       <View style={styles.frame}>
-        <View style={[styles.fill, !showsMap && styles.hidden]}>
+        {/* Covered by the results and not removed, which would make iOS build its map again. */}
+        <View aria-hidden={!showsMap} {...(!showsMap && OUT_OF_REACH)} style={styles.fill}>
           <ErrorBoundary
             fallback={
               <Banner kind="warning" message="The map did not load. Search still works." />
@@ -87,7 +91,7 @@ export function SpotPicker({ screen }: { screen: AddLocationState }) {
               <SpotLine
                 icon={Pointer}
                 title="Tap the map to drop a pin"
-                detail="Or type a town, or coordinates like 48.85, 2.35"
+                detail="Or type a place, or paste coordinates or a map link"
               />
             )}
           </View>
@@ -109,7 +113,6 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.page,
   },
   fill: { flex: 1 },
-  hidden: { display: 'none' },
   locate: {
     position: 'absolute',
     top: spacing.sm,

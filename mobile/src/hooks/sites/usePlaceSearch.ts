@@ -5,6 +5,7 @@ import {
   parseCoordinates,
   searchPlaces,
   type Gazetteer,
+  type Place,
 } from '@stargazing/core/places';
 import type { Coordinates } from '@stargazing/core/schemas';
 import { useMemo, useState } from 'react';
@@ -12,16 +13,18 @@ import type { Spot } from '@utils/sites/spot';
 import { useGazetteer } from '@hooks/common/useBundledData';
 
 type Outcome =
-  | { kind: 'found'; spots: Spot[] }
+  | { kind: 'found'; spots: Spot[]; lookalikes: Spot[] }
   | { kind: 'unreadable'; problem: string }
   | { kind: 'idle' | 'loading' | 'none' };
+
+const spotOf = (place: Place): Spot => ({ lat: place.lat, lon: place.lon, place });
 
 function outcomeOf(text: string, gazetteer: Gazetteer | null, near?: Coordinates): Outcome {
   if (looksLikeCoordinates(text)) {
     const reading = parseCoordinates(text);
     return 'problem' in reading
       ? { kind: 'unreadable', problem: reading.problem }
-      : { kind: 'found', spots: [reading.coordinates] };
+      : { kind: 'found', spots: [reading.coordinates], lookalikes: [] };
   }
   if (foldName(text).length < MIN_QUERY_LENGTH) {
     return { kind: 'idle' };
@@ -29,13 +32,13 @@ function outcomeOf(text: string, gazetteer: Gazetteer | null, near?: Coordinates
   if (!gazetteer) {
     return { kind: 'loading' };
   }
-  const places = searchPlaces(gazetteer, text, { near });
-  return places.length > 0
-    ? { kind: 'found', spots: places.map(place => ({ lat: place.lat, lon: place.lon, place })) }
+  const { matches, lookalikes } = searchPlaces(gazetteer, text, { near });
+  return matches.length + lookalikes.length > 0
+    ? { kind: 'found', spots: matches.map(spotOf), lookalikes: lookalikes.map(spotOf) }
     : { kind: 'none' };
 }
 
-/** One field for both a place's name and coordinates. */
+/** One field for a place's name, coordinates or a map link. */
 export function usePlaceSearch(near: Coordinates | undefined) {
   const [text, setText] = useState('');
   const { data, hasFailed, retry } = useGazetteer();
