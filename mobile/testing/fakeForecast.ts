@@ -1,5 +1,5 @@
 import { buildForecast } from '@stargazing/core/forecast';
-import type { Location, WeatherHour } from '@stargazing/core/schemas';
+import type { Forecast, Location, WeatherHour } from '@stargazing/core/schemas';
 import { missingWeather, scoreHours } from '@stargazing/core/scoring';
 import { DAY_MS, floorToHour, HOUR_MS, toIso } from '@stargazing/core/time';
 import { FakeServer } from './fakeServer';
@@ -24,7 +24,11 @@ export const RIDGE: Location = {
 };
 
 /** A server with one site, whose forecast is built by the real rules from steady weather. */
-export function serverWithForecast(weather: Partial<WeatherHour> = {}, site = RIDGE) {
+export function serverWithForecast(
+  weather: Partial<WeatherHour> = {},
+  site = RIDGE,
+  extras: Partial<Forecast> = {}
+) {
   const server = new FakeServer();
   return server
     .on('GET /locations', () => [site])
@@ -39,6 +43,9 @@ export function serverWithForecast(weather: Partial<WeatherHour> = {}, site = RI
         site
       );
       const source = { site, utcOffsets: site.utcOffsets, elevation: 40, hours, reports: [] };
-      return buildForecast({ ...source, fetchedAt: toIso(now) }, server.entitlement.tier, now);
+      return {
+        ...buildForecast({ ...source, fetchedAt: toIso(now) }, server.entitlement.tier, now),
+        ...extras,
+      };
     });
 }

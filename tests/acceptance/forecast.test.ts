@@ -118,7 +118,7 @@ test('8. Offline forecast', async () => {
   await text('Stale').waitFor();
   await text('Updated 7 hours ago').waitFor();
   expect(await cells.count()).toBe(24);
-  await expect.poll(() => page.locator('[data-testid^="strip-"]').count()).toBe(8);
+  await expect.poll(() => page.locator('[data-testid^="strip-"]').count()).toBe(6);
   await expectAccessible(view, 'forecast-stale');
 
   await cells.nth(5).click();

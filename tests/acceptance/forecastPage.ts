@@ -1,3 +1,4 @@
+import { expect } from 'vitest';
 import { bodyOf } from '../../backend/tests/support';
 
 export const EVENING = '2026-11-11T20:10:00Z';
@@ -13,7 +14,7 @@ export async function openForecast(
   const device = await stage.open({ user, path: `sites/${id}`, ...options });
   const { page } = device;
   const cells = page.locator('[data-testid^="cell-"]');
-  await device.text(/ in detail$/).waitFor();
+  await page.getByTestId('verdict').waitFor();
   const showing = testId => page.getByTestId(testId).filter({ visible: true });
   return {
     ...device,
@@ -22,6 +23,17 @@ export async function openForecast(
     forecast,
     cells,
     showing,
+    /** Scrolls down and back, as the lower part of a page is drawn only once it is needed. */
+    async scrollThrough() {
+      await page.mouse.move(10, 200);
+      await expect
+        .poll(async () => {
+          await page.mouse.wheel(0, 40);
+          return page.getByText('Weather data by').filter({ visible: true }).count();
+        })
+        .toBe(1);
+      await page.mouse.wheel(0, -2000);
+    },
     cellAt: start => page.getByTestId(`cell-${new Date(start).toISOString()}`),
     chooseLevel: name => page.getByRole('radio', { name }).click(),
   };

@@ -22,7 +22,7 @@ async function openAsNewUser(options = {}, sites = []) {
     map,
     saved: async () => (await user.get('/locations')).body,
     row: name => button(new RegExp(`^${name} `)),
-    scoredRow: name => button(new RegExp(`^${name} .*Best score \\d+`)),
+    scoredRow: name => button(new RegExp(`^${name} .*\\d+ best`)),
     search: text => field('Town or coordinates').fill(text),
     results: page.getByTestId('search-results').getByRole('button'),
     /** The map opens on the first saved site. */
@@ -59,13 +59,13 @@ test('2. Add a site', async () => {
   await button('Add').click();
   await map.click({ position: { x: 190, y: 200 } });
   await saveAs('Ridge');
-  expect(await row('Ridge').innerText()).not.toContain('Best score');
+  expect(await row('Ridge').innerText()).not.toContain('best');
 
   stage.providers.recover();
   await scoredRow('Ridge').waitFor();
   const [site] = await saved();
   expect(await row('Ridge').innerText()).toMatch(
-    new RegExp(`Best score\\s+${site.tonight.bestScore}\\b`)
+    new RegExp(`\\b${site.tonight.bestScore}\\s+best \\d`)
   );
 });
 

@@ -47,6 +47,11 @@ test('a new report changes the current cell and its station card, with no new mo
 
   await view.chooseLevel('Astrophoto');
   await view.button('Next hour').click();
+  await view.scrollThrough();
+  expect(await wordsOf(view.showing('station-line'))).toMatch(
+    /^Test Field, 5 km away, now: cloud 19%/
+  );
+  await view.showing('station-line').click();
   await expect
     .poll(() => wordsOf(view.showing('station')))
     .toMatch(/^Nearest station, now.*FEW030/);
@@ -75,7 +80,7 @@ test('a deck under a summit lowers the score, is explained, and leaves the verdi
   stage.providers.setElevation(2400);
   await report('9999 OVC020', { elevation: 30 });
   const view = await openForecast(stage, { premium: true });
-  expect(await wordsOf(view.showing('verdict'))).toContain('Go, 21:00');
+  expect(await wordsOf(view.showing('verdict'))).toMatch(/Go .* 21:00–/);
   await view.cellAt('2026-11-13T20:00Z').click();
   const card = await wordsOf(view.showing('station'));
   expect(card).toContain('2,370 m lower');
@@ -88,6 +93,7 @@ test('a deck under a summit lowers the score, is explained, and leaves the verdi
 test('a station too far to blend is still shown, with the reason', async () => {
   await report('0250 FZFG VV001');
   const view = await openForecast(stage, { site: { lat: 53.5, lon: 13.41 } });
+  await view.scrollThrough();
   await view.showing('weather-card').click();
   await view.showing('hour-summary').waitFor();
   const card = await wordsOf(view.showing('station'));

@@ -28,7 +28,7 @@ test("a new person adds Berlin and sees the formula's scores on the recorded rep
   await page.getByTestId('search-results').getByRole('button').first().click();
   await button('Next').click();
   await button('Save').click();
-  await button(/^Berlin .*Best score/).click();
+  await button(/^Berlin .*\d+ best/).click();
   await page.getByTestId('locked-night').first().click();
   await button('Buy').click();
   await text('Tonight').waitFor();
@@ -38,7 +38,7 @@ test("a new person adds Berlin and sees the formula's scores on the recorded rep
   const shown = await cells.evaluateAll(all =>
     all.map(cell => ({
       time: Date.parse(cell.dataset.testid.slice('cell-'.length)),
-      score: Number(cell.querySelector('[dir]').textContent),
+      score: Number(cell.textContent),
     }))
   );
   const errors = shown.map(({ time, score }) => {

@@ -24,6 +24,17 @@ function age(since: Instant, now: number): string {
   return hours < 48 ? `${hours} hours ago` : `${Math.floor(hours / 24)} days ago`;
 }
 
+/** "26 min", "9 h", "7 h 45 min". */
+function duration(ms: number): string {
+  const minutes = Math.round(ms / MINUTE_MS);
+  const hours = Math.floor(minutes / 60);
+  const parts = [
+    hours > 0 && `${hours} h`,
+    (minutes % 60 > 0 || hours === 0) && `${minutes % 60} min`,
+  ];
+  return parts.filter(Boolean).join(' ').replace(/ /g, SPACE);
+}
+
 /** "UTC+5:30". */
 function zone(offsetMinutes: number): string {
   const size = Math.abs(offsetMinutes);
@@ -52,9 +63,13 @@ export function timeFormats(clock: ClockStyle) {
   return {
     clockTime,
     time,
+    /** For a narrow column: "9:30p" where "9:30 pm" would not fit. */
+    shortTime: (instant: Instant, offsetAt: OffsetAt): string =>
+      time(instant, offsetAt).replace(/(:\d\d)\s([ap])m/, '$1$2'),
     timeRange: (span: Span | IsoSpan, offsetAt: OffsetAt): string =>
       `${time(span.start, offsetAt)}–${time(span.end, offsetAt)}`,
     age,
+    duration,
     zone,
     /** These take a calendar date such as 2027-01-06. */
     weekday: datePart('EEE'),

@@ -24,6 +24,14 @@ export const GLOSSARY = {
     'Darkness',
     'Twilight fades in three stages: civil, nautical and astronomical. The sky is fully dark from astronomical dusk to dawn, when the sun is 18° or more below the horizon.',
   ],
+  timeline: [
+    'The bar',
+    'It runs from sunset to sunrise and darkens with the sky. Green is the best window, the white tick is now, and the pale line under it is when the Moon is up.',
+  ],
+  rain: [
+    'Rain and snow',
+    'The chance that any falls during the hour. It costs no points, but from 30% it puts a caution on the hour.',
+  ],
   moon: [
     'Moon',
     'While the Moon is up, its light washes out faint stars: the fuller it is, the more. Altitude is its height, from 0° at the horizon to 90° overhead.',

@@ -19,6 +19,12 @@ const face = (fontFamily: string, fontSize: number, lineHeight: number): TextSty
 const figures: TextStyle = { fontVariant: ['tabular-nums'] };
 const capitals: TextStyle = { textTransform: 'uppercase', letterSpacing: 0.5 };
 
+/** Keeps a figure or a range of times on one line. A phone does so for text that cannot shrink. */
+export const unbroken = {
+  flexShrink: 0,
+  ...(Platform.OS === 'web' && { whiteSpace: 'pre' }),
+} as TextStyle;
+
 export const typography = {
   display: { ...face(fonts.bold, 32, 38), letterSpacing: -0.6 },
   title: { ...face(fonts.bold, 28, 34), letterSpacing: -0.4 },
@@ -34,6 +40,8 @@ export const typography = {
   overline: { ...face(fonts.semibold, 13, 18), ...capitals },
   caption: face(fonts.regular, 12, 16),
   captionStrong: { ...face(fonts.semibold, 12, 16), ...figures },
+  gridFigure: { ...face(fonts.semibold, 11.5, 14), ...figures, letterSpacing: -0.4 },
+  gridLabel: { ...face(fonts.medium, 10.5, 14), ...figures, letterSpacing: -0.3 },
   micro: { ...face(fonts.medium, 11, 14), ...capitals },
 } satisfies Record<string, TextStyle>;
 

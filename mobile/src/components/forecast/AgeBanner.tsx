@@ -1,50 +1,40 @@
 import { isStale } from '@stargazing/core/forecast';
-import Clock from 'lucide-react-native/icons/clock';
-import { StyleSheet, View } from 'react-native';
-import type { SiteView } from '@utils/forecast/siteView';
+import { REFRESH_PROBLEM_WORDS } from '@stargazing/core/refresh';
 import { describeError } from '@services/requestError';
-import { spacing, useTheme } from '@theme';
+import type { SiteView } from '@utils/forecast/siteView';
 import { siteTimeNote } from '@utils/siteTime';
 import { Banner } from '@components/feedback/Banner';
-import { Icon } from '@components/content/Icon';
-import { Text } from '@components/content/Text';
+
+const describeAge = ({ forecast, format, now }: SiteView) =>
+  `Updated ${format.age(forecast.fetchedAt, now)}`;
+
+/** The forecast's age, and whose clock its times are on. */
+export const ageAndClock = (view: SiteView): string =>
+  [describeAge(view), siteTimeNote(view.offsetAt, view.now, view.format)]
+    .filter(Boolean)
+    .join(' · ');
 
 interface AgeBannerProps {
   view: SiteView;
-  /** Why the last attempt to update failed, if it did. */
+  /** Why the last attempt to reach the server failed, if it did. */
   error: unknown;
   onRetry: () => void;
   retrying: boolean;
 }
 
+/** Shows only when the forecast is stale, or could not be brought up to date. */
 export function AgeBanner({ view, error, onRetry, retrying }: AgeBannerProps) {
-  const { colors } = useTheme();
-  const { forecast, format, now, offsetAt } = view;
-  const updated = `Updated ${format.age(forecast.fetchedAt, now)}`;
-  const stale = isStale(forecast.fetchedAt, now);
-  const siteTime = siteTimeNote(offsetAt, now, format);
-
-  if (stale || error) {
-    return (
-      <Banner
-        kind={stale ? 'warning' : 'info'}
-        title={stale ? 'Stale' : undefined}
-        message={[updated, error && describeError(error), siteTime].filter(Boolean).join(' · ')}
-        action={{ label: 'Retry', onPress: onRetry, busy: retrying }}
-      />
-    );
-  }
-  return (
-    <View role="status" style={styles.line}>
-      <Icon icon={Clock} size={14} color={colors.link} />
-      <Text variant="caption" tone="soft" style={styles.words}>
-        {[updated, siteTime].filter(Boolean).join(' · ')}
-      </Text>
-    </View>
-  );
+  const { fetchedAt, refreshProblem } = view.forecast;
+  const stale = isStale(fetchedAt, view.now);
+  const problem = error
+    ? describeError(error)
+    : refreshProblem && REFRESH_PROBLEM_WORDS[refreshProblem];
+  return stale || problem ? (
+    <Banner
+      kind={stale ? 'warning' : 'info'}
+      title={stale ? 'Stale' : undefined}
+      message={[describeAge(view), problem].filter(Boolean).join(' · ')}
+      action={{ label: 'Retry', onPress: onRetry, busy: retrying }}
+    />
+  ) : null;
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: -spacing.xs },
-  words: { flex: 1 },
-});

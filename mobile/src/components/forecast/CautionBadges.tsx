@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@theme';
 import { Badge } from '@components/content/Badge';
 
-const ICONS: Record<string, LucideIcon> = {
+const ICONS: Record<Caution, LucideIcon> = {
   rain: CloudRain,
   fog: CloudFog,
   gusts: Wind,

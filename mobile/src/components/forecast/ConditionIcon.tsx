@@ -19,7 +19,7 @@ import { Icon } from '@components/content/Icon';
 type Look = [LucideIcon, ColorName];
 
 // A clear night is stars, not a moon: here the Moon means something else.
-const BY_NIGHT: Record<Condition | 'smoke' | 'dust', Look> = {
+const BY_NIGHT: Record<Condition, Look> = {
   clear: [Sparkles, 'moon'],
   'partly-cloudy': [CloudMoon, 'textSoft'],
   overcast: [Cloud, 'textFaint'],
@@ -33,7 +33,7 @@ const BY_NIGHT: Record<Condition | 'smoke' | 'dust', Look> = {
   thunder: [CloudLightning, 'fair'],
 };
 
-const BY_DAY: Record<Condition | 'smoke' | 'dust', Look> = {
+const BY_DAY: Record<Condition, Look> = {
   ...BY_NIGHT,
   clear: [Sun, 'sun'],
   'partly-cloudy': [CloudSun, 'sun'],

@@ -7,26 +7,35 @@ import { Dialog } from '@components/feedback/Dialog';
 import { IconButton } from '@components/controls/IconButton';
 import { Text } from '@components/content/Text';
 
-const ExplainContext = createContext<(term: Term) => void>(() => {});
+const ExplainContext = createContext<(...terms: Term[]) => void>(() => {});
 
 export const useExplain = () => use(ExplainContext);
 
 /** Holds the one dialog in which every term on a screen explains itself. */
 export function Explainer({ children }: { children: ReactNode }) {
-  // The term outlives the dialog, so that its words stay while it fades.
-  const [shown, setShown] = useState<{ term: Term; visible: boolean }>();
-  const explain = useCallback((term: Term) => setShown({ term, visible: true }), []);
+  // The terms outlive the dialog, so that their words stay while it fades.
+  const [shown, setShown] = useState<{ terms: Term[]; visible: boolean }>();
+  const explain = useCallback((...terms: Term[]) => setShown({ terms, visible: true }), []);
+  const [first, ...others] = shown?.terms ?? [];
   return (
     <ExplainContext value={explain}>
       {children}
-      {shown && (
+      {shown && first && (
         <Dialog
           visible={shown.visible}
-          title={GLOSSARY[shown.term][0]}
-          message={GLOSSARY[shown.term][1]}
+          title={GLOSSARY[first][0]}
+          message={GLOSSARY[first][1]}
           closeLabel="Got it"
-          onClose={() => setShown({ ...shown, visible: false })}
-        />
+          onClose={() => setShown({ ...shown, visible: false })}>
+          {others.map(term => (
+            <Text key={term} tone="soft">
+              <Text variant="bodyStrong" tone="strong">
+                {GLOSSARY[term][0]}.
+              </Text>{' '}
+              {GLOSSARY[term][1]}
+            </Text>
+          ))}
+        </Dialog>
       )}
     </ExplainContext>
   );

@@ -25,7 +25,7 @@ export function HeadlineWithScore({
     <View style={styles.block}>
       <View style={styles.row}>
         <View style={styles.words}>
-          <Text variant="label" tone="faint">
+          <Text variant="caption" tone="faint">
             {overline}
           </Text>
           <View accessible role="heading" aria-level={2} style={styles.headline}>

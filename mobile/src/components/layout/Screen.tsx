@@ -29,6 +29,7 @@ interface ScreenProps {
   footer?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
   scrollRef?: Ref<ScrollView>;
+  onScroll?: () => void;
 }
 
 export function Screen({
@@ -43,6 +44,7 @@ export function Screen({
   footer,
   contentStyle,
   scrollRef,
+  onScroll,
 }: ScreenProps) {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -73,6 +75,8 @@ export function Screen({
           {scroll ? (
             <ScrollView
               ref={scrollRef}
+              onScroll={onScroll}
+              scrollEventThrottle={100}
               tabIndex={0}
               indicatorStyle="white"
               keyboardShouldPersistTaps="handled"

@@ -2,21 +2,20 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useFormatter } from '@hooks/settings/useFormatter';
-import { spacing, touch, useTheme } from '@theme';
-import { scoreStatus } from '@utils/scoreStatus';
+import { radii, spacing, touch, unbroken, useTheme } from '@theme';
+import { scoreStatus, verdictStatus } from '@utils/scoreStatus';
 import { wordRow, type ListState } from '@utils/sites/rowWording';
 import type { SiteSummary } from '@utils/sites/summary';
-import { Card } from '@components/layout/Card';
-import { VerdictBadge } from '../forecast/VerdictBadge';
 import { Icon } from '@components/content/Icon';
-import { IconButton } from '@components/controls/IconButton';
-import { MetricBlock } from '@components/content/MetricBlock';
 import { Text } from '@components/content/Text';
+import { IconButton } from '@components/controls/IconButton';
+import { Card } from '@components/layout/Card';
+import { WeekStrip } from './WeekStrip';
 
 interface SiteCardProps {
   summary: SiteSummary;
   list: ListState;
-  /** Replaces the coordinates under the name. */
+  /** Replaces the site's sky beside its name. */
   caption?: string;
   onPress: () => void;
   onLongPress?: () => void;
@@ -24,61 +23,64 @@ interface SiteCardProps {
 }
 
 export function SiteCard({ summary, list, caption, onPress, onLongPress, onMenu }: SiteCardProps) {
-  const { colors } = useTheme();
+  const { colors, statusTint } = useTheme();
+  const format = useFormatter();
   const { site, tonight } = summary;
-  const words = wordRow(summary, list, useFormatter());
+  const words = wordRow(summary, list, format);
+  const status = scoreStatus(tonight?.bestScore);
+  const notes = [caption ?? words.caption, words.zone].filter(Boolean).join(' · ');
   // In a browser, voice control needs a button's name to be the text that it shows.
   const spoken = Platform.OS === 'web' ? undefined : words.spoken;
+
   return (
     <View testID={`site-${site.id}`}>
-      <Card aria-label={spoken} onPress={onPress} onLongPress={onLongPress}>
-        <View style={[styles.heading, onMenu && styles.besideMenu]}>
-          <View style={styles.titles}>
+      <Card aria-label={spoken} onPress={onPress} onLongPress={onLongPress} style={styles.card}>
+        <View style={[styles.top, onMenu && styles.besideMenu]}>
+          <View style={styles.words}>
             <View style={styles.name}>
               {site.isCurrent && <Icon icon={Navigation} size={14} color={colors.accentText} />}
-              <Text variant="heading" tone="strong" numberOfLines={2} style={styles.shrink}>
+              <Text variant="heading" tone="strong" numberOfLines={2} style={styles.shrinks}>
                 {site.name}
               </Text>
             </View>
-            <Text variant="caption" tone="faint">
-              {caption ?? words.caption}
+            <Text tone="soft">
+              {tonight && (
+                <Text variant="bodyStrong" tone={verdictStatus(tonight.verdict)}>
+                  {`${words.verdict}  `}
+                </Text>
+              )}
+              {words.lead}
             </Text>
+            {notes ? (
+              <Text variant="caption" tone="faint">
+                {notes}
+              </Text>
+            ) : null}
+            {words.age && (
+              <Text variant="captionStrong" tone={words.age.stale ? 'fair' : 'info'}>
+                {words.age.text}
+              </Text>
+            )}
           </View>
-          {tonight && <VerdictBadge verdict={tonight.verdict} />}
+          {tonight && (
+            <View style={[styles.best, { backgroundColor: statusTint(status) }]}>
+              <Text testID="best-score" variant="section" tone={status} style={unbroken}>
+                {words.score}
+              </Text>
+              <Text variant="caption" tone="soft" style={unbroken}>
+                {words.hour ? `best ${words.hour}` : 'best'}
+              </Text>
+            </View>
+          )}
         </View>
         {tonight && (
-          <View style={styles.metrics}>
-            <MetricBlock
-              label="Best score"
-              value={words.score}
-              tone={scoreStatus(tonight.bestScore)}
-              style={styles.metric}
-            />
-            {words.hour && (
-              <MetricBlock label="Best hour" value={words.hour} style={styles.metric} />
-            )}
-            {words.hour && (
-              <View style={styles.window}>
-                {words.window && (
-                  <MetricBlock label="Best window" value={words.window} style={styles.natural} />
-                )}
-              </View>
-            )}
+          <View style={styles.week}>
+            <WeekStrip nights={tonight.nights} format={format} />
+            <Text variant="captionStrong" tone={words.nextGo.isKnown ? 'good' : 'faint'}>
+              {words.nextGo.text}
+            </Text>
           </View>
         )}
-        <View style={styles.notes}>
-          <Text tone="soft">{words.sentence}</Text>
-          {words.zone && (
-            <Text variant="caption" tone="faint">
-              {words.zone}
-            </Text>
-          )}
-          {words.age && (
-            <Text variant="captionStrong" tone={words.age.stale ? 'fair' : 'info'}>
-              {words.age.text}
-            </Text>
-          )}
-        </View>
       </Card>
       {onMenu && (
         <IconButton
@@ -94,15 +96,25 @@ export function SiteCard({ summary, list, caption, onPress, onLongPress, onMenu 
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', gap: spacing.sm },
-  besideMenu: { marginRight: touch.target - spacing.lg },
-  titles: { flex: 1, gap: 2 },
+  card: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, gap: spacing.xs },
+  top: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  besideMenu: { marginRight: touch.target - spacing.xl },
+  words: { flex: 1 },
   name: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  shrink: { flexShrink: 1 },
-  menu: { position: 'absolute', top: 7, right: 0 },
-  metrics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  metric: { minWidth: 62 },
-  window: { flexGrow: 1, minWidth: 116 },
-  natural: { flex: undefined, flexBasis: 'auto' },
-  notes: { gap: spacing.xs },
+  shrinks: { flexShrink: 1 },
+  best: {
+    minWidth: 62,
+    alignItems: 'center',
+    marginTop: 2,
+    padding: spacing.xs,
+    borderRadius: radii.control,
+  },
+  week: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  menu: { position: 'absolute', top: 13, right: -spacing.xs },
 });

@@ -1,40 +1,26 @@
-import { WINDOW_NIGHTS } from '@stargazing/core/forecast';
-import { shiftDate } from '@stargazing/core/time';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useAppNavigation, type SiteRoutes } from '@navigation/routes';
 import { haptics } from '@services/haptics';
 import { useSiteView } from './useSiteView';
 
-export function useForecastScreen({ locationId, night: linkedDate }: SiteRoutes['Forecast']) {
+export function useForecastScreen(params: SiteRoutes['Forecast']) {
+  const { locationId } = params;
   const navigation = useAppNavigation();
   const state = useSiteView(locationId);
-  // A tap holds only until a notification or link names another night.
-  const [tapped, setTapped] = useState<{ date: string; over: string | undefined }>();
-  const chosenDate = tapped && tapped.over === linkedDate ? tapped.date : linkedDate;
-
+  // A tap holds only until a notification or a link opens this screen again, with new params.
+  const [tapped, setTapped] = useState<{ date: string; params: typeof params }>();
+  const chosenDate = tapped?.params === params ? tapped.date : params.night;
   const nights = state.view?.forecast.nights ?? [];
-  const lastDate = nights.at(-1)?.date;
-  const isLimited = state.view?.forecast.tier === 'free';
-  const lockedDates = useMemo(
-    () =>
-      lastDate && isLimited
-        ? Array.from({ length: WINDOW_NIGHTS.premium - WINDOW_NIGHTS.free }, (_, index) =>
-            shiftDate(lastDate, index + 1)
-          )
-        : [],
-    [lastDate, isLimited]
-  );
 
   return {
     ...state,
     night: nights.find(night => night.date === chosenDate) ?? nights[0],
-    lockedDates,
     chooseNight: useCallback(
       (date: string) => {
         haptics.select();
-        setTapped({ date, over: linkedDate });
+        setTapped({ date, params });
       },
-      [linkedDate]
+      [params]
     ),
     openHour: useCallback(
       (start: string) => navigation.navigate('HourDetail', { locationId, start }),

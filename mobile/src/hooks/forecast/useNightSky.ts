@@ -1,12 +1,13 @@
-import { nightSky, nightTargets } from '@stargazing/core/sky';
+import { nightSky, type NightSky } from '@stargazing/core/sky';
 import { nightSpan } from '@stargazing/core/time';
-import { useMemo } from 'react';
-import type { DeviceSky, SiteView } from '@utils/forecast/siteView';
+import type { SiteView } from '@utils/forecast/siteView';
 
-/** Worked out on the device, so it needs no network. */
-export function useNightSky({ site: { lat, lon }, offsetAt }: SiteView, date: string): DeviceSky {
-  return useMemo(() => {
-    const sky = nightSky({ lat, lon }, nightSpan(date, offsetAt));
-    return { ...sky, targets: nightTargets({ lat, lon }, sky) };
-  }, [lat, lon, offsetAt, date]);
+const skiesBySite = new WeakMap<SiteView['site'], Map<string, NightSky>>();
+
+/** Worked out on the device, so it needs no network, and once for all the cards that ask. */
+export function useNightSky({ site, offsetAt }: SiteView, date: string): NightSky {
+  const skies = skiesBySite.get(site) ?? new Map<string, NightSky>();
+  const sky = skies.get(date) ?? nightSky(site, nightSpan(date, offsetAt));
+  skiesBySite.set(site, skies.set(date, sky));
+  return sky;
 }

@@ -41,11 +41,13 @@ export function useSiteView(locationId: string) {
   return {
     site,
     view,
+    /** The tier whose nights the person may see. A reply can be older than a change of plan. */
+    allowedTier: saved?.tier === 'free' || (entitlement && tier === 'free') ? 'free' : 'premium',
     error: error ?? (site ? null : location.error),
     isGone: location.data === null && !location.isFetching,
     refreshing,
     refresh,
-  };
+  } as const;
 }
 
 export type SiteViewState = ReturnType<typeof useSiteView>;

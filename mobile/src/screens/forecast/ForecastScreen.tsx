@@ -1,70 +1,87 @@
+import { datesBeyond } from '@stargazing/core/forecast';
 import type { Night } from '@stargazing/core/schemas';
 import Bell from 'lucide-react-native/icons/bell';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useCallback, useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { IconButton } from '@components/controls/IconButton';
 import { Banner } from '@components/feedback/Banner';
 import { AgeBanner } from '@components/forecast/AgeBanner';
 import { Explainer } from '@components/forecast/Explainer';
 import { ForecastUnavailable } from '@components/forecast/ForecastUnavailable';
-import { GRID_MAX_WIDTH, GridPanel } from '@components/forecast/grid/GridPanel';
+import type { ClosedDate } from '@components/forecast/grid/ClosedNight';
+import { GridPanel } from '@components/forecast/grid/GridPanel';
 import { FIT_RESUMES } from '@components/forecast/hour/PersonalFitLine';
+import { LevelPicker } from '@components/forecast/LevelPicker';
 import { NightDetail } from '@components/forecast/night/NightDetail';
-import { SunMoonCard } from '@components/forecast/night/SunMoonCard';
-import { VerdictCard } from '@components/forecast/night/VerdictCard';
-import { WeekPicker } from '@components/forecast/night/WeekPicker';
-import { WeatherCard } from '@components/forecast/WeatherCard';
-import { IconButton } from '@components/controls/IconButton';
+import { SkyTimeline } from '@components/forecast/night/SkyTimeline';
+import { NightVerdict } from '@components/forecast/night/NightVerdict';
+import { Card } from '@components/layout/Card';
 import { Screen } from '@components/layout/Screen';
+import { RedLightButton } from '@components/redLight/RedLightButton';
+import { useOutOfView } from '@hooks/common/useOutOfView';
 import { useForecastScreen, type ForecastScreenState } from '@hooks/forecast/useForecastScreen';
-import { CURRENT_HOUR } from '@hooks/forecast/useHourDetailScreen';
 import { useNightSky } from '@hooks/forecast/useNightSky';
 import { useIsAllowanceUsedUp } from '@hooks/premium/usePersonalFit';
-import type { SiteView } from '@utils/forecast/siteView';
 import type { ScreenProps } from '@navigation/routes';
 import { useHeader } from '@navigation/useHeader';
-import { layout } from '@theme';
+import { layout, spacing } from '@theme';
+import type { SiteView } from '@utils/forecast/siteView';
 
-// On a short phone the sun and moon go under the grid, so that its first rows are in view.
+// On a short phone the sun and Moon go under the grid, so that its rows start in view.
 const SHORT_BELOW = 700;
 
-function LoadedForecast(state: ForecastScreenState & { view: SiteView; night: Night }) {
-  const { view, night, lockedDates, chooseNight, openHour, openPaywall, refresh, refreshing } =
-    state;
+type LoadedState = ForecastScreenState & { view: SiteView; night: Night };
+
+function closedDatesOf({ view, allowedTier, openPaywall, refresh }: LoadedState) {
+  const { forecast, format, tonight } = view;
+  const { unsaved, locked } = datesBeyond(forecast, allowedTier);
+  return [...unsaved, ...locked].map((date): ClosedDate => {
+    const isLocked = locked.includes(date);
+    const name = format.nightName(date, tonight);
+    return { date, name, isLocked, onPress: isLocked ? openPaywall : refresh };
+  });
+}
+
+function LoadedForecast(state: LoadedState) {
+  const { view, night, error, chooseNight, openHour, refresh, refreshing } = state;
   const sky = useNightSky(view, night.date);
-  const { width, height } = useWindowDimensions();
-  const isWide = width >= layout.maxWidth;
-  const isShort = !isWide && height < SHORT_BELOW;
+  const isShort = useWindowDimensions().height < SHORT_BELOW;
   const allowanceUsedUp = useIsAllowanceUsedUp(view);
-  // What lies below the grid is drawn after it, so that a tap answers at once.
-  const detailNight = useDeferredValue<Night | null>(night, null);
-  const choices = { view, lockedDates, onChoose: chooseNight, onLocked: openPaywall };
-  const sunAndMoon = <SunMoonCard view={view} sky={sky} />;
+  const rest = useOutOfView();
+  // What lies under the grid follows it, so that a tap or a scroll answers at once.
+  const detailNight = useDeferredValue(rest.isDrawn ? night : null);
+  const timeline = <SkyTimeline view={view} night={night} sky={sky} />;
 
   return (
-    <Screen maxWidth={GRID_MAX_WIDTH} onRefresh={refresh} refreshing={refreshing}>
-      <AgeBanner view={view} error={state.error} onRetry={refresh} retrying={refreshing} />
+    <Screen
+      onRefresh={refresh}
+      refreshing={refreshing}
+      onScroll={rest.draw}
+      contentStyle={styles.page}>
+      <AgeBanner view={view} error={error} onRetry={refresh} retrying={refreshing} />
       {allowanceUsedUp && <Banner message={FIT_RESUMES} />}
-      <WeekPicker {...choices} chosenDate={night.date} />
-      <View style={[styles.stack, isWide && styles.sideBySide]}>
-        <View style={isWide && styles.half}>
-          <VerdictCard view={view} night={night} sky={sky} onChoose={chooseNight} />
+      <Card style={styles.answer}>
+        <NightVerdict view={view} night={night} onChoose={chooseNight} />
+        {!isShort && timeline}
+      </Card>
+      <LevelPicker />
+      <GridPanel
+        view={view}
+        chosen={night}
+        closedDates={closedDatesOf(state)}
+        showsFoot={rest.isDrawn}
+        onChoose={chooseNight}
+        onOpenHour={openHour}
+      />
+      {detailNight ? (
+        <View style={styles.rest}>
+          {isShort && <Card style={styles.answer}>{timeline}</Card>}
+          <NightDetail view={view} night={detailNight} onOpenHour={openHour} />
         </View>
-        {!isShort && <View style={isWide && styles.half}>{sunAndMoon}</View>}
-      </View>
-      <GridPanel {...choices} chosen={night} sunset={sky.sunset} onOpenHour={openHour} />
-      <View style={[styles.stack, styles.column]}>
-        {isShort && sunAndMoon}
-        {view.forecast.now && (
-          <WeatherCard
-            view={view}
-            hour={view.forecast.now}
-            title="Now"
-            onPress={() => openHour(CURRENT_HOUR)}
-          />
-        )}
-        {detailNight && <NightDetail view={view} night={detailNight} onOpenHour={openHour} />}
-      </View>
+      ) : (
+        <View {...rest.standIn} />
+      )}
     </Screen>
   );
 }
@@ -74,7 +91,8 @@ export function ForecastScreen({ route }: ScreenProps<'Forecast'>) {
   const { site, view, night, refresh, refreshing, openAlertRule } = state;
   const headerRight = useCallback(
     () => (
-      <View style={styles.sideBySide}>
+      <View style={styles.buttons}>
+        <RedLightButton />
         <IconButton icon={Bell} label="Alert rule" onPress={openAlertRule} />
         <IconButton icon={RefreshCw} label="Refresh" onPress={refresh} busy={refreshing} />
       </View>
@@ -93,8 +111,8 @@ export function ForecastScreen({ route }: ScreenProps<'Forecast'>) {
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: layout.cardGap },
-  sideBySide: { flexDirection: 'row' },
-  half: { flex: 1 },
-  column: { width: '100%', maxWidth: layout.maxWidth, alignSelf: 'center' },
+  page: { paddingTop: spacing.sm, gap: 6 },
+  answer: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, gap: 6 },
+  rest: { marginTop: 6, gap: layout.cardGap },
+  buttons: { flexDirection: 'row' },
 });

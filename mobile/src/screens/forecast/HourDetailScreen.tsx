@@ -1,19 +1,26 @@
 import Clock from 'lucide-react-native/icons/clock';
+import { StyleSheet, View } from 'react-native';
 import { AgeBanner } from '@components/forecast/AgeBanner';
 import { Explainer } from '@components/forecast/Explainer';
 import { ForecastUnavailable } from '@components/forecast/ForecastUnavailable';
-import { HourDetail } from '@components/forecast/hour/HourDetail';
+import { HourAnswer, HourDetail } from '@components/forecast/hour/HourDetail';
 import { HourStepper } from '@components/forecast/hour/HourStepper';
 import { Screen } from '@components/layout/Screen';
 import { EmptyState } from '@components/feedback/StateViews';
+import { RedLightButton } from '@components/redLight/RedLightButton';
+import { useOutOfView } from '@hooks/common/useOutOfView';
 import { useHourDetailScreen } from '@hooks/forecast/useHourDetailScreen';
 import type { ScreenProps } from '@navigation/routes';
 import { useHeader } from '@navigation/useHeader';
+import { spacing } from '@theme';
+
+const headerRight = () => <RedLightButton />;
 
 export function HourDetailScreen({ route }: ScreenProps<'HourDetail'>) {
   const state = useHourDetailScreen(route.params);
   const { site, view, open, stepTo, error, refresh, refreshing } = state;
-  useHeader({ title: site?.name });
+  const rest = useOutOfView();
+  useHeader({ title: site?.name, headerRight });
 
   if (!view) {
     return <ForecastUnavailable {...state} />;
@@ -35,10 +42,19 @@ export function HourDetailScreen({ route }: ScreenProps<'HourDetail'>) {
       <Screen
         onRefresh={refresh}
         refreshing={refreshing}
+        onScroll={rest.draw}
+        contentStyle={styles.page}
         footer={<HourStepper view={view} open={open} onStep={stepTo} />}>
         <AgeBanner view={view} error={error} onRetry={refresh} retrying={refreshing} />
-        <HourDetail view={view} open={open} onStep={stepTo} />
+        <HourAnswer view={view} open={open} />
+        {rest.isDrawn ? (
+          <HourDetail view={view} open={open} onStep={stepTo} />
+        ) : (
+          <View {...rest.standIn} />
+        )}
       </Screen>
     </Explainer>
   );
 }
+
+const styles = StyleSheet.create({ page: { paddingTop: spacing.sm, gap: spacing.sm } });

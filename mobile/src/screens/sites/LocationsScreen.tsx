@@ -67,7 +67,7 @@ export function LocationsScreen() {
   });
 
   return (
-    <Screen onRefresh={refresh} refreshing={refreshing}>
+    <Screen onRefresh={refresh} refreshing={refreshing} contentStyle={styles.page}>
       <ListNotices list={screen} />
       {rows.length > 0 && (
         <SectionHeading title="Tonight">
@@ -120,5 +120,6 @@ export function LocationsScreen() {
 }
 
 const styles = StyleSheet.create({
+  page: { paddingTop: 0, gap: spacing.sm },
   tools: { flexDirection: 'row', marginVertical: -spacing.md, marginRight: -spacing.sm },
 });

@@ -1,13 +1,17 @@
 import {
+  CONDITION_WORDS,
+  conditionOf,
   dewRiskOf,
   extinctionOf,
   faintestStar,
   feelsLike,
+  precipitationKindOf,
   seeingOf,
-  skyBrightnessOf,
+  skyBrightnessAt,
   transparencyOf,
 } from '@stargazing/core/estimates';
-import { capitalised, figure } from '@stargazing/core/format';
+import { describeSiteSky } from '@stargazing/core/darkness';
+import { capitalised, figure, MISSING } from '@stargazing/core/format';
 import type { Darkness, Hour } from '@stargazing/core/schemas';
 import { GUST_CAUTION } from '@stargazing/core/verdict';
 import type { Term } from '@config/glossary';
@@ -15,7 +19,8 @@ import type { SiteView } from './siteView';
 import type { Status } from '@theme';
 
 export interface Metric {
-  term: Term;
+  /** What a tap explains: the row's own term, then those of its note. */
+  terms: [Term, ...Term[]];
   label: string;
   /** Null reads "Unknown". */
   value: string | null;
@@ -44,121 +49,111 @@ const DARKNESS_WORDS: Record<Darkness, [value: string, stage: string]> = {
 const known = <T>(value: T | null, write: (present: T) => string) =>
   value === null ? null : write(value);
 
-function skyBrightness({ site, forecast }: SiteView, hour: Hour) {
-  const extinction = extinctionOf(hour.aerosolDepth, forecast.elevation);
-  const missing = site.bortle === null ? "Set this site's Bortle class" : 'Needs full darkness';
-  return { brightness: skyBrightnessOf(hour, site.bortle, extinction), missing };
-}
+const noteOf = (...parts: (string | false | null | undefined)[]) =>
+  parts.filter(Boolean).join(' · ');
 
-export function estimateMetrics(view: SiteView, hour: Hour): Metric[] {
+const twoPlaces = (value: number | null) => known(value, present => figure(present, 2)) ?? MISSING;
+
+/** `inDepth` adds the figures that each estimate is made from. */
+export function skyMetrics(view: SiteView, hour: Hour, inDepth: boolean): Metric[] {
   const { format, forecast, site } = view;
   const transparency = transparencyOf(hour, forecast.elevation);
+  const extinction = extinctionOf(hour.aerosolDepth, forecast.elevation);
   const seeing = seeingOf(hour);
-  const dew = dewRiskOf(hour);
-  const { brightness, missing } = skyBrightness(view, hour);
+  const brightness = skyBrightnessAt(site, hour, extinction);
   return [
     {
-      term: 'transparency',
+      terms: inDepth ? ['transparency', 'aerosol', 'extinction'] : ['transparency'],
       label: 'Transparency',
       value: known(transparency, ({ rating }) => capitalised(rating)),
       tone: transparency ? RATING_TONES[transparency.rating] : undefined,
-      note: transparency?.extinction === null ? 'Estimate; haze not included' : 'Estimate',
+      note: noteOf(
+        extinction === null ? 'Estimate; haze not included' : 'Estimate',
+        inDepth && extinction !== null && `aerosol depth ${twoPlaces(hour.aerosolDepth)}`,
+        inDepth && extinction !== null && `extinction ${twoPlaces(extinction)} mag`
+      ),
     },
     {
-      term: 'seeing',
+      terms: inDepth ? ['seeing', 'jetStream'] : ['seeing'],
       label: 'Seeing',
       value: known(seeing, capitalised),
       tone: seeing ? RATING_TONES[seeing] : undefined,
-      note: 'Estimate',
+      note: noteOf('Estimate', inDepth && `jet stream ${format.wind(hour.jetWind)}`),
     },
     {
-      term: 'dew',
-      label: dew?.frost ? 'Frost risk' : 'Dew risk',
-      value: known(dew, ({ level }) => capitalised(level)),
-      tone: dew ? RISK_TONES[dew.level] : undefined,
-      note: dew ? `Estimate; dew point ${format.temp(hour.dewPoint)}` : 'Estimate',
-    },
-    {
-      term: 'faintestStar',
+      terms: inDepth ? ['faintestStar', 'skyBrightness'] : ['faintestStar'],
       label: 'Faintest star',
       value: known(brightness, value => `Mag ${figure(faintestStar(value), 1)}`),
-      note: brightness === null ? missing : `Estimate at Bortle ${site.bortle}`,
+      note:
+        brightness === null
+          ? 'Needs full darkness'
+          : noteOf(describeSiteSky(site), inDepth && `${figure(brightness, 1)} mag/arcsec²`),
     },
   ];
 }
 
-export function conditionMetrics({ format }: SiteView, hour: Hour): Metric[] {
+export function lightMetrics({ format }: SiteView, hour: Hour): Metric[] {
   const [darkness, stage] = DARKNESS_WORDS[hour.darkness];
-  const from = known(hour.windDirection, degrees => `From the ${format.compassWord(degrees)}`);
   return [
     {
-      term: 'moon',
+      terms: ['moon'],
       label: 'Moon',
       value: `${format.percent(hour.moonIllum)} lit`,
       note: `Altitude ${format.angle(hour.moonAlt)}, ${hour.moonAlt > 0 ? 'up' : 'below the horizon'}`,
     },
     {
-      term: 'darkness',
+      terms: ['darkness'],
       label: 'Darkness',
       value: darkness,
-      note: `${stage}; sun at ${format.angle(hour.sunAlt)}`,
-    },
-    {
-      term: 'wind',
-      label: 'Wind',
-      value: known(hour.windSpeed, format.wind),
-      note: from ?? undefined,
-    },
-    {
-      term: 'temperature',
-      label: 'Temperature',
-      value: known(hour.temp, format.tempWithUnit),
-      note: known(feelsLike(hour), felt => `Feels like ${format.temp(felt)}`) ?? undefined,
+      note: noteOf(stage, `sun at ${format.angle(hour.sunAlt)}`),
     },
   ];
 }
 
-export function imagingMetrics(view: SiteView, hour: Hour): Metric[] {
-  const { format, forecast } = view;
-  const { brightness, missing } = skyBrightness(view, hour);
-  const twoPlaces = (value: number) => figure(value, 2);
+export function dewMetric({ format }: SiteView, hour: Hour, inDepth: boolean): Metric {
+  const dew = dewRiskOf(hour);
+  return {
+    terms: inDepth ? ['dew', 'dewMargin'] : ['dew'],
+    label: dew?.frost ? 'Frost risk' : 'Dew risk',
+    value: known(dew, ({ level }) => capitalised(level)),
+    tone: dew ? RISK_TONES[dew.level] : undefined,
+    note: noteOf(
+      `Humidity ${format.percent(hour.humidity)}`,
+      `dew point ${format.temp(hour.dewPoint)}`,
+      inDepth && dew && `margin ${format.tempGap(dew.margin)}`
+    ),
+  };
+}
+
+export function weatherMetrics(view: SiteView, hour: Hour, inDepth: boolean): Metric[] {
+  const { format } = view;
+  const condition = conditionOf(hour);
+  const isGusty = (hour.windGust ?? 0) > GUST_CAUTION;
   return [
     {
-      term: 'jetStream',
-      label: 'Jet stream',
-      value: known(hour.jetWind, format.wind),
-      note: 'Peak at 300–200 hPa',
+      terms: ['temperature'],
+      label: 'Temperature',
+      value: known(hour.temp, format.tempWithUnit),
+      note: noteOf(known(feelsLike(hour), felt => `Feels like ${format.temp(felt)}`)),
     },
     {
-      term: 'gusts',
-      label: 'Gusts',
-      value: known(hour.windGust, format.wind),
-      tone: (hour.windGust ?? 0) > GUST_CAUTION ? 'fair' : undefined,
-      note: 'Strongest in the hour',
+      terms: ['wind', 'gusts'],
+      label: 'Wind',
+      value: known(hour.windSpeed, format.wind),
+      tone: isGusty ? 'fair' : undefined,
+      note: capitalised(
+        noteOf(
+          known(hour.windDirection, degrees => `from the ${format.compassWord(degrees)}`),
+          known(hour.windGust, gust => `gusts ${format.wind(gust)}`)
+        )
+      ),
     },
+    dewMetric(view, hour, inDepth),
     {
-      term: 'aerosol',
-      label: 'Aerosol depth',
-      value: known(hour.aerosolDepth, twoPlaces),
-      note: hour.aerosolDepth === null ? 'No haze forecast' : 'At 550 nm',
-    },
-    {
-      term: 'extinction',
-      label: 'Extinction',
-      value: known(extinctionOf(hour.aerosolDepth, forecast.elevation), twoPlaces),
-      note: 'Estimate, mag per air mass',
-    },
-    {
-      term: 'dewMargin',
-      label: 'Dew margin',
-      value: known(dewRiskOf(hour), ({ margin }) => format.tempGap(margin)),
-      note: `Humidity ${format.percent(hour.humidity)}`,
-    },
-    {
-      term: 'skyBrightness',
-      label: 'Sky brightness',
-      value: known(brightness, value => figure(value, 1)),
-      note: brightness === null ? missing : 'Estimate, mag/arcsec²',
+      terms: ['rain'],
+      label: `Chance of ${precipitationKindOf(hour)}`,
+      value: known(hour.precipProb, format.percent),
+      note: noteOf(condition && CONDITION_WORDS[condition]),
     },
   ];
 }

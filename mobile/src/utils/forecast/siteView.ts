@@ -1,7 +1,6 @@
 import type { AgedForecast } from '@stargazing/core/forecast';
 import type { Formatter } from '@stargazing/core/format';
 import type { Location } from '@stargazing/core/schemas';
-import type { NightSky, NightTargets } from '@stargazing/core/sky';
 import type { OffsetAt } from '@stargazing/core/time';
 
 /** A site's forecast as it stands now, with what is needed to put it into words. */
@@ -15,5 +14,3 @@ export interface SiteView {
   format: Formatter;
   offsetAt: OffsetAt;
 }
-
-export type DeviceSky = NightSky & { targets: NightTargets };

@@ -1,8 +1,9 @@
+import { describeSiteSky } from '@stargazing/core/darkness';
 import { isStale } from '@stargazing/core/forecast';
 import { MISSING, type Formatter } from '@stargazing/core/format';
-import { formatCoordinates } from '@stargazing/core/places';
+import type { Tonight } from '@stargazing/core/schemas';
 import { offsetLookup } from '@stargazing/core/time';
-import { describeReason } from '@stargazing/core/verdict';
+import { describeGoodHours, describeReason } from '@stargazing/core/verdict';
 import { verdictWord } from '@utils/forecast/verdictWord';
 import { siteTimeNote } from '../siteTime';
 import { isDueForRefetch, type SiteSummary } from './summary';
@@ -32,6 +33,18 @@ export function ageNote({ tonight }: SiteSummary, now: number, format: Formatter
   return { stale, text: `${stale ? 'Stale · ' : ''}Updated ${format.age(tonight.fetchedAt, now)}` };
 }
 
+/** The first Go after tonight, whose own verdict the row already gives. */
+function nextGoOf(nights: Tonight['nights'], format: Formatter) {
+  const [tonight, ...later] = nights;
+  const next = later.find(night => night.verdict === 'go');
+  if (next) {
+    return { isKnown: true, text: `Next Go: ${format.weekdayInFull(next.date)}` };
+  }
+  const other = tonight?.verdict === 'go' ? 'other ' : '';
+  const when = nights.length > 1 ? `in ${nights.length} nights` : 'in view';
+  return { isKnown: false, text: `No ${other}Go ${when}` };
+}
+
 export function wordRow(summary: SiteSummary, list: ListState, format: Formatter) {
   const { site, tonight } = summary;
   const offsetAt = offsetLookup(site.utcOffsets);
@@ -39,25 +52,31 @@ export function wordRow(summary: SiteSummary, list: ListState, format: Formatter
   const age = ageNote(summary, list.now, format);
   const hour = tonight?.bestHour && format.time(tonight.bestHour, offsetAt);
   const window = tonight?.window && format.timeRange(tonight.window, offsetAt);
-  const sentence = tonight ? describeReason(tonight) : absenceOf(summary, list);
+  const sentence = tonight
+    ? describeReason(tonight, time => format.time(time, offsetAt))
+    : absenceOf(summary, list);
+  const goodHours = tonight && describeGoodHours(tonight);
+  const nextGo = nextGoOf(tonight?.nights ?? [], format);
   const score = tonight?.bestScore ?? null;
   return {
-    caption: [formatCoordinates(site, 2), site.bortle && `Bortle ${site.bortle}`]
-      .filter(Boolean)
-      .join(' · '),
+    caption: describeSiteSky(site),
+    verdict: tonight && verdictWord(tonight.verdict),
+    /** How long it is good, or else why not. */
+    lead: goodHours ?? sentence,
+    nextGo,
     score: score === null ? MISSING : String(score),
     hour,
-    window,
-    sentence,
     age,
     zone: hour ? zone : null,
     spoken: [
       site.name,
       tonight && `Tonight: ${verdictWord(tonight.verdict)}`,
       score !== null && `Best score ${score} out of 100${hour ? ` at ${hour}` : ''}`,
+      goodHours,
       window && `Best window ${window.replace('–', ' to ')}`,
       hour && zone,
       age?.text,
+      tonight && nextGo.text,
       sentence,
     ]
       .filter(Boolean)

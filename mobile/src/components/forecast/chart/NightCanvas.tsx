@@ -6,33 +6,12 @@ import {
   Rect,
   vec,
 } from '@shopify/react-native-skia';
-import { tint, useTheme, type Theme } from '@theme';
-import { CHART_HEIGHT, LINES, type ChartShapes, type LineLook } from './chartShapes';
-
-interface StrokeProps {
-  path: string;
-  look: LineLook;
-  theme: Theme;
-}
-
-// The theme comes as a prop: Skia draws its children apart from the app's contexts.
-function Stroke({ path, look, theme }: StrokeProps) {
-  return path ? (
-    <Path
-      path={path}
-      style="stroke"
-      strokeCap="round"
-      strokeWidth={look.width}
-      color={theme.colors[look.colour]}>
-      {look.dash && <DashPathEffect intervals={look.dash} />}
-    </Path>
-  ) : null;
-}
+import { tint, useTheme } from '@theme';
+import { CHART_HEIGHT, type ChartShapes } from './chartShapes';
 
 /** The only module that imports Skia, so that it loads when a chart is first shown. */
 export default function NightCanvas({ shapes }: { shapes: ChartShapes }) {
-  const theme = useTheme();
-  const { colors, chartColors } = theme;
+  const { colors, chartColors } = useTheme();
   return (
     <Canvas style={{ width: shapes.width, height: CHART_HEIGHT }}>
       {shapes.bands.map(({ x, width, stage }) => (
@@ -57,11 +36,19 @@ export default function NightCanvas({ shapes }: { shapes: ChartShapes }) {
           />
         </Path>
       ) : null}
-      <Stroke path={shapes.moon} look={LINES.moon} theme={theme} />
-      <Stroke path={shapes.clouds.high} look={LINES.high} theme={theme} />
-      <Stroke path={shapes.clouds.mid} look={LINES.mid} theme={theme} />
-      <Stroke path={shapes.clouds.low} look={LINES.low} theme={theme} />
-      <Stroke path={shapes.score} look={LINES.score} theme={theme} />
+      {shapes.lines
+        .filter(line => line.path)
+        .map(({ label, path, width, colour, dash }) => (
+          <Path
+            key={label}
+            path={path}
+            style="stroke"
+            strokeCap="round"
+            strokeWidth={width}
+            color={colors[colour]}>
+            {dash && <DashPathEffect intervals={dash} />}
+          </Path>
+        ))}
     </Canvas>
   );
 }

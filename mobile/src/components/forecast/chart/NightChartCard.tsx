@@ -1,17 +1,29 @@
 import { cellSpan } from '@stargazing/core/forecast';
 import type { Night } from '@stargazing/core/schemas';
+import { moonCourse, type NightSky } from '@stargazing/core/sky';
 import { spanHolds, toMs } from '@stargazing/core/time';
 import { useState } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import type { DeviceSky, SiteView } from '@utils/forecast/siteView';
+import { useStarredTracks } from '@hooks/targets/useStarredTracks';
+import type { SiteView } from '@utils/forecast/siteView';
 import { makeStyles, radii, spacing, tint, useTheme } from '@theme';
 import { Card } from '@components/layout/Card';
 import { Text } from '@components/content/Text';
 import { CardTitle } from '../Explainer';
 import { GridText } from '../grid/GridText';
 import { Legend, LegendEntry } from '../Legend';
-import { CHART_HEIGHT, CHART_TICKS, chartCells, chartShapes, LINES, yOf } from './chartShapes';
+import {
+  CHART_HEIGHT,
+  CHART_TICKS,
+  chartCells,
+  chartShapes,
+  LINES,
+  MOON_LINE,
+  TARGET_LINES,
+  yOf,
+  type AltitudeLine,
+} from './chartShapes';
 import { LazyCanvas } from './LazyCanvas';
 
 const AXIS_WIDTH = 30;
@@ -20,7 +32,7 @@ const TIME_LABEL_WIDTH = 64;
 interface NightChartCardProps {
   view: SiteView;
   night: Night;
-  sky: DeviceSky;
+  sky: NightSky;
   /** The time of the hour that is open. */
   marked?: string;
   onPick: (start: string) => void;
@@ -33,7 +45,16 @@ export function NightChartCard({ view, night, sky, marked, onPick }: NightChartC
   const { tier } = view.forecast;
   const [width, setWidth] = useState(0);
   const [touched, setTouched] = useState<number | null>(null);
+  const tracks = useStarredTracks(view, night.date);
 
+  const moon = moonCourse(view.site);
+  const altitudes: AltitudeLine[] = [
+    { ...MOON_LINE, altitudeAt: time => moon.positionAt(time).altitude },
+    ...TARGET_LINES.flatMap((look, index) => {
+      const track = tracks[index];
+      return track ? [{ ...look, label: track.name, altitudeAt: track.altitudeAt }] : [];
+    }),
+  ];
   const cells = chartCells(night.cells, tier, sky);
   const [first, last] = [cells[0], cells.at(-1)];
   if (!first || !last) {
@@ -55,7 +76,7 @@ export function NightChartCard({ view, night, sky, marked, onPick }: NightChartC
   }
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <CardTitle title="Through the night" term="darkness" />
       <View style={styles.plot}>
         {CHART_TICKS.map(tick => (
@@ -81,7 +102,9 @@ export function NightChartCard({ view, night, sky, marked, onPick }: NightChartC
           onResponderTerminate={() => setTouched(null)}
           style={styles.canvas}>
           <View style={styles.untouchable}>
-            {width > 0 && <LazyCanvas shapes={chartShapes(cells, tier, span, sky, width)} />}
+            {width > 0 && (
+              <LazyCanvas shapes={chartShapes({ cells, tier, span, sky, altitudes, width })} />
+            )}
             {highlighted >= 0 && (
               <View style={[styles.marker, { left: highlighted * cellWidth, width: cellWidth }]} />
             )}
@@ -108,15 +131,15 @@ export function NightChartCard({ view, night, sky, marked, onPick }: NightChartC
         <Text tone="faint">Where the lines stop, there is no cloud forecast.</Text>
       )}
       <Legend>
-        {Object.values(LINES).map(({ label, colour, width: stroke, dash }) => (
+        {[...Object.values(LINES), ...altitudes].map(({ label, colour, width: stroke, dash }) => (
           <LegendEntry
             key={label}
             label={label}
             mark={
-              <Svg width={18} height={6}>
+              <Svg width={24} height={6}>
                 <Line
                   x1={1}
-                  x2={17}
+                  x2={23}
                   y1={3}
                   y2={3}
                   stroke={colors[colour]}
@@ -135,6 +158,7 @@ export function NightChartCard({ view, night, sky, marked, onPick }: NightChartC
 }
 
 const useStyles = makeStyles(({ colors, chartColors }) => ({
+  card: { paddingVertical: spacing.md, gap: spacing.sm },
   plot: { paddingLeft: AXIS_WIDTH },
   tick: { position: 'absolute', left: 0 },
   canvas: { height: CHART_HEIGHT, overflow: 'hidden', borderRadius: radii.bar },

@@ -1,15 +1,16 @@
 import { cellSpan, weatherOf } from '@stargazing/core/forecast';
 import type { Cell, CloudLevel, Tier } from '@stargazing/core/schemas';
+import { isDark } from '@stargazing/core/scoring';
+import type { NightSky } from '@stargazing/core/sky';
 import { HOUR_MS, overlapOf, type Span } from '@stargazing/core/time';
 import { area, curveMonotoneX, line } from 'd3-shape';
-import type { DeviceSky } from '@utils/forecast/siteView';
 import type { ColorName, Theme } from '@theme';
 
-export const CHART_HEIGHT = 156;
+export const CHART_HEIGHT = 132;
 export const CHART_TICKS = [0, 50, 100];
 
 const INSET = 4;
-const MOON_SAMPLES = 48;
+const ALTITUDE_SAMPLES = 48;
 
 type SkyStage = keyof Theme['chartColors']['twilight'];
 
@@ -18,9 +19,8 @@ export interface ChartShapes {
   width: number;
   bands: { x: number; width: number; stage: SkyStage }[];
   grid: string;
-  clouds: Record<CloudLevel, string>;
-  moon: string;
-  score: string;
+  /** In the order in which they are drawn. */
+  lines: (LineLook & { path: string })[];
   scoreFill: string;
 }
 
@@ -28,7 +28,7 @@ export const yOf = (percent: number): number =>
   CHART_HEIGHT - INSET - (percent / 100) * (CHART_HEIGHT - 2 * INSET);
 
 /** The cells from just before sunset to just after sunrise; all of them when the sun stays up. */
-export function chartCells(cells: Cell[], tier: Tier, { stages }: DeviceSky): Cell[] {
+export function chartCells(cells: Cell[], tier: Tier, { stages }: NightSky): Cell[] {
   const shown = stages.civil && {
     start: stages.civil.start - HOUR_MS,
     end: stages.civil.end + HOUR_MS,
@@ -36,13 +36,26 @@ export function chartCells(cells: Cell[], tier: Tier, { stages }: DeviceSky): Ce
   return shown ? cells.filter(cell => overlapOf(cellSpan(cell, tier), shown)) : cells;
 }
 
-export function chartShapes(
-  cells: Cell[],
-  tier: Tier,
-  span: Span,
-  sky: DeviceSky,
-  width: number
-): ChartShapes {
+/** The height of the Moon or of a starred target through the night. */
+export type AltitudeLine = LineLook & { altitudeAt: (time: number) => number };
+
+interface ChartInputs {
+  cells: Cell[];
+  tier: Tier;
+  span: Span;
+  sky: NightSky;
+  altitudes: AltitudeLine[];
+  width: number;
+}
+
+export function chartShapes({
+  cells,
+  tier,
+  span,
+  sky,
+  altitudes,
+  width,
+}: ChartInputs): ChartShapes {
   const xOf = (time: number) => ((time - span.start) / (span.end - span.start)) * width;
   type Point = [x: number, value: number | null];
   const hasValue = ([, value]: Point) => value !== null;
@@ -55,18 +68,41 @@ export function chartShapes(
   const cloudLine = (field: 'cloudLow' | 'cloudMid' | 'cloudHigh') =>
     curve(cells.map(cell => [middleX(cellSpan(cell, tier)), weatherOf(cell)[field]])) ?? '';
 
-  // A block's score speaks only for its dark part.
-  const scores = cells.map((cell): Point => {
-    const whole = cellSpan(cell, tier);
-    const dark = cell.score && sky.stages.nautical && overlapOf(whole, sky.stages.nautical);
-    return [middleX(dark || whole), cell.score];
+  // A score speaks only for its cell's dark part, and is 0 until dusk and from dawn.
+  const dark = sky.stages.nautical && overlapOf(sky.stages.nautical, span);
+  const darkScores = cells.flatMap((cell): Point[] => {
+    const part = dark && isDark(cell.hour) && overlapOf(cellSpan(cell, tier), dark);
+    return part ? [[middleX(part), cell.score]] : [];
   });
+  const lightBefore: Point[] =
+    dark && dark.start > span.start
+      ? [
+          [0, 0],
+          [xOf(dark.start), 0],
+        ]
+      : [];
+  const lightAfter: Point[] =
+    dark && dark.end < span.end
+      ? [
+          [xOf(dark.end), 0],
+          [width, 0],
+        ]
+      : [];
+  const scores: Point[] = dark
+    ? [...lightBefore, ...darkScores, ...lightAfter]
+    : [
+        [0, 0],
+        [width, 0],
+      ];
 
-  const moon = Array.from({ length: MOON_SAMPLES + 1 }, (_, step): Point => {
-    const time = span.start + ((span.end - span.start) * step) / MOON_SAMPLES;
-    const { altitude } = sky.targets.moon.positionAt(time);
-    return [xOf(time), altitude > 0 ? altitude : null];
-  });
+  function altitudeLine(altitudeAt: (time: number) => number) {
+    const points = Array.from({ length: ALTITUDE_SAMPLES + 1 }, (_, step): Point => {
+      const time = span.start + ((span.end - span.start) * step) / ALTITUDE_SAMPLES;
+      const altitude = altitudeAt(time);
+      return [xOf(time), altitude > 0 ? altitude : null];
+    });
+    return curve(points) ?? '';
+  }
 
   const stages = [['day', span], ...Object.entries(sky.stages)] as [SkyStage, Span | null][];
   const bands = stages.flatMap(([stage, stageSpan]) => {
@@ -78,13 +114,13 @@ export function chartShapes(
     width,
     bands,
     grid: CHART_TICKS.map(tick => `M0 ${yOf(tick)}H${width}`).join(''),
-    clouds: {
-      low: cloudLine('cloudLow'),
-      mid: cloudLine('cloudMid'),
-      high: cloudLine('cloudHigh'),
-    },
-    moon: curve(moon) ?? '',
-    score: curve(scores) ?? '',
+    lines: [
+      ...altitudes.map(({ altitudeAt, ...look }) => ({ ...look, path: altitudeLine(altitudeAt) })),
+      { ...LINES.high, path: cloudLine('cloudHigh') },
+      { ...LINES.mid, path: cloudLine('cloudMid') },
+      { ...LINES.low, path: cloudLine('cloudLow') },
+      { ...LINES.score, path: curve(scores) ?? '' },
+    ],
     scoreFill: fill(scores) ?? '',
   };
 }
@@ -97,10 +133,22 @@ export interface LineLook {
 }
 
 /** Dashes tell the lines apart without colour. */
-export const LINES: Record<'score' | CloudLevel | 'moon', LineLook> = {
+export const LINES: Record<'score' | CloudLevel, LineLook> = {
   score: { label: 'Score', colour: 'good', width: 2.5, dash: null },
   low: { label: 'Low cloud', colour: 'lowCloud', width: 1.25, dash: null },
   mid: { label: 'Mid cloud', colour: 'midCloud', width: 1.5, dash: [7, 3] },
   high: { label: 'High cloud', colour: 'highCloud', width: 1.5, dash: [3, 3] },
-  moon: { label: 'Moon altitude, °', colour: 'moon', width: 2.5, dash: [0.1, 5] },
 };
+
+export const MOON_LINE: LineLook = {
+  label: 'Moon altitude, °',
+  colour: 'moon',
+  width: 2.5,
+  dash: [0.1, 5],
+};
+
+export const TARGET_LINES: Omit<LineLook, 'label'>[] = [
+  { colour: 'sun', width: 2, dash: [12, 5] },
+  { colour: 'fair', width: 2, dash: [9, 4, 0.1, 4] },
+  { colour: 'poor', width: 2, dash: [6, 4, 0.1, 4, 0.1, 4] },
+];

@@ -1,124 +1,105 @@
 import type { Night } from '@stargazing/core/schemas';
-import { Fragment } from 'react';
-import { Animated, ScrollView, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useStripView } from '@hooks/forecast/useStripView';
+import { useWeekGrid } from '@hooks/forecast/useWeekGrid';
+import { spacing } from '@theme';
 import type { SiteView } from '@utils/forecast/siteView';
-import { makeStyles, spacing } from '@theme';
-import { CELL_GAP, TIME_WIDTH } from './geometry';
-import { LockedHeading, NightHeading, StripHeading } from './NightHeading';
-import { LockedColumn, ScoreColumn } from './ScoreColumn';
+import { StripHead } from '../strip/StripHead';
+import { stripColumnsOf } from '../strip/stripColumns';
+import { WeatherStrip } from '../strip/WeatherStrip';
+import { ClosedNight, type ClosedDate } from './ClosedNight';
+import { DaylightSwitch } from './DaylightSwitch';
+import { GridLegend } from './GridLegend';
+import { GridMarks } from './GridMarks';
+import { NightHeads } from './NightHeads';
+import { ScoreColumn } from './ScoreColumn';
 import { TimeLabels } from './TimeLabels';
-import { useGridLayout } from './useGridLayout';
-import { useGridScrolling } from './useGridScrolling';
-import { WeatherStrip } from './WeatherStrip';
+import { WeekWeather } from './WeekWeather';
 
-interface ForecastGridProps {
+export interface ForecastGridProps {
   view: SiteView;
   chosen: Night;
-  lockedDates: string[];
-  sunset: number | null;
+  closedDates: ClosedDate[];
   width: number;
+  /** Whether to draw what lies under the rows. */
+  showsFoot: boolean;
   onChoose: (date: string) => void;
   onOpenHour: (start: string) => void;
-  onLocked: () => void;
 }
 
-/** Nights as columns. The headings stay above the rows, and the time labels follow them. */
+/** The week's nights side by side from dusk to dawn, with the chosen night's strip beside them. */
 export function ForecastGrid(props: ForecastGridProps) {
-  const styles = useStyles();
-  const { view, lockedDates, onChoose, onOpenHour, onLocked, chosen } = props;
-  const { forecast, format, offsetAt, outlookFrom } = view;
-  const grid = useGridLayout({ ...props, lockedCount: lockedDates.length });
-  const { currentHour, rowTimes, stripWidth, viewportHeight } = grid;
+  const { view, chosen, closedDates, width, showsFoot, onChoose, onOpenHour } = props;
+  const { nights, tier } = view.forecast;
+  const { grid, showsDaylight, toggleDaylight } = useWeekGrid(view, width, closedDates.length);
+  const { columns } = grid;
+  const strip = useStripView();
+  const stripColumns = stripColumnsOf(strip, columns.stripSize);
+  const chosenIndex = nights.findIndex(night => night.date === chosen.date);
 
-  const scrolling = useGridScrolling(grid, chosen.date);
-
-  const shared = { tier: forecast.tier, currentHour, format, offsetAt };
   return (
-    <View style={styles.grid}>
-      <View aria-hidden style={[styles.labels, { height: viewportHeight }]}>
-        <Animated.View style={scrolling.labelsFollow}>
-          <TimeLabels times={rowTimes} currentRow={grid.currentRow} />
-        </Animated.View>
-      </View>
-      <ScrollView ref={scrolling.across} testID="grid-nights" horizontal indicatorStyle="white">
-        <View>
-          <View style={styles.headings}>
-            {forecast.nights.map((night, index) => (
-              <Fragment key={night.date}>
-                <NightHeading
-                  night={night}
-                  isChosen={night.date === chosen.date}
-                  format={format}
-                  onChoose={onChoose}
-                />
-                {grid.isOpen(index) && (
-                  <StripHeading
-                    night={night}
-                    isOutlook={night.date >= outlookFrom}
-                    width={stripWidth}
-                    format={format}
-                  />
-                )}
-              </Fragment>
-            ))}
-            {lockedDates.map(date => (
-              <LockedHeading key={date} date={date} format={format} onPress={onLocked} />
-            ))}
-          </View>
-          <Animated.ScrollView
-            ref={scrolling.down}
-            testID="grid-rows"
-            nestedScrollEnabled
-            showsVerticalScrollIndicator={false}
-            scrollEventThrottle={1}
-            onScroll={scrolling.onScroll}
-            onContentSizeChange={scrolling.openAtDusk}
-            style={[styles.rows, { height: viewportHeight }]}
-            contentContainerStyle={styles.columns}>
-            {forecast.nights.map(({ date, cells }, index) => (
-              <Fragment key={date}>
-                <ScoreColumn
-                  {...shared}
-                  date={date}
-                  cells={cells}
-                  elevation={forecast.elevation}
-                  rowTimes={rowTimes}
-                  onOpen={onOpenHour}
-                />
-                {grid.isOpen(index) && (
-                  <WeatherStrip
-                    {...shared}
-                    cells={cells}
-                    width={stripWidth}
-                    isRowInView={scrolling.isRowInView}
-                  />
-                )}
-              </Fragment>
-            ))}
-            {lockedDates.map(date => (
-              <LockedColumn
-                key={date}
-                weekday={format.weekdayInFull(date)}
-                rows={rowTimes.length}
-                onPress={onLocked}
-              />
-            ))}
-          </Animated.ScrollView>
+    <View style={[styles.panel, { width }]}>
+      <View testID="grid">
+        <View style={[styles.row, { paddingLeft: columns.time }]}>
+          <NightHeads
+            view={view}
+            chosenDate={chosen.date}
+            closedDates={closedDates}
+            columns={columns}
+            onChoose={onChoose}
+          />
+          <StripHead
+            strip={strip}
+            columns={stripColumns}
+            size={columns.stripSize}
+            weekday={view.format.weekday(chosen.date)}
+            format={view.format}
+          />
         </View>
-      </ScrollView>
+        <View style={[styles.row, { height: grid.height }]}>
+          <TimeLabels view={view} grid={grid} />
+          {nights.map((night, index) => (
+            <ScoreColumn
+              key={night.date}
+              view={view}
+              night={night}
+              cells={grid.cellsByNight[index] ?? []}
+              width={columns.night}
+              onOpen={onOpenHour}
+            />
+          ))}
+          {closedDates.map(closed => (
+            <ClosedNight key={closed.date} closed={closed} width={columns.closedNight} />
+          ))}
+          <WeatherStrip
+            view={view}
+            cells={grid.cellsByNight[chosenIndex] ?? []}
+            columns={stripColumns}
+            isNarrow={columns.stripSize === 'narrow'}
+          />
+          <GridMarks grid={grid} nights={nights} tier={tier} />
+          {grid.folds.map(band => (
+            <DaylightSwitch
+              key={band.top}
+              isOn={showsDaylight}
+              band={band}
+              width={columns.strip}
+              onPress={toggleDaylight}
+            />
+          ))}
+        </View>
+      </View>
+      {showsFoot && (
+        <>
+          <WeekWeather view={view} columns={columns} />
+          <GridLegend tier={tier} stripColumns={stripColumns} />
+        </>
+      )}
     </View>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  grid: { flexDirection: 'row' },
-  labels: { width: TIME_WIDTH, alignSelf: 'flex-end', overflow: 'hidden' },
-  headings: {
-    flexDirection: 'row',
-    paddingBottom: CELL_GAP,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
-  rows: { flexGrow: 0, flexShrink: 0 },
-  columns: { flexDirection: 'row', paddingRight: spacing.xs },
-}));
+const styles = StyleSheet.create({
+  panel: { paddingVertical: spacing.xs },
+  row: { flexDirection: 'row' },
+});

@@ -1,62 +1,65 @@
+import type { Tier } from '@stargazing/core/schemas';
 import { FAIR_SCORE, GOOD_SCORE } from '@stargazing/core/scoring';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { makeStyles, radii, spacing, tint, useTheme } from '@theme';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { makeStyles, spacing, useTheme } from '@theme';
 import { Icon } from '@components/content/Icon';
+import { Text } from '@components/content/Text';
 import { Legend, LegendEntry } from '../Legend';
-import { CautionMark } from './ScoreCell';
+import type { StripColumn } from '../strip/stripColumns';
+import { VerdictMark } from '../VerdictMark';
+import { cautionMark, moonMark } from './GridMarks';
+import { useCellLooks } from './ScoreCell';
 
-function Swatch({ style }: { style: StyleProp<ViewStyle> }) {
-  const styles = useStyles();
-  return <View style={[styles.swatch, style]} />;
-}
+const BLOCK_NOTE =
+  'A block is the average of its dark hours, so a short clear spell can lie in a poor block. The white bar shows exactly when.';
 
-export function ScoreKey() {
-  const styles = useStyles();
+function Mark({ path, color }: { path: string; color: string }) {
   return (
-    <Legend style={styles.key}>
-      <LegendEntry mark={<Swatch style={styles.good} />} label={`Good ${GOOD_SCORE}+`} />
-      <LegendEntry mark={<Swatch style={styles.fair} />} label={`Fair ${FAIR_SCORE}+`} />
-      <LegendEntry mark={<Swatch style={styles.poor} />} label="Poor" />
-      <LegendEntry mark={<Swatch style={styles.day} />} label="Day" />
-    </Legend>
+    <Svg width={12} height={12} viewBox="0 0 7 7">
+      <Path d={path} fill={color} />
+    </Svg>
   );
 }
 
-export function StripKey() {
+/** The one legend: the cells, then whichever strip is showing. */
+export function GridLegend({ tier, stripColumns }: { tier: Tier; stripColumns: StripColumn[] }) {
   const styles = useStyles();
+  const looks = useCellLooks();
   const { colors } = useTheme();
+  const swatch = (look: object) => <View style={[styles.swatch, look]} />;
+  const notes = [tier === 'free' && BLOCK_NOTE, ...stripColumns.map(column => column.note)];
   return (
-    <Legend style={styles.key}>
-      <LegendEntry mark={<CautionMark color={colors.textSoft} />} label="Caution" />
-      <LegendEntry mark={<Icon icon={RadioTower} size={12} />} label="Checked by a station" />
-      <LegendEntry mark={<View style={styles.freezing} />} label="Freezing" />
-      <LegendEntry mark={<View style={styles.nearDew} />} label="Near dew point" />
-      <LegendEntry mark={<Swatch style={styles.damp} />} label="Dew risk" />
-      <LegendEntry mark={<View style={[styles.bar, styles.rain]} />} label="Rain" />
-      <LegendEntry mark={<View style={[styles.bar, styles.snow]} />} label="Snow" />
-      <LegendEntry label="( ) Gusts" />
-    </Legend>
+    <View testID="grid-legend" style={styles.legend}>
+      <Legend>
+        <LegendEntry mark={swatch(looks.good)} label={`Good ${GOOD_SCORE}+`} />
+        <LegendEntry mark={swatch([looks.fair, styles.fair])} label={`Fair ${FAIR_SCORE}+`} />
+        <LegendEntry mark={swatch([looks.poor, styles.poor])} label="Poor" />
+        <LegendEntry mark={swatch(looks.day)} label="Too light" />
+        <LegendEntry mark={swatch(styles.window)} label="Best window" />
+        <LegendEntry mark={<Mark path={moonMark(0, 0)} color={colors.moon} />} label="Moonlit" />
+        <LegendEntry mark={<Mark path={cautionMark(7, 0)} color={colors.fair} />} label="Caution" />
+        <LegendEntry mark={<VerdictMark verdict="maybe" />} label="Maybe" />
+        <LegendEntry mark={<Icon icon={RadioTower} size={12} />} label="Checked by a station" />
+      </Legend>
+      <Text variant="caption" tone="faint">
+        {notes.filter(Boolean).join(' ')}
+      </Text>
+    </View>
   );
 }
 
-const useStyles = makeStyles(({ colors, chartColors }) => ({
-  key: { paddingHorizontal: spacing.lg },
-  swatch: { width: 10, height: 10, borderRadius: 3 },
-  good: { backgroundColor: colors.good },
-  fair: { backgroundColor: colors.fair },
-  poor: { backgroundColor: colors.poor },
-  day: { backgroundColor: colors.raised },
-  damp: { backgroundColor: tint(chartColors.rain, 0.45) },
-  freezing: { width: 2, height: 12, backgroundColor: chartColors.frost },
-  nearDew: {
-    width: 10,
-    height: 10,
-    borderRadius: radii.pill,
-    borderWidth: 2,
-    borderColor: chartColors.rain,
+const useStyles = makeStyles(({ colors }) => ({
+  legend: {
+    gap: spacing.sm,
+    marginHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
   },
-  bar: { width: 14, height: 5, borderRadius: radii.pill },
-  rain: { backgroundColor: chartColors.rain },
-  snow: { borderWidth: 1, borderColor: chartColors.snow },
+  swatch: { width: 12, height: 12, borderRadius: 3 },
+  fair: { borderWidth: 1, borderColor: colors.fair },
+  poor: { borderWidth: 1, borderColor: colors.edge },
+  window: { borderWidth: 1.25, borderColor: colors.textStrong },
 }));

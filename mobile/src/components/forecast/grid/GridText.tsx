@@ -1,6 +1,20 @@
+import { StyleSheet } from 'react-native';
+import { unbroken } from '@theme';
 import { Text, type TextProps } from '@components/content/Text';
-import { MAX_TEXT_SCALE } from './geometry';
 
-export function GridText(props: TextProps) {
-  return <Text variant="captionStrong" maxFontSizeMultiplier={MAX_TEXT_SCALE} {...props} />;
+/** Seven nights and the strip share one screen's width, which leaves room for text this large. */
+export const MAX_GRID_TEXT_SCALE = 1.2;
+
+export function GridText({ style, ...props }: TextProps) {
+  return (
+    <Text
+      variant="gridLabel"
+      align="center"
+      maxFontSizeMultiplier={MAX_GRID_TEXT_SCALE}
+      {...props}
+      style={[styles.text, style]}
+    />
+  );
 }
+
+const styles = StyleSheet.create({ text: unbroken });

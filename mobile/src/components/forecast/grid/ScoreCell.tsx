@@ -1,116 +1,70 @@
-import { MISSING } from '@stargazing/core/format';
-import type { Cell } from '@stargazing/core/schemas';
-import { isDark } from '@stargazing/core/scoring';
-import RadioTower from 'lucide-react-native/icons/radio-tower';
-import { memo } from 'react';
-import { View } from 'react-native';
-import { makeStyles, radii, useTheme, type Theme } from '@theme';
-import { buttonName } from '@utils/buttonName';
-import { scoreStatus } from '@utils/scoreStatus';
-import { Icon } from '@components/content/Icon';
-import { Touchable } from '@components/controls/Touchable';
-import { CELL_GAP, CELL_SIZE } from './geometry';
-import { GridText } from './GridText';
+import { useState } from 'react';
+import { Platform, StyleSheet, Text } from 'react-native';
+import { makeStyles, opacity, tint, typography } from '@theme';
+import type { CellLook } from '@utils/forecast/cellState';
+import { CELL_GAP } from '@utils/forecast/gridLayout';
+import { MAX_GRID_TEXT_SCALE } from './GridText';
+
+const LINE_HEIGHT = 14;
 
 interface ScoreCellProps {
-  cell: Cell;
+  start: string;
+  lines: string[];
   label: string;
-  isPast: boolean;
-  isCurrent: boolean;
-  hasCaution: boolean;
-  /** Its own time, when a clock change puts it out of step with the row's. */
-  ownTime?: string;
+  look: CellLook;
+  top: number;
+  height: number;
   onOpen: (start: string) => void;
 }
 
-function lookOf(
-  { score, hour }: Cell,
-  isPast: boolean,
-  { colors, statusColors, statusTint }: Theme
-) {
-  const status = scoreStatus(score);
-  if (score === null) {
-    return { fill: colors.faintFill, ink: colors.textFaint };
-  }
-  if (!isDark(hour)) {
-    return { fill: isPast ? colors.faintFill : colors.muted, ink: colors.textFaint };
-  }
-  return isPast
-    ? { fill: statusTint(status), ink: statusColors[status] }
-    : { fill: statusColors[status], ink: colors.onStatus };
-}
-
-export function CautionMark({ color }: { color: string }) {
-  const styles = useStyles();
-  return <View style={[styles.caution, { borderBottomColor: color }]} />;
-}
-
-export const ScoreCell = memo(function ScoreCellView(props: ScoreCellProps) {
-  const cellStyles = useCellStyles();
-  const styles = useStyles();
-  const { cell, label, isPast, isCurrent, hasCaution, ownTime, onOpen } = props;
-  const { fill, ink } = lookOf(cell, isPast, useTheme());
-  const inked = { color: ink };
+/** One native view and no more, as a week draws 168 of them. */
+export function ScoreCell({ start, lines, label, look, top, height, onOpen }: ScoreCellProps) {
+  const looks = useCellLooks();
+  const [isPressed, setIsPressed] = useState(false);
+  const box = {
+    top,
+    height: height - CELL_GAP,
+    paddingTop: lines.length > 0 ? Math.floor((height - lines.length * LINE_HEIGHT) / 2) : 0,
+  };
   return (
-    <Touchable
-      testID={`cell-${cell.start}`}
-      aria-label={ownTime ? buttonName([cell.score ?? MISSING, ownTime], label) : label}
-      onPress={() => onOpen(cell.start)}
-      style={[
-        cellStyles.cell,
-        { backgroundColor: fill },
-        cell.score === null && cellStyles.dashed,
-        isCurrent && styles.current,
-      ]}>
-      <GridText variant={isDark(cell.hour) ? 'heading' : 'caption'} style={inked}>
-        {cell.score ?? MISSING}
-      </GridText>
-      {ownTime && (
-        <GridText variant="caption" maxFontSizeMultiplier={1} style={[styles.ownTime, inked]}>
-          {ownTime}
-        </GridText>
-      )}
-      {hasCaution && (
-        <View style={styles.topRight}>
-          <CautionMark color={ink} />
-        </View>
-      )}
-      {cell.withoutStation && (
-        <View testID="station-mark" style={styles.topLeft}>
-          <Icon icon={RadioTower} size={11} color={ink} />
-        </View>
-      )}
-    </Touchable>
+    <Text
+      role="button"
+      testID={`cell-${start}`}
+      aria-label={label}
+      maxFontSizeMultiplier={MAX_GRID_TEXT_SCALE}
+      onPress={() => onOpen(start)}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      style={[styles.cell, looks[look], isPressed && styles.pressed, box]}>
+      {lines.join('\n')}
+    </Text>
   );
-});
+}
 
-export const useCellStyles = makeStyles(({ colors }) => ({
-  cell: {
-    width: CELL_SIZE,
-    height: CELL_SIZE,
-    marginVertical: CELL_GAP / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.control,
-  },
-  dashed: {
+export const useCellLooks = makeStyles(({ colors }) => ({
+  good: { backgroundColor: colors.goodFill, color: colors.onGoodFill },
+  doubtful: { backgroundColor: tint(colors.good, 0.26), color: colors.good },
+  fair: { backgroundColor: tint(colors.fair, 0.24), color: colors.fair },
+  poor: { backgroundColor: tint(colors.poor, 0.1), color: colors.textFaint },
+  past: { color: colors.textFaint, fontFamily: typography.caption.fontFamily },
+  twilight: { backgroundColor: colors.nauticalTwilight },
+  day: { backgroundColor: colors.civilTwilight },
+  missing: {
+    color: colors.textFaint,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.raised,
-    backgroundColor: colors.faintFill,
   },
 }));
 
-const useStyles = makeStyles(({ colors }) => ({
-  current: { borderWidth: 2, borderStyle: 'solid', borderColor: colors.textStrong },
-  ownTime: { fontSize: 9, lineHeight: 10 },
-  topRight: { position: 'absolute', top: 2, right: 3 },
-  topLeft: { position: 'absolute', top: 1, left: 2 },
-  caution: {
-    borderLeftWidth: 4,
-    borderRightWidth: 4,
-    borderBottomWidth: 7,
-    borderLeftColor: colors.transparent,
-    borderRightColor: colors.transparent,
+const styles = StyleSheet.create({
+  cell: {
+    ...typography.gridFigure,
+    ...(Platform.OS === 'web' && { whiteSpace: 'pre', display: 'flex', justifyContent: 'center' }),
+    position: 'absolute',
+    width: '100%',
+    borderRadius: 4,
+    textAlign: 'center',
   },
-}));
+  pressed: { opacity: opacity.disabled },
+});

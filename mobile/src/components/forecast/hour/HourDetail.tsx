@@ -1,25 +1,25 @@
-import { conditionOf } from '@stargazing/core/estimates';
 import { isDark } from '@stargazing/core/scoring';
+import Camera from 'lucide-react-native/icons/camera';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
 import { useDetailLevel } from '@hooks/forecast/useDetailLevel';
-import { useHasPainted } from '@hooks/common/useHasPainted';
 import type { OpenHour } from '@hooks/forecast/useHourDetailScreen';
 import { useNightSky } from '@hooks/forecast/useNightSky';
+import { lightMetrics, skyMetrics, weatherMetrics } from '@utils/forecast/metrics';
 import type { SiteView } from '@utils/forecast/siteView';
-import { conditionMetrics, estimateMetrics, imagingMetrics } from '@utils/forecast/metrics';
-import { sightsOfHour } from '@utils/forecast/sights';
+import { HourSightsCard } from '@components/targets/SightsCard';
 import { NightChartCard } from '../chart/NightChartCard';
 import { LevelPicker } from '../LevelPicker';
 import { SessionPlanCard } from '../night/SessionPlanCard';
-import { SightsCard } from '../SightsCard';
 import { StationCard } from '../station/StationCard';
+import { SummitCard } from '../summit/SummitCard';
 import { WeatherCard } from '../WeatherCard';
 import { WeatherCredit } from '../WeatherCredit';
+import { CloudCard } from './CloudCard';
+import { FoldedCard } from './FoldedCard';
+import { HorizonNoteCard } from './HorizonNoteCard';
 import { HourSummaryCard } from './HourSummaryCard';
-import { MetricCards } from './MetricCards';
-import { ModelsCard } from './ModelsCard';
+import { MetricRows } from './MetricRows';
 import { ScoreStepsCard } from './ScoreStepsCard';
-import { SiteNotesCard } from './SiteNotesCard';
-import { SkyLevelsCard } from './SkyLevelsCard';
 
 interface HourDetailProps {
   view: SiteView;
@@ -27,53 +27,73 @@ interface HourDetailProps {
   onStep: (start: string) => void;
 }
 
-/** Each level keeps what the one below shows and adds to it. */
-export function HourDetail({ view, open, onStep }: HourDetailProps) {
-  const { hour, night } = open;
-  const { format } = view;
-  const { isObserver, isPhotographer } = useDetailLevel();
-  const sky = useNightSky(view, open.date);
-  const hasPainted = useHasPainted();
-  const station = <StationCard view={view} isCurrentHour={open.isCurrent} />;
+/** The station speaks of now, so for any other hour it takes one line. */
+function StationLine({ view }: { view: SiteView }) {
+  const { format, forecast } = view;
+  const card = <StationCard view={view} isCurrentHour={false} />;
+  if (!forecast.station) {
+    return card;
+  }
+  const { name, distanceKm, cloudCover, temp } = forecast.station;
+  const line = `${name}, ${format.distance(distanceKm)} away, now: cloud ${format.percent(cloudCover)}, ${format.temp(temp)}`;
+  return (
+    <FoldedCard testID="station-line" icon={RadioTower} line={line}>
+      {card}
+    </FoldedCard>
+  );
+}
 
+/** The first screenful: the answer, and what limits it. */
+export function HourAnswer({ view, open }: Omit<HourDetailProps, 'onStep'>) {
+  const { hour } = open;
+  const { isObserver, isPhotographer } = useDetailLevel();
   return (
     <>
       <HourSummaryCard view={view} open={open} />
+      <SummitCard view={view} hour={hour} />
       <LevelPicker />
-      {isPhotographer && night && (
-        <NightChartCard view={view} night={night} sky={sky} marked={hour.time} onPick={onStep} />
-      )}
-      {isObserver && <ScoreStepsCard hour={hour} format={format} />}
-      {isObserver && hasPainted && (
+      {isObserver && <ScoreStepsCard hour={hour} format={view.format} />}
+      {open.isCurrent && <StationCard view={view} isCurrentHour />}
+      {isObserver ? (
         <>
-          {open.isCurrent && station}
-          <SkyLevelsCard hour={hour} format={format} />
-          {isPhotographer && <ModelsCard hour={hour} format={format} />}
-          <MetricCards
-            metrics={[
-              ...estimateMetrics(view, hour),
-              ...conditionMetrics(view, hour),
-              ...(isPhotographer ? imagingMetrics(view, hour) : []),
-            ]}
+          <CloudCard hour={hour} format={view.format} byModel={isPhotographer} />
+          <MetricRows
+            title="Sky"
+            metrics={[...skyMetrics(view, hour, isPhotographer), ...lightMetrics(view, hour)]}
           />
-          <SiteNotesCard site={view.site} />
         </>
+      ) : (
+        <WeatherCard view={view} hour={hour} title="Weather" />
       )}
-      {(hasPainted || !isObserver) && (
+    </>
+  );
+}
+
+/** Each level keeps what the one below shows and adds to it. */
+export function HourDetail({ view, open, onStep }: HourDetailProps) {
+  const { hour, night } = open;
+  const { isObserver, isPhotographer } = useDetailLevel();
+  const sky = useNightSky(view, open.date);
+
+  return (
+    <>
+      {isObserver && (
+        <MetricRows title="Weather" metrics={weatherMetrics(view, hour, isPhotographer)} />
+      )}
+      {!open.isCurrent && <StationLine view={view} />}
+      {isPhotographer && night && (
         <>
-          {isPhotographer && night && <SessionPlanCard view={view} night={night} sky={sky} />}
-          {isDark(hour) && (
-            <SightsCard
-              isHidden={conditionOf({ ...hour, weatherCode: null }) === 'overcast'}
-              sights={sightsOfHour(view, hour, sky)}
-              sky={sky}
-            />
-          )}
-          <WeatherCard view={view} hour={hour} title="Weather" />
-          {!(isObserver && open.isCurrent) && station}
-          <WeatherCredit />
+          <NightChartCard view={view} night={night} sky={sky} marked={hour.time} onPick={onStep} />
+          <FoldedCard icon={Camera} line="Session plan for this night">
+            <SessionPlanCard view={view} night={night} sky={sky} />
+          </FoldedCard>
         </>
       )}
+      {isDark(hour) && <HourSightsCard view={view} hour={hour} />}
+      {isObserver && view.site.horizonNote ? (
+        <HorizonNoteCard note={view.site.horizonNote} />
+      ) : null}
+      <WeatherCredit />
     </>
   );
 }

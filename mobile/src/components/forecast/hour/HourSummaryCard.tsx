@@ -1,13 +1,17 @@
-import { cellSpan } from '@stargazing/core/forecast';
+import { describeBlockHour } from '@stargazing/core/forecast';
 import { isDark, scoreBand } from '@stargazing/core/scoring';
 import { HOUR_MS, toMs } from '@stargazing/core/time';
-import { describeHour, judgeHour } from '@stargazing/core/verdict';
+import { describeHour, describeSkyChanges, judgeHour } from '@stargazing/core/verdict';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
+import { StyleSheet } from 'react-native';
 import type { OpenHour } from '@hooks/forecast/useHourDetailScreen';
+import { useNightSky } from '@hooks/forecast/useNightSky';
 import type { SiteView } from '@utils/forecast/siteView';
+import { spacing, unbroken } from '@theme';
 import { Badge } from '@components/content/Badge';
 import { Card } from '@components/layout/Card';
 import { Text } from '@components/content/Text';
+import { ageAndClock } from '../AgeBanner';
 import { CautionBadges } from '../CautionBadges';
 import { HeadlineWithScore } from '../HeadlineWithScore';
 import { PersonalFitLine } from './PersonalFitLine';
@@ -21,24 +25,27 @@ export function HourSummaryCard({ view, open }: { view: SiteView; open: OpenHour
     isCurrent ? 'Now' : format.nightName(date, tonight),
     span.end <= now && 'past',
     date >= outlookFrom && 'outlook only',
+    ageAndClock(view),
   ];
+  const blockNote = describeBlockHour(format, offsetAt, cell, hour, now);
+  const sky = useNightSky(view, date);
+  const changes = describeSkyChanges(hour, sky, time => format.time(time, offsetAt));
   const caption = hour.score === null ? 'No data' : isDark(hour) ? scoreBand(hour.score) : 'Light';
 
   return (
-    <Card testID="hour-summary">
+    <Card testID="hour-summary" style={styles.card}>
       <HeadlineWithScore
         overline={notes.filter(Boolean).join(' · ')}
-        sentence={describeHour(judged)}
+        sentence={[describeHour(judged), changes].filter(Boolean).join(' ')}
         score={hour.score}
         caption={caption}>
-        <Text variant="section" tone="strong">
+        <Text variant="section" tone="strong" maxFontSizeMultiplier={1.4} style={unbroken}>
           {format.timeRange(span, offsetAt)}
         </Text>
       </HeadlineWithScore>
-      {cell?.block && (
+      {blockNote && (
         <Text variant="caption" tone="faint">
-          The best hour of {format.timeRange(cellSpan(cell, forecast.tier), offsetAt)}
-          {cell.score ? `, which averages ${cell.score}.` : '.'}
+          {blockNote}
         </Text>
       )}
       <CautionBadges cautions={judged.cautions} />
@@ -53,3 +60,5 @@ export function HourSummaryCard({ view, open }: { view: SiteView; open: OpenHour
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingVertical: spacing.md, gap: spacing.sm } });

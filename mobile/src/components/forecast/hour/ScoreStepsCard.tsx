@@ -2,96 +2,77 @@ import type { Formatter } from '@stargazing/core/format';
 import type { Hour } from '@stargazing/core/schemas';
 import { dewMarginOf, scoreSteps, type ScoreStep } from '@stargazing/core/scoring';
 import { View } from 'react-native';
-import { makeStyles, radii, spacing, tint, useTheme } from '@theme';
-import { scoreStatus } from '@utils/scoreStatus';
-import { Card } from '@components/layout/Card';
+import { makeStyles, radii, spacing } from '@theme';
 import { Text } from '@components/content/Text';
+import { Card } from '@components/layout/Card';
 import { CardTitle } from '../Explainer';
 
-function describeStep({ factor, inputMissing }: ScoreStep, hour: Hour, format: Formatter) {
+function describeStep({ factor }: ScoreStep, hour: Hour, format: Formatter) {
   const words: Record<ScoreStep['factor'], [name: string, cause: string]> = {
     cloud: ['Cloud', `${format.percent(hour.cloudTotal)} cover`],
     moon: ['Moon', hour.moonAlt > 0 ? `up, ${format.percent(hour.moonIllum)} lit` : 'down'],
     wind: ['Wind', format.wind(hour.windSpeed)],
     dew: ['Dew', `${format.tempGap(dewMarginOf(hour))} margin`],
-    twilight: ['Twilight', hour.darkness === 'nautical' ? 'still some glow' : 'dark enough'],
+    twilight: ['Twilight', 'still some glow'],
     daylight: ['Daylight', 'too bright for stars'],
   };
-  const [name, cause] = words[factor];
-  return { name, cause: inputMissing ? 'no data, so not counted' : cause };
+  return words[factor];
 }
 
+const namesOf = (steps: ScoreStep[]) =>
+  steps
+    .map(({ factor }) => (factor === 'moon' ? 'moonlight' : factor))
+    .join(', ')
+    .replace(/, (\w+)$/, ' or $1');
+
+/** What takes the score down from 100, the costliest first. */
 export function ScoreStepsCard({ hour, format }: { hour: Hour; format: Formatter }) {
   const styles = useStyles();
-  const { statusColors } = useTheme();
   const steps = scoreSteps(hour);
+  const costly = steps.filter(step => step.cost > 0).sort((a, b) => b.cost - a.cost);
+  const free = steps.filter(step => step.cost === 0 && !step.inputMissing);
+  const unknown = steps.filter(step => step.inputMissing);
+  const notes = [
+    steps.length === 0 && 'The models have no cloud figure for this hour, so it has no score.',
+    costly.length > 0 && `That leaves ${hour.score} of 100.`,
+    // Once the score is 0 there is nothing left for a full Moon or a gale to take.
+    free.length > 0 && hour.score !== 0 && `No points lost to ${namesOf(free)}.`,
+    unknown.length > 0 && `No data on ${namesOf(unknown)}, so not counted.`,
+  ];
+
   return (
-    <Card testID="score-steps">
-      <CardTitle title="Why this score" term="score" />
-      {steps.length === 0 ? (
-        <Text tone="soft">The models have no cloud figure for this hour, so it has no score.</Text>
-      ) : (
-        <View style={styles.line}>
-          <Text tone="soft" style={styles.words}>
-            A perfect sky
-          </Text>
-          <Text variant="figure">100</Text>
-        </View>
-      )}
-      {steps.map(step => {
-        const { name, cause } = describeStep(step, hour, format);
+    <Card testID="score-steps" style={styles.card}>
+      <CardTitle
+        title={hour.score === 100 ? 'Nothing limits this score' : 'What limits this hour'}
+        term="score"
+      />
+      {costly.map(step => {
+        const [name, cause] = describeStep(step, hour, format);
         return (
           <View key={step.factor} accessible style={styles.step}>
             <View style={styles.line}>
               <Text tone="faint" style={styles.words}>
                 <Text variant="bodyStrong">{name}</Text> {cause}
               </Text>
-              <Text variant="figure" tone={step.cost > 0 ? 'poor' : 'faint'}>
-                {step.cost > 0 ? `−${step.cost}` : '0'}
+              <Text variant="figure" tone="poor">
+                {`−${step.cost}`}
               </Text>
             </View>
-            <View style={styles.track}>
-              <View style={[styles.left, { width: `${step.left}%` }]} />
-              <View style={[styles.cost, { width: `${step.cost}%` }]} />
-            </View>
+            <View testID="cost-bar" style={[styles.cost, { width: `${step.cost}%` }]} />
           </View>
         );
       })}
-      {hour.score !== null && (
-        <View accessible style={styles.step}>
-          <View style={styles.line}>
-            <Text variant="heading" tone="strong" style={styles.words}>
-              Score
-            </Text>
-            <Text variant="metric" tone={scoreStatus(hour.score)}>
-              {hour.score}
-            </Text>
-          </View>
-          <View style={styles.track}>
-            <View
-              style={{
-                width: `${hour.score}%`,
-                backgroundColor: statusColors[scoreStatus(hour.score)],
-              }}
-            />
-          </View>
-        </View>
-      )}
+      <Text variant="caption" tone="faint">
+        {notes.filter(Boolean).join(' ')}
+      </Text>
     </Card>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  step: { gap: spacing.xs },
+  card: { paddingVertical: spacing.md, gap: spacing.sm },
+  step: { gap: 3 },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
   words: { flex: 1 },
-  track: {
-    flexDirection: 'row',
-    height: 6,
-    overflow: 'hidden',
-    borderRadius: radii.bar,
-    backgroundColor: colors.muted,
-  },
-  left: { backgroundColor: tint(colors.control, 0.7) },
-  cost: { backgroundColor: colors.poor },
+  cost: { minWidth: 5, height: 5, borderRadius: radii.bar, backgroundColor: colors.poor },
 }));

@@ -1,20 +1,28 @@
 import type { Night } from '@stargazing/core/schemas';
 import { bestOf } from '@stargazing/core/scoring';
 import { HOUR_MS, toMs } from '@stargazing/core/time';
+import { describeComfort } from '@stargazing/core/verdict';
+import Thermometer from 'lucide-react-native/icons/thermometer';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDetailLevel } from '@hooks/forecast/useDetailLevel';
+import { CURRENT_HOUR } from '@hooks/forecast/useHourDetailScreen';
 import { useNightSky } from '@hooks/forecast/useNightSky';
+import { spacing, useTheme } from '@theme';
+import { dewMetric, skyMetrics } from '@utils/forecast/metrics';
 import type { SiteView } from '@utils/forecast/siteView';
-import { estimateMetrics } from '@utils/forecast/metrics';
-import { sightsOfNight } from '@utils/forecast/sights';
+import { Icon } from '@components/content/Icon';
 import { Button } from '@components/controls/Button';
+import { Card } from '@components/layout/Card';
 import { SectionHeading } from '@components/layout/SectionHeading';
+import { ShareNightButton } from '@components/sharing/ShareNightButton';
+import { NewMoonCard } from '@components/targets/NewMoonCard';
+import { SightsCard } from '@components/targets/SightsCard';
 import { NightChartCard } from '../chart/NightChartCard';
-import { ModelsCard } from '../hour/ModelsCard';
-import { MetricCards } from '../hour/MetricCards';
-import { SkyLevelsCard } from '../hour/SkyLevelsCard';
-import { LevelPicker } from '../LevelPicker';
-import { SightsCard } from '../SightsCard';
+import { FactRow } from '../FactRow';
+import { MetricRows } from '../hour/MetricRows';
+import { WeatherCard } from '../WeatherCard';
+import { WeatherCredit } from '../WeatherCredit';
 import { LightSeasonCard } from './LightSeasonCard';
 import { SessionPlanCard } from './SessionPlanCard';
 
@@ -24,52 +32,75 @@ interface NightDetailProps {
   onOpenHour: (start: string) => void;
 }
 
-/** What each level of detail adds under the grid. */
-export const NightDetail = memo(function NightDetailView(props: NightDetailProps) {
-  const { view, night, onOpenHour } = props;
-  const { format, offsetAt, tonight } = view;
-  const { isObserver, isPhotographer } = useDetailLevel();
-  const sky = useNightSky(view, night.date);
-  const hours = night.cells
+function ComfortCard({ view, night }: Omit<NightDetailProps, 'onOpenHour'>) {
+  const { colors } = useTheme();
+  const comfort = describeComfort(night, view.format, view.offsetAt);
+  return comfort ? (
+    <Card>
+      <FactRow
+        picture={<Icon icon={Thermometer} size={24} color={colors.sun} />}
+        title="What to wear"
+        detail={comfort}
+      />
+    </Card>
+  ) : null;
+}
+
+function BestHour({ view, night, onOpenHour }: NightDetailProps) {
+  const { isPhotographer } = useDetailLevel();
+  const ahead = night.cells
     .map(cell => cell.hour)
     .filter(hour => toMs(hour.time) + HOUR_MS > view.now);
-  const sample = hours.find(hour => hour.time === night.bestHour) ?? bestOf(hours);
+  const hour = ahead.find(({ time }) => time === night.bestHour) ?? bestOf(ahead);
+  if (!hour || hour.darkness === 'day') {
+    return null;
+  }
+  const time = view.format.time(hour.time, view.offsetAt);
+  return (
+    <>
+      <SectionHeading small title={`${hour.time === night.bestHour ? 'Best hour' : 'At'} ${time}`}>
+        <Button
+          compact
+          variant="plain"
+          label="Full breakdown"
+          onPress={() => onOpenHour(hour.time)}
+          style={styles.button}
+        />
+      </SectionHeading>
+      <MetricRows
+        metrics={[...skyMetrics(view, hour, isPhotographer), dewMetric(view, hour, isPhotographer)]}
+      />
+    </>
+  );
+}
+
+/** What lies under the grid. Each level of detail adds to it. */
+export const NightDetail = memo(function NightDetailView(props: NightDetailProps) {
+  const { view, night, onOpenHour } = props;
+  const { isObserver, isPhotographer } = useDetailLevel();
+  const sky = useNightSky(view, night.date);
+  const { now } = view.forecast;
 
   return (
     <>
-      <SectionHeading title={`${format.nightName(night.date, tonight)} in detail`} />
-      <LevelPicker />
       {night.reason.cause === 'daylight' && <LightSeasonCard view={view} from={sky.span.end} />}
+      <SightsCard view={view} night={night} />
       {isPhotographer && (
         <>
           <NightChartCard view={view} night={night} sky={sky} onPick={onOpenHour} />
           <SessionPlanCard view={view} night={night} sky={sky} />
         </>
       )}
-      {isObserver && sample && sample.darkness !== 'day' && (
-        <>
-          <SectionHeading
-            small
-            title={`${sample.time === night.bestHour ? 'Best hour' : 'At'} ${format.time(sample.time, offsetAt)}`}>
-            <Button
-              compact
-              variant="plain"
-              label="Full breakdown"
-              onPress={() => onOpenHour(sample.time)}
-            />
-          </SectionHeading>
-          <SkyLevelsCard hour={sample} format={format} />
-          {isPhotographer && <ModelsCard hour={sample} format={format} />}
-          <MetricCards metrics={estimateMetrics(view, sample)} />
-        </>
+      <ComfortCard view={view} night={night} />
+      {now && (
+        <WeatherCard view={view} hour={now} title="Now" onPress={() => onOpenHour(CURRENT_HOUR)} />
       )}
-      {sky.stages.civil && (
-        <SightsCard
-          isHidden={night.verdict === 'no' && ['cloud', 'rain'].includes(night.reason.cause)}
-          sights={sightsOfNight(view, night, sky)}
-          sky={sky}
-        />
-      )}
+      {isObserver && <BestHour {...props} />}
+      <NewMoonCard view={view} />
+      <ShareNightButton view={view} night={night} />
+      <WeatherCredit />
     </>
   );
 });
+
+const styles = StyleSheet.create({ button: { margin: -spacing.md } });

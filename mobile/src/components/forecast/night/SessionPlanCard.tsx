@@ -1,10 +1,11 @@
 import type { Night } from '@stargazing/core/schemas';
-import { HOUR_MS, toSpan } from '@stargazing/core/time';
+import { milkyWayCoreSpan, type NightSky } from '@stargazing/core/sky';
+import { toSpan } from '@stargazing/core/time';
 import { describeDew } from '@stargazing/core/verdict';
 import Camera from 'lucide-react-native/icons/camera';
 import Droplets from 'lucide-react-native/icons/droplets';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import type { DeviceSky, SiteView } from '@utils/forecast/siteView';
+import type { SiteView } from '@utils/forecast/siteView';
 import { useTheme } from '@theme';
 import { Card } from '@components/layout/Card';
 import { Icon } from '@components/content/Icon';
@@ -14,17 +15,16 @@ import { FactRow } from '../FactRow';
 interface SessionPlanCardProps {
   view: SiteView;
   night: Night;
-  sky: DeviceSky;
+  sky: NightSky;
 }
 
-export function SessionPlanCard({ view: { format, offsetAt }, night, sky }: SessionPlanCardProps) {
+export function SessionPlanCard({ view, night, sky }: SessionPlanCardProps) {
+  const { site, format, offsetAt } = view;
   const { colors, chartColors } = useTheme();
-  const primeHours = night.prime
-    .map(toSpan)
-    .reduce((sum, { start, end }) => sum + (end - start) / HOUR_MS, 0);
+  const primeMs = night.prime.map(toSpan).reduce((sum, { start, end }) => sum + end - start, 0);
   const primeRanges = night.prime.map(span => format.timeRange(span, offsetAt)).join(', ');
   const knowsDew = night.cells.some(({ hour }) => hour.temp !== null && hour.dewPoint !== null);
-  const core = sky.targets.milkyWayCore.up;
+  const core = milkyWayCoreSpan(site, sky.stages.night);
 
   return (
     <Card>
@@ -33,10 +33,10 @@ export function SessionPlanCard({ view: { format, offsetAt }, night, sky }: Sess
         picture={<Icon icon={Camera} size={22} color={colors.good} />}
         title="Clear, fully dark and moonless"
         detail={
-          primeHours > 0
-            ? `${primeRanges} (${primeHours} ${primeHours === 1 ? 'hour' : 'hours'})`
+          primeMs > 0
+            ? `${primeRanges} (${format.duration(primeMs)})`
             : night.verdict
-              ? 'No such hour left this night.'
+              ? 'No such time left this night.'
               : 'Unknown: no cloud forecast.'
         }
       />

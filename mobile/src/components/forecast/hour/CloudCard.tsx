@@ -6,10 +6,11 @@ import { makeStyles, radii, spacing, useTheme } from '@theme';
 import { Card } from '@components/layout/Card';
 import { Text } from '@components/content/Text';
 import { CardTitle } from '../Explainer';
+import { ModelTable } from './ModelTable';
 
 const SLOTS = 10;
 const SLOT_WIDTH = 20;
-const ROW_HEIGHT = 40;
+const ROW_HEIGHT = 30;
 
 // Scattered, so that half cover looks like a broken sky rather than a bar.
 const FILL_ORDER = [4, 7, 1, 9, 2, 6, 0, 5, 8, 3];
@@ -56,17 +57,28 @@ function Level({ level, name, cover, format }: LevelProps) {
   );
 }
 
-export function SkyLevelsCard({ hour, format }: { hour: Hour; format: Formatter }) {
+interface CloudCardProps {
+  hour: Hour;
+  format: Formatter;
+  /** Each model's figures, in place of the picture. */
+  byModel: boolean;
+}
+
+export function CloudCard({ hour, format, byModel }: CloudCardProps) {
   const styles = useStyles();
   const total = hour.cloudTotal === null ? 'unknown' : format.percent(hour.cloudTotal);
   return (
-    <Card testID="cloud-levels">
-      <CardTitle title={`Cloud ${total}`} term="cloud" />
-      <View style={styles.levels}>
-        <Level level="high" name="High" cover={hour.cloudHigh} format={format} />
-        <Level level="mid" name="Mid" cover={hour.cloudMid} format={format} />
-        <Level level="low" name="Low" cover={hour.cloudLow} format={format} />
-      </View>
+    <Card testID="cloud-levels" style={styles.card}>
+      <CardTitle title={`Cloud ${total}`} term={byModel ? 'models' : 'cloud'} />
+      {byModel ? (
+        <ModelTable hour={hour} format={format} />
+      ) : (
+        <View style={styles.levels}>
+          <Level level="high" name="High" cover={hour.cloudHigh} format={format} />
+          <Level level="mid" name="Mid" cover={hour.cloudMid} format={format} />
+          <Level level="low" name="Low" cover={hour.cloudLow} format={format} />
+        </View>
+      )}
       {hour.blend && (
         <Text variant="caption" tone="faint">
           The total includes a station's report; the levels are the models'.
@@ -77,10 +89,11 @@ export function SkyLevelsCard({ hour, format }: { hour: Hour; format: Formatter 
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  card: { paddingVertical: spacing.md, gap: spacing.sm },
   levels: {
     overflow: 'hidden',
     borderRadius: radii.control,
-    borderBottomWidth: 4,
+    borderBottomWidth: 3,
     borderBottomColor: colors.raised,
   },
   level: {

@@ -1,0 +1,79 @@
+import { capitalised, type Formatter } from '@stargazing/core/format';
+import { View } from 'react-native';
+import type { StripView } from '@hooks/forecast/useStripView';
+import { makeStyles, radii, spacing } from '@theme';
+import { buttonName } from '@utils/buttonName';
+import type { GridColumns } from '@utils/forecast/gridLayout';
+import { Touchable } from '@components/controls/Touchable';
+import { GridText } from '../grid/GridText';
+import type { StripColumn } from './stripColumns';
+
+interface StripHeadProps {
+  strip: StripView;
+  columns: StripColumn[];
+  size: GridColumns['stripSize'];
+  weekday: string;
+  format: Formatter;
+}
+
+/** The strip's column titles, under the switch that turns it between the weather and the sky. */
+export function StripHead({ strip, columns, size, weekday, format }: StripHeadProps) {
+  const styles = useStyles();
+  // Where there is room, the side that is showing names its night.
+  const nameOf = (subject: string, isShown: boolean) =>
+    isShown && size === 'full' ? `${weekday} ${subject}` : capitalised(subject);
+  const [weather, sky] = [nameOf('weather', !strip.showsSky), nameOf('sky', strip.showsSky)];
+  const side = (text: string, isShown: boolean) => (
+    <GridText
+      variant="gridFigure"
+      tone={isShown ? 'strong' : 'soft'}
+      style={[styles.side, isShown && styles.shown]}>
+      {text}
+    </GridText>
+  );
+  const spoken = strip.showsSky ? 'Show the weather' : 'Show the sky';
+
+  return (
+    <View style={styles.head}>
+      <View aria-hidden style={styles.titles}>
+        {columns.map(({ title, unit, flex }, index) => (
+          <GridText
+            key={index}
+            tone="faint"
+            style={[styles.title, size === 'narrow' && styles.small, { flex }]}>
+            {title && `${title}\n${unit?.(format) ?? ' '}`}
+          </GridText>
+        ))}
+      </View>
+      {size === 'double' ? (
+        <GridText variant="gridFigure" tone="strong" style={styles.caption}>
+          {weekday} night
+        </GridText>
+      ) : (
+        <Touchable
+          testID="turn-strip"
+          aria-label={buttonName([weather, sky], spoken)}
+          onPress={strip.turn}
+          style={styles.button}>
+          <View style={styles.track}>
+            {side(weather, !strip.showsSky)}
+            {side(sky, strip.showsSky)}
+          </View>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  head: { flex: 1, justifyContent: 'flex-end', marginLeft: spacing.xs },
+  titles: { flexDirection: 'row', gap: 1, paddingBottom: 2 },
+  title: { minWidth: 0, lineHeight: 12 },
+  small: { fontSize: 9.5 },
+  caption: { position: 'absolute', top: 2, width: '100%' },
+  // The titles lie under it, so that the whole head takes the tap.
+  button: { position: 'absolute', inset: 0 },
+  track: { flexDirection: 'row', borderRadius: radii.pill, backgroundColor: colors.muted },
+  side: { flexGrow: 1, paddingVertical: 3.5, borderRadius: 11 },
+  shown: { backgroundColor: colors.raised },
+}));

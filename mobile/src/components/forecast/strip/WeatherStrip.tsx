@@ -1,0 +1,79 @@
+import { weatherOf } from '@stargazing/core/forecast';
+import { View } from 'react-native';
+import type { PlacedCell } from '@hooks/forecast/useWeekGrid';
+import { makeStyles, spacing, tint, useTheme } from '@theme';
+import type { SiteView } from '@utils/forecast/siteView';
+import { GridText } from '../grid/GridText';
+import type { StripColumn } from './stripColumns';
+
+// The strongest shade that leaves a figure its contrast.
+const FULL_SHADE = 0.36;
+
+interface WeatherStripProps {
+  view: SiteView;
+  /** The chosen night's. */
+  cells: PlacedCell[];
+  columns: StripColumn[];
+  isNarrow: boolean;
+}
+
+export function WeatherStrip({ view, cells, columns, isNarrow }: WeatherStripProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+
+  function drawRow({ cell, row, isPast }: PlacedCell) {
+    const hour = { view, weather: weatherOf(cell), hour: cell.hour, isNarrow };
+    const spoken = columns.flatMap(column => column.speak?.(hour) ?? []);
+    return (
+      <View
+        key={row.top}
+        accessible
+        role="img"
+        testID={`strip-${cell.start}`}
+        aria-label={`${view.format.time(cell.start, view.offsetAt)}, ${spoken.join(' ')}`}
+        style={[styles.row, { top: row.top, height: row.height }]}>
+        {columns.map(({ read, flex }, index) => {
+          const reading = read(hour);
+          if ('picture' in reading) {
+            return (
+              <View key={index} style={[styles.picture, { flex }]}>
+                {reading.picture}
+              </View>
+            );
+          }
+          const { text, tone, shade } = reading;
+          const fill = shade?.strength
+            ? tint(colors[shade.color], isPast ? 0 : shade.strength * FULL_SHADE)
+            : undefined;
+          return (
+            <GridText
+              key={index}
+              variant="gridFigure"
+              tone={isPast ? 'faint' : tone}
+              style={[styles.figure, { flex, backgroundColor: fill }]}>
+              {text}
+            </GridText>
+          );
+        })}
+      </View>
+    );
+  }
+
+  return <View style={styles.strip}>{cells.filter(({ row }) => !row.isFolded).map(drawRow)}</View>;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  strip: { flex: 1, marginLeft: spacing.xs },
+  row: {
+    position: 'absolute',
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 1,
+    borderTopWidth: 1,
+    borderTopColor: colors.faintFill,
+    marginTop: -1,
+  },
+  picture: { alignItems: 'center' },
+  figure: { minWidth: 0, paddingVertical: 4, borderRadius: 3 },
+}));

@@ -1,0 +1,36 @@
+import { useCallback, useRef, useState } from 'react';
+import { useWindowDimensions, type View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { touch } from '@theme';
+
+// A window this tall shows more than a phone's first screenful.
+const TALL_WINDOW = 1000;
+
+// The tab bar, and a sliver above it that may stay empty.
+const BOTTOM_ALLOWANCE = touch.row + 32;
+
+/**
+ * Leaves the lower part of a page undrawn until it can be seen, as most visits end on the first
+ * screenful. Give `draw` to the page's `onScroll`, and `standIn` to the view that holds its place.
+ */
+export function useOutOfView() {
+  const { height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  const [isWanted, setIsWanted] = useState(false);
+  const ref = useRef<View>(null);
+  const draw = useCallback(() => setIsWanted(true), []);
+
+  function drawIfInView() {
+    ref.current?.measureInWindow((_x, top) => {
+      if (top < height - bottom - BOTTOM_ALLOWANCE) {
+        draw();
+      }
+    });
+  }
+
+  return {
+    isDrawn: isWanted || height >= TALL_WINDOW,
+    draw,
+    standIn: { ref, onLayout: drawIfInView, style: { height } },
+  };
+}
