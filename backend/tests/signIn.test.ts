@@ -170,6 +170,7 @@ describe('signing in', () => {
     expect((await server.get('/about')).body).toEqual({
       sampleWeather: false,
       codeDelivery: 'terminal',
+      alertMail: 'terminal',
       testPurchases: true,
     });
   });

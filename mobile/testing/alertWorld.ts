@@ -1,6 +1,8 @@
-import notifee, { AuthorizationStatus } from '@notifee/react-native';
 import { AppState } from 'react-native';
 import { toIso } from '@stargazing/core/time';
+import { useAlertChoices } from '@store/alertChoices';
+import { useAnnouncedAlerts } from '@store/announcedAlerts';
+import { fakeNotifee } from './fakeNotifee';
 import { FakeServer } from './fakeServer';
 
 /** A time on the phone's own clock, on a day of November 2026. The 11th is a Wednesday. */
@@ -39,6 +41,7 @@ export const TONIGHT = {
 
 export const anAlert = (fields = {}) => ({
   id: idOf(1),
+  kind: 'alert',
   locationId: RIDGE.id,
   locationName: RIDGE.name,
   site: { lat: RIDGE.lat, lon: RIDGE.lon },
@@ -57,18 +60,32 @@ export class AlertServer extends FakeServer {
   rules = [];
   history = [];
   inbox = [];
+  /** Events that are not over. Whatever enters the inbox joins them. */
+  standing = new Map();
   preview = _settings => ({ catches: [], obstacle: { cause: 'weather', reachable: 62 } });
 
   constructor() {
     super();
+    this.about.alertMail = 'mail';
     this.on('GET /locations', () => this.sites);
     this.on('GET /alert-rules', () => this.rules);
     this.on('GET /alerts', () => this.history);
     this.on('POST /locations/:id/alert-rule/preview', ({ body }) => this.preview(body));
     this.on('PUT /locations/:id/alert-rule', ({ params, body }) => this.setRule(body, params.id));
-    this.on('GET /push/inbox', () => ({ alerts: this.inbox }));
+    this.on('GET /push/inbox', () => {
+      for (const { id, kind, window } of this.inbox) {
+        const isOff = kind === 'called-off';
+        this.standing.set(id, { id, window: isOff ? null : window, isOff });
+      }
+      return {
+        alerts: this.inbox.filter(({ kind }) => kind === 'alert'),
+        followUps: this.inbox.filter(({ kind }) => kind !== 'alert'),
+        standing: [...this.standing.values()],
+      };
+    });
     this.on('POST /push/receipts', ({ body }) => {
-      this.inbox = this.inbox.filter(alert => !body.ids.includes(alert.id));
+      const ids = { alert: body.ids, reminder: body.reminderIds, 'called-off': body.calledOffIds };
+      this.inbox = this.inbox.filter(({ id, kind }) => !ids[kind].includes(id));
     });
   }
 
@@ -79,38 +96,18 @@ export class AlertServer extends FakeServer {
   }
 }
 
-/** Gives Notifee's mock a memory, and sets the clock to 15:00 on the 11th with the app in front. */
+/** A phone with nothing shown or scheduled, at 15:00 on the 11th with the app in front. */
 export function resetPhone() {
-  const phone = {
-    permission: AuthorizationStatus.AUTHORIZED,
-    answerToPrompt: AuthorizationStatus.AUTHORIZED,
-    shown: [],
-    triggers: new Map(),
-    /** Moves the clock, and lets the system show what was scheduled until then. */
-    waitUntil(time) {
-      setTime(time);
-      for (const [id, { notification, trigger }] of phone.triggers) {
-        if (trigger.timestamp <= time) {
-          phone.triggers.delete(id);
-          phone.shown.push(notification);
-        }
-      }
-    },
-  };
-  const behaviours = {
-    getNotificationSettings: () => ({ authorizationStatus: phone.permission }),
-    requestPermission: () => ({ authorizationStatus: (phone.permission = phone.answerToPrompt) }),
-    displayNotification: notification => phone.shown.push(notification),
-    createTriggerNotification: (notification, trigger) =>
-      phone.triggers.set(notification.id, { notification, trigger }),
-    getTriggerNotificationIds: () => [...phone.triggers.keys()],
-    cancelTriggerNotifications: () => phone.triggers.clear(),
-    cancelAllNotifications: () => phone.triggers.clear(),
-  };
-  for (const [name, behaviour] of Object.entries(behaviours)) {
-    notifee[name].mockReset().mockImplementation(async (...args) => behaviour(...args));
-  }
+  const phone = fakeNotifee();
   AppState.currentState = 'active';
+  useAnnouncedAlerts.setState({ announced: [] });
+  useAlertChoices.setState(useAlertChoices.getInitialState());
   setTime(onPhone(11, 15));
-  return phone;
+  return Object.assign(phone, {
+    /** Moves the clock, and lets the system show what was scheduled until then. */
+    waitUntil(time, options?) {
+      setTime(time);
+      return phone.fireTriggers(time, options);
+    },
+  });
 }

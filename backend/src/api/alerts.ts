@@ -87,7 +87,7 @@ export function alertRoutes(api: Api, alerts: AlertService): void {
         response: { 200: alertInboxSchema },
       },
     },
-    async request => ({ alerts: await alerts.inboxOf(deviceOf(request)) })
+    request => alerts.inboxOf(deviceOf(request))
   );
 
   api.post(
@@ -100,7 +100,7 @@ export function alertRoutes(api: Api, alerts: AlertService): void {
       },
     },
     async (request, reply) => {
-      await alerts.acknowledge(deviceOf(request), request.body.ids);
+      await alerts.acknowledge(deviceOf(request), request.body);
       return reply.code(204).send();
     }
   );

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { serverInfoSchema, type ServerInfo } from '@stargazing/core/schemas';
 import type { Config } from '../config';
+import { alertMailModeOf } from '../email/alertMailRoute';
 import type { Foundation } from '../services/foundation';
 import type { Api } from './access';
 
@@ -39,6 +40,7 @@ export function statusRoutes(
   const about: ServerInfo = {
     sampleWeather: config.demo,
     codeDelivery: codeDeliveryOf(config),
+    alertMail: alertMailModeOf(config),
     testPurchases: config.allowTestPurchases,
   };
   api.get(

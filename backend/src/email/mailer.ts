@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { createTransport } from 'nodemailer';
 import type { Config } from '../config';
 
@@ -7,6 +8,8 @@ export interface Mail {
   text: string;
   html?: string;
   headers?: Record<string, string>;
+  /** Runs just before the bytes that commit the mail server to the mail. A rejection stops it. */
+  beforeEnd?: () => Promise<void>;
 }
 
 /** Resolves once the mail server has taken the mail. */
@@ -38,6 +41,16 @@ export function isRecipientRefusal(error: unknown): boolean {
   return namesTheAddress && (/user unknown/i.test(words) || !ABOUT_THE_SET_UP.test(words));
 }
 
+/** The mail server said no, as opposed to falling silent, so it has not kept the mail. */
+export const isAnswered = (error: unknown): boolean =>
+  (error as { responseCode?: number }).responseCode !== undefined;
+
+/** Nothing is read until the mail server has asked for the message. */
+async function* endingAfter(message: Readable, beforeEnd: () => Promise<void>) {
+  yield* message;
+  await beforeEnd();
+}
+
 // Short enough for the app, which waits 8 s, to hear that the mail server cannot be reached.
 const CONNECT_TIMEOUT_MS = 5000;
 const REPLY_TIMEOUT_MS = 30_000;
@@ -49,6 +62,13 @@ export function createMailer({ url, from }: NonNullable<Config['mail']>): Mailer
     connectionTimeout: CONNECT_TIMEOUT_MS,
     greetingTimeout: CONNECT_TIMEOUT_MS,
     socketTimeout: REPLY_TIMEOUT_MS,
+  });
+  transport.use('stream', ({ data, message }, done) => {
+    const { beforeEnd } = data as Pick<Mail, 'beforeEnd'>;
+    if (beforeEnd) {
+      message.processFunc(input => Readable.from(endingAfter(input, beforeEnd)));
+    }
+    done();
   });
   return ({ to, ...mail }) => transport.sendMail({ ...mail, from, to: { name: '', address: to } });
 }

@@ -3,16 +3,13 @@ import { alertFrameSchema } from '@stargazing/core/alerts';
 import { HOUR_MS, MINUTE_MS, toIso } from '@stargazing/core/time';
 import { bodyOf } from '../support';
 import { alertWorldForFile, clearFrom, historyOf, inboxOf, putRule } from '../support/alerts';
-import { TONIGHT } from '../support/alerts';
+import { acknowledge, register, TONIGHT } from '../support/alerts';
 
 const world = alertWorldForFile({ recorded: false });
 beforeEach(() => world.providers.setWeather(clearFrom(TONIGHT)));
 
 const QUIET = { quietStart: '14:00', quietEnd: '17:00' };
 
-const register = device => bodyOf(device.put('/push/device', { pushToken: device.token }));
-const acknowledge = (device, alerts) =>
-  bodyOf(device.post('/push/receipts', { ids: alerts.map(alert => alert.id) }));
 const alertsOn = socket => socket.frames.filter(frame => frame.type === 'alert');
 
 async function heardOnConnecting(device) {
@@ -112,6 +109,21 @@ describe('an alert that a device has not collected', () => {
     expect(await startsAfter(7 * HOUR_MS, TONIGHT)).toEqual([]);
   });
 
+  it('reaches someone who was signed out when it was decided, and one device only', async () => {
+    const { user, site } = await world.observer();
+    world.providers.setWeather(clearFrom());
+    await putRule(user, site);
+    await bodyOf(user.post('/auth/sign-out', {}));
+    world.providers.setWeather(clearFrom(TONIGHT));
+    await world.after(HOUR_MS);
+
+    const again = await world.server.signIn({ email: user.email });
+    expect(await historyOf(again)).toMatchObject([{ state: 'sent', seenAt: null }]);
+    await acknowledge(again, await inboxOf(again));
+    expect(await historyOf(again)).toMatchObject([{ seenAt: toIso(world.clock.now()) }]);
+    expect(await inboxOf(await world.server.signIn({ email: user.email }))).toEqual([]);
+  });
+
   it('is not announced on a socket that opens in quiet hours', async () => {
     const { user, site } = await world.observer();
     await putRule(user, site, { quietStart: '16:00', quietEnd: '18:00' });
@@ -144,5 +156,50 @@ describe('a held alert', () => {
     await world.after(2 * HOUR_MS);
     expect(await historyOf(user)).toMatchObject([{ state: 'sent' }]);
     expect([await heardOnConnecting(user), await inboxOf(user)]).toEqual([0, []]);
+  });
+});
+
+describe('a follow-up', () => {
+  const followUpsOf = async user => (await bodyOf(user.get('/push/inbox'))).followUps;
+
+  it('calls a night off once, in a frame of its own, however often the forecast turns', async () => {
+    const { user, site } = await world.observer();
+    const socket = await user.openSocket();
+    await putRule(user, site);
+    await socket.settle();
+    for (const starts of [[], [TONIGHT], []]) {
+      world.providers.setWeather(clearFrom(...starts));
+      await world.after(HOUR_MS);
+    }
+    await socket.settle();
+    expect(
+      socket.frames.filter(frame => frame.title).map(({ type, title }) => [type, title])
+    ).toEqual([
+      ['alert', 'Good skies ahead'],
+      ['alert-follow-up', 'Called off'],
+    ]);
+    expect(await historyOf(user)).toMatchObject([{ calledOffAt: '2026-11-11T15:00:00.000Z' }]);
+  });
+
+  it('calls off a held alert that a phone showed after it was withdrawn', async () => {
+    const { user, site } = await world.observer();
+    await putRule(user, site, QUIET);
+    const scheduled = await inboxOf(user);
+    world.providers.setWeather(clearFrom());
+    await world.after(2 * HOUR_MS);
+    expect(await followUpsOf(user)).toEqual([]);
+    await acknowledge(user, scheduled);
+    await world.after(MINUTE_MS);
+    expect(await followUpsOf(user)).toMatchObject([{ kind: 'called-off' }]);
+  });
+
+  it('gives a phone its reminder ahead of time, and not again once it has shown it', async () => {
+    const { user, site } = await world.observer();
+    await putRule(user, site, { remind: true });
+    const [reminder] = await followUpsOf(user);
+    expect(reminder).toMatchObject({ kind: 'reminder', heldUntil: '2026-11-11T19:00:00.000Z' });
+    await bodyOf(user.post('/push/receipts', { ids: [], reminderIds: [reminder.id] }));
+    await world.after(5 * HOUR_MS);
+    expect(await followUpsOf(user)).toEqual([]);
   });
 });

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { composeNotice } from '@stargazing/core/alerts';
 import { HOUR_MS, MINUTE_MS } from '@stargazing/core/time';
-import { noticeFor } from '../../src/services/alerts/notices';
+import { readerFor } from '../../src/services/alerts/notices';
 import { bodyOf } from '../support';
 import { alertWorldForFile, clearFrom, historyOf, putRule, settleAlerts } from '../support/alerts';
 import { TOMORROW_NIGHT, TONIGHT } from '../support/alerts';
@@ -12,7 +13,7 @@ beforeEach(() => world.providers.setWeather(clearFrom()));
 const sentTo = user =>
   world.sender.sent
     .filter(({ profileId }) => profileId === user.id)
-    .map(({ payload, at }) => noticeFor(user.profile, payload.alerts, at));
+    .map(({ payload, at }) => composeNotice(payload.alerts, readerFor(user.profile, at)));
 const statesOf = async user => (await historyOf(user)).map(event => event.state);
 const clearUp = (...starts) => world.providers.setWeather(clearFrom(...starts));
 
@@ -96,9 +97,11 @@ describe('an alert is raised', () => {
   it('from a stored forecast as its run comes within 48 hours, unless it is over 6 hours old', async () => {
     world.clock.set('2026-11-11T18:00Z');
     clearUp('2026-11-13T21:00Z');
+    // Where it is daytime, so that news of a later night does not wait.
+    const awake = { timezone: 'America/Los_Angeles' };
     const [{ user: within }, { user: beyond }] = [
-      await watching(),
-      await watching({ minRunHours: 3 }),
+      await watching({}, awake),
+      await watching({ minRunHours: 3 }, awake),
     ];
     world.providers.fail('down');
     await world.after(5 * HOUR_MS);
@@ -155,6 +158,43 @@ describe('an alert is not repeated', () => {
     }
     expect(sentTo(user)).toHaveLength(1);
   });
+});
+
+it("gives the Current row an event for each place, in that place's own zone", async () => {
+  clearUp(TONIGHT);
+  const user = await world.server.signIn();
+  const moveTo = async (lat, lon) => {
+    const site = await bodyOf(user.put('/locations/current', { lat, lon }));
+    await settleAlerts(world.server);
+    return site;
+  };
+  await putRule(user, await moveTo(52.5, 13.4));
+  await moveTo(52.6, 13.4);
+  expect(sentTo(user)).toHaveLength(1);
+  await moveTo(51.5, -0.1);
+  expect(sentTo(user)[1].body).toBe('Current location: 21:00–00:00 tonight (site time), peak 80.');
+  const zones = (await historyOf(user)).map(event => [
+    event.isElsewhere,
+    event.utcOffsets[0].minutes,
+  ]);
+  expect(zones.sort()).toEqual([
+    [false, 0],
+    [true, 60],
+  ]);
+  await moveTo(52.5, 13.4);
+  expect(sentTo(user)).toHaveLength(2);
+});
+
+it('holds a later night from 22:00 to 08:00, unless the rule has just been saved', async () => {
+  world.clock.set('2026-11-11T21:30Z');
+  const { user: asleep } = await watching();
+  clearUp(TOMORROW_NIGHT);
+  await world.after(HOUR_MS);
+  const { user: awake } = await watching();
+  expect([sentTo(asleep).length, sentTo(awake).length]).toEqual([0, 1]);
+  expect(await historyOf(asleep)).toMatchObject([{ heldUntil: '2026-11-12T07:00:00.000Z' }]);
+  await world.after(8.5 * HOUR_MS);
+  expect(sentTo(asleep)).toHaveLength(1);
 });
 
 describe('quiet hours', () => {

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { DEFAULT_RULE } from '@stargazing/core/alerts';
-import { DAY_MS } from '@stargazing/core/time';
+import { DAY_MS, HOUR_MS } from '@stargazing/core/time';
+import { errorReply } from '../../src/demo/standIn';
 import { bodyOf } from '../support';
 import { alertWorldForFile, clearFrom, historyOf, putRule, TONIGHT } from '../support/alerts';
 
@@ -67,6 +68,19 @@ describe('a rule', () => {
     for (const table of ['alertRules', 'alertEvents'] as const) {
       expect(await world.server.db.selectFrom(table).selectAll().execute()).toEqual([]);
     }
+  });
+
+  it("says when the provider refuses the server's key, while it is on", async () => {
+    const { user, site } = await world.observer();
+    await putRule(user, site);
+    world.providers.fail(errorReply(400, 'The supplied API key is invalid.'));
+    await world.after(HOUR_MS);
+    expect(await bodyOf(user.get('/alert-rules'))).toMatchObject([{ problem: 'key-refused' }]);
+    expect(await putRule(user, site, { enabled: false })).toMatchObject({ problem: null });
+    world.providers.recover();
+    await putRule(user, site);
+    await world.after(HOUR_MS);
+    expect(await bodyOf(user.get('/alert-rules'))).toMatchObject([{ problem: null }]);
   });
 
   it('keeps 90 days of history', async () => {

@@ -2,18 +2,18 @@ import pg from 'pg';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '@stargazing/core/time';
 import { onPostgres } from '../support';
-import { alertWorldForFile, clearFrom, historyOf, putRule, TONIGHT } from '../support/alerts';
+import {
+  alertWorldForFile,
+  clearFrom,
+  commandAt,
+  historyOf,
+  putRule,
+  TONIGHT,
+} from '../support/alerts';
 import { spawnBackend } from '../support/process';
 
 const PEOPLE = 8;
 const SITES_EACH = 10;
-
-/** The real command, with its clock starting at `time`. */
-function commandAt(time) {
-  const shift = `const real = Date.now, gap = ${time} - real(); Date.now = () => real() + gap;`;
-  const preload = `data:text/javascript,${encodeURIComponent(shift)}`;
-  return [process.execPath, '--import', 'tsx', '--import', preload, 'src/main.ts'];
-}
 
 describe.runIf(onPostgres)('two backends', () => {
   const world = alertWorldForFile({ recorded: false });

@@ -1,8 +1,9 @@
 import { afterAll, afterEach, beforeAll } from 'vitest';
 import { DEFAULT_RULE, type RuleSettings } from '@stargazing/core/alerts';
 import { HOUR_MS, toMs } from '@stargazing/core/time';
-import { bodyOf, type SignInOptions, type TestUser } from './client';
+import { bodyOf, signIn, type SignInOptions, type TestUser } from './client';
 import { createTestClock, TEST_START } from './clock';
+import { startMailbox } from './mailbox';
 import { RecordingSender } from './recordingSender';
 import { startScriptedProviders } from './scriptedProviders';
 import { startTestServer, type TestServer } from './server';
@@ -25,6 +26,11 @@ export const clearFrom =
 export const putRule = (user: Client, site: { id: string }, changes: Partial<RuleSettings> = {}) =>
   bodyOf(user.put(`/locations/${site.id}/alert-rule`, { ...DEFAULT_RULE, ...changes }));
 
+export const register = (device: TestUser) =>
+  bodyOf(device.put('/push/device', { pushToken: device.token }));
+export const acknowledge = (device: TestUser, alerts: { id: string }[]) =>
+  bodyOf(device.post('/push/receipts', { ids: alerts.map(alert => alert.id) }));
+
 export const historyOf = (user: Client) => bodyOf(user.get('/alerts'));
 export const inboxOf = async (user: Client) => (await bodyOf(user.get('/push/inbox'))).alerts;
 
@@ -37,14 +43,27 @@ export async function settleAlerts({ backend }: TestServer) {
 export async function runAlertJobs(server: TestServer) {
   await server.runJob('sweep-alerts');
   await server.runJob('check-alerts');
+  await server.backend.alerts.settle();
+  await server.runJob('mail-alerts');
 }
 
-async function startAlertWorld(recorded: boolean) {
+interface WorldOptions {
+  /** Alerts go to a recording sender, in place of sockets. */
+  recorded: boolean;
+  /** Mail goes to an SMTP server, in place of the terminal. */
+  mailed?: boolean;
+}
+
+async function startAlertWorld({ recorded, mailed }: WorldOptions) {
   const clock = createTestClock();
   const providers = await startScriptedProviders(clock);
   const sender = new RecordingSender(clock);
   const pushSender = recorded ? sender : undefined;
-  const server = await startTestServer({ clock, env: providers.env, pushSender });
+  const mailbox = mailed ? await startMailbox(clock) : undefined;
+  const env = { ...providers.env, ...mailbox?.env };
+  const server = await startTestServer({ clock, env, pushSender });
+  const newUser = (options?: SignInOptions) =>
+    signIn({ url: server.url, codeFor: (mailbox ?? server).codeFor }, options);
   let sitesMade = 0;
 
   /** Each at a place of its own near Berlin, with its forecast stored. */
@@ -59,9 +78,11 @@ async function startAlertWorld(recorded: boolean) {
     providers,
     sender,
     server,
+    mailbox,
+    newUser,
     addSite,
     async observer(options?: SignInOptions) {
-      const user = await server.signIn(options);
+      const user = await newUser(options);
       return { user, site: await addSite(user) };
     },
     /** Moves the clock, and runs the timers' jobs once. */
@@ -73,9 +94,9 @@ async function startAlertWorld(recorded: boolean) {
 }
 
 /** One backend for a file. Each test starts at the same time, with no rules and no forecasts. */
-export function alertWorldForFile({ recorded }: { recorded: boolean }) {
+export function alertWorldForFile(options: WorldOptions) {
   const world = {} as Awaited<ReturnType<typeof startAlertWorld>>;
-  beforeAll(async () => void Object.assign(world, await startAlertWorld(recorded)));
+  beforeAll(async () => void Object.assign(world, await startAlertWorld(options)));
   afterEach(async () => {
     await settleAlerts(world.server);
     for (const table of ['accounts', 'forecasts', 'stationObs', 'signInCodes'] as const) {
@@ -84,10 +105,19 @@ export function alertWorldForFile({ recorded }: { recorded: boolean }) {
     world.clock.set(TEST_START);
     world.providers.reset();
     world.sender.isDown = false;
+    Object.assign(world.mailbox ?? {}, { fault: null, mails: [] });
   });
   afterAll(async () => {
     await world.server.stop();
     await world.providers.close();
+    await world.mailbox?.close();
   });
   return world;
+}
+
+/** The real command, with its clock starting at `time`. */
+export function commandAt(time: number) {
+  const shift = `const real = Date.now, gap = ${time} - real(); Date.now = () => real() + gap;`;
+  const preload = `data:text/javascript,${encodeURIComponent(shift)}`;
+  return [process.execPath, '--import', 'tsx', '--import', preload, 'src/main.ts'];
 }

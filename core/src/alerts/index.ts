@@ -1,8 +1,13 @@
-export type { RuleContext } from './decision';
+export type { RuleContext } from './candidates';
 export * from './evaluation';
+export * from './history';
+export * from './mailWording';
+export * from './plannedNotices';
 export * from './preview';
 export * from './quietHours';
-export { siteHoursOf } from './runs';
+export * from './record';
+export * from './ruleWording';
+export { isFresh, siteHoursOf } from './runs';
 export * from './schemas';
-export * from './plannedNotices';
+export { shownSpanOf } from './timing';
 export * from './wording';

@@ -2,12 +2,13 @@ import type { Coordinates, ScoredHour } from '../schemas';
 import { darknessOf, scoreOf } from '../scoring';
 import { DARKNESS_SEARCH_MS, skyAt } from '../sky';
 import { HOUR_MS, nightDateAt, spanHolds, toIso, toMs, type Span } from '../time';
-import { candidatesOf, decide, type RuleContext } from './decision';
-import { isFresh, lookahead } from './runs';
+import { candidatesOf, type RuleContext } from './candidates';
+import { hoursScoredBy, isFresh, lookahead } from './runs';
 import type { Obstacle, RuleCatch, RuleCriteria, RulePreview } from './schemas';
+import { isWorthTelling } from './timing';
 
 /** What an hour would score under a cloudless, calm and dry sky. */
-function ceilingAt(site: Coordinates, time: number, withMoon = true): number {
+function ceilingAt(site: Coordinates, time: number, withMoon: boolean): number {
   const { sunAlt, moonAlt, moonIllum } = skyAt(site, time);
   const air = { cloudTotal: 0, windSpeed: 0, temp: null, dewPoint: null };
   const sky = { darkness: darknessOf(sunAlt), moonAlt, moonIllum: withMoon ? moonIllum : 0 };
@@ -39,17 +40,18 @@ function reachableScore(hours: readonly ScoredHour[], length: number): number {
   return Math.max(0, ...floors);
 }
 
-function obstacleOf(context: RuleContext, site: Coordinates): Obstacle {
-  const { rule, forecast, siteOffsetAt, now } = context;
+function obstacleOf(context: RuleContext): Obstacle {
+  const { rule, forecast, site, siteOffsetAt, now } = context;
   const ahead = lookahead(now);
   const searched = { start: ahead.start, end: ahead.end + DARKNESS_SEARCH_MS };
-  const opening = firstRunStart(rule, searched, time => ceilingAt(site, time));
+  const bestScoreAt = (time: number) => ceilingAt(site, time, !rule.ignoreMoon);
+  const opening = firstRunStart(rule, searched, bestScoreAt);
 
   if (opening === null || opening + rule.minRunHours * HOUR_MS > ahead.end) {
     const isDarkEnough = firstRunStart(rule, ahead, time => ceilingAt(site, time, false)) !== null;
     let ceiling = 0;
     for (let time = ahead.start; time < ahead.end; time += HOUR_MS) {
-      ceiling = Math.max(ceiling, ceilingAt(site, time));
+      ceiling = Math.max(ceiling, bestScoreAt(time));
     }
     const until = opening === null ? null : nightDateAt(opening, siteOffsetAt);
     return { cause: isDarkEnough ? 'moon' : 'darkness', ceiling, until };
@@ -57,26 +59,24 @@ function obstacleOf(context: RuleContext, site: Coordinates): Obstacle {
   if (!isFresh(forecast, now)) {
     return { cause: 'no-forecast' };
   }
-  const hours = forecast.hours.filter(hour => spanHolds(ahead, toMs(hour.time)));
+  const hours = hoursScoredBy(rule, forecast).filter(hour => spanHolds(ahead, toMs(hour.time)));
   return { cause: 'weather', reachable: reachableScore(hours, rule.minRunHours) };
 }
 
-/** What a rule would do with the next 48 hours if it were on, or why it would do nothing. */
-export function previewRule(
-  given: RuleContext,
-  site: Coordinates,
-  nightsSent: readonly string[]
-): RulePreview {
+/** What a rule would do with the next 48 hours if it were saved now, or why it would do nothing. */
+export function previewRule(given: RuleContext, nightsSent: readonly string[]): RulePreview {
   const context = { ...given, rule: { ...given.rule, enabled: true } };
   const catches = [...candidatesOf(context).values()].map((candidate): RuleCatch => {
-    const { window, outlastsQuiet } = candidate;
-    const decision = decide(context, candidate);
+    const { window, deliverAt } = candidate;
     if (nightsSent.includes(window.night)) {
       return { ...window, fate: 'already-sent', heldUntil: null };
     }
-    return outlastsQuiet && decision.action === 'hold'
-      ? { ...window, fate: 'hold', heldUntil: toIso(decision.until) }
-      : { ...window, fate: outlastsQuiet ? 'send' : 'quiet', heldUntil: null };
+    if (!isWorthTelling(window, deliverAt)) {
+      return { ...window, fate: 'quiet', heldUntil: null };
+    }
+    return deliverAt > context.now
+      ? { ...window, fate: 'hold', heldUntil: toIso(deliverAt) }
+      : { ...window, fate: 'send', heldUntil: null };
   });
-  return { catches, obstacle: catches.length > 0 ? null : obstacleOf(context, site) };
+  return { catches, obstacle: catches.length > 0 ? null : obstacleOf(context) };
 }

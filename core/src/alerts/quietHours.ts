@@ -29,3 +29,20 @@ export function quietUntil(quiet: QuietHours, time: number, offsetAt: OffsetAt):
   }
   return end;
 }
+
+const TYPED_TIME = /^(\d{1,2})[:.h ]?(\d{2})? ?(?:([ap])\.? ?(?:m\.?)?)?$/;
+
+/** A time as people type it ("22:30", "7", "2230", "10.30 pm") as "HH:MM", or null. */
+export function parseTimeOfDay(typed: string): string | null {
+  const match = TYPED_TIME.exec(typed.normalize('NFKC').trim().toLowerCase());
+  if (!match) {
+    return null;
+  }
+  const [, hourText, minutes = '00', half] = match;
+  const hour = Number(hourText);
+  if (Number(minutes) > 59 || hour > (half ? 12 : 23)) {
+    return null;
+  }
+  const hourOfDay = half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour;
+  return `${String(hourOfDay).padStart(2, '0')}:${minutes}`;
+}

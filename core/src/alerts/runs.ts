@@ -1,6 +1,7 @@
 import { dewOnset } from '../estimates';
-import { blendedHours, STALE_AFTER_MS, type ForecastSource } from '../forecast';
+import { blendedHours, judgeNightOf, STALE_AFTER_MS, type ForecastSource } from '../forecast';
 import type { ScoredHour } from '../schemas';
+import { scoreOf } from '../scoring';
 import {
   floorToHour,
   HOUR_MS,
@@ -13,15 +14,15 @@ import {
   type OffsetAt,
   type Span,
 } from '../time';
-import { CAUTIONS, cautionsOf } from '../verdict';
+import { CAUTIONS, exactSpanOf, judgeHour } from '../verdict';
 import type { AlertWindow, RuleCriteria } from './schemas';
 
 export const LOOKAHEAD_HOURS = 48;
 
 /** A site's consecutive hours, with the station blended into the current one. */
 export interface SiteHours {
+  source: ForecastSource;
   hours: ScoredHour[];
-  elevation: number | null;
   fetchedAt: number;
 }
 
@@ -31,8 +32,8 @@ export interface Run extends Span {
 }
 
 export const siteHoursOf = (source: ForecastSource, now: number): SiteHours => ({
+  source,
   hours: blendedHours(source, now),
-  elevation: source.elevation,
   fetchedAt: toMs(source.fetchedAt),
 });
 
@@ -50,12 +51,25 @@ export function hoursWithin(run: Span, span: Span): number {
   return overlap ? (overlap.end - overlap.start) / HOUR_MS : 0;
 }
 
+/** The hours as a rule scores them. */
+export function hoursScoredBy({ ignoreMoon }: RuleCriteria, { hours }: SiteHours): ScoredHour[] {
+  if (!ignoreMoon) {
+    return hours;
+  }
+  return hours.map(hour => {
+    const moonless = { ...hour, moonIllum: 0 };
+    return hour.moonAlt > 0 ? { ...moonless, score: scoreOf(moonless) } : hour;
+  });
+}
+
 /** Every whole run that meets the criteria. An hour with no score breaks a run. */
 export function runsMeeting(
-  { minScore, minRunHours }: RuleCriteria,
-  hours: readonly ScoredHour[],
+  criteria: RuleCriteria,
+  forecast: SiteHours,
   siteOffsetAt: OffsetAt
 ): Run[] {
+  const { minScore, minRunHours } = criteria;
+  const hours = hoursScoredBy(criteria, forecast);
   return runsOf(hours, ({ score }) => score !== null && score >= minScore)
     .filter(run => run.length >= minRunHours)
     .map(run => {
@@ -66,20 +80,35 @@ export function runsMeeting(
 
 const peakOf = (run: Run) => Math.max(...run.hours.map(hour => hour.score ?? 0));
 
-/** The run with the most hours in a span; ties go to the higher peak, then the earlier. */
-export function bestRun(runs: readonly Run[], span: Span): Run | undefined {
+/** Most hours in the span first; ties go to the higher peak, then the earlier. */
+export function bestFirst(runs: readonly Run[], span: Span): Run[] {
   return [...runs].sort(
     (a, b) => hoursWithin(b, span) - hoursWithin(a, span) || peakOf(b) - peakOf(a)
-  )[0];
+  );
 }
 
-export function windowOf(run: Run, elevation: number | null): AlertWindow {
-  const raised = run.hours.flatMap(hour => cautionsOf(hour, elevation));
+/** A run as people are told of it, in the terms that the Forecast screen uses for the same night. */
+export function windowOf(
+  run: Run,
+  criteria: RuleCriteria,
+  forecast: SiteHours,
+  now: number
+): AlertWindow {
+  const { source } = forecast;
+  const ahead = run.hours
+    .map(hour => judgeHour(hour, source.elevation))
+    .filter(hour => hour.end > now);
+  const { verdict, reason } = judgeNightOf(source, run.night, now);
+  const hours = hoursScoredBy(criteria, forecast);
   return {
     ...spanOfRun(run.hours),
     night: run.night,
     peakScore: peakOf(run),
-    cautions: CAUTIONS.filter(caution => raised.includes(caution)),
+    cautions: CAUTIONS.filter(caution => ahead.some(hour => hour.cautions.includes(caution))),
     dew: dewOnset(run.hours),
+    exact: exactSpanOf(source.site, hours, run.hours, criteria.minScore),
+    ignoresMoon: criteria.ignoreMoon && run.hours.some(hour => hour.moonAlt > 0),
+    isRainLikely: ahead.some(hour => hour.ruledOutBy === 'rain'),
+    judgement: { verdict, reason },
   };
 }

@@ -8,6 +8,7 @@ import {
   nightDateSchema,
   spanSchema,
   utcOffsetsSchema,
+  watchProblemSchema,
 } from '../schemas';
 
 export const MIN_SCORE_RANGE = { min: 50, max: 95 };
@@ -25,7 +26,16 @@ const timeOfDay = (label: string) => {
 const criteriaShape = {
   minScore: boundedInteger('Minimum score', MIN_SCORE_RANGE.min, MIN_SCORE_RANGE.max),
   minRunHours: boundedInteger('Minimum run', RUN_HOURS_RANGE.min, RUN_HOURS_RANGE.max),
+  ignoreMoon: z
+    .boolean('Ignore the Moon must be true or false')
+    .default(false)
+    .describe('Score each hour as if the Moon were down'),
 };
+
+const remindSchema = z
+  .boolean('Remind must be true or false')
+  .default(false)
+  .describe('Send a reminder about two hours before the window');
 
 const storedQuietShape = { quietStart: z.string().nullable(), quietEnd: z.string().nullable() };
 
@@ -34,6 +44,7 @@ export const ruleSettingsSchema = z
     ...criteriaShape,
     quietStart: timeOfDay('Quiet start').nullable().default(null),
     quietEnd: timeOfDay('Quiet end').nullable().default(null),
+    remind: remindSchema,
     enabled: z.boolean('Enabled must be true or false'),
   })
   .superRefine(({ quietStart, quietEnd }, context) => {
@@ -53,8 +64,10 @@ export const alertRuleSchema = z.object({
   locationId: idSchema,
   ...criteriaShape,
   ...storedQuietShape,
+  remind: remindSchema,
   enabled: z.boolean(),
   lastFiredFor: nightDateSchema.nullable().describe('The latest night that an alert was sent for'),
+  problem: watchProblemSchema.nullable().default(null).describe('Why its forecast may be late'),
 });
 
 /** A whole run of good hours, named by the night in which it starts. */
@@ -63,7 +76,29 @@ const alertWindowSchema = spanSchema.extend({
   peakScore: z.int(),
   cautions: judgementSchema.shape.cautions,
   dew: judgementSchema.shape.windowDew,
+  exact: spanSchema.nullable().default(null).describe("The run, to the sun's and Moon's minute"),
+  ignoresMoon: z.boolean().default(false).describe('The peak leaves out the Moon'),
+  isRainLikely: z.boolean().default(false),
+  judgement: judgementSchema
+    .pick({ verdict: true, reason: true })
+    .nullable()
+    .default(null)
+    .describe('What the forecast says of the whole night'),
 });
+
+const noticeKindSchema = z.enum(['alert', 'reminder', 'called-off']);
+
+const unsentReasonSchema = z.enum([
+  'quiet-hours',
+  'rule-off',
+  'rule-changed',
+  'forecast-changed',
+  'forecast-stale',
+  'site-moved',
+  'too-late',
+]);
+
+const momentSchema = instantSchema.nullable().default(null);
 
 const alertStateSchema = z.enum(['sent', 'failed', 'held', 'expired']);
 
@@ -84,11 +119,21 @@ export const alertEventSchema = z.object({
   outlook: alertWindowSchema
     .nullable()
     .describe('What the latest forecast offers that night, as far as an alert can still serve'),
+  exact: alertWindowSchema.shape.exact,
+  ignoresMoon: alertWindowSchema.shape.ignoresMoon,
+  unsentReason: unsentReasonSchema.nullable().default(null).describe('Why it will not be sent'),
+  isOff: z.boolean().default(false).describe('The forecast has nothing like the window left'),
+  isElsewhere: z.boolean().default(false).describe('For a place that the Current row has left'),
+  seenAt: momentSchema.describe('When a device first said that it had shown the alert'),
+  mailedAt: momentSchema,
+  remindedAt: momentSchema,
+  calledOffAt: momentSchema,
 });
 
-/** All that a device needs to word an alert and to choose its moment. */
-const siteAlertSchema = z.object({
+/** All that a device needs to word an alert, or a notice that follows it, and to time it. */
+export const siteAlertSchema = z.object({
   id: idSchema.describe("The event's id"),
+  kind: noticeKindSchema.default('alert'),
   locationId: idSchema,
   locationName: z.string(),
   site: coordinatesSchema,
@@ -96,11 +141,17 @@ const siteAlertSchema = z.object({
   window: alertWindowSchema,
   fetchedAt: instantSchema,
   heldUntil: instantSchema.nullable(),
+  sentAt: momentSchema,
   ...storedQuietShape,
 });
 
 export const alertInboxSchema = z.object({
   alerts: z.array(siteAlertSchema).describe('Sent but not acknowledged by this device, or held'),
+  followUps: z.array(siteAlertSchema).default([]).describe('The same, for reminders and call-offs'),
+  standing: z
+    .array(z.object({ id: idSchema, window: alertWindowSchema.nullable(), isOff: z.boolean() }))
+    .default([])
+    .describe('The events not yet over. A device takes down what it has shown of any other'),
 });
 
 const alertNoticeSchema = z.object({
@@ -111,6 +162,9 @@ const alertNoticeSchema = z.object({
 
 export const alertFrameSchema = alertNoticeSchema.extend({ type: z.literal('alert') });
 
+/** Apart from `alert`, which always means that a night is good and comes once for each. */
+export const followUpFrameSchema = alertNoticeSchema.extend({ type: z.literal('alert-follow-up') });
+
 /** A held or listed alert has changed, so the device should collect again. */
 export const alertsChangedFrameSchema = z.object({ type: z.literal('outlook') });
 
@@ -120,8 +174,13 @@ export const pushRegistrationSchema = z.object({
   pushToken: z.string(TOKEN_RULE).regex(/^[!-~]{1,4096}$/, TOKEN_RULE),
 });
 
+const receiptsSchema = z.array(idSchema).max(200, 'Acknowledge at most 200 alerts at a time');
+
+/** Event ids, by what was shown of each. */
 export const alertReceiptsSchema = z.object({
-  ids: z.array(idSchema).max(200, 'Acknowledge at most 200 alerts at a time'),
+  ids: receiptsSchema,
+  reminderIds: receiptsSchema.default([]),
+  calledOffIds: receiptsSchema.default([]),
 });
 
 const catchSchema = alertWindowSchema.extend({
@@ -148,11 +207,15 @@ export const rulePreviewSchema = z.object({
 });
 
 export type RuleSettings = z.infer<typeof ruleSettingsSchema>;
-export type RuleCriteria = Pick<RuleSettings, 'minScore' | 'minRunHours'>;
+export type RuleCriteria = Pick<RuleSettings, 'minScore' | 'minRunHours' | 'ignoreMoon'>;
 export type QuietHours = Pick<RuleSettings, 'quietStart' | 'quietEnd'>;
 export type AlertRule = z.infer<typeof alertRuleSchema>;
 export type AlertWindow = z.infer<typeof alertWindowSchema>;
 export type AlertState = z.infer<typeof alertStateSchema>;
+export type NoticeKind = z.infer<typeof noticeKindSchema>;
+export type UnsentReason = z.infer<typeof unsentReasonSchema>;
+export type AlertInbox = z.infer<typeof alertInboxSchema>;
+export type AlertReceipts = z.infer<typeof alertReceiptsSchema>;
 export type AlertEvent = z.infer<typeof alertEventSchema>;
 export type SiteAlert = z.infer<typeof siteAlertSchema>;
 export type AlertNotice = z.infer<typeof alertNoticeSchema>;
@@ -165,5 +228,7 @@ export const DEFAULT_RULE: RuleSettings = {
   minRunHours: 2,
   quietStart: null,
   quietEnd: null,
+  ignoreMoon: false,
+  remind: false,
   enabled: true,
 };

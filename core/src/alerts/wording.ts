@@ -1,9 +1,11 @@
 import type { Formatter } from '../format';
+import type { Caution } from '../schemas';
 import { tonightDate } from '../sky';
-import { DAY_MS, HOUR_MS, minuteOfDay, offsetLookup, toMs, toSpan, type OffsetAt } from '../time';
-import { CAUTION_WORDS } from '../verdict';
-import { minutesOf } from './quietHours';
-import type { AlertNotice, AlertWindow, Obstacle, RuleSettings, SiteAlert } from './schemas';
+import { DAY_MS, HOUR_MS, minuteOfDay, offsetLookup, toMs, type OffsetAt } from '../time';
+import { CAUTION_WORDS, CAUTIONS } from '../verdict';
+import { describeHours } from './ruleWording';
+import type { AlertNotice, AlertWindow, SiteAlert } from './schemas';
+import { shownSpanOf } from './timing';
 
 const MAX_LINES = 4;
 const AGE_WORTH_NAMING_MS = 2 * HOUR_MS;
@@ -15,110 +17,125 @@ export interface Reader {
   now: number;
 }
 
-export const describeHours = (count: number): string => `${count} hour${count === 1 ? '' : 's'}`;
+export const describeCaution = (caution: Caution, { isRainLikely }: AlertWindow): string =>
+  caution === 'rain' && isRainLikely ? 'Rain or snow likely' : CAUTION_WORDS[caution];
 
-/** "Dew from midnight. Fog.", or nothing. */
+export const describePeak = (window: Pick<AlertWindow, 'peakScore' | 'ignoresMoon'>): string =>
+  `peak ${window.peakScore}${window.ignoresMoon ? ' ignoring the Moon' : ''}`;
+
+/** "Fog. Dew from midnight.", or nothing. */
 export function describeWatchOuts(
-  { cautions, dew, start }: AlertWindow,
+  window: AlertWindow,
   siteOffsetAt: OffsetAt,
   format: Formatter
 ): string {
-  const warnings = cautions.map(caution => CAUTION_WORDS[caution]);
+  const { cautions, dew } = window;
+  const warnings = cautions.map(caution => describeCaution(caution, window));
   if (dew) {
-    const atMidnight = minuteOfDay(toMs(dew.from), siteOffsetAt) === 0;
-    const onset = atMidnight ? 'midnight' : format.time(dew.from, siteOffsetAt);
-    warnings.push(
-      `${dew.frost ? 'Frost' : 'Dew'} from ${dew.from === start ? 'the start' : onset}`
-    );
+    const from = toMs(dew.from);
+    const time =
+      minuteOfDay(from, siteOffsetAt) === 0 ? 'midnight' : format.time(from, siteOffsetAt);
+    const isFromStart = dew.from === window.start || from <= shownSpanOf(window).start;
+    warnings.push(`${dew.frost ? 'Frost' : 'Dew'} from ${isFromStart ? 'the start' : time}`);
   }
   return warnings.map(warning => `${warning}.`).join(' ');
 }
 
-function describeWhen(alert: SiteAlert, siteOffsetAt: OffsetAt, { format, now }: Reader): string {
-  const { start, end } = toSpan(alert.window);
+/** A weekday rather than "tomorrow", which turns false while a notice waits to be read. */
+export function describeNight(alert: SiteAlert, { format, now }: Reader): string {
+  const { night } = alert.window;
+  return night === tonightDate(alert.site, now, offsetLookup(alert.utcOffsets))
+    ? 'tonight'
+    : `on ${format.weekdayInFull(night)} night`;
+}
+
+function describeWhen(alert: SiteAlert, siteOffsetAt: OffsetAt, reader: Reader): string {
+  const { format, now } = reader;
+  const { start, end } = shownSpanOf(alert.window);
   const from = Math.max(start, now);
   // In the polar night a run can outlast a day, and then its end time alone would mislead.
   const length = end - from >= DAY_MS && describeHours(Math.floor((end - from) / HOUR_MS));
   if (start <= now) {
     return length ? `now and for ${length}` : `now until ${format.time(end, siteOffsetAt)}`;
   }
-  // A weekday rather than "tomorrow", which turns false while the notification waits to be read.
-  const night =
-    alert.window.night === tonightDate(alert.site, now, siteOffsetAt)
-      ? 'tonight'
-      : `on ${format.weekdayInFull(alert.window.night)} night`;
+  const night = describeNight(alert, reader);
   return length
     ? `${length} from ${format.time(start, siteOffsetAt)} ${night}`
     : `${format.timeRange({ start, end }, siteOffsetAt)} ${night}`;
 }
 
-function describeAlert(alert: SiteAlert, reader: Reader): string {
+/** "Ridge: 22:00–01:00 tonight, peak 86. Dew from midnight." */
+export function describeAlert(alert: SiteAlert, reader: Reader): string {
   const { window, locationName } = alert;
+  if (alert.kind === 'called-off') {
+    return `${locationName}: good skies are no longer expected ${describeNight(alert, reader)}.`;
+  }
   const siteOffsetAt = offsetLookup(alert.utcOffsets);
   const start = toMs(window.start);
   const mark = siteOffsetAt(start) === reader.offsetAt(start) ? '' : ' (site time)';
   const when = describeWhen(alert, siteOffsetAt, reader);
   const watchOuts = describeWatchOuts(window, siteOffsetAt, reader.format);
-  return `${locationName}: ${when}${mark}, peak ${window.peakScore}. ${watchOuts}`.trimEnd();
+  return `${locationName}: ${when}${mark}, ${describePeak(window)}. ${watchOuts}`.trimEnd();
+}
+
+/** Each event once, call-offs first. A reminder adds nothing to an alert that comes with it. */
+export function worthSaying(alerts: readonly SiteAlert[]): SiteAlert[] {
+  const isOff = (alert: SiteAlert) => alert.kind === 'called-off';
+  const isRepeat = ({ id, kind }: SiteAlert) =>
+    kind === 'reminder' && alerts.some(other => other.id === id && other.kind === 'alert');
+  return [...alerts.filter(isOff), ...alerts.filter(alert => !isOff(alert) && !isRepeat(alert))];
+}
+
+/** The gravest caution of any window, since the score that raised the alert cannot see it. */
+function describeCatch(windows: AlertWindow[]): string | null {
+  for (const caution of CAUTIONS) {
+    const affected = windows.filter(window => window.cautions.includes(caution));
+    const worst = affected.find(window => window.isRainLikely) ?? affected[0];
+    if (worst) {
+      const words = describeCaution(caution, worst);
+      return affected.length === windows.length
+        ? `${words}, though the sky scores well`
+        : `${words} in ${affected.length} of ${windows.length} good spells`;
+    }
+  }
+  return null;
+}
+
+/** Leads with whatever would stop someone setting out: a night that is off, or else a catch. */
+export function describeHeadline(alerts: readonly SiteAlert[], now: number): string {
+  const good = alerts.filter(alert => alert.kind !== 'called-off');
+  const offCount = alerts.length - good.length;
+  const windows = good.map(alert => alert.window);
+  if (offCount > 0) {
+    const others = good.length === 1 ? 'a good spell' : `${good.length} good spells`;
+    return good.length === 0 ? 'Called off' : `${offCount} called off, ${others} ahead`;
+  }
+  const hasBegun = windows.some(window => shownSpanOf(window).start <= now);
+  const isReminder = good.every(alert => alert.kind === 'reminder');
+  const when = hasBegun ? 'now' : 'ahead';
+  return (
+    describeCatch(windows) ?? (isReminder ? `Reminder: good skies ${when}` : `Good skies ${when}`)
+  );
+}
+
+export function describeForecastAge(alerts: readonly SiteAlert[], reader: Reader): string | null {
+  const fetchedAt = Math.min(...alerts.map(alert => toMs(alert.fetchedAt)));
+  return reader.now - fetchedAt >= AGE_WORTH_NAMING_MS
+    ? `From the forecast of ${reader.format.age(fetchedAt, reader.now)}.`
+    : null;
 }
 
 /** The notification for some alerts, true at the moment when the reader is shown it. */
 export function composeNotice(alerts: SiteAlert[], reader: Reader): AlertNotice {
-  const lines = alerts.slice(0, MAX_LINES).map(alert => describeAlert(alert, reader));
-  if (alerts.length > MAX_LINES) {
-    lines.push(`And ${alerts.length - MAX_LINES} more in Alerts.`);
-  }
-  const fetchedAt = Math.min(...alerts.map(alert => toMs(alert.fetchedAt)));
-  if (reader.now - fetchedAt >= AGE_WORTH_NAMING_MS) {
-    lines.push(`From the forecast of ${reader.format.age(fetchedAt, reader.now)}.`);
-  }
-  const hasBegun = alerts.some(alert => toMs(alert.window.start) <= reader.now);
-  const isDoubtful = alerts.every(alert => alert.window.cautions.length > 0);
-  const title = `${isDoubtful ? 'A chance of good skies' : 'Good skies'} ${hasBegun ? 'now' : 'ahead'}`;
-  return { title, body: lines.join('\n'), alerts };
-}
-
-/** "75 or more for 2 hours · Quiet 23:00–07:00". */
-export function describeRule(rule: RuleSettings, format: Formatter): string {
-  const criteria = `${rule.minScore} or more for ${describeHours(rule.minRunHours)}`;
-  if (rule.quietStart === null || rule.quietEnd === null) {
-    return criteria;
-  }
-  const times = [rule.quietStart, rule.quietEnd].map(time => format.clockTime(minutesOf(time)));
-  return `${criteria} · Quiet ${times.join('–')}`;
-}
-
-export function describeObstacle(
-  obstacle: Obstacle,
-  { minScore, minRunHours }: RuleSettings,
-  format: Formatter
-): { title: string; message: string } {
-  const run = describeHours(minRunHours);
-  if (obstacle.cause === 'no-forecast') {
-    return {
-      title: 'Waiting for a forecast',
-      message: 'The rule is checked as soon as a fresh one arrives.',
-    };
-  }
-  if (obstacle.cause === 'weather') {
-    return {
-      title: 'Nothing in the next 48 hours',
-      message:
-        obstacle.reachable > 0
-          ? `The best run of ${run} scores ${obstacle.reachable}.`
-          : 'The weather rules out every night in reach.',
-    };
-  }
-  const cause =
-    obstacle.cause === 'moon' ? 'The Moon is too bright' : 'The nights are too light this season';
-  const limit =
-    obstacle.ceiling === 0
-      ? 'the sky never gets dark'
-      : obstacle.ceiling < minScore
-        ? `even a cloudless sky scores at most ${obstacle.ceiling}`
-        : `even a cloudless sky does not hold ${minScore} for ${run}`;
+  const said = worthSaying(alerts);
+  const lines = [
+    ...said.slice(0, MAX_LINES).map(alert => describeAlert(alert, reader)),
+    said.length > MAX_LINES && `And ${said.length - MAX_LINES} more in Alerts.`,
+    describeForecastAge(said, reader),
+  ];
   return {
-    title: obstacle.until ? `Cannot fire until ${format.date(obstacle.until)}` : 'Cannot fire here',
-    message: `${cause}: ${limit}.`,
+    title: describeHeadline(said, reader.now),
+    body: lines.filter(Boolean).join('\n'),
+    alerts,
   };
 }

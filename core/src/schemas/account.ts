@@ -49,6 +49,7 @@ export const profileSchema = z.object({
   units: unitsSchema,
   clock: clockSchema,
   darkMode: z.boolean(),
+  alertEmails: z.boolean().default(false),
   timezone: z.string(),
 });
 
@@ -67,6 +68,7 @@ export const profileChangesSchema = z
     units: unitsSchema,
     clock: clockSchema,
     darkMode: z.boolean(),
+    alertEmails: z.boolean('Alert emails must be true or false'),
   })
   .partial();
 
@@ -76,6 +78,7 @@ export const signedInSchema = z.object({ token: z.string(), profile: profileSche
 export const serverInfoSchema = z.object({
   sampleWeather: z.boolean(),
   codeDelivery: z.enum(['mail', 'terminal', 'fixed']),
+  alertMail: z.enum(['mail', 'terminal', 'no-public-url']).nullable().default(null),
   testPurchases: z.boolean(),
 });
 

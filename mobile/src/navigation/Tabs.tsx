@@ -11,6 +11,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@components/content/Icon';
+import { useUnreadAlertCount } from '@hooks/alerts/useUnopenedAlerts';
 import { useUnreadTotal } from '@hooks/chat/useUnreadTotal';
 import { fonts, touch, typography, useTheme } from '@theme';
 import type { TabRoutes } from './routes';
@@ -29,6 +30,7 @@ const tab = (title: string, icon: LucideIcon, unread = 0): BottomTabNavigationOp
 export function Tabs() {
   const { colors } = useTheme();
   const unread = useUnreadTotal();
+  const unreadAlerts = useUnreadAlertCount();
   const { bottom } = useSafeAreaInsets();
   return (
     <Navigator
@@ -41,7 +43,11 @@ export function Tabs() {
         tabBarBadgeStyle: styles.badge,
       }}>
       <Screen name="LocationsTab" component={LocationsStack} options={tab('Locations', MapPin)} />
-      <Screen name="AlertsTab" component={AlertsStack} options={tab('Alerts', Bell)} />
+      <Screen
+        name="AlertsTab"
+        component={AlertsStack}
+        options={tab('Alerts', Bell, unreadAlerts)}
+      />
       <Screen name="ChatTab" component={ChatStack} options={tab('Chat', MessageCircle, unread)} />
       <Screen name="SettingsTab" component={SettingsStack} options={tab('Settings', Settings)} />
     </Navigator>

@@ -28,4 +28,10 @@ export function openForecast(params: SiteRoutes['Forecast']): void {
   openInTabs({ screen: 'LocationsTab', params: { screen: 'Forecast', params, initial: false } });
 }
 
-onAlertTap(openForecast);
+onAlertTap(target => {
+  if ('screen' in target) {
+    openInTabs({ screen: 'AlertsTab', params: { screen: 'Alerts', pop: true } });
+  } else {
+    openForecast(target);
+  }
+});

@@ -36,6 +36,7 @@ export interface AccountTables {
     units: Generated<Units>;
     clock: Generated<ClockStyle>;
     darkMode: Generated<boolean>;
+    alertEmails: Generated<boolean>;
     timezone: string;
   };
   locations: {

@@ -1,8 +1,17 @@
 import { sql } from 'kysely';
-import type { AlertRule, RuleSettings } from '@stargazing/core/alerts';
+import type { RuleSettings } from '@stargazing/core/alerts';
+import { HOUR_MS, toIso, toMs } from '@stargazing/core/time';
 import type { Db } from '../database';
 
-const SETTINGS = ['minScore', 'minRunHours', 'quietStart', 'quietEnd', 'enabled'] as const;
+const SETTINGS = [
+  'minScore',
+  'minRunHours',
+  'ignoreMoon',
+  'quietStart',
+  'quietEnd',
+  'remind',
+  'enabled',
+] as const;
 const RULE = ['alertRules.id', 'locationId', ...SETTINGS, 'lastFiredFor'] as const;
 
 const rulesAtSites = (db: Db) =>
@@ -12,18 +21,19 @@ const rulesAtSites = (db: Db) =>
     .innerJoin('locations', 'locations.id', 'alertRules.locationId')
     .leftJoin('forecasts', 'forecasts.placeKey', 'locations.placeKey');
 
-export const listRules = (db: Db, profileId: string): Promise<AlertRule[]> =>
+export const listRules = (db: Db, profileId: string) =>
   rulesAtSites(db).select(RULE).where('profileId', '=', profileId).orderBy('sortOrder').execute();
 
 /** Does nothing if the site has just been deleted. */
-export const saveRule = (db: Db, locationId: string, settings: RuleSettings, checkAt: string) =>
+export const saveRule = (db: Db, locationId: string, settings: RuleSettings, savedAt: string) =>
   db.transaction().execute(async tx => {
+    const rule = { ...settings, savedAt, checkAt: savedAt };
     const site = tx.selectFrom('locations').select('id').where('id', '=', locationId);
     if (await site.forKeyShare().executeTakeFirst()) {
       await tx
         .insertInto('alertRules')
-        .values({ ...settings, locationId, checkAt })
-        .onConflict(conflict => conflict.column('locationId').doUpdateSet({ ...settings, checkAt }))
+        .values({ ...rule, locationId })
+        .onConflict(conflict => conflict.column('locationId').doUpdateSet(rule))
         .execute();
     }
   });
@@ -47,18 +57,10 @@ export const markRulesDue = (db: Db, locationIds: string[], checkAt: string) =>
 const SITE = ['locationId', 'profileId', 'locations.placeKey'] as const;
 const POSITION = ['locations.lat', 'locations.lon', 'locations.timezone'] as const;
 
-const watchedSites = (db: Db) =>
+export const listWatchedSites = (db: Db) =>
   rulesAtSites(db)
     .select([...SITE, ...POSITION])
-    .where('enabled', '=', true);
-
-export const listWatchedSites = (db: Db) => watchedSites(db).execute();
-
-/** Oldest forecast first, so that a spent quota starves no one. */
-export const listSitesToRefresh = (db: Db, now: string) =>
-  watchedSites(db)
-    .where(eb => eb.or([eb('forecasts.dueAt', 'is', null), eb('forecasts.dueAt', '<=', now)]))
-    .orderBy('forecasts.fetchedAt', order => order.asc().nullsFirst())
+    .where('enabled', '=', true)
     .execute();
 
 /** Being due is a fact in the database, so a backend that dies mid-way leaves the work to others. */
@@ -66,6 +68,8 @@ const dueRules = (db: Db, now: string) =>
   rulesAtSites(db).where(eb =>
     eb.or([
       eb('checkAt', '<=', now),
+      // Checks are at most an hour apart, so this one was set before the clock was put back.
+      eb('checkAt', '>', toIso(toMs(now) + 2 * HOUR_MS)),
       eb('enabled', '=', true).and(
         eb('forecasts.fetchedAt', 'is distinct from', eb.ref('checkedForecastAt'))
       ),
@@ -91,7 +95,7 @@ export const lockDueRules = (tx: Db, locationIds: string[], now: string, skipBus
   dueRules(tx, now)
     .innerJoin('profiles', 'profiles.id', 'locations.profileId')
     .select([...RULE, 'profileId', 'locations.placeKey', ...POSITION, 'name as locationName'])
-    .select('profiles.timezone as personTimezone')
+    .select(['profiles.timezone as personTimezone', 'savedAt'])
     .where(sql<boolean>`location_id = any(${locationIds})`)
     .orderBy('alertRules.id')
     .forNoKeyUpdate('alertRules')
@@ -104,13 +108,16 @@ export interface RuleCheck {
   id: string;
   checkAt: string | null;
   checkedForecastAt: string | null;
+  savedAt: string | null;
 }
 
 export const recordChecks = (tx: Db, checks: RuleCheck[]) =>
   sql`
     update alert_rules
-    set check_at = checks."checkAt", checked_forecast_at = checks."checkedForecastAt"
+    set check_at = checks."checkAt", checked_forecast_at = checks."checkedForecastAt",
+      saved_at = checks."savedAt"
     from json_to_recordset(${JSON.stringify(checks)})
-      as checks (id uuid, "checkAt" timestamptz, "checkedForecastAt" timestamptz)
+      as checks (id uuid, "checkAt" timestamptz, "checkedForecastAt" timestamptz,
+        "savedAt" timestamptz)
     where alert_rules.id = checks.id
   `.execute(tx);

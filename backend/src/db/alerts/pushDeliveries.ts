@@ -1,6 +1,6 @@
-import { sql, type NotNull } from 'kysely';
-import { eventsAtSites } from './alertEvents';
+import { sql } from 'kysely';
 import type { Db } from '../database';
+import { noticeRows, type NoticeRef } from './alertEvents';
 
 /** A signed-in device. */
 export interface Device {
@@ -15,58 +15,53 @@ export const savePushToken = (db: Db, sessionId: string, pushToken: string) =>
     .onConflict(conflict => conflict.column('sessionId').doUpdateSet({ pushToken }))
     .execute();
 
-/** Queues events for each of a person's devices, and gives those that were not queued before. */
-export async function queueDeliveries(db: Db, profileId: string, eventIds: string[]) {
-  const { rows } = await sql<{ eventId: string }>`
-    insert into push_deliveries (session_id, event_id)
-    select sessions.id, event_id from sessions, unnest(${eventIds}::uuid[]) as event_id
-    where account_id = ${profileId}
-    for key share of sessions
-    on conflict do nothing
-    returning event_id
-  `.execute(db);
-  return [...new Set(rows.map(row => row.eventId))];
+/** The person's sessions that have registered, and so will acknowledge what they show. */
+export async function listRegistered(db: Db, profileId: string): Promise<string[]> {
+  const devices = await db
+    .selectFrom('pushDevices')
+    .innerJoin('sessions', 'sessions.id', 'pushDevices.sessionId')
+    .select('sessionId')
+    .where('accountId', '=', profileId)
+    .execute();
+  return devices.map(device => device.sessionId);
 }
 
-/** Alerts that still stand and that a device has not acknowledged: its own queue, and held ones. */
-export const listWaiting = (db: Db, { profileId, sessionId }: Device) =>
-  eventsAtSites(db)
-    .leftJoin('pushDeliveries', join =>
-      join.onRef('eventId', '=', 'alertEvents.id').on('pushDeliveries.sessionId', '=', sessionId)
+/** Queues notices for each of a person's devices, and gives those that were not queued before. */
+export async function queueDeliveries(db: Db, profileId: string, notices: readonly NoticeRef[]) {
+  const { rows } = await sql<NoticeRef>`
+    with queued as (
+      insert into push_deliveries (session_id, event_id, kind)
+      select sessions.id, event_id, kind from sessions, ${noticeRows(notices)}
+      where account_id = ${profileId}
+      for key share of sessions
+      on conflict do nothing
+      returning event_id, kind
     )
-    .leftJoin('pushDevices', 'pushDevices.sessionId', 'pushDeliveries.sessionId')
-    .select(['alertEvents.id', 'state', 'latestWindow', 'heldUntil', 'announced', 'pushToken'])
-    .select(['locationId', 'name as locationName', 'lat', 'lon', 'locations.timezone'])
-    .select(['quietStart', 'quietEnd', 'checkedForecastAt'])
-    .where('profileId', '=', profileId)
-    .where('enabled', '=', true)
-    .where('latestWindow', 'is not', null)
-    .where('checkedForecastAt', 'is not', null)
-    .where('acknowledged', 'is not', true)
-    .where(eb => eb('state', '=', 'held').or('eventId', 'is not', null))
-    .$narrowType<{ latestWindow: NotNull; checkedForecastAt: NotNull }>()
+    select distinct event_id as id, kind from queued
+  `.execute(db);
+  return rows;
+}
+
+export const listDeliveries = (db: Db, eventIds: string[]) =>
+  db
+    .selectFrom('pushDeliveries')
+    .selectAll()
+    .where(sql<boolean>`event_id = any(${eventIds})`)
     .execute();
 
-export const markAnnounced = (db: Db, sessionId: string, eventIds: string[]) =>
-  db
-    .updateTable('pushDeliveries')
-    .set({ announced: true })
-    .where('sessionId', '=', sessionId)
-    .where('eventId', 'in', eventIds)
-    .execute();
+export type Delivery = Awaited<ReturnType<typeof listDeliveries>>[number];
 
-/** Also takes a held alert that the device showed on its own, before the server released it. */
-export const acknowledge = (db: Db, { profileId, sessionId }: Device, eventIds: string[]) =>
-  db
-    .insertInto('pushDeliveries')
-    .columns(['sessionId', 'eventId', 'acknowledged'])
-    .expression(
-      eventsAtSites(db)
-        .select([sql`${sessionId}::uuid`.as('sessionId'), 'alertEvents.id', sql`true`.as('seen')])
-        .where('profileId', '=', profileId)
-        .where(sql<boolean>`alert_events.id = any(${eventIds})`)
-    )
-    .onConflict(conflict =>
-      conflict.columns(['sessionId', 'eventId']).doUpdateSet({ acknowledged: true })
-    )
-    .execute();
+/** Also takes a notice that was never queued for this device, such as one shown on its own timer. */
+export const markDelivered = (
+  db: Db,
+  sessionId: string,
+  notices: readonly NoticeRef[],
+  step: 'announced' | 'acknowledged'
+) =>
+  sql`
+    insert into push_deliveries (session_id, event_id, kind, ${sql.ref(step)})
+    select distinct sessions.id, event_id, kind, true
+    from sessions, ${noticeRows(notices)} join alert_events on alert_events.id = event_id
+    where sessions.id = ${sessionId}
+    on conflict (session_id, event_id, kind) do update set ${sql.ref(step)} = true
+  `.execute(db);

@@ -1,16 +1,19 @@
-import { previewRule } from '@stargazing/core/alerts';
+import { previewRule, sharesSky } from '@stargazing/core/alerts';
 import type { AlertEvent, AlertRule, RulePreview, RuleSettings } from '@stargazing/core/alerts';
 import type { Profile } from '@stargazing/core/schemas';
 import { toIso } from '@stargazing/core/time';
-import { listHistory, listNightsSent } from '../../db/alerts/alertEvents';
+import { listHistory, listSentAt } from '../../db/alerts/alertEvents';
+import { findSubscriber } from '../../db/alerts/alertMails';
 import { listRules, saveRule } from '../../db/alerts/alertRules';
 import type { Site } from '../../db/sites/locations';
-import { acknowledge, listWaiting, type Device } from '../../db/alerts/pushDeliveries';
+import type { Device } from '../../db/alerts/pushDeliveries';
 import { ApiError, notFound } from '../../errors';
+import type { People } from '../accounts/people';
 import type { WeatherServices } from '../forecasts/weatherServices';
 import type { Foundation } from '../foundation';
 import type { Dispatch } from './dispatch';
-import { offsetsAround, toSiteAlert } from './notices';
+import { createInbox } from './inbox';
+import { isElsewhere, offsetsAround } from './notices';
 import type { PushSender } from './pushSender';
 import { ruleContext } from './ruleContext';
 import type { Watcher } from './watcher';
@@ -25,11 +28,21 @@ interface Parts {
 }
 
 /** What a person can ask of alerts. */
-export function createAlertService({ db, clock, log }: Foundation, parts: Parts) {
+export function createAlertService(foundation: Foundation & { people: People }, parts: Parts) {
+  const { db, clock, log, people } = foundation;
+  const inbox = createInbox(foundation);
   const { weather, watcher, dispatch, sender } = parts;
 
+  async function rulesOf(profileId: string): Promise<AlertRule[]> {
+    const [rules, problem] = await Promise.all([
+      listRules(db, profileId),
+      weather.forecasts.watchProblem(),
+    ]);
+    return rules.map(rule => ({ ...rule, problem: rule.enabled ? problem : null }));
+  }
+
   return {
-    rulesOf: (profileId: string) => listRules(db, profileId),
+    rulesOf,
 
     async save(site: Site, settings: RuleSettings): Promise<AlertRule> {
       await saveRule(db, site.id, settings, toIso(clock.now()));
@@ -42,7 +55,7 @@ export function createAlertService({ db, clock, log }: Foundation, parts: Parts)
           log.error({ err }, 'A saved alert rule could not be evaluated, and stays due')
         );
       await dispatch.announceChange([site.profileId]);
-      const saved = (await listRules(db, site.profileId)).find(rule => rule.locationId === site.id);
+      const saved = (await rulesOf(site.profileId)).find(rule => rule.locationId === site.id);
       if (!saved) {
         throw notFound('That location');
       }
@@ -57,14 +70,12 @@ export function createAlertService({ db, clock, log }: Foundation, parts: Parts)
         }
       });
       const source = await weather.forecasts.sourceOf(site);
-      const now = clock.now();
-      const context = ruleContext(
-        rule,
-        source,
-        { site: site.timezone, person: profile.timezone },
-        now
+      const placed = { ...site, ...rule, personTimezone: profile.timezone };
+      const sentHere = (await listSentAt(db, site.id)).filter(event => sharesSky(event, site));
+      return previewRule(
+        ruleContext(placed, source, clock.now(), true),
+        sentHere.map(event => event.night)
       );
-      return previewRule(context, site, await listNightsSent(db, site.id));
     },
 
     async historyOf(profileId: string): Promise<AlertEvent[]> {
@@ -72,13 +83,27 @@ export function createAlertService({ db, clock, log }: Foundation, parts: Parts)
       return events.map(event => ({
         ...event,
         outlook: event.latestWindow,
+        ignoresMoon: event.ignoreMoon,
+        isOff: event.spoiledWindow !== null,
+        isElsewhere: isElsewhere(event),
         utcOffsets: offsetsAround(event.timezone, event.windowStart),
       }));
     },
 
     register: (token: string, device: Device) => sender.register(token, device),
-    inboxOf: async (device: Device) => (await listWaiting(db, device)).map(toSiteAlert),
-    acknowledge: (device: Device, eventIds: string[]) => acknowledge(db, device, eventIds),
+    inboxOf: inbox.collect,
+    acknowledge: inbox.acknowledge,
+
+    knowsUnsubscribeToken: async (token: string) => (await findSubscriber(db, token)) !== undefined,
+
+    /** False for a token that is no one's. */
+    async unsubscribe(token: string): Promise<boolean> {
+      const subscriber = await findSubscriber(db, token);
+      if (subscriber) {
+        await people.update(subscriber.profileId, { alertEmails: false });
+      }
+      return subscriber !== undefined;
+    },
   };
 }
 

@@ -29,12 +29,12 @@ export function createDispatch(
   );
 
   async function sendTo(profileId: string, alerts: SiteAlert[], now: number) {
-    const ids = alerts.map(alert => alert.id);
     try {
       await sender.send(profileId, { alerts });
-      return ids;
+      return alerts;
     } catch (err) {
       log.warn({ err }, 'An alert could not be sent, and will be tried again');
+      const ids = alerts.filter(alert => alert.kind === 'alert').map(alert => alert.id);
       await markFailed(db, ids, toIso(now));
       return [];
     }
@@ -44,12 +44,12 @@ export function createDispatch(
     /** One notification for each person. `now` is the moment of the evaluation. */
     async send(outgoing: Outgoing[], now: number): Promise<void> {
       const byPerson = groupedBy(outgoing, ({ profileId }) => profileId);
-      const sentIds = await limit.map(byPerson, ([profileId, own]) => {
+      const sent = await limit.map(byPerson, ([profileId, own]) => {
         const alerts = own.map(({ alert }) => alert);
         return sendTo(profileId, alerts, now);
       });
-      if (sentIds.flat().length > 0) {
-        await confirmSent(db, sentIds.flat(), toIso(now));
+      if (sent.flat().length > 0) {
+        await confirmSent(db, sent.flat(), toIso(now));
       }
     },
 

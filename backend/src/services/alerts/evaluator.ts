@@ -1,68 +1,20 @@
-import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
-import { evaluateRule } from '@stargazing/core/alerts';
 import type { ForecastSource } from '@stargazing/core/forecast';
 import { DAY_MS, toIso } from '@stargazing/core/time';
-import { listOpenEvents, saveEvents, type StoredEvent } from '../../db/alerts/alertEvents';
+import { listOpenEvents, saveEvents } from '../../db/alerts/alertEvents';
 import { listDueSites, lockDueRules, recordChecks } from '../../db/alerts/alertRules';
-import type { DueRule, RuleCheck, RuleScope, WatchedSite } from '../../db/alerts/alertRules';
+import type { RuleScope, WatchedSite } from '../../db/alerts/alertRules';
 import type { Db } from '../../db/database';
 import type { WeatherServices } from '../forecasts/weatherServices';
 import type { Foundation } from '../foundation';
 import { batchesByPerson, groupedBy } from './batches';
-import type { Dispatch, Outgoing } from './dispatch';
-import { toSiteAlert } from './notices';
-import { toRecord, toStoredEvent } from './records';
-import { ruleContext } from './ruleContext';
+import type { Dispatch } from './dispatch';
+import { outcomeOf } from './outcome';
 
 // Keeps each transaction short, and a batch's profile ids within one bus event.
 const BATCH_SIZE = 100;
 
 // A run is named by its first stored hour, and stored hours reach back under three days.
 const OPEN_NIGHTS_MS = 5 * DAY_MS;
-
-interface Outcome {
-  rule: DueRule;
-  check: RuleCheck;
-  changed: StoredEvent[];
-  outgoing: Outgoing[];
-}
-
-function outcomeOf(
-  rule: DueRule,
-  source: ForecastSource | null,
-  known: StoredEvent[],
-  now: number
-): Outcome {
-  const context = ruleContext(
-    rule,
-    source,
-    { site: rule.timezone, person: rule.personTimezone },
-    now
-  );
-  const { records, nightsToSend, nextCheckAt } = evaluateRule(context, known.map(toRecord));
-  const changed = records.flatMap(record => {
-    const before = known.find(event => event.night === record.night);
-    const identity = before ?? { id: randomUUID(), ruleId: rule.id, timezone: rule.timezone };
-    const event = toStoredEvent(record, identity);
-    return isDeepStrictEqual(event, before) ? [] : [event];
-  });
-
-  const checkedForecastAt = source?.fetchedAt ?? null;
-  const outgoing = changed.flatMap(({ id, night, latestWindow }) =>
-    latestWindow && checkedForecastAt && nightsToSend.includes(night)
-      ? [
-          {
-            profileId: rule.profileId,
-            alert: toSiteAlert({ ...rule, id, latestWindow, heldUntil: null, checkedForecastAt }),
-          },
-        ]
-      : []
-  );
-  const isSettled = !rule.enabled && records.every(record => record.retryAt === null);
-  const checkAt = isSettled ? null : toIso(nextCheckAt);
-  return { rule, check: { id: rule.id, checkAt, checkedForecastAt }, changed, outgoing };
-}
 
 /**
  * Decides under each rule's row lock and records the decision before sending. A send that is never
@@ -116,12 +68,12 @@ export function createEvaluator(
     const { now, outcomes } = await db
       .transaction()
       .execute(tx => decide(tx, sites, sources, skipBusy));
-    await dispatch.send(
-      outcomes.flatMap(outcome => outcome.outgoing),
-      now
+    const outgoing = outcomes.flatMap(({ rule, outgoing: alerts }) =>
+      alerts.map(alert => ({ profileId: rule.profileId, alert }))
     );
-    const silent = outcomes.filter(({ changed, outgoing }) => changed.length > outgoing.length);
-    await dispatch.announceChange(silent.map(({ rule }) => rule.profileId));
+    await dispatch.send(outgoing, now);
+    const changed = outcomes.filter(outcome => outcome.changed.length > 0);
+    await dispatch.announceChange(changed.map(({ rule }) => rule.profileId));
   }
 
   /** Evaluates the rules in a scope that are due, except at places that are being refreshed. */

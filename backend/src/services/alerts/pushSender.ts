@@ -15,3 +15,17 @@ export interface PushSender {
    */
   send(profileId: string, payload: PushPayload): Promise<void>;
 }
+
+/** Gives each notice to every sender, in order. */
+export const allOf = (senders: PushSender[]): PushSender => ({
+  async register(token, device) {
+    for (const sender of senders) {
+      await sender.register(token, device);
+    }
+  },
+  async send(profileId, payload) {
+    for (const sender of senders) {
+      await sender.send(profileId, payload);
+    }
+  },
+});

@@ -1,21 +1,19 @@
 import { describe, expect, it } from 'vitest';
 import { zoneOf } from '../../__tests__/builders';
 import { toIso } from '../../time';
-import { evaluateRule } from '../evaluation';
-import { at, contextAt } from './fixtures';
+import { at, confirmed, evaluate } from './fixtures';
 
 const TONIGHT = { '10 22:00': [80, 86, 80] };
 const quiet = (quietStart, quietEnd) => ({ rule: { quietStart, quietEnd } });
 
-const evaluate = (now, runs, options, known = []) =>
-  evaluateRule(contextAt(now, runs, options), known);
-const nightsSent = (...args) => evaluate(...args).nightsToSend;
-const confirmed = ({ records }) => records.map(record => ({ ...record, retryAt: null }));
+const alertsIn = ({ toSend }) =>
+  toSend.filter(({ kind }) => kind === 'alert').map(({ night }) => night);
+const nightsSent = (...args) => alertsIn(evaluate(...args));
 
 describe('what qualifies', () => {
   it('sends a run that is long and good enough, whole, under the night in which it starts', () => {
-    const { records, nightsToSend } = evaluate('10 15:00', { '11 01:00': [75, 86, 80] });
-    expect(nightsToSend).toEqual(['2026-03-10']);
+    const { records, toSend } = evaluate('10 15:00', { '11 01:00': [75, 86, 80] });
+    expect(toSend).toEqual([{ night: '2026-03-10', kind: 'alert' }]);
     expect(records).toMatchObject([
       { start: at('11 01:00'), end: at('11 04:00'), peakScore: 86, state: 'sent' },
     ]);
@@ -32,6 +30,12 @@ describe('what qualifies', () => {
   it('counts the hour in progress, and none that is over', () => {
     expect(nightsSent('10 23:59', TONIGHT)).toEqual(['2026-03-10']);
     expect(nightsSent('11 00:00', TONIGHT)).toEqual([]);
+  });
+
+  it('needs half an hour to be left', () => {
+    const options = { rule: { minRunHours: 1 } };
+    expect(nightsSent('11 00:30', TONIGHT, options)).toEqual(['2026-03-10']);
+    expect(evaluate('11 00:56', TONIGHT, options).records).toEqual([]);
   });
 
   it('qualifies a run by its hours within the next 48, and reports all of it', () => {
@@ -76,7 +80,7 @@ describe('after an alert', () => {
     const dropped = evaluate('10 16:00', {}, {}, sent).records;
     expect(dropped).toMatchObject([{ state: 'sent', stillExpected: false, latestWindow: null }]);
     expect(evaluate('10 17:00', TONIGHT, {}, dropped)).toMatchObject({
-      nightsToSend: [],
+      toSend: [],
       records: [{ stillExpected: true, latestWindow: { peakScore: 86 } }],
     });
   });
@@ -107,7 +111,7 @@ describe('quiet hours', () => {
 
   it('hold an alert, and it is sent when they end', () => {
     expect(held).toMatchObject({
-      nightsToSend: [],
+      toSend: [],
       records: [{ state: 'held', heldUntil: at('10 18:00'), sentAt: null }],
     });
     expect(nightsSent('10 18:00', TONIGHT, evening, held.records)).toEqual(['2026-03-10']);
@@ -128,14 +132,16 @@ describe('quiet hours', () => {
     expect(evaluate('10 18:00', {}, evening, withdrawn).records[0].state).toBe('expired');
   });
 
-  it('release only a full minimum run', () => {
-    const release = end => {
-      const options = quiet('09:00', end);
-      const { records } = evaluate('10 15:00', TONIGHT, options);
-      return [records[0].latestWindow !== null, nightsSent(`10 ${end}`, TONIGHT, options, records)];
+  it('release an alert with half an hour left, however long its rule, and not with less', () => {
+    const release = (day, end) => {
+      const options = { rule: { quietStart: '09:00', quietEnd: end, minRunHours: 4 } };
+      const runs = { '10 21:00': [80, 80, 80, 80] };
+      const [record] = evaluate('10 15:00', runs, options).records;
+      return [record.unsentReason, nightsSent(`${day} ${end}`, runs, options, [record])];
     };
-    expect(release('23:00')).toEqual([true, ['2026-03-10']]);
-    expect(release('23:30')).toEqual([false, []]);
+    expect(release(10, '21:15')).toEqual([null, ['2026-03-10']]);
+    expect(release(11, '00:30')).toEqual([null, ['2026-03-10']]);
+    expect(release(11, '00:31')).toEqual(['quiet-hours', []]);
   });
 
   it('prefer a run that outlasts them to a longer one that does not', () => {
@@ -153,8 +159,34 @@ describe('quiet hours', () => {
   it('let a held alert expire when its rule is turned off', () => {
     const options = { rule: { ...evening.rule, enabled: false } };
     expect(evaluate('10 16:00', TONIGHT, options, held.records).records).toMatchObject([
-      { state: 'expired', latestWindow: null },
+      { state: 'expired', unsentReason: 'rule-off', latestWindow: null },
     ]);
+  });
+});
+
+describe('with no quiet hours', () => {
+  const LATER = { '11 21:00': [80, 80] };
+
+  it.each(['10 22:00', '11 01:00', '11 07:00'])(
+    'a later night found at %s waits for 08:00',
+    now => {
+      const { records, toSend } = evaluate(now, LATER);
+      expect([toSend, records[0].heldUntil]).toEqual([[], at('11 08:00')]);
+      expect(nightsSent('11 08:00', LATER, {}, records)).toEqual(['2026-03-11']);
+    }
+  );
+
+  it('it does not wait before 22:00, after a save, or outside quiet hours that are set', () => {
+    expect(nightsSent('10 21:59', LATER)).toHaveLength(1);
+    expect(nightsSent('10 23:00', LATER, { isJustSaved: true })).toHaveLength(1);
+    expect(nightsSent('10 23:00', LATER, quiet('09:00', '10:00'))).toHaveLength(1);
+  });
+
+  it('tonight never waits, here or at a site where it is still morning', () => {
+    expect(nightsSent('11 01:00', { '11 03:00': [80, 80] })).toEqual(['2026-03-10']);
+    expect(nightsSent('10 09:00', TONIGHT, { personOffsetAt: zoneOf('Pacific/Honolulu') })).toEqual(
+      ['2026-03-10']
+    );
   });
 });
 
@@ -165,6 +197,10 @@ describe('an unconfirmed send', () => {
     expect(sending.nextCheckAt).toBe(at('10 15:01'));
     expect(nightsSent('10 15:00:59', TONIGHT, {}, sending.records)).toEqual([]);
     expect(nightsSent('10 15:01', TONIGHT, {}, sending.records)).toEqual(['2026-03-10']);
+  });
+
+  it('is not stranded by a clock that is put back', () => {
+    expect(nightsSent('10 09:00', TONIGHT, {}, sending.records)).toEqual(['2026-03-10']);
   });
 
   it('is held when its retry falls in quiet hours', () => {

@@ -5,7 +5,7 @@ import { DAY_MS, toIso, toMs } from '../../time';
 import { previewRule } from '../preview';
 import { siteHoursOf } from '../runs';
 import { DEFAULT_RULE } from '../schemas';
-import { describeObstacle } from '../wording';
+import { describeObstacle } from '../ruleWording';
 
 const EDINBURGH = { lat: 55.95, lon: -3.19, zone: 'Europe/London' };
 const TROMSO = { lat: 69.65, lon: 18.96, zone: 'Europe/Oslo' };
@@ -19,12 +19,14 @@ function preview(site, date, { rule = {}, weather = {}, nightsSent = [], ...rest
   const context = {
     rule: { ...DEFAULT_RULE, ...rule },
     forecast: siteHoursOf(source, now),
+    site,
+    isJustSaved: true,
     siteOffsetAt: zoneOf(site.zone),
     personOffsetAt: zoneOf(site.zone),
     now,
     ...rest,
   };
-  return previewRule(context, site, nightsSent);
+  return previewRule(context, nightsSent);
 }
 
 const nightsCaught = (site, date, options) =>
@@ -67,6 +69,17 @@ describe('previewRule', () => {
     const { obstacle } = preview(BERLIN, '2026-01-02');
     expect(obstacle.cause).toBe('moon');
     expect(nightsCaught(BERLIN, dayBefore(obstacle.until))).toEqual([obstacle.until]);
+  });
+
+  it('catches a cloudless full Moon for a rule that ignores it', () => {
+    const rule = { ignoreMoon: true };
+    expect(preview(BERLIN, '2026-01-02', { rule }).catches[0]).toMatchObject({
+      peakScore: 100,
+      ignoresMoon: true,
+      judgement: { verdict: 'maybe', reason: { cause: 'moon-only' } },
+    });
+    const cloudy = preview(BERLIN, '2026-01-02', { rule, weather: { cloudTotal: 30 } });
+    expect(cloudy.obstacle).toEqual({ cause: 'weather', reachable: 59 });
   });
 
   it('finds the end of the midnight sun, and of the polar day', () => {

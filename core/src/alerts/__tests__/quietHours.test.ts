@@ -3,7 +3,7 @@ import moment from 'moment-timezone';
 import { describe, expect, it } from 'vitest';
 import { zoneOf } from '../../__tests__/builders';
 import { MINUTE_MS, toIso, toMs } from '../../time';
-import { quietUntil } from '../quietHours';
+import { parseTimeOfDay, quietUntil } from '../quietHours';
 
 const until = (quietStart, quietEnd, time, name = 'UTC') => {
   const end = quietUntil({ quietStart, quietEnd }, toMs(time), zoneOf(name));
@@ -62,4 +62,20 @@ describe('quiet hours', () => {
     );
     fc.assert(property, { seed: 6, numRuns: 150 });
   }, 60_000);
+});
+
+it.each([
+  ['22:30', '22:30'],
+  [' 7 ', '07:00'],
+  ['730', '07:30'],
+  ['2230', '22:30'],
+  ['10.30\u00a0PM', '22:30'],
+  ['12 a.m.', '00:00'],
+  ['12pm', '12:00'],
+  ['24:00', null],
+  ['13 pm', null],
+  ['7:60', null],
+  ['', null],
+])('reads the typed time %j as %s', (typed, time) => {
+  expect(parseTimeOfDay(typed)).toBe(time);
 });

@@ -36,9 +36,19 @@ describe('composeNotice', () => {
     );
     const window = evaluateRule(context, []).records[0].latestWindow;
     expect(notice([siteAlert({ window })])).toMatchObject({
-      title: 'A chance of good skies ahead',
-      body: 'Ridge: 22:00–00:00 tonight, peak 93. Rain or snow possible.',
+      title: 'Rain or snow likely, though the sky scores well',
+      body: 'Ridge: 22:00–00:00 tonight, peak 93. Rain or snow likely.',
     });
+  });
+
+  it.each([
+    [[{ window: { cautions: ['fog'] } }], 'Fog, though the sky scores well'],
+    [[{}, { window: { cautions: ['fog'] } }], 'Fog in 1 of 2 good spells'],
+    [[{ kind: 'reminder' }], 'Reminder: good skies ahead'],
+    [[{ kind: 'called-off' }], 'Called off'],
+    [[{}, { kind: 'called-off' }], '1 called off, a good spell ahead'],
+  ])('leads with the catch in %j', (alerts, title) => {
+    expect(notice(alerts.map(siteAlert)).title).toBe(title);
   });
 
   it("marks site time when it differs from the person's", () => {

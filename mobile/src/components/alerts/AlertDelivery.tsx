@@ -1,52 +1,53 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAlertDelivery } from '@hooks/alerts/useAlertDelivery';
-import { useNow } from '@hooks/common/useNow';
-import { openForecast } from '@navigation/navigationRef';
-import { dismissAlertBanner, useAlertBanners } from '@store/alertBanner';
-import { layout, makeStyles, radii, spacing, tint, useTheme } from '@theme';
 import { Icon } from '@components/content/Icon';
-import { IconButton } from '@components/controls/IconButton';
 import { Text } from '@components/content/Text';
+import { IconButton } from '@components/controls/IconButton';
 import { Touchable } from '@components/controls/Touchable';
+import { useAlertDelivery } from '@hooks/alerts/useAlertDelivery';
+import { useAlertBanner } from '@hooks/alerts/useUnopenedAlerts';
+import { useAnnouncement } from '@hooks/common/useAnnouncement';
+import { layout, makeStyles, radii, spacing, tint, useTheme } from '@theme';
 
-/** Keeps alerts coming while someone is signed in, and shows the newest above the screens. */
+const ICONS = { good: Sparkles, fair: TriangleAlert, poor: CloudOff };
+
+/** Keeps alerts coming while someone is signed in, and sums up the unopened ones above the screens. */
 export function AlertDelivery() {
   const styles = useStyles();
   const { colors } = useTheme();
-  useAlertDelivery();
-  const now = useNow();
-  const notice = useAlertBanners(({ notices }) => notices.find(({ endsAt }) => endsAt > now));
   const insets = useSafeAreaInsets();
-  if (!notice) {
+  useAlertDelivery();
+  const banner = useAlertBanner();
+  useAnnouncement(banner && `${banner.title}. ${banner.summary}`);
+  if (!banner) {
     return null;
   }
-  const dismiss = () => dismissAlertBanner(notice.id);
+  const color = colors[banner.status];
   return (
     <View style={[styles.strip, { paddingTop: insets.top + spacing.sm }]}>
-      <View role="alert" aria-live="assertive" style={styles.banner}>
-        <Touchable
-          accessibilityHint="Opens that night's forecast"
-          onPress={() => {
-            dismiss();
-            openForecast(notice.target);
-          }}
-          style={styles.message}>
-          <Icon icon={Sparkles} color={colors.good} />
+      <View
+        role="alert"
+        aria-live="assertive"
+        style={[styles.banner, { borderColor: tint(color, 0.4) }]}>
+        <Touchable accessibilityHint={banner.hint} onPress={banner.open} style={styles.message}>
+          <Icon icon={ICONS[banner.status]} color={color} />
           <View style={styles.words}>
-            <Text variant="heading" tone="strong">
-              {notice.title}
+            <Text variant="heading" tone="strong" numberOfLines={2}>
+              {banner.title}
             </Text>
-            {notice.body.split('\n').map((line, index) => (
-              <Text key={index} numberOfLines={4}>
-                {line}
-              </Text>
-            ))}
+            <Text numberOfLines={3}>{banner.summary}</Text>
           </View>
         </Touchable>
-        <IconButton icon={X} label="Dismiss alert" color={colors.textSoft} onPress={dismiss} />
+        <IconButton
+          icon={X}
+          label="Dismiss alert"
+          color={colors.textSoft}
+          onPress={banner.dismiss}
+        />
       </View>
     </View>
   );
@@ -60,10 +61,9 @@ const useStyles = makeStyles(({ colors }) => ({
     width: '100%',
     maxWidth: layout.formWidth,
     backgroundColor: colors.muted,
-    borderColor: tint(colors.good, 0.4),
     borderWidth: 1,
     borderRadius: radii.panel,
   },
   message: { flex: 1, flexDirection: 'row', gap: spacing.md, padding: spacing.md, paddingRight: 0 },
-  words: { flex: 1, gap: 6 },
+  words: { flex: 1, gap: 2 },
 }));

@@ -2,10 +2,15 @@ import { useQuery } from '@tanstack/react-query';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
-import { describeObstacle, describeRule, type AlertRule } from '@stargazing/core/alerts';
+import {
+  describeCaution,
+  describeObstacle,
+  describeRule,
+  type AlertRule,
+} from '@stargazing/core/alerts';
 import type { Location } from '@stargazing/core/schemas';
-import { Badge } from '@components/content/Badge';
 import { Banner } from '@components/feedback/Banner';
 import { Card } from '@components/layout/Card';
 import { Icon } from '@components/content/Icon';
@@ -19,17 +24,17 @@ import { previewQuery } from '@services/alerts/alertRules';
 import { describeError } from '@services/requestError';
 import { makeStyles, spacing, useTheme } from '@theme';
 import { useObstacleLooks } from './RulePreviewCard';
+import { RuleWarnings } from './RuleWarnings';
 import { nightOf, timesOf } from './windowWords';
 
 interface RuleCardProps {
   site: Location;
   rule: AlertRule | undefined;
-  notificationsOff: boolean;
   onEdit: () => void;
 }
 
 /** One line on what an enabled rule has in view. */
-function useOutlookLine(site: Location, rule: AlertRule | undefined) {
+function useNextWindowLine(site: Location, rule: AlertRule | undefined) {
   const { colors } = useTheme();
   const format = useFormatter();
   const obstacleLooks = useObstacleLooks();
@@ -39,10 +44,20 @@ function useOutlookLine(site: Location, rule: AlertRule | undefined) {
   if (!enabled || !data) {
     return null;
   }
-  const [next] = data.catches;
+  const next = data.catches.find(({ fate }) => fate !== 'quiet') ?? data.catches[0];
   if (next) {
     const when = `${nightOf(next, site, format, now)}, ${timesOf(next, site.utcOffsets, format)}`;
-    return { icon: Sparkles, color: colors.good, text: when };
+    if (next.fate === 'quiet') {
+      return { icon: BellOff, color: colors.fair, text: `Lost to quiet hours: ${when}` };
+    }
+    const [caution] = next.cautions;
+    return caution
+      ? {
+          icon: TriangleAlert,
+          color: colors.fair,
+          text: `${describeCaution(caution, next)}: ${when}`,
+        }
+      : { icon: Sparkles, color: colors.good, text: when };
   }
   return (
     data.obstacle && {
@@ -52,16 +67,15 @@ function useOutlookLine(site: Location, rule: AlertRule | undefined) {
   );
 }
 
-export function RuleCard({ site, rule, notificationsOff, onEdit }: RuleCardProps) {
+export function RuleCard({ site, rule, onEdit }: RuleCardProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const format = useFormatter();
   const saving = useSaveRule(site.id, rule);
-  const outlook = useOutlookLine(site, rule);
+  const line = useNextWindowLine(site, rule);
   const isOn = saving.isPending ? saving.variables.enabled : (rule?.enabled ?? false);
   const summary = describeRule(settingsOf(rule), format);
-  const isSilenced = notificationsOff && rule?.enabled;
-  const spoken = [`Edit rule for ${site.name}`, summary, outlook?.text];
+  const spoken = [`Edit rule for ${site.name}`, summary, line?.text];
 
   return (
     <Card flush>
@@ -75,9 +89,7 @@ export function RuleCard({ site, rule, notificationsOff, onEdit }: RuleCardProps
           onChange={enabled => saving.mutate({ ...settingsOf(rule), enabled })}
         />
       </View>
-      {isSilenced && (
-        <Badge label="Notifications off" status="fair" icon={BellOff} style={styles.inset} />
-      )}
+      {rule?.enabled && <RuleWarnings rule={rule} style={styles.inset} />}
       {saving.isError && (
         <Banner
           kind="error"
@@ -93,11 +105,11 @@ export function RuleCard({ site, rule, notificationsOff, onEdit }: RuleCardProps
         style={styles.edit}>
         <View style={styles.words}>
           <Text tone={isOn ? 'normal' : 'faint'}>{summary}</Text>
-          {outlook && (
-            <View style={styles.outlook}>
-              <Icon icon={outlook.icon} color={outlook.color} size={16} />
+          {line && (
+            <View style={styles.line}>
+              <Icon icon={line.icon} color={line.color} size={16} />
               <Text tone="soft" style={styles.fill}>
-                {outlook.text}
+                {line.text}
               </Text>
             </View>
           )}
@@ -121,6 +133,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopColor: colors.divider,
   },
   words: { flex: 1, gap: spacing.xs },
-  outlook: { ...row, gap: spacing.sm },
+  line: { ...row, gap: spacing.sm },
   fill: { flex: 1 },
 }));

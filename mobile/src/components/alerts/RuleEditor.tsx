@@ -1,4 +1,9 @@
-import { describeHours, MIN_SCORE_RANGE, RUN_HOURS_RANGE } from '@stargazing/core/alerts';
+import {
+  describeHours,
+  describeWaiting,
+  MIN_SCORE_RANGE,
+  RUN_HOURS_RANGE,
+} from '@stargazing/core/alerts';
 import type { AlertRule } from '@stargazing/core/alerts';
 import type { Location } from '@stargazing/core/schemas';
 import { Banner } from '@components/feedback/Banner';
@@ -12,14 +17,18 @@ import { Skeleton } from '@components/feedback/Skeleton';
 import { Slider } from '@components/controls/Slider';
 import { SwitchRow } from '@components/controls/SwitchRow';
 import { useRuleEditor } from '@hooks/alerts/useAlertRuleScreen';
+import { useFormatter } from '@hooks/settings/useFormatter';
 import { describeError } from '@services/requestError';
+import { AlertMailSwitch } from './AlertMailSwitch';
 import { RulePreviewCard } from './RulePreviewCard';
 import { TimeSlider } from '@components/redLight/TimeSlider';
 import { useRedLight } from '@hooks/settings/useRedLight';
+import { RuleWarnings } from './RuleWarnings';
 import { TimeField } from './TimeField';
 
 export function RuleEditor({ site, stored }: { site: Location; stored: AlertRule | undefined }) {
   const editor = useRuleEditor(site.id, stored);
+  const format = useFormatter();
   const { settings, errors, change, preview } = editor;
   const { quietStart, quietEnd } = settings;
   const problem = (errors.quietStart ?? errors.quietEnd ?? errors.root)?.message;
@@ -38,11 +47,12 @@ export function RuleEditor({ site, stored }: { site: Location; stored: AlertRule
       <SettingsGroup>
         <SwitchRow
           label={`Alerts for ${site.name}`}
-          description="At most one for each night"
+          description="At most one a night, and word if it is called off"
           value={settings.enabled}
           onChange={enabled => change({ enabled })}
         />
       </SettingsGroup>
+      {settings.enabled && <RuleWarnings rule={stored} />}
       <Card>
         <Slider
           label="Minimum score"
@@ -59,6 +69,20 @@ export function RuleEditor({ site, stored }: { site: Location; stored: AlertRule
           onChange={minRunHours => change({ minRunHours })}
         />
       </Card>
+      <SettingsGroup>
+        <SwitchRow
+          label="Ignore the Moon"
+          description="For the Moon and planets: moonlight costs no points"
+          value={settings.ignoreMoon}
+          onChange={ignoreMoon => change({ ignoreMoon })}
+        />
+        <SwitchRow
+          label="Remind me"
+          description="About two hours before, with the latest forecast"
+          value={settings.remind}
+          onChange={remind => change({ remind })}
+        />
+      </SettingsGroup>
 
       <SectionHeading title="What it would catch" small />
       {preview.error ? (
@@ -74,9 +98,7 @@ export function RuleEditor({ site, stored }: { site: Location; stored: AlertRule
         <Skeleton cards={1} lines={2} label="Checking the forecast" />
       )}
 
-      <SettingsGroup
-        title="Do not disturb"
-        footer="By your own clock. An alert waits until quiet hours end, and is dropped if its window is over by then.">
+      <SettingsGroup title="Do not disturb" footer={describeWaiting(settings, format)}>
         <SwitchRow
           label="Quiet hours"
           value={quietStart !== null}
@@ -93,6 +115,8 @@ export function RuleEditor({ site, stored }: { site: Location; stored: AlertRule
           <QuietTime label="Until" value={quietEnd} onChange={time => change({ quietEnd: time })} />
         )}
       </SettingsGroup>
+
+      {settings.enabled && <AlertMailSwitch />}
 
       <DiscardGuard when={editor.hasUnsavedChanges} />
     </Screen>

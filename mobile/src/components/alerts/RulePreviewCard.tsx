@@ -14,7 +14,7 @@ import { useFormatter } from '@hooks/settings/useFormatter';
 import { useNow } from '@hooks/common/useNow';
 import { makeThemed, spacing } from '@theme';
 import { WindowSummary } from './WindowSummary';
-import { fateOf, nightOf, timesOf } from './windowWords';
+import { fateOf, MOON_IGNORED, nightOf, timesOf } from './windowWords';
 
 export const useObstacleLooks = makeThemed(({ colors }) => ({
   darkness: { icon: Sunset, color: colors.fair },
@@ -43,10 +43,11 @@ export function RulePreviewCard({ site, preview }: RulePreviewCardProps) {
           details={[
             timesOf(caught, site.utcOffsets, format),
             describeWatchOuts(caught, offsetLookup(site.utcOffsets), format),
+            caught.ignoresMoon ? MOON_IGNORED : '',
           ]}
           peakScore={caught.peakScore}
           muted={caught.fate === 'quiet'}
-          badge={fateOf(caught, format)}
+          badges={[fateOf(caught, format)]}
         />
       ))}
       {obstacle && words && (

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import DateTimePicker from 'react-native-modal-datetime-picker';
-import { format } from 'date-fns/format';
 import { minutesOf } from '@stargazing/core/alerts';
 import { SettingsRow } from '@components/controls/SettingsRow';
 import { useFormatter } from '@hooks/settings/useFormatter';
@@ -17,8 +16,8 @@ export function TimeField({ label, value, onChange }: TimeFieldProps) {
   const is24Hour = useProfile().clock === 'h24';
   const valueText = useFormatter().clockTime(minutesOf(value));
   const [picking, setPicking] = useState(false);
-  // A fixed day with no clock change, so that every time of day exists.
-  const date = new Date(2024, 0, 15, 0, minutesOf(value));
+  // In UTC, where every time of day exists and the picker cannot disagree about the zone.
+  const date = new Date(Date.UTC(2024, 0, 15, 0, minutesOf(value)));
   return (
     <>
       <SettingsRow
@@ -33,12 +32,14 @@ export function TimeField({ label, value, onChange }: TimeFieldProps) {
         date={date}
         is24Hour={is24Hour}
         locale={is24Hour ? 'en_GB' : 'en_US'}
+        timeZoneName="UTC"
+        modalPropsIOS={{ supportedOrientations: ['portrait', 'landscape'] }}
         isDarkModeEnabled
         themeVariant="dark"
         onCancel={() => setPicking(false)}
         onConfirm={picked => {
           setPicking(false);
-          onChange(format(picked, 'HH:mm'));
+          onChange(picked.toISOString().slice(11, 16));
         }}
       />
     </>

@@ -10,24 +10,22 @@ interface WindowSummaryProps {
   peakScore: number;
   /** For a window that is over, dropped or never announced. */
   muted?: boolean;
-  badge: { label: string; status: Status } | null;
+  badges: ({ label: string; status: Status } | null)[];
 }
 
 /** A window of good hours, led by its peak score. */
-export function WindowSummary({ title, details, peakScore, muted, badge }: WindowSummaryProps) {
-  const { colors, statusColors } = useTheme();
-  const tone = muted ? 'soft' : 'onStatus';
+export function WindowSummary({ title, details, peakScore, muted, badges }: WindowSummaryProps) {
+  const { colors, scoreColors } = useTheme();
+  const { fill, ink } = muted
+    ? { fill: colors.muted, ink: colors.textSoft }
+    : scoreColors[scoreStatus(peakScore)];
   return (
     <View style={styles.row}>
-      <View
-        style={[
-          styles.peak,
-          { backgroundColor: muted ? colors.muted : statusColors[scoreStatus(peakScore)] },
-        ]}>
-        <Text variant="micro" tone={tone}>
+      <View style={[styles.peak, { backgroundColor: fill }]}>
+        <Text variant="micro" style={{ color: ink }}>
           Peak
         </Text>
-        <Text variant="metric" tone={tone}>
+        <Text variant="metric" style={{ color: ink }}>
           {peakScore}
         </Text>
       </View>
@@ -40,7 +38,11 @@ export function WindowSummary({ title, details, peakScore, muted, badge }: Windo
             {detail}
           </Text>
         ))}
-        {badge && <Badge {...badge} style={styles.badge} />}
+        <View style={styles.badges}>
+          {badges.map(
+            badge => badge && <Badge key={badge.label} {...badge} style={styles.badge} />
+          )}
+        </View>
       </View>
     </View>
   );
@@ -56,5 +58,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   words: { flex: 1, gap: 2 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   badge: { marginTop: spacing.xs },
 });

@@ -1,14 +1,19 @@
-import type { AlertWindow, RuleCatch } from '@stargazing/core/alerts';
+import { shownSpanOf, type AlertWindow, type RuleCatch } from '@stargazing/core/alerts';
 import type { Formatter } from '@stargazing/core/format';
-import type { IsoSpan, Location, UtcOffsets } from '@stargazing/core/schemas';
+import type { Location, UtcOffsets } from '@stargazing/core/schemas';
 import { tonightDate } from '@stargazing/core/sky';
-import { offsetLookup, toMs } from '@stargazing/core/time';
+import { offsetLookup } from '@stargazing/core/time';
 import { phoneOffsetAt } from '@utils/phoneZone';
 
 /** "22:00–01:00", marked when the site's clock differs from the phone's. */
-export function timesOf(span: IsoSpan, utcOffsets: UtcOffsets, format: Formatter): string {
-  const [offsetAt, start] = [offsetLookup(utcOffsets), toMs(span.start)];
-  const mark = offsetAt(start) === phoneOffsetAt(start) ? '' : ' site\u00a0time';
+export function timesOf(
+  window: Pick<AlertWindow, 'start' | 'end' | 'exact'>,
+  utcOffsets: UtcOffsets,
+  format: Formatter
+): string {
+  const span = shownSpanOf(window);
+  const offsetAt = offsetLookup(utcOffsets);
+  const mark = offsetAt(span.start) === phoneOffsetAt(span.start) ? '' : ' site\u00a0time';
   return format.timeRange(span, offsetAt) + mark;
 }
 
@@ -29,3 +34,5 @@ export const fateOf = ({ fate, heldUntil }: RuleCatch, format: Formatter) =>
       'already-sent': { label: 'Already alerted', status: 'neutral' },
     }) as const
   )[fate];
+
+export const MOON_IGNORED = 'Scored without the Moon.';

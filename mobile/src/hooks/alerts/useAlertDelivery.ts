@@ -1,8 +1,14 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { alertFrameSchema, alertsChangedFrameSchema } from '@stargazing/core/alerts';
+import { Platform } from 'react-native';
+import {
+  alertFrameSchema,
+  alertsChangedFrameSchema,
+  followUpFrameSchema,
+} from '@stargazing/core/alerts';
 import { refreshAlertQueries } from '@services/alerts/alertQueries';
 import { collectAlerts } from '@services/alerts/delivery';
+import { askForWakes } from '@services/alerts/wakes';
 import { socket } from '@services/socket';
 
 const RETRY_MS = 30_000;
@@ -25,10 +31,14 @@ export function useAlertDelivery(): void {
     }
     const hearNews = () => void Promise.all([collect(), refreshAlertQueries()]);
 
+    if (Platform.OS === 'android') {
+      askForWakes();
+    }
     void collect();
     const stops = [
       socket.onReady(collect),
       socket.subscribe('alert', alertFrameSchema.pick({ type: true }), hearNews),
+      socket.subscribe('alert-follow-up', followUpFrameSchema.pick({ type: true }), hearNews),
       socket.subscribe('outlook', alertsChangedFrameSchema, hearNews),
       focusManager.subscribe(focused => focused && collect()),
     ];

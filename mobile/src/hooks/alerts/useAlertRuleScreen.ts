@@ -6,12 +6,12 @@ import { ruleSettingsSchema, type AlertRule, type RuleSettings } from '@stargazi
 import { useAppNavigation } from '@navigation/routes';
 import { previewQuery } from '@services/alerts/alertRules';
 import { haptics } from '@services/haptics';
+import { quietHoursOf, rememberQuietHours } from '@store/alertChoices';
 import { showRequestError } from '@utils/formErrors';
 import { settingsOf, useAlertRules, useSaveRule } from './useAlertRules';
 import { useLocation } from '@hooks/sites/useLocations';
 
 const PREVIEW_DELAY_MS = 250;
-const USUAL_QUIET_HOURS = { quietStart: '23:00', quietEnd: '07:00' };
 const NO_QUIET_HOURS = { quietStart: null, quietEnd: null };
 
 export function useAlertRuleScreen(locationId: string) {
@@ -53,10 +53,20 @@ export function useRuleEditor(locationId: string, stored: AlertRule | undefined)
   const preview = useLivePreview(locationId, settings);
 
   function change(changes: Partial<RuleSettings>) {
-    for (const [field, value] of Object.entries(changes)) {
+    // Someone who starts to shape a site's first rule means it to be on.
+    const isFirstTouch = !stored && !form.formState.isDirty;
+    const all = isFirstTouch ? { enabled: true, ...changes } : changes;
+    for (const [field, value] of Object.entries(all)) {
       form.setValue(field as keyof RuleSettings, value, { shouldDirty: true });
     }
     void form.trigger();
+  }
+
+  function setQuietHours(isOn: boolean) {
+    if (!isOn && ruleSettingsSchema.safeParse(settings).success) {
+      rememberQuietHours(locationId, settings);
+    }
+    change(isOn ? quietHoursOf(locationId) : NO_QUIET_HOURS);
   }
 
   const save = form.handleSubmit(valid =>
@@ -74,7 +84,7 @@ export function useRuleEditor(locationId: string, stored: AlertRule | undefined)
     errors: form.formState.errors,
     hasUnsavedChanges: form.formState.isDirty && !saving.isSuccess,
     change,
-    setQuietHours: (on: boolean) => change(on ? USUAL_QUIET_HOURS : NO_QUIET_HOURS),
+    setQuietHours,
     preview,
     save,
     saving: saving.isPending,

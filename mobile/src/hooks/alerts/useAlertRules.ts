@@ -5,9 +5,13 @@ import { askForNotifications } from '@services/alerts/notificationPermission';
 
 export const useAlertRules = () => useQuery(rulesQuery);
 
+/** A site with no rule has the usual one, turned off. */
 export function settingsOf(rule: AlertRule | undefined): RuleSettings {
-  const { minScore, minRunHours, quietStart, quietEnd, enabled } = rule ?? DEFAULT_RULE;
-  return { minScore, minRunHours, quietStart, quietEnd, enabled };
+  if (!rule) {
+    return { ...DEFAULT_RULE, enabled: false };
+  }
+  const { minScore, minRunHours, ignoreMoon, quietStart, quietEnd, remind, enabled } = rule;
+  return { minScore, minRunHours, ignoreMoon, quietStart, quietEnd, remind, enabled };
 }
 
 /** Saves a site's rule. Turning it on also asks for notifications; it is saved whatever the answer. */

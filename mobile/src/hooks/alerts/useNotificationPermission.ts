@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import {
   askForNotifications,
+  batterySaverQuery,
   notificationPermissionQuery,
 } from '@services/alerts/notificationPermission';
 import { notifier } from '@services/alerts/notifier';
@@ -16,6 +17,11 @@ export function useNotificationPermission() {
   }
   return {
     areOff: permission !== undefined && permission !== 'granted',
+    areDenied: permission === 'denied',
     turnOn: canTurnOn ? turnOn : null,
   };
 }
+
+/** Opens Android's battery settings, while a saver may be delaying alerts. Otherwise null. */
+export const useBatterySaverRemedy = () =>
+  useQuery(batterySaverQuery).data ? notifier.openBatterySettings : null;

@@ -1,31 +1,31 @@
 import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useCallback } from 'react';
-import { Platform } from 'react-native';
-import { AlertHistory } from '@components/alerts/AlertHistory';
+import { splitByTime, type AlertEvent } from '@stargazing/core/alerts';
+import { AlertList } from '@components/alerts/AlertList';
+import { AlertMailSwitch } from '@components/alerts/AlertMailSwitch';
+import { BatterySaverNote, ReachOffer } from '@components/alerts/DeliveryNotes';
 import { RuleCard } from '@components/alerts/RuleCard';
 import { Banner } from '@components/feedback/Banner';
 import { IconButton } from '@components/controls/IconButton';
+import { Card } from '@components/layout/Card';
 import { Screen } from '@components/layout/Screen';
 import { SectionHeading } from '@components/layout/SectionHeading';
 import { Skeleton } from '@components/feedback/Skeleton';
 import { EmptyState, ErrorState } from '@components/feedback/StateViews';
 import { Text } from '@components/content/Text';
 import { useAlertsScreen } from '@hooks/alerts/useAlertsScreen';
+import { useNow } from '@hooks/common/useNow';
 import type { ScreenProps } from '@navigation/routes';
 import { useHeader } from '@navigation/useHeader';
+import { readAlertsOf } from '@services/alerts/announcements';
 import { describeError } from '@services/requestError';
-
-const DELIVERY_NOTE =
-  Platform.OS === 'web'
-    ? 'In a browser, alerts arrive while this page is open, or when you next open it.'
-    : 'Alerts arrive at once while the app is open. When it is closed, your phone chooses when to check, so one can come late.';
 
 export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>) {
   const alerts = useAlertsScreen();
-  const { rows, history, error, refresh, refreshing, turnOnNotifications } = alerts;
+  const { rows, history, error, refresh, refreshing } = alerts;
+  const { coming, past } = splitByTime(history ?? [], useNow());
   useHeader({
     headerRight: useCallback(
       () => (
@@ -34,6 +34,11 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>) {
       [refresh, refreshing]
     ),
   });
+
+  function open({ locationId, night }: AlertEvent) {
+    readAlertsOf(locationId);
+    navigation.navigate('Forecast', { locationId, night });
+  }
 
   if (!rows) {
     return (
@@ -57,20 +62,6 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>) {
           action={{ label: 'Retry', onPress: refresh, busy: refreshing }}
         />
       )}
-      {alerts.notificationsOff && (
-        <Banner
-          kind="warning"
-          icon={BellOff}
-          message={
-            turnOnNotifications
-              ? 'Without notifications, alerts show only while the app is open.'
-              : "Alerts show only on this page. Allow notifications in the browser's site settings."
-          }
-          action={
-            turnOnNotifications ? { label: 'Allow', onPress: turnOnNotifications } : undefined
-          }
-        />
-      )}
       {rows.length === 0 ? (
         <EmptyState
           icon={Bell}
@@ -85,28 +76,31 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>) {
         />
       ) : (
         <>
+          {coming.length > 0 && <SectionHeading title="Coming up" small />}
+          {coming.length > 0 && <AlertList events={coming} onOpen={open} />}
+          {alerts.hasRuleOn && <ReachOffer />}
           <SectionHeading title="Rules" small />
           {rows.map(({ site, rule }) => (
             <RuleCard
               key={site.id}
               site={site}
               rule={rule}
-              notificationsOff={alerts.notificationsOff}
               onEdit={() => navigation.navigate('AlertRule', { locationId: site.id })}
             />
           ))}
-          <Text variant="caption" tone="soft">
-            {DELIVERY_NOTE}
-          </Text>
+          <AlertMailSwitch />
+          {alerts.hasRuleOn && <BatterySaverNote />}
           {(history || !alerts.historyFailed) && <SectionHeading title="History" small />}
-          {history && (
-            <AlertHistory
-              events={history}
-              onOpen={({ locationId, night }) =>
-                navigation.navigate('Forecast', { locationId, night })
-              }
-            />
+          {history && past.length === 0 && (
+            <Card>
+              <Text tone="soft">
+                {coming.length > 0
+                  ? 'No earlier alerts.'
+                  : 'No alerts yet. Each one will be listed here.'}
+              </Text>
+            </Card>
           )}
+          {past.length > 0 && <AlertList events={past} onOpen={open} />}
           {!history && !alerts.historyFailed && <Skeleton cards={1} label="Loading history" />}
         </>
       )}

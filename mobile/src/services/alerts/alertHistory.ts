@@ -1,6 +1,7 @@
 import { alertEventSchema } from '@stargazing/core/alerts';
 import { queryOptions } from '@tanstack/react-query';
 import { api } from '../http';
+import { queryClient } from '../queryClient';
 import { ALERTS_KEY } from './alertQueries';
 
 const historySchema = alertEventSchema.array();
@@ -10,3 +11,6 @@ export const alertHistoryQuery = queryOptions({
   queryFn: () => api.get('/alerts', historySchema),
   meta: { savedAs: historySchema },
 });
+
+export const refreshAlertHistory = (): Promise<void> =>
+  queryClient.invalidateQueries({ queryKey: alertHistoryQuery.queryKey });

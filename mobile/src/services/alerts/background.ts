@@ -2,53 +2,40 @@
 import notifee, { EventType, type Event, type Notification } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
-import { restoreSession } from '@services/account/session';
 import { reportAlertTap } from './alertTaps';
-import { collectAlerts } from './delivery';
 import { alertTargetSchema } from './notifierTypes';
+import { askForWakes, collectUnmounted, onWake } from './wakes';
 
-// The least that either system allows. It chooses the real times.
-const WAKE_MINUTES = 15;
-
-function openNight(notification?: Notification): void {
+function openTarget(notification?: Notification): void {
   const target = alertTargetSchema.safeParse(notification?.data);
   if (target.success) {
     reportAlertTap(target.data);
   }
 }
 
-async function onNotificationEvent({ type, detail }: Event): Promise<void> {
+function onEvent({ type, detail }: Event): void {
   if (type === EventType.PRESS) {
-    openNight(detail.notification);
+    openTarget(detail.notification);
   }
 }
 
-async function onWake(taskId: string): Promise<void> {
-  // With no network, the next wake tries again.
-  await restoreSession()
-    .then(collectAlerts)
-    .catch(() => {});
-  BackgroundFetch.finish(taskId);
-}
+notifee.onForegroundEvent(onEvent);
+notifee.onBackgroundEvent(async event => {
+  onEvent(event);
+  // Android runs the script as it shows a scheduled notice. The receipt spares the person a mail.
+  if (event.type === EventType.DELIVERED) {
+    await collectUnmounted();
+  }
+});
 
-notifee.onForegroundEvent(onNotificationEvent);
-notifee.onBackgroundEvent(onNotificationEvent);
-// iOS reports the tap that launched the app as an ordinary press.
 if (Platform.OS === 'android') {
-  void notifee.getInitialNotification().then(launch => openNight(launch?.notification));
+  void notifee.getInitialNotification().then(launch => openTarget(launch?.notification));
+  // The wakes themselves are asked for once the app is on screen.
+  BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
+    timeout ? BackgroundFetch.finish(taskId) : onWake(taskId)
+  );
+} else {
+  // iOS has no headless task: a wake reaches only a script that has asked for it. It reports the
+  // tap that launched the app as an ordinary press.
+  askForWakes();
 }
-
-BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
-  timeout ? BackgroundFetch.finish(taskId) : onWake(taskId)
-);
-BackgroundFetch.configure(
-  {
-    minimumFetchInterval: WAKE_MINUTES,
-    requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
-    stopOnTerminate: false,
-    startOnBoot: true,
-    enableHeadless: true,
-  },
-  onWake,
-  taskId => BackgroundFetch.finish(taskId)
-).catch(status => console.warn('Background refresh is off for this app', status));

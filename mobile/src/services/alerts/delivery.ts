@@ -1,104 +1,95 @@
+import { noticeKeyOf, planNotices, type AlertInbox } from '@stargazing/core/alerts';
+import type { Profile } from '@stargazing/core/schemas';
+import { DAY_MS } from '@stargazing/core/time';
 import { nanoid } from 'nanoid/non-secure';
 import pLimit from 'p-limit';
-import { AppState } from 'react-native';
-import { composeNotice, planNotices, type PlannedNotice } from '@stargazing/core/alerts';
-import { createFormatter } from '@stargazing/core/format';
-import type { Profile } from '@stargazing/core/schemas';
-import { DAY_MS, toMs } from '@stargazing/core/time';
 import { onSignOut } from '@services/account/session';
-import { raiseAlertBanner, useAlertBanners } from '@store/alertBanner';
+import { forgetAlertChoices } from '@store/alertChoices';
 import { useSession } from '@store/session';
 import { phoneOffsetAt } from '@utils/phoneZone';
+import { catchUpForecasts } from './alertForecasts';
+import { refreshAlertHistory } from './alertHistory';
+import { announce, notifyBannerOnly, withdrawUntrue } from './announcements';
 import { acknowledge, fetchInbox, registerDevice } from './inbox';
-import { clearLedger, readLedger, writeLedger, type Ledger } from './ledger';
+import { changeLedger, clearLedger } from './ledger';
 import { notifier } from './notifier';
-import type { DeviceNotice } from './notifierTypes';
+import { noteFired, reschedule } from './schedule';
 
 // Longer than a night's window can still move.
 const REMEMBER_SHOWN_MS = 3 * DAY_MS;
 
-const windowEnds = ({ alerts }: PlannedNotice) =>
-  Object.fromEntries(alerts.map(alert => [alert.id, toMs(alert.window.end)]));
+// Notifee refuses a trigger whose time has passed, so one this close is shown at once.
+const SCHEDULE_MARGIN_MS = 1000;
 
-/** Worded for the moment at which it will be shown. */
-function noticeOf(planned: PlannedNotice, profile: Profile): DeviceNotice {
-  const reader = { format: createFormatter(profile), offsetAt: phoneOffsetAt, now: planned.at };
-  const { title, body } = composeNotice(planned.alerts, reader);
-  const [{ id, locationId, window }] = planned.alerts;
-  const endsAt = Math.max(...Object.values(windowEnds(planned)));
-  return { id, title, body, endsAt, target: { locationId, night: window.night } };
-}
-
-/** False when the person cannot be reached, so that the alert waits for the next collection. */
-async function present(notice: DeviceNotice, isAllowed: boolean): Promise<boolean> {
-  const bySystem =
-    isAllowed &&
-    (await notifier.show(notice).then(
-      () => true,
-      () => false
-    ));
-  const byBanner = bySystem ? notifier.needsBanner : AppState.currentState === 'active';
-  if (byBanner) {
-    raiseAlertBanner(notice);
-  }
-  return bySystem || byBanner;
-}
-
-/** Notes what the system has shown by itself, and withdraws the rest, to be planned again. */
-async function takeBackSchedule(ledger: Ledger): Promise<void> {
-  for (const { id, at, alerts } of ledger.scheduled) {
-    if (at <= Date.now() && (await notifier.hasShown(id))) {
-      Object.assign(ledger.shown, alerts);
+/** Shows, schedules and takes down, so that the device says what the inbox says. */
+const applyInbox = ({ alerts, followUps, standing }: AlertInbox, profile: Profile) =>
+  changeLedger(async (ledger, save) => {
+    const isAllowed = (await notifier.permission()) === 'granted';
+    await noteFired(ledger);
+    await withdrawUntrue(ledger, standing, profile);
+    if (isAllowed) {
+      await notifyBannerOnly(ledger, profile);
     }
-  }
-  await notifier.cancelScheduled();
-  const remembered = Object.entries(ledger.shown).filter(
-    ([, windowEnd]) => windowEnd + REMEMBER_SHOWN_MS > Date.now()
-  );
-  Object.assign(ledger, { shown: Object.fromEntries(remembered), scheduled: [] });
-  await writeLedger(ledger);
-}
+
+    const now = Date.now();
+    const offered = [...alerts, ...followUps];
+    const unseen = offered.filter(alert => !(noticeKeyOf(alert) in ledger.shown));
+    const plannedNotices = planNotices(unseen, now, phoneOffsetAt);
+    const later = plannedNotices.filter(({ at }) => at > now + SCHEDULE_MARGIN_MS);
+    await reschedule(ledger, save, isAllowed ? later : [], profile);
+    for (const planned of plannedNotices.filter(each => !later.includes(each))) {
+      await announce(ledger, planned, profile, isAllowed);
+      await save();
+    }
+
+    const remembered = Object.entries(ledger.shown).filter(
+      ([, end]) => end + REMEMBER_SHOWN_MS > now
+    );
+    ledger.shown = Object.fromEntries(remembered);
+    const shownOffers = offered.filter(alert => noticeKeyOf(alert) in ledger.shown);
+    return {
+      receipts: [...ledger.receiptsDue, ...shownOffers],
+      isRegistered: ledger.registered,
+      nextAt: later[0]?.at ?? null,
+    };
+  });
 
 async function collect(): Promise<number | null> {
   const { profile } = useSession.getState();
   if (!profile) {
     return null;
   }
-  const { alerts } = await fetchInbox();
-  const isAllowed = (await notifier.permission()) === 'granted';
-  const ledger = await readLedger();
-  await takeBackSchedule(ledger);
-
-  const now = Date.now();
-  const unseen = alerts.filter(alert => !(alert.id in ledger.shown));
-  const plannedNotices = planNotices(unseen, now, phoneOffsetAt);
-  for (const planned of plannedNotices) {
-    const notice = noticeOf(planned, profile);
-    if (planned.at <= Date.now()) {
-      Object.assign(ledger.shown, (await present(notice, isAllowed)) && windowEnds(planned));
-    } else if (isAllowed) {
-      await notifier.schedule(notice, planned.at);
-      ledger.scheduled.push({ id: notice.id, at: planned.at, alerts: windowEnds(planned) });
-    }
-    await writeLedger(ledger);
+  // Needs no network, and puts back the banner of the last launch.
+  await changeLedger(noteFired);
+  const inbox = await fetchInbox();
+  if (useSession.getState().profile?.id !== profile.id) {
+    return null;
   }
-
-  const shownIds = alerts.map(alert => alert.id).filter(id => id in ledger.shown);
-  if (shownIds.length > 0) {
-    await acknowledge(shownIds);
+  const { receipts, isRegistered, nextAt } = await applyInbox(inbox, profile);
+  if (receipts.length > 0) {
+    await acknowledge(receipts);
+    void refreshAlertHistory();
+    await changeLedger(ledger => {
+      const sent = receipts.map(noticeKeyOf);
+      ledger.receiptsDue = ledger.receiptsDue.filter(due => !sent.includes(noticeKeyOf(due)));
+    });
   }
-  if (!ledger.registered) {
+  if (!isRegistered) {
     await registerDevice(nanoid());
-    await writeLedger({ ...ledger, registered: true });
+    await changeLedger(ledger => {
+      ledger.registered = true;
+    });
   }
-  return plannedNotices.find(planned => planned.at > now)?.at ?? null;
+  const callOffs = inbox.followUps.filter(({ kind }) => kind === 'called-off');
+  await catchUpForecasts([...inbox.alerts, ...callOffs]);
+  return nextAt;
 }
 
 const oneAtATime = pLimit(1);
 let waitingCollection: Promise<number | null> | null = null;
 
 /**
- * Shows each alert that is due and has not been shown here, and schedules those that must wait.
+ * Shows each notice that is due and has not been shown here, and schedules those that must wait.
  * Gives the time of the next one. Calls never overlap, and those that wait share one collection.
  */
 export function collectAlerts(): Promise<number | null> {
@@ -110,8 +101,5 @@ export function collectAlerts(): Promise<number | null> {
 }
 
 onSignOut(() =>
-  oneAtATime(() => {
-    useAlertBanners.setState({ notices: [] });
-    return Promise.all([notifier.cancelAll(), clearLedger()]);
-  })
+  oneAtATime(() => Promise.all([notifier.cancelAll(), clearLedger(), forgetAlertChoices()]))
 );

@@ -9,6 +9,12 @@ export const notificationPermissionQuery = queryOptions({
   staleTime: 0,
 });
 
+export const batterySaverQuery = queryOptions({
+  queryKey: ['batterySaver'],
+  queryFn: notifier.isBatterySaved,
+  staleTime: 0,
+});
+
 /** Asks the person, unless they have already agreed. The system decides whether to show a prompt. */
 export async function askForNotifications(): Promise<boolean> {
   if ((await notifier.permission()) === 'granted') {
@@ -17,7 +23,7 @@ export async function askForNotifications(): Promise<boolean> {
   const permission = await notifier.requestPermission();
   queryClient.setQueryData(notificationPermissionQuery.queryKey, permission);
   if (permission === 'granted') {
-    // Held alerts can be scheduled now.
+    // What came under the prompt can be notified now, and what is held can be scheduled.
     collectAlerts().catch(() => {});
   }
   return permission === 'granted';

@@ -56,9 +56,19 @@ export const notifier: Notifier = {
   requestPermission: () => notifee.requestPermission().then(permissionOf),
   openSettings: () =>
     Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings(),
+  isBatterySaved: () => notifee.isBatteryOptimizationEnabled(),
+  openBatterySettings: () => notifee.openBatteryOptimizationSettings(),
   async show(notice) {
     await notifee.displayNotification(await notificationOf(notice, Date.now()));
   },
+  async reword(notice) {
+    const displayed = await notifee.getDisplayedNotifications();
+    if (displayed.some(({ id }) => id === notice.id)) {
+      const notification = await notificationOf(notice, Date.now());
+      await notifee.displayNotification({ ...notification, ios: { interruptionLevel: 'passive' } });
+    }
+  },
+  withdraw: id => notifee.cancelDisplayedNotification(id),
   async schedule(notice, at) {
     await notifee.createTriggerNotification(await notificationOf(notice, at), {
       type: TriggerType.TIMESTAMP,
@@ -68,6 +78,6 @@ export const notifier: Notifier = {
     });
   },
   hasShown: async id => !(await notifee.getTriggerNotificationIds()).includes(id),
-  cancelScheduled: () => notifee.cancelTriggerNotifications(),
+  cancelScheduled: id => notifee.cancelTriggerNotification(id),
   cancelAll: () => notifee.cancelAllNotifications(),
 };

@@ -2,12 +2,13 @@ import notifee, { AlarmType, AuthorizationStatus } from '@notifee/react-native';
 import { AppState, Platform } from 'react-native';
 import { toIso } from '@stargazing/core/time';
 import { signOut } from '@services/account/signIn';
-import { useAlertBanners } from '@store/alertBanner';
+import { useAnnouncedAlerts } from '@store/announcedAlerts';
 import { AlertServer, anAlert, idOf, onPhone, resetPhone, RIDGE } from '@testing/alertWorld';
 import { setTime, TONIGHT } from '@testing/alertWorld';
 import { refuse } from '@testing/fakeServer';
 import { closeApp, connectTo } from '@testing/renderApp';
 import { collectAlerts } from '../delivery';
+import { askForNotifications } from '../notificationPermission';
 
 const QUIET = { quietStart: '14:00', quietEnd: '16:00' };
 const HELD = anAlert({ ...QUIET, heldUntil: toIso(onPhone(11, 16)) });
@@ -19,7 +20,6 @@ let server;
 beforeEach(async () => {
   phone = resetPhone();
   server = await connectTo(new AlertServer());
-  useAlertBanners.setState({ notices: [] });
 });
 
 it('shows an alert, acknowledges it and registers the device once', async () => {
@@ -54,9 +54,9 @@ it('puts alerts that are collected together in one notification', async () => {
   expect(phone.shown[0].body).toMatch(/^Ridge: .*Lake: /s);
 });
 
-it('never shows an alert after its window', async () => {
+it('never shows an alert with under half an hour of its window left', async () => {
   server.inbox = [anAlert()];
-  setTime(onPhone(12, 1));
+  setTime(onPhone(12, 0, 31));
   await collectAlerts();
   expect([phone.shown, phone.triggers.size]).toEqual([[], 0]);
 });
@@ -86,7 +86,7 @@ describe('with notifications denied', () => {
 
     AppState.currentState = 'active';
     await collectAlerts();
-    expect(useAlertBanners.getState().notices).toMatchObject([{ body: TEXT }]);
+    expect(useAnnouncedAlerts.getState().announced).toMatchObject([{ isInBanner: true }]);
     expect([phone.shown, server.inbox]).toEqual([[], []]);
   });
 });
@@ -106,7 +106,7 @@ describe('in quiet hours', () => {
       },
     ]);
 
-    phone.waitUntil(onPhone(11, 16, 1));
+    await phone.waitUntil(onPhone(11, 16, 1));
     server.inbox = [anAlert(QUIET)];
     await collectAlerts();
     expect(phone.shown).toMatchObject([{ body: TEXT }]);
@@ -118,7 +118,7 @@ describe('in quiet hours', () => {
     await collectAlerts();
     setTime(onPhone(11, 16, 5));
     await collectAlerts();
-    phone.waitUntil(onPhone(11, 17));
+    await phone.waitUntil(onPhone(11, 17));
     expect(phone.shown).toHaveLength(1);
   });
 
@@ -127,8 +127,28 @@ describe('in quiet hours', () => {
     await collectAlerts();
     server.inbox = [];
     await collectAlerts();
-    phone.waitUntil(onPhone(11, 17));
+    await phone.waitUntil(onPhone(11, 17));
     expect(phone.shown).toEqual([]);
+  });
+
+  it('shows it itself when a force-stop has cleared its alarm', async () => {
+    server.inbox = [HELD];
+    await collectAlerts();
+    phone.forceStop();
+    await phone.waitUntil(onPhone(11, 16, 5));
+    await collectAlerts();
+    expect(phone.shown).toHaveLength(1);
+  });
+
+  it('owns up to one that showed after the server had withdrawn it, and takes it down', async () => {
+    server.inbox = [HELD];
+    await collectAlerts();
+    server.inbox = [];
+    server.standing.clear();
+    await phone.waitUntil(onPhone(11, 16));
+    await collectAlerts();
+    expect(server.requestsTo('POST /push/receipts')).toMatchObject([{ body: { ids: [HELD.id] } }]);
+    expect(phone.tray.size).toBe(0);
   });
 
   it('keeps the schedule when the server cannot be reached', async () => {
@@ -146,9 +166,75 @@ describe('in quiet hours', () => {
     setTime(onPhone(10, 23, 30));
     await collectAlerts();
     expect(phone.shown).toEqual([]);
-    phone.waitUntil(onPhone(11, 11));
+    await phone.waitUntil(onPhone(11, 11));
     expect(phone.shown[0].body).toMatch(/tonight, peak 86\..+From the forecast of 12 hours ago/s);
   });
+});
+
+describe('a night that is called off', () => {
+  const LAKE = anAlert({ id: idOf(2), locationId: idOf(200), locationName: 'Lake' });
+  const trayBodies = () => [...phone.tray.values()].map(({ body }) => body);
+  const OFF = 'Ridge: good skies are no longer expected tonight.';
+
+  it('is said once, and takes its alert out of the tray without touching the others', async () => {
+    server.inbox = [anAlert(), LAKE];
+    await collectAlerts();
+    server.inbox = [anAlert({ kind: 'called-off' })];
+    await collectAlerts();
+    await collectAlerts();
+    expect(trayBodies()).toEqual([TEXT.replace('Ridge', 'Lake'), OFF]);
+    expect(phone.shown.map(({ title }) => title)).toEqual(['Good skies ahead', 'Called off']);
+    expect(server.inbox).toEqual([]);
+  });
+
+  it('loses its alert at once in quiet hours, and is said when they end', async () => {
+    server.inbox = [anAlert()];
+    await collectAlerts();
+    server.inbox = [anAlert({ kind: 'called-off', ...QUIET })];
+    await collectAlerts();
+    expect(trayBodies()).toEqual([]);
+    await phone.waitUntil(onPhone(11, 16));
+    expect(trayBodies()).toEqual([OFF]);
+  });
+});
+
+describe('a reminder', () => {
+  const reminder = (fields = {}) =>
+    anAlert({ kind: 'reminder', heldUntil: toIso(onPhone(11, 20)), ...fields });
+
+  it('shows with no wake, in the words of the last forecast collected, and once', async () => {
+    server.inbox = [anAlert(), reminder()];
+    await collectAlerts();
+    server.inbox = [reminder({ window: { ...TONIGHT, peakScore: 91 } })];
+    await collectAlerts();
+    await phone.waitUntil(onPhone(11, 20));
+    expect(phone.shown[1]).toMatchObject({ title: 'Reminder: good skies ahead' });
+    expect(phone.shown[1].body).toMatch(/peak 91/);
+    await collectAlerts();
+    expect([phone.shown.length, server.inbox]).toEqual([2, []]);
+  });
+
+  it("stays within the system's limit on triggers, soonest first", async () => {
+    server.inbox = Array.from({ length: 70 }, (_, index) =>
+      reminder({ id: idOf(index), heldUntil: toIso(onPhone(11, 20, -index)) })
+    );
+    expect(await collectAlerts()).toBe(onPhone(11, 20, -69));
+    expect(phone.triggers.size).toBe(45);
+  });
+});
+
+it('notifies an alert that came while the permission prompt was open', async () => {
+  phone.permission = AuthorizationStatus.NOT_DETERMINED;
+  let answer;
+  phone.answerToPrompt = new Promise(resolve => (answer = resolve));
+  const asking = askForNotifications();
+  server.inbox = [anAlert()];
+  await collectAlerts();
+  answer(AuthorizationStatus.AUTHORIZED);
+  await asking;
+  await collectAlerts();
+  await collectAlerts();
+  expect(phone.shown).toMatchObject([{ body: TEXT }]);
 });
 
 it('cancels everything at sign-out, and collects nothing after it', async () => {
@@ -156,6 +242,7 @@ it('cancels everything at sign-out, and collects nothing after it', async () => 
   await collectAlerts();
   await signOut();
   await collectAlerts();
-  expect(phone.triggers.size).toBe(0);
+  await phone.waitUntil(onPhone(11, 17));
+  expect([phone.shown, phone.triggers.size]).toEqual([[], 0]);
   expect(server.requestsTo('GET /push/inbox')).toHaveLength(1);
 });

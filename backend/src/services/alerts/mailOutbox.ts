@@ -1,0 +1,101 @@
+import pLimit from 'p-limit';
+import { composeMail, noticeKeyOf, planNotices, type PlannedNotice } from '@stargazing/core/alerts';
+import type { Profile } from '@stargazing/core/schemas';
+import { MINUTE_MS, toIso } from '@stargazing/core/time';
+import type { NoticeRef } from '../../db/alerts/alertEvents';
+import { leaseMails, listPeopleWithMailDue, markMailed } from '../../db/alerts/alertMails';
+import { releaseMails, unmarkMailed, unsubscribeTokenOf } from '../../db/alerts/alertMails';
+import { renderAlertMail } from '../../email/alertMail';
+import type { MailRoute } from '../../email/alertMailRoute';
+import { isAnswered, isRecipientRefusal } from '../../email/mailer';
+import type { People } from '../accounts/people';
+import type { Foundation } from '../foundation';
+import { readerFor, readOpenNotices } from './notices';
+
+const MAILS_AT_ONCE = 4;
+
+// Also the wait before a failed mail is tried again.
+const LEASE_MS = MINUTE_MS;
+
+// For a notice that is in quiet hours, or that the forecast does not bear out just now.
+const LOOK_AGAIN_MS = 10 * MINUTE_MS;
+
+/** Sends the queued mails that are due, one for each person, worded from the latest forecast. */
+export function createMailOutbox(
+  { db, clock, log, people }: Foundation & { people: People },
+  { mailer, publicUrl }: MailRoute
+) {
+  const limit = pLimit(MAILS_AT_ONCE);
+
+  /**
+   * SMTP cannot ask whether a mail arrived. So it is marked as mailed just before its last bytes
+   * go: a backend that dies earlier leaves it due, and one that dies later has sent it.
+   */
+  async function send(profile: Profile, { at, alerts }: PlannedNotice, leaseEnd: string) {
+    const token = await unsubscribeTokenOf(db, profile.id);
+    const mail = renderAlertMail(composeMail(alerts, readerFor(profile, at)), { publicUrl, token });
+    let isMarked = false;
+    async function beforeEnd() {
+      await markMailed(db, alerts, leaseEnd, toIso(clock.now()));
+      isMarked = true;
+    }
+    try {
+      await mailer({ ...mail, to: profile.email, beforeEnd });
+    } catch (error) {
+      // The error's own text may hold the address.
+      const { code, responseCode } = error as { code?: string; responseCode?: number };
+      log.warn({ code, responseCode }, 'An alert mail was not confirmed');
+      if (isRecipientRefusal(error)) {
+        await releaseMails(db, alerts, leaseEnd, null);
+      } else if (isMarked && isAnswered(error)) {
+        await unmarkMailed(db, alerts, leaseEnd);
+      }
+    }
+  }
+
+  async function sendDueTo(profileId: string) {
+    const now = clock.now();
+    const leaseEnd = toIso(now + LEASE_MS);
+    const leased = await leaseMails(db, profileId, toIso(now), leaseEnd);
+    const profile = leased.length > 0 && (await people.find(profileId))?.profile;
+    if (!profile) {
+      return;
+    }
+    const { events, notices } = await readOpenNotices(db, profileId, now);
+    const noticeOf = (ref: NoticeRef) =>
+      notices.find(({ alert }) => noticeKeyOf(alert) === noticeKeyOf(ref));
+    const isOwed = (ref: NoticeRef) =>
+      profile.alertEmails && events.some(({ id }) => id === ref.id) && !noticeOf(ref)?.isSeen;
+    const owed = leased.filter(isOwed);
+    await releaseMails(
+      db,
+      leased.filter(ref => !isOwed(ref)),
+      leaseEnd,
+      null
+    );
+
+    const alerts = owed.flatMap(ref => noticeOf(ref)?.alert ?? []);
+    const planned = planNotices(alerts, now, readerFor(profile, now).offsetAt);
+    const due = planned.find(({ at }) => at === now);
+    const later = owed.filter(ref => !due?.alerts.map(noticeKeyOf).includes(noticeKeyOf(ref)));
+    const nextAt = Math.min(
+      now + LOOK_AGAIN_MS,
+      planned.find(({ at }) => at > now)?.at ?? Infinity
+    );
+    await releaseMails(db, later, leaseEnd, toIso(nextAt));
+    if (due) {
+      await send(profile, due, leaseEnd);
+    }
+  }
+
+  return {
+    sendTo: (profileId: string) => limit(sendDueTo, profileId),
+
+    async sendAll(signal: AbortSignal): Promise<void> {
+      const profileIds = await listPeopleWithMailDue(db, toIso(clock.now()));
+      await limit.map(profileIds, profileId => (signal.aborted ? undefined : sendDueTo(profileId)));
+    },
+  };
+}
+
+export type MailOutbox = ReturnType<typeof createMailOutbox>;

@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { announcedWindowOf, describeDelivery, describeWatchOuts } from '@stargazing/core/alerts';
+import { isAhead, UNSENT_WORDS, type AlertEvent } from '@stargazing/core/alerts';
+import type { Formatter } from '@stargazing/core/format';
+import { offsetLookup } from '@stargazing/core/time';
+import { Button } from '@components/controls/Button';
+import { Touchable } from '@components/controls/Touchable';
+import { SettingsGroup } from '@components/layout/SettingsGroup';
+import { useNow } from '@hooks/common/useNow';
+import { useFormatter } from '@hooks/settings/useFormatter';
+import { spacing, type Status } from '@theme';
+import { WindowSummary } from './WindowSummary';
+import { heldUntilWords, MOON_IGNORED, timesOf } from './windowWords';
+
+const PAGE = 5;
+
+interface Badge {
+  label: string;
+  status: Status;
+}
+
+function stateBadgeOf(event: AlertEvent, format: Formatter, now: number): Badge {
+  if (event.unsentReason) {
+    return { label: UNSENT_WORDS[event.unsentReason], status: 'neutral' };
+  }
+  switch (event.state) {
+    case 'sent':
+      return { label: describeDelivery(event, format, now), status: 'neutral' };
+    case 'held':
+      return { label: heldUntilWords(event.heldUntil, format), status: 'info' };
+    case 'failed':
+      return { label: 'Not sent yet, retrying', status: 'poor' };
+    case 'expired':
+      return { label: 'Not sent', status: 'neutral' };
+  }
+}
+
+function changeBadgeOf({
+  state,
+  outlook,
+  calledOffAt,
+  isOff,
+  stillExpected,
+}: AlertEvent): Badge | null {
+  if (calledOffAt) {
+    return outlook ? { label: 'Back on', status: 'good' } : { label: 'Called off', status: 'poor' };
+  }
+  const isDropped = state === 'sent' && !outlook && (isOff || !stillExpected);
+  return isDropped ? { label: 'No longer expected', status: 'fair' } : null;
+}
+
+function AlertRow({ event, onOpen }: { event: AlertEvent; onOpen: () => void }) {
+  const format = useFormatter();
+  const now = useNow();
+  const { utcOffsets, peakScore } = event;
+  const canOpen = isAhead(event, now);
+  const latest = canOpen ? event.outlook : null;
+  const announcedTimes = timesOf(announcedWindowOf(event), utcOffsets, format);
+  const times = latest ? timesOf(latest, utcOffsets, format) : announcedTimes;
+  const hasChanged = latest && (times !== announcedTimes || !event.stillExpected);
+  const changeBadge = changeBadgeOf(event);
+
+  const summary = (
+    <WindowSummary
+      title={event.isElsewhere ? 'Where you were then' : event.locationName}
+      details={[
+        `Night of ${format.date(event.night)}, ${times}`,
+        latest ? describeWatchOuts(latest, offsetLookup(utcOffsets), format) : '',
+        (latest ?? event).ignoresMoon ? MOON_IGNORED : '',
+        hasChanged ? `Announced as ${announcedTimes}, peak ${peakScore}.` : '',
+      ]}
+      peakScore={latest?.peakScore ?? peakScore}
+      muted={!canOpen || event.unsentReason !== null || (!latest && changeBadge !== null)}
+      badges={[changeBadge, stateBadgeOf(event, format, now)]}
+    />
+  );
+  return canOpen ? (
+    <Touchable onPress={onOpen} style={styles.row}>
+      {summary}
+    </Touchable>
+  ) : (
+    <View accessible style={styles.row}>
+      {summary}
+    </View>
+  );
+}
+
+interface AlertListProps {
+  events: AlertEvent[];
+  onOpen: (event: AlertEvent) => void;
+}
+
+export function AlertList({ events, onOpen }: AlertListProps) {
+  const [count, setCount] = useState(PAGE);
+  return (
+    <>
+      <SettingsGroup>
+        {events.slice(0, count).map(event => (
+          <AlertRow key={event.id} event={event} onOpen={() => onOpen(event)} />
+        ))}
+      </SettingsGroup>
+      {events.length > count && (
+        <Button
+          label="Show more alerts"
+          variant="plain"
+          onPress={() => setCount(count + 4 * PAGE)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ row: { padding: spacing.lg } });

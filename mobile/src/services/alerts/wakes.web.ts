@@ -1,0 +1,2 @@
+// A closed page is never woken.
+export function askForWakes(): void {}
