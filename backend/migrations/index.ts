@@ -5,6 +5,7 @@ import chat from './004_chat';
 import budget from './005_budget';
 import signIn from './006_sign_in';
 import alertNotices from './008_alert_notices';
+import siteClientIds from './010_site_client_ids';
 import deletedSenders from './011_deleted_senders';
 
 /** SQL for PostgreSQL 15, applied at start in the order of these names. Never edit a released one. */
@@ -16,5 +17,6 @@ export const MIGRATIONS: Record<string, string> = {
   '005_budget': budget,
   '006_sign_in': signIn,
   '008_alert_notices': alertNotices,
+  '010_site_client_ids': siteClientIds,
   '011_deleted_senders': deletedSenders,
 };

@@ -31,6 +31,16 @@ describe('saved sites', () => {
     expect(desert).toMatchObject({ bortle: null, estimatedSqm: 21.7 });
   });
 
+  it('are saved once for each clientId and person, even in the last free place', async () => {
+    const [ana, ben] = [await server.signIn(), await server.signIn()];
+    await atOnce(19, () => ana.addSite());
+    const repeats = await atOnce(3, () => ana.addSite({ clientId: 'one' }));
+    const bens = await ben.addSite({ clientId: 'one' });
+    expect(new Set(repeats.map(site => site.id)).size).toBe(1);
+    expect(await namesOf(ana)).toHaveLength(20);
+    expect(bens.id).not.toBe(repeats[0].id);
+  });
+
   it('keep any text as text', async () => {
     const ana = await server.signIn();
     const details = { name: `<b>O'Neill's</b>"; drop table --`, horizonNote: 'Trees: $1 \\ %s 🌲' };

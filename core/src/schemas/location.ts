@@ -23,7 +23,12 @@ export const siteDetailsSchema = z.object({
   horizonNote: typedText('Horizon note', 0, 200).nullish(),
 });
 
-export const newLocationSchema = siteDetailsSchema.extend(coordinatesSchema.shape);
+export const newLocationSchema = siteDetailsSchema.extend({
+  ...coordinatesSchema.shape,
+  clientId: typedText('clientId', 1, 100)
+    .optional()
+    .describe('A repeat with the same one returns the first site'),
+});
 export const locationChangesSchema = siteDetailsSchema.partial();
 
 const nightGlanceSchema = judgementSchema

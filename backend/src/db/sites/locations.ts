@@ -1,4 +1,4 @@
-import type { Insertable, Selectable, Updateable } from 'kysely';
+import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import type { Db } from '../database';
 import type { Tables } from '../tables';
 
@@ -27,6 +27,14 @@ export const listSites = (db: Db, profileId: string): Promise<Site[]> =>
     .where('profileId', '=', profileId)
     .orderBy('sortOrder')
     .execute();
+
+export const findSiteByClientId = (db: Db, profileId: string, clientId: string) =>
+  db
+    .selectFrom('locations')
+    .select(COLUMNS)
+    .where('profileId', '=', profileId)
+    .where(sql.ref('clientId'), '=', clientId)
+    .executeTakeFirst();
 
 export const insertSite = (db: Db, site: Insertable<Tables['locations']>): Promise<Site> =>
   db.insertInto('locations').values(site).returning(COLUMNS).executeTakeFirstOrThrow();

@@ -8,7 +8,14 @@ import {
 } from '@stargazing/core/schemas';
 import { toIso } from '@stargazing/core/time';
 import { lockProfile } from '../../db/accounts/accounts';
-import { deleteSite, insertSite, listSites, updateSite, type Site } from '../../db/sites/locations';
+import {
+  deleteSite,
+  findSiteByClientId,
+  insertSite,
+  listSites,
+  updateSite,
+  type Site,
+} from '../../db/sites/locations';
 import { ApiError, notFound } from '../../errors';
 import { siteChanged } from '../../events/topics';
 import type { Foundation } from '../foundation';
@@ -68,6 +75,11 @@ export function createLocations({ db, bus, clock }: Foundation, forecasts: SiteF
       const timezone = zoneAt(details);
       const site = await db.transaction().execute(async tx => {
         await lockProfile(tx, profileId);
+        const first =
+          details.clientId && (await findSiteByClientId(tx, profileId, details.clientId));
+        if (first) {
+          return first;
+        }
         const others = (await listSites(tx, profileId)).filter(other => !other.isCurrent);
         if (others.length >= MAX_SAVED_SITES) {
           const message = `You can save up to ${MAX_SAVED_SITES} locations. Delete one to add another`;
