@@ -71,7 +71,7 @@ describe('the entitlement', () => {
     expect(await isPremium(ana)).toBe(true);
 
     server.clock.advance(2 * MINUTE_MS);
-    expect((await ana.get('/entitlement')).body.tier).toBe('free');
+    expect((await ana.get('/entitlement')).body).toMatchObject({ tier: 'free', paused: true });
     expect(await isPremium(ana)).toBe(false);
 
     store = 'active';

@@ -17,6 +17,10 @@ export const entitlementSchema = z.object({
   expiresAt: instantSchema.nullable(),
   source: z.string(),
   verifiedAt: instantSchema,
+  paused: z
+    .literal(true)
+    .optional()
+    .describe('Free only because the store has not answered for 72 hours'),
 });
 
 export const receiptSchema = z.object({

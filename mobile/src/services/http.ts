@@ -21,8 +21,13 @@ function refusalIn(response: AxiosResponse): RequestError {
   return body.success ? new RequestError(response.status, body.data) : unreachableError();
 }
 
-async function send(config: AxiosRequestConfig): Promise<AxiosResponse> {
-  const { token } = useSession.getState();
+const refusalListeners = new Map<string, () => unknown>();
+
+/** Some refusals show that what the device holds is out of date, whichever request met them. */
+export const onRefusal = (code: string, catchUp: () => unknown): void =>
+  void refusalListeners.set(code, catchUp);
+
+async function exchange(config: AxiosRequestConfig, token: string | null): Promise<AxiosResponse> {
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
   const response = await http.request({ ...config, headers }).catch(error => {
     if (axios.isCancel(error)) {
@@ -34,6 +39,20 @@ async function send(config: AxiosRequestConfig): Promise<AxiosResponse> {
   if (!response) {
     throw unreachableError();
   }
+  return response;
+}
+
+/** Posts for a session that is no longer the device's own, and so cannot end that one. */
+export async function postAs(token: string, url: string): Promise<void> {
+  const response = await exchange({ method: 'POST', url, data: {} }, token);
+  if (response.status >= 300) {
+    throw refusalIn(response);
+  }
+}
+
+async function send(config: AxiosRequestConfig): Promise<AxiosResponse> {
+  const { token } = useSession.getState();
+  const response = await exchange(config, token);
   // A late reply must not reach whoever is signed in by now.
   if (token !== useSession.getState().token) {
     throw new RequestError(401, { code: 'session_changed', message: 'Sign in and try again.' });
@@ -43,8 +62,9 @@ async function send(config: AxiosRequestConfig): Promise<AxiosResponse> {
   }
   const refusal = refusalIn(response);
   if (token && refusal.status === 401) {
-    void endSession('expired');
+    void endSession(useSession.getState().mayBeDeleted ? 'deleted' : 'expired');
   }
+  refusalListeners.get(refusal.code)?.();
   throw refusal;
 }
 

@@ -1,4 +1,4 @@
-import { tierAt } from '@stargazing/core/premium';
+import { isPausedAt, tierAt } from '@stargazing/core/premium';
 import type { Entitlement } from '@stargazing/core/schemas';
 import { HOUR_MS, toIso, toMs } from '@stargazing/core/time';
 import {
@@ -34,7 +34,8 @@ export function createEntitlements({ db, bus, clock, log }: Foundation, verifier
       return { tier: 'free', expiresAt: null, source: 'none', verifiedAt: toIso(clock.now()) };
     }
     const { expiresAt, source, verifiedAt } = stored;
-    return { tier: tierAt(stored, clock.now()), expiresAt, source, verifiedAt };
+    const status = { tier: tierAt(stored, clock.now()), expiresAt, source, verifiedAt };
+    return isPausedAt(stored, clock.now()) ? { ...status, paused: true } : status;
   }
 
   async function recheck(stored: StoredEntitlement): Promise<StoredEntitlement> {

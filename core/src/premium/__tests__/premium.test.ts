@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import moment from 'moment-timezone';
 import { describe, expect, it } from 'vitest';
-import { DEFAULT_THRESHOLDS, judgeFit, tierAt, weekAt } from '..';
-import { HOUR_MS, toIso, toMs } from '../../time';
+import { DEFAULT_THRESHOLDS, judgeFit, nextEntitlementCheckIn, tierAt, weekAt } from '..';
+import { HOUR_MS, MINUTE_MS, toIso, toMs } from '../../time';
 
 const offsetsOf = zone => time => -moment.tz.zone(zone).utcOffset(time);
 
@@ -80,5 +80,16 @@ describe('tierAt', () => {
   it('gives no grace to a definite "expired", or to no entitlement', () => {
     expect(tierAt({ ...premium, tier: 'free' }, toMs(verifiedAt))).toBe('free');
     expect(tierAt(null, 0)).toBe('free');
+  });
+});
+
+describe('nextEntitlementCheckIn', () => {
+  it.each([
+    ['no end', null, HOUR_MS],
+    ['an end days away', toIso(72 * HOUR_MS), HOUR_MS],
+    ['an end in 10 minutes', toIso(10 * MINUTE_MS), 11 * MINUTE_MS],
+    ['an end that has passed', toIso(-MINUTE_MS), HOUR_MS],
+  ])('for a subscription with %s', (_end, expiresAt, wait) => {
+    expect(nextEntitlementCheckIn({ tier: 'premium', expiresAt }, 0)).toBe(wait);
   });
 });

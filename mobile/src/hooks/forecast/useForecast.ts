@@ -3,6 +3,7 @@ import type { Coordinates, Forecast } from '@stargazing/core/schemas';
 import { MINUTE_MS } from '@stargazing/core/time';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { useTierCheck } from '@hooks/premium/useTierCheck';
 import { forecastQuery, pullForecast } from '@services/forecast/forecast';
 import { refreshUsage } from '@services/premium/usage';
 import { refreshLocations } from '@services/sites/locations';
@@ -23,6 +24,8 @@ export function useForecast(locationId: string, site: Coordinates | undefined) {
     refetchInterval: ({ state }) =>
       nextPollIn(state.data, site, Math.max(state.dataUpdatedAt, state.errorUpdatedAt)),
   });
+
+  useTierCheck(query.data?.tier);
 
   const { mutate, isPending } = useMutation({
     mutationFn: () => pullForecast(locationId),

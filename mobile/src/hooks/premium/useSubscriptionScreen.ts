@@ -16,13 +16,13 @@ export function useSubscriptionScreen() {
   const format = useFormatter();
   const now = useNow();
   const check = useQuery({ ...entitlementQuery, refetchOnMount: 'always' });
-  const { entitlement, isPremium } = useEntitlement();
+  const { entitlement, isPremium, isPaused } = useEntitlement();
   const [confirmingEnd, setConfirmingEnd] = useState(false);
   const purchases = usePurchases(() => setConfirmingEnd(false));
   const used = useFitUsed(now, { enabled: isPremium, staleTime: 0 });
   const consequence = isPremium
     ? 'Premium holds for 72 hours after it was last checked.'
-    : entitlement?.tier === 'premium'
+    : isPaused
       ? 'Premium has not been checked for over 72 hours, so it is paused until you connect.'
       : 'This is your last known plan.';
 

@@ -10,6 +10,7 @@ import { Button } from '@components/controls/Button';
 import { Emblem } from '@components/content/Emblem';
 import { Screen } from '@components/layout/Screen';
 import { SettingsGroup } from '@components/layout/SettingsGroup';
+import { PremiumPausedBanner } from '@components/premium/PremiumPausedBanner';
 import { SettingsRow } from '@components/controls/SettingsRow';
 import { Text } from '@components/content/Text';
 import { usePaywallScreen } from '@hooks/premium/usePaywallScreen';
@@ -37,7 +38,7 @@ const ROOMY_HEIGHT = 720;
 
 export function PaywallScreen() {
   const { height } = useWindowDimensions();
-  const { isPremium, forSale, button, failure, notice, leave } = usePaywallScreen();
+  const { isPremium, isPaused, forSale, button, failure, notice, leave } = usePaywallScreen();
 
   const footer = isPremium ? (
     <>
@@ -64,7 +65,10 @@ export function PaywallScreen() {
   );
 
   return (
-    <Screen maxWidth={layout.formWidth} contentStyle={styles.page} footer={footer}>
+    <Screen
+      maxWidth={layout.formWidth}
+      contentStyle={styles.page}
+      footer={isPaused ? <PremiumPausedBanner /> : footer}>
       <View style={styles.intro}>
         {height >= ROOMY_HEIGHT && <Emblem icon={Telescope} />}
         <Text role="heading" aria-level={2} variant="title" tone="strong" align="center">

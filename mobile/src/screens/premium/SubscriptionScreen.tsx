@@ -6,6 +6,7 @@ import { Button } from '@components/controls/Button';
 import { Card } from '@components/layout/Card';
 import { Dialog } from '@components/feedback/Dialog';
 import { Emblem } from '@components/content/Emblem';
+import { PremiumPausedBanner } from '@components/premium/PremiumPausedBanner';
 import { Screen } from '@components/layout/Screen';
 import { SettingsGroup } from '@components/layout/SettingsGroup';
 import { SettingsRow } from '@components/controls/SettingsRow';
@@ -31,12 +32,14 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>) 
 
   return (
     <Screen sky="trails">
-      {plan.warning && (
+      {plan.warning ? (
         <Banner
           kind="warning"
           {...plan.warning}
           action={{ label: 'Retry', onPress: recheck, busy: checking }}
         />
+      ) : (
+        <PremiumPausedBanner />
       )}
       <Card style={styles.plan}>
         <Emblem icon={Sparkles} status={plan.isPremium ? 'good' : 'neutral'} />

@@ -1,6 +1,7 @@
 import { entitlementSchema, type Entitlement } from '@stargazing/core/schemas';
 import { queryOptions } from '@tanstack/react-query';
 import { FORECASTS_KEY } from '../forecast/forecast';
+import { onRefusal } from '../http';
 import { queryClient } from '../queryClient';
 import { locationsQuery } from '../sites/locations';
 import { billing, endTestPurchase } from './billing';
@@ -12,6 +13,11 @@ export const entitlementQuery = queryOptions({
   queryFn: () => billing.currentEntitlement(),
   meta: { savedAs: entitlementSchema },
 });
+
+export const refreshEntitlement = (): Promise<void> =>
+  queryClient.invalidateQueries(entitlementQuery, { cancelRefetch: false });
+
+onRefusal('premium_required', refreshEntitlement);
 
 const purchaseRequests = {
   buy: () => billing.purchase(),
