@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { cleanup, configure } from '@testing-library/react-native';
+import { resetPhonePosition } from './fakeGeolocation';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -16,6 +17,8 @@ function leaveOut(level: 'error' | 'warn', noise: string) {
 leaveOut('error', 'not wrapped in act(');
 // From react-native-modal.
 leaveOut('warn', 'InteractionManager has been deprecated');
+
+beforeEach(resetPhonePosition);
 
 // The app is loaded only here, after a test file's own `jest.mock` calls have taken effect.
 afterEach(async () => {

@@ -15,15 +15,10 @@ jest.mock('react-native-config', () => ({ API_URL: 'https://stargazing.test' }))
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
-// Location access starts out denied.
-jest.mock('@react-native-community/geolocation', () => {
-  const denied = { code: 1, message: 'Denied', PERMISSION_DENIED: 1 };
-  return {
-    setRNConfiguration: jest.fn(),
-    requestAuthorization: jest.fn((_granted, refused) => refused?.(denied)),
-    getCurrentPosition: jest.fn((_found, failed) => failed?.(denied)),
-  };
-});
+jest.mock(
+  '@react-native-community/geolocation',
+  () => require('./fakeGeolocation').fakeGeolocation
+);
 
 jest.mock('react-native-background-fetch', () => ({
   STATUS_AVAILABLE: 2,

@@ -26,3 +26,13 @@ export function watchConnectivity(): () => void {
 export function noteServerContact(answered: boolean): void {
   onlineManager.setOnline(answered || deviceConnected);
 }
+
+/** Runs now, and again on reconnecting and on each return to the app, until it is stopped. */
+export function nowAndOnReturn(run: () => unknown): () => void {
+  run();
+  const stops = [
+    onlineManager.subscribe(isOnline => isOnline && run()),
+    focusManager.subscribe(isFocused => isFocused && run()),
+  ];
+  return () => stops.forEach(stop => stop());
+}

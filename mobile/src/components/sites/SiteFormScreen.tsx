@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { formatCoordinates } from '@stargazing/core/places';
 import type { Coordinates } from '@stargazing/core/schemas';
 import type { ReactNode } from 'react';
@@ -5,7 +6,7 @@ import { Controller } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import type { SiteForm } from '@hooks/sites/useSiteForm';
 import { spacing } from '@theme';
-import { Banner, type Action } from '@components/feedback/Banner';
+import { Banner } from '@components/feedback/Banner';
 import { Button } from '@components/controls/Button';
 import { Card } from '@components/layout/Card';
 import { Screen } from '@components/layout/Screen';
@@ -17,14 +18,15 @@ interface SiteFormScreenProps {
   form: SiteForm;
   point: Coordinates;
   placeName: string;
-  /** Offered beside the place. */
-  placeAction?: Action;
+  /** Offered beside the place. Back then does this too, in place of leaving. */
+  onChangePlace?: () => void;
   children?: ReactNode;
 }
 
 export function SiteFormScreen(props: SiteFormScreenProps) {
-  const { form, point, placeName, placeAction, children } = props;
-  const { control, failure, submit, busy } = form;
+  const { form, point, placeName, onChangePlace, children } = props;
+  const { control, failure, submit, busy, isDone } = form;
+  usePreventRemove(onChangePlace !== undefined && !isDone, () => onChangePlace?.());
   return (
     <Screen
       sky="ridge"
@@ -37,7 +39,15 @@ export function SiteFormScreen(props: SiteFormScreenProps) {
       }>
       <Card>
         <SpotLine title={placeName} detail={formatCoordinates(point)}>
-          {placeAction && <Button variant="plain" compact {...placeAction} style={styles.action} />}
+          {onChangePlace && (
+            <Button
+              label="Change"
+              variant="plain"
+              compact
+              onPress={onChangePlace}
+              style={styles.action}
+            />
+          )}
         </SpotLine>
       </Card>
       <TextField

@@ -1,16 +1,17 @@
 import { MAX_SAVED_SITES } from '@stargazing/core/schemas';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useAppNavigation } from '@navigation/routes';
 import { haptics } from '@services/haptics';
 import { askAndReadPosition } from '@services/position/position';
-import { addSite } from '@services/sites/locations';
 import { phoneOffsetAt } from '@utils/phoneZone';
 import type { MapFocus } from '@utils/sites/mapFocus';
 import { describeSpot, type Spot } from '@utils/sites/spot';
 import { useGazetteer } from '@hooks/common/useBundledData';
 import { useFormatter } from '@hooks/settings/useFormatter';
+import { useAddSite } from './useAddSite';
 import { useLocations } from './useLocations';
 import { usePlaceSearch } from './usePlaceSearch';
 import { useSiteForm } from './useSiteForm';
@@ -45,11 +46,15 @@ export function useAddLocationScreen() {
     [spot, gazetteer, format]
   );
 
+  const addSite = useAddSite();
   const details = useSiteForm({ name: '' }, async values => {
     if (spot) {
       await addSite({ ...values, lat: tidied(spot.lat), lon: tidied(spot.lon) });
     }
   });
+
+  const { name = '', bortle, horizonNote } = useWatch({ control: details.control });
+  const hasOwnName = name !== '' && name !== offeredName;
 
   const locating = useMutation({ mutationFn: askAndReadPosition });
 
@@ -83,8 +88,8 @@ export function useAddLocationScreen() {
     next() {
       const { form } = details;
       // The offered name follows the pin until the person types their own.
-      if (['', offeredName].includes(form.getValues('name'))) {
-        form.setValue('name', words?.name ?? '', { shouldDirty: true });
+      if (!hasOwnName) {
+        form.setValue('name', words?.name ?? '');
         form.clearErrors('name');
         setOfferedName(words?.name ?? '');
       }
@@ -96,6 +101,7 @@ export function useAddLocationScreen() {
       }
       setIsNaming(false);
     },
+    asksBeforeLeaving: !isNaming && (hasOwnName || Boolean(bortle || horizonNote)),
     leave: () => navigation.popTo('Locations'),
   };
 }

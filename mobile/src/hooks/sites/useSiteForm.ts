@@ -27,8 +27,10 @@ export function useSiteForm(start: SiteDetails, save: (details: SiteDetails) => 
 
   const { isDirty } = request.form.formState;
   return {
-    ...request /** Leaves with no question asked. */,
+    ...request,
+    /** Leaves with no question asked. */
     abandon: () => setIsDone(true),
+    isDone,
     busy: request.busy || isDone,
     hasUnsaved: isDirty && !isDone,
   };

@@ -16,6 +16,7 @@ import { Dialog } from '@components/feedback/Dialog';
 import { DisplayNameDialog } from '@components/account/DisplayNameDialog';
 import { ReportsRow } from '@components/chat/ReportsRow';
 import { RedLightRow } from '@components/redLight/RedLightRow';
+import { StoredPositionSettings } from '@components/account/StoredPositionSettings';
 import { Screen } from '@components/layout/Screen';
 import { SegmentedControl } from '@components/controls/SegmentedControl';
 import { SettingsGroup } from '@components/layout/SettingsGroup';
@@ -119,6 +120,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           onPress={() => navigation.navigate('Credits')}
         />
       </SettingsGroup>
+
+      <StoredPositionSettings />
 
       <SettingsGroup title="Account">
         <SettingsRow

@@ -30,12 +30,12 @@ export function AddLocationScreen() {
           form={details}
           point={spot}
           placeName={screen.title}
-          placeAction={{ label: 'Change', onPress: screen.changeSpot }}
+          onChangePlace={screen.changeSpot}
         />
       ) : (
         <SpotPicker screen={screen} />
       )}
-      <DiscardGuard when={details.hasUnsaved} />
+      <DiscardGuard when={screen.asksBeforeLeaving} />
     </>
   );
 }

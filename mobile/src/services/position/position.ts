@@ -1,36 +1,60 @@
+import type { Coordinates } from '@stargazing/core/schemas';
 import { queryOptions } from '@tanstack/react-query';
+import { deviceStorage } from '../device/deviceStorage';
 import { queryClient } from '../queryClient';
-import { getCurrentPosition, getPositionAccess, requestPositionAccess } from './positionAccess';
-import { isDenial, PositionError, type PositionAccess } from './positionFix';
+import { getPositionAccess, probePositionAccess, requestPositionAccess } from './positionAccess';
+import { PositionError, readBestFix, type FixKind, type PositionAccess } from './positionFix';
 
 export { PositionError, type PositionAccess } from './positionFix';
 
-/** Never prompts. Read on each return to the app, since the person may have been in its settings. */
+const NOT_FOLLOWING_KEY = 'position-not-followed';
+
+const isFollowing = async () => (await deviceStorage.getItem(NOT_FOLLOWING_KEY)) === null;
+
+/** Whether this device may keep the Current row. Reading it never prompts. */
 export const positionAccessQuery = queryOptions({
   queryKey: ['positionAccess'],
-  queryFn: getPositionAccess,
+  queryFn: async (): Promise<PositionAccess> =>
+    (await isFollowing()) ? getPositionAccess() : 'unasked',
   staleTime: 0,
 });
 
-/** Prompts if it must, and resolves with the answer. */
+const rereadAccess = () => queryClient.invalidateQueries(positionAccessQuery);
+
+/** For each return to the app, since the person may have been in the system's settings. */
+export async function recheckPositionAccess(): Promise<void> {
+  if (await isFollowing()) {
+    await probePositionAccess();
+    await rereadAccess();
+  }
+}
+
+/** Starts keeping the Current row. Prompts if it must, and resolves with the answer. */
 export async function askForPosition(): Promise<PositionAccess> {
   const access = await requestPositionAccess();
-  queryClient.setQueryData(positionAccessQuery.queryKey, access);
+  await deviceStorage.removeItem(NOT_FOLLOWING_KEY);
+  await rereadAccess();
   return access;
 }
 
-/** Never prompts. Rejects with a `PositionError`. */
-export const readPosition = () =>
-  getCurrentPosition().catch(error => {
-    if (isDenial(error)) {
-      queryClient.setQueryData(positionAccessQuery.queryKey, 'denied');
-    }
-    throw error;
-  });
+/** Until `askForPosition` is next called, this device leaves the Current row alone. */
+export async function stopFollowingPosition(): Promise<void> {
+  await deviceStorage.setItem(NOT_FOLLOWING_KEY, 'true');
+  await rereadAccess();
+}
 
-export async function askAndReadPosition() {
-  if ((await askForPosition()) === 'denied') {
-    throw new PositionError(true);
+/** Never prompts. Rejects with a `PositionError`. */
+export async function readPosition(first: FixKind): Promise<Coordinates> {
+  const { lat, lon } = await readBestFix(first);
+  return { lat, lon };
+}
+
+/** For placing a pin once. Prompts if it must. */
+export async function askAndReadPosition(): Promise<Coordinates> {
+  const access = await requestPositionAccess();
+  void rereadAccess();
+  if (access === 'denied') {
+    throw new PositionError('denied');
   }
-  return readPosition();
+  return readPosition('precise');
 }

@@ -1,4 +1,4 @@
-import { readFix, type PositionAccess } from './positionFix';
+import { FIX_OPTIONS, readFix, type PositionAccess } from './positionFix';
 
 export async function getPositionAccess(): Promise<PositionAccess> {
   const { state } = await navigator.permissions.query({ name: 'geolocation' });
@@ -10,7 +10,8 @@ export async function requestPositionAccess(): Promise<PositionAccess> {
   if ((await getPositionAccess()) === 'granted') {
     return 'granted';
   }
-  return readFix().then(() => 'granted', getPositionAccess);
+  return readFix(FIX_OPTIONS.quick).then(() => 'granted', getPositionAccess);
 }
 
-export const getCurrentPosition = readFix;
+/** A browser always says what it allows, so there is nothing more to find out. */
+export async function probePositionAccess(): Promise<void> {}

@@ -7,7 +7,7 @@ import {
 } from '@stargazing/core/schemas';
 import { queryOptions } from '@tanstack/react-query';
 import { forgetForecast } from '../forecast/forecast';
-import { api } from '../http';
+import { api, onRefusal } from '../http';
 import { queryClient } from '../queryClient';
 import { hasStatus } from '../requestError';
 
@@ -21,6 +21,9 @@ export const locationsQuery = queryOptions({
 
 export const refreshLocations = (): Promise<void> => queryClient.invalidateQueries(locationsQuery);
 
+// The site may have been deleted on another device.
+onRefusal('not_found', refreshLocations);
+
 async function changeList(change: (sites: Location[]) => Location[]): Promise<void> {
   // A list that was asked for before the change would undo it.
   await queryClient.cancelQueries(locationsQuery);
@@ -33,12 +36,16 @@ const showInList = (site: Location) =>
     [...sites.filter(({ id }) => id !== site.id), site].sort((a, b) => a.sortOrder - b.sortOrder)
   );
 
-export async function addSite(details: NewLocation): Promise<void> {
-  await showInList(await api.post('/locations', details, locationSchema));
+export async function addSite(details: NewLocation): Promise<Location> {
+  const site = await api.post('/locations', details, locationSchema);
+  await showInList(site);
+  return site;
 }
 
-export async function editSite(id: string, changes: LocationChanges): Promise<void> {
-  await showInList(await api.patch(`/locations/${id}`, changes, locationSchema));
+export async function editSite(id: string, changes: LocationChanges): Promise<Location> {
+  const site = await api.patch(`/locations/${id}`, changes, locationSchema);
+  await showInList(site);
+  return site;
 }
 
 export async function deleteSite({ id, isCurrent }: Location): Promise<void> {
