@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AlertDelivery } from '@components/alerts/AlertDelivery';
 import { ChatConnection } from '@components/chat/ChatConnection';
+import { DoubleTapShield } from '@components/controls/DoubleTapShield';
 import { ErrorBoundary } from '@components/feedback/ErrorBoundary';
 import { StatusStrip } from '@components/feedback/StatusStrip';
 import { RemainingInsets } from '@components/layout/RemainingInsets';
@@ -18,9 +19,10 @@ import { useNavigationTheme } from '@navigation/appearance';
 import { linking } from '@navigation/linking';
 import { navigationRef, resumeNavigation } from '@navigation/navigationRef';
 import { TopStack } from '@navigation/TopStack';
-import { watchConnectivity } from '@services/connectivity';
+import { nowAndOnReturn, watchConnectivity } from '@services/connectivity';
 import { queryClient } from '@services/queryClient';
 import { restoreSession } from '@services/account/session';
+import { sendSignOuts } from '@services/account/signOut';
 import { useSession } from '@store/session';
 import { makeStyles, redLightTheme, standardTheme, ThemeContext } from '@theme';
 
@@ -43,6 +45,7 @@ const documentTitle = {
 function Screens() {
   const navigationTheme = useNavigationTheme();
   const isSignedIn = useSession(session => session.profile !== null);
+  useEffect(() => nowAndOnReturn(sendSignOuts), []);
   return (
     <>
       <StatusStrip />
@@ -84,6 +87,7 @@ function Root() {
           <ErrorBoundary>{restored && <Screens />}</ErrorBoundary>
         </QueryClientProvider>
       </SafeAreaProvider>
+      <DoubleTapShield />
       <RedVeil />
     </GestureHandlerRootView>
   );

@@ -67,6 +67,8 @@ export class FakeServer {
   profile: Profile | null = aProfile();
   entitlement = anEntitlement('free');
   about: ServerInfo = { sampleWeather: false, codeDelivery: 'fixed', testPurchases: true };
+  /** While true, each request is carried out but its reply never arrives. */
+  losesReplies = false;
   readonly requests: FakeRequest[] = [];
   /** What the app has sent over the socket. */
   readonly frames: Frame[] = [];
@@ -92,7 +94,10 @@ export class FakeServer {
       'PATCH /profile',
       ({ body }) => (this.profile = aProfile({ ...this.profile, ...body }))
     );
-    this.on('DELETE /profile', () => void (this.profile = null));
+    this.on('DELETE /profile', () => {
+      this.profile = null;
+      this.sessionValid = false;
+    });
     this.on('GET /entitlement', () => this.entitlement);
     this.on('POST /entitlement', ({ body }) =>
       body.receipt === LOCAL_TEST_RECEIPT && this.about.testPurchases
@@ -131,6 +136,11 @@ export class FakeServer {
     this.sockets.forEach(events => events.onText(JSON.stringify(frame)));
   }
 
+  /** As when the system suspends the app: the connections die, and the app is not told. */
+  forgetSockets(): void {
+    this.sockets.clear();
+  }
+
   dropSockets(code?: number): void {
     [...this.sockets].forEach(events => events.onClose(code));
   }
@@ -146,6 +156,9 @@ export class FakeServer {
       query: { ...Object.fromEntries(new URLSearchParams(search)), ...config.params },
       body: JSON.parse(config.data ?? '{}'),
     });
+    if (this.losesReplies) {
+      throw new AxiosError('timeout', AxiosError.ECONNABORTED, config);
+    }
     const [status, body] = reply instanceof Refusal ? [reply.status, reply.body] : [200, reply];
     return { status, statusText: '', headers: {}, config, data: JSON.stringify(body) };
   };
@@ -156,6 +169,9 @@ export class FakeServer {
     soon(() => (this.reachable ? events.onOpen() : events.onClose()));
     return {
       send: text => {
+        if (!this.sockets.has(events)) {
+          return;
+        }
         const frame = JSON.parse(text);
         this.frames.push(frame);
         soon(() => this.frameHandlers.get(frame.type)?.(frame));

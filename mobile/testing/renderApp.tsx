@@ -12,6 +12,7 @@ import { beginSession } from '@services/account/session';
 import { socket } from '@services/socket';
 import { DEFAULT_PREFERENCES, usePreferences } from '@store/preferences';
 import { NO_SESSION, useSession } from '@store/session';
+import { useUnsentSignOuts } from '@store/unsentSignOuts';
 import { FakeServer, TEST_TOKEN } from './fakeServer';
 
 /** Points the HTTP and socket clients at a fake server, for tests that draw nothing. */
@@ -52,13 +53,15 @@ export async function closeApp() {
   const saved = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   await forgetEverything();
   await AsyncStorage.multiSet(saved as [string, string][]);
-  await Promise.all([useSession.persist.rehydrate(), usePreferences.persist.rehydrate()]);
+  const stores = [useSession, usePreferences, useUnsentSignOuts];
+  await Promise.all(stores.map(store => store.persist.rehydrate()));
 }
 
 export async function forgetEverything() {
   socket.stop();
   useSession.setState(NO_SESSION);
   usePreferences.setState(DEFAULT_PREFERENCES);
+  useUnsentSignOuts.setState({ tokens: [] });
   queryClient.clear();
   await AsyncStorage.clear();
 }

@@ -8,6 +8,8 @@ const preferencesSchema = z.object({
   darkMode: z.boolean(),
   detailLevel: z.enum(['casual', 'observer', 'photographer']),
   onboarded: z.boolean(),
+  /** The profile whose detail level this is. */
+  ownerId: z.string().nullable().default(null),
   /** Belongs to the device: it stays on through signing out. */
   redLight: z.boolean().default(false),
 });
@@ -19,6 +21,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   darkMode: false,
   detailLevel: 'observer',
   onboarded: false,
+  ownerId: null,
   redLight: false,
 };
 

@@ -1,8 +1,10 @@
-import { HOUR_MS } from '@stargazing/core/time';
+import { nextEntitlementCheckIn } from '@stargazing/core/premium';
 import { focusManager, onlineManager, useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { entitlementQuery, refreshTierQueries } from '@services/premium/entitlement';
 import { refreshProfile } from '@services/account/profile';
+import { nowAndOnReturn } from '@services/connectivity';
+import { recheckPositionAccess } from '@services/position/position';
 import { pruneSavedQueries } from '@services/queryClient';
 import { socket } from '@services/socket';
 import { useSession } from '@store/session';
@@ -24,10 +26,14 @@ function useRefetchOnTierChange(): void {
   }, [knownTier]);
 }
 
-/** What runs for as long as someone is signed in: the socket, and profile and tier checks. */
+/** What runs for as long as someone is signed in: the socket, and profile, tier and position checks. */
 export function useSessionUpkeep(): void {
   const token = useSession(session => session.token);
-  useQuery({ ...entitlementQuery, refetchInterval: HOUR_MS });
+  useQuery({
+    ...entitlementQuery,
+    refetchInterval: ({ state }) =>
+      nextEntitlementCheckIn(state.data, Math.max(state.dataUpdatedAt, state.errorUpdatedAt)),
+  });
   useRefetchOnTierChange();
 
   useEffect(() => {
@@ -37,22 +43,14 @@ export function useSessionUpkeep(): void {
     // Only a 401 ends a session, so a refused socket prompts a request that would get one.
     socket.start(token, refreshProfile);
     const pruning = setTimeout(pruneSavedQueries, PRUNE_AFTER_MS);
-    void refreshProfile();
-    const stopWatchingNetwork = onlineManager.subscribe(isOnline => {
-      socket.reconnect();
-      if (isOnline) {
-        void refreshProfile();
-      }
-    });
-    const stopWatchingFocus = focusManager.subscribe(isFocused => {
-      if (isFocused) {
-        socket.check();
-        void refreshProfile();
-      }
-    });
+    const stops = [
+      onlineManager.subscribe(() => socket.reconnect()),
+      focusManager.subscribe(isFocused => isFocused && socket.check()),
+      nowAndOnReturn(refreshProfile),
+      nowAndOnReturn(recheckPositionAccess),
+    ];
     return () => {
-      stopWatchingNetwork();
-      stopWatchingFocus();
+      stops.forEach(stop => stop());
       clearTimeout(pruning);
       socket.stop();
     };

@@ -7,10 +7,10 @@ import {
 } from '@stargazing/core/schemas';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { requestCode, verifyCode } from '@services/account/signIn';
+import { hasExpired, requestCode, stopAwaitingCode, verifyCode } from '@services/account/signIn';
 import { createProfile } from '@services/account/profile';
 import { describeError, hasStatus } from '@services/requestError';
-import { useSession } from '@store/session';
+import { useSession, type AwaitedCode } from '@store/session';
 import { useHardwareBack } from '@hooks/common/useHardwareBack';
 import { useRequestForm } from '@hooks/common/useRequestForm';
 import { useServerInfo } from '@hooks/common/useServerInfo';
@@ -20,28 +20,25 @@ export const nameSchema = newProfileSchema.pick({ displayName: true });
 
 export function useSignInScreen() {
   const needsName = useSession(session => session.token !== null);
-  const [email, setEmail] = useState('');
-  const [codeSent, setCodeSent] = useState(false);
-  const startOver = () => setCodeSent(false);
-  useHardwareBack(codeSent, startOver);
-  return {
-    step: needsName ? 'name' : codeSent ? 'code' : 'email',
-    email,
-    onCodeSent(sentTo: string) {
-      setEmail(sentTo);
-      setCodeSent(true);
-    },
-    startOver,
-  } as const;
+  const saved = useSession(session => session.awaitedCode);
+  const [openedAt] = useState(() => Date.now());
+  const [lastEmail, setLastEmail] = useState('');
+  const awaitedCode = saved && !hasExpired(saved, openedAt) ? saved : null;
+
+  function startOver() {
+    setLastEmail(saved?.email ?? '');
+    stopAwaitingCode();
+  }
+
+  useHardwareBack(awaitedCode !== null, startOver);
+  return { needsName, awaitedCode, lastEmail: saved?.email ?? lastEmail, startOver };
 }
 
-export function useEmailStep(lastEmail: string, onCodeSent: (email: string) => void) {
+export function useEmailStep(lastEmail: string) {
   const notice = useSession(session => session.notice);
-  const form = useRequestForm(codeRequestSchema, { email: lastEmail }, async ({ email }) => {
-    await requestCode(email);
-    useSession.setState({ notice: null });
-    onCodeSent(email);
-  });
+  const form = useRequestForm(codeRequestSchema, { email: lastEmail }, ({ email }) =>
+    requestCode(email)
+  );
   return { ...form, notice };
 }
 
@@ -57,7 +54,8 @@ function whereCodeWent(delivery: ServerInfo['codeDelivery'] | undefined, email: 
   }
 }
 
-export function useCodeStep(email: string, onVerified: () => void) {
+export function useCodeStep(awaited: AwaitedCode) {
+  const { email } = awaited;
   const delivery = useServerInfo()?.codeDelivery;
   const resending = useMutation({
     mutationFn: () => requestCode(email),
@@ -66,8 +64,7 @@ export function useCodeStep(email: string, onVerified: () => void) {
   const entry = useRequestForm(codeSchema, { code: '' }, async ({ code }): Promise<void> => {
     resending.reset();
     try {
-      await verifyCode(email, code);
-      onVerified();
+      await verifyCode(awaited, code);
     } catch (error) {
       if (!hasStatus(error, 401)) {
         throw error;

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { deleteAccount, signOut } from '@services/account/signIn';
-import { chooseDisplay } from '@services/account/profile';
+import { chooseDisplay, deleteAccount } from '@services/account/profile';
+import { signOut } from '@services/account/signOut';
 import { describeError } from '@services/requestError';
 import { useSession } from '@store/session';
 import { useEntitlement } from '@hooks/premium/useEntitlement';

@@ -10,9 +10,11 @@ import {
   ScorePicture,
 } from '@components/account/OnboardingPictures';
 import { Screen } from '@components/layout/Screen';
+import { ShrinkToFit } from '@components/layout/ShrinkToFit';
 import { Text } from '@components/content/Text';
 import { APP_NAME } from '@config/release';
 import { useOnboardingScreen } from '@hooks/account/useOnboardingScreen';
+import { useAnnouncement } from '@hooks/common/useAnnouncement';
 import { layout, makeStyles, radii, spacing, touch } from '@theme';
 
 const PANELS = [
@@ -47,6 +49,7 @@ export function OnboardingScreen() {
   const styles = useStyles();
   const { index, isLast, move, allowLocation, asking, finish } = useOnboardingScreen(PANELS.length);
   const { Picture, title, message } = PANELS[index] ?? PANELS[0];
+  useAnnouncement(`${title} ${message}`);
 
   const swipe = Gesture.Pan()
     .runOnJS(true)
@@ -90,9 +93,9 @@ export function OnboardingScreen() {
       </View>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View collapsable={false} style={styles.panel}>
-          <View aria-hidden style={styles.picture}>
+          <ShrinkToFit style={styles.picture}>
             <Picture />
-          </View>
+          </ShrinkToFit>
           <View aria-live="polite" style={styles.words}>
             <Text role="heading" aria-level={1} variant="title" tone="strong" align="center">
               {title}
@@ -111,14 +114,8 @@ const useStyles = makeStyles(({ colors }) => ({
   page: { paddingTop: spacing.sm, paddingBottom: 0, gap: spacing.sm },
   top: { minHeight: touch.target, justifyContent: 'center' },
   back: { position: 'absolute', left: -spacing.sm },
-  panel: { flexGrow: 1, justifyContent: 'center', gap: spacing.xxl },
-  picture: {
-    width: '100%',
-    maxWidth: 320,
-    minHeight: 220,
-    alignSelf: 'center',
-    justifyContent: 'center',
-  },
+  panel: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  picture: { width: '100%', maxWidth: 320, maxHeight: 240, alignSelf: 'center' },
   words: { minHeight: 132, gap: spacing.sm },
   dots: {
     flexDirection: 'row',

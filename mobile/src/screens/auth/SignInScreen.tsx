@@ -16,7 +16,8 @@ import {
   useNameStep,
   useSignInScreen,
 } from '@hooks/account/useSignInScreen';
-import { signOut } from '@services/account/signIn';
+import { signOut } from '@services/account/signOut';
+import type { AwaitedCode } from '@store/session';
 import { fonts, layout, spacing, typography } from '@theme';
 
 const mark = require('../../../assets/icons/mark.png');
@@ -46,8 +47,8 @@ function Intro({ icon, title, message }: { icon?: LucideIcon; title: string; mes
   );
 }
 
-function EmailStep({ email, onCodeSent }: { email: string; onCodeSent: (email: string) => void }) {
-  const { control, submit, busy, failure, notice } = useEmailStep(email, onCodeSent);
+function EmailStep({ email }: { email: string }) {
+  const { control, submit, busy, failure, notice } = useEmailStep(email);
   return (
     <>
       <Intro
@@ -73,8 +74,8 @@ function EmailStep({ email, onCodeSent }: { email: string; onCodeSent: (email: s
   );
 }
 
-function CodeStep({ email, onDone }: { email: string; onDone: () => void }) {
-  const step = useCodeStep(email, onDone);
+function CodeStep({ awaited, onBack }: { awaited: AwaitedCode; onBack: () => void }) {
+  const step = useCodeStep(awaited);
   return (
     <>
       <Intro icon={KeyRound} title="Enter your code" message={step.explanation} />
@@ -102,7 +103,7 @@ function CodeStep({ email, onDone }: { email: string; onDone: () => void }) {
           onPress={step.resend}
           busy={step.resending}
         />
-        <Button label="Change email" variant="plain" compact onPress={onDone} />
+        <Button label="Change email" variant="plain" compact onPress={onBack} />
       </View>
     </>
   );
@@ -137,12 +138,12 @@ function NameStep() {
 }
 
 export function SignInScreen() {
-  const { step, email, onCodeSent, startOver } = useSignInScreen();
+  const { needsName, awaitedCode, lastEmail, startOver } = useSignInScreen();
   return (
     <Screen headerless sky="ridge" maxWidth={layout.formWidth} contentStyle={styles.form}>
-      {step === 'email' && <EmailStep email={email} onCodeSent={onCodeSent} />}
-      {step === 'code' && <CodeStep email={email} onDone={startOver} />}
-      {step === 'name' && <NameStep />}
+      {needsName && <NameStep />}
+      {awaitedCode && <CodeStep awaited={awaitedCode} onBack={startOver} />}
+      {!needsName && !awaitedCode && <EmailStep email={lastEmail} />}
     </Screen>
   );
 }

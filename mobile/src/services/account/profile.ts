@@ -1,11 +1,10 @@
 import { profileSchema, type Profile, type ProfileChanges } from '@stargazing/core/schemas';
 import pLimit from 'p-limit';
-import { usePreferences } from '@store/preferences';
 import { useSession, type DisplayChoices } from '@store/session';
 import { deviceTimezone, regionalChoices } from '../device/region';
 import { api } from '../http';
 import { RequestError } from '../requestError';
-import { keepProfile } from './session';
+import { endSession, keepProfile } from './session';
 
 // The profile's one home is the session store, since launch and background wakes need it at once.
 
@@ -13,7 +12,10 @@ const oneAtATime = pLimit(1);
 
 /** Requests take turns, so that an older reply never replaces a newer one. */
 const requestProfile = (request: () => Promise<Profile>): Promise<void> =>
-  oneAtATime(async () => keepProfile(await request()));
+  oneAtATime(async () => {
+    keepProfile(await request());
+    useSession.setState({ mayBeDeleted: false });
+  });
 
 const patch = (changes: ProfileChanges) => api.patch('/profile', changes, profileSchema);
 
@@ -38,15 +40,23 @@ async function exchangeProfile(): Promise<Profile> {
   return saved;
 }
 
+let waitingRefresh: Promise<void> | null = null;
+
 /**
  * Sends the phone's zone and any unsent choices, and brings the profile up to date. A failure
  * leaves both for the next call.
  */
-export const refreshProfile = (): Promise<void> => requestProfile(exchangeProfile).catch(() => {});
+export function refreshProfile(): Promise<void> {
+  // Calls that wait share one request, so that a slow server builds no queue.
+  waitingRefresh ??= requestProfile(() => {
+    waitingRefresh = null;
+    return exchangeProfile();
+  }).catch(() => {});
+  return waitingRefresh;
+}
 
 export function createProfile(displayName: string): Promise<void> {
-  const { darkMode } = usePreferences.getState();
-  const fields = { displayName, darkMode, ...regionalChoices() };
+  const fields = { displayName, ...regionalChoices() };
   return requestProfile(() =>
     withDeviceZone(zone => api.post('/profile', { ...fields, ...zone }, profileSchema))
   );
@@ -64,3 +74,11 @@ export function chooseDisplay(choices: DisplayChoices): void {
     void refreshProfile();
   }
 }
+
+/** If the reply is lost, the next refusal of the token shows that the account is gone. */
+export const deleteAccount = (): Promise<void> =>
+  oneAtATime(async () => {
+    useSession.setState({ mayBeDeleted: true });
+    await api.delete('/profile');
+    await endSession('deleted');
+  });

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Profile, SignedIn } from '@stargazing/core/schemas';
 import { DEFAULT_PREFERENCES, setPreferences, usePreferences } from '@store/preferences';
 import { NO_SESSION, useSession } from '@store/session';
+import { useUnsentSignOuts } from '@store/unsentSignOuts';
 import { forgetQueries, queryClient } from '../queryClient';
 
 export type SignOutReason = 'signedOut' | 'expired' | 'deleted';
@@ -22,20 +23,33 @@ export function onSignOut(hook: (reason: SignOutReason) => unknown): () => void 
 
 /** Reads the session and preferences from the device. Background tasks must await this too. */
 export async function restoreSession(): Promise<void> {
-  const stores = [useSession, usePreferences].filter(store => !store.persist.hasHydrated());
-  await Promise.all(stores.map(store => store.persist.rehydrate()));
+  const stores = [useSession, usePreferences, useUnsentSignOuts];
+  const unread = stores.filter(store => !store.persist.hasHydrated());
+  await Promise.all(unread.map(store => store.persist.rehydrate()));
+}
+
+/** The last person's choices hold on Sign-in, and for them if they return, but for no one else. */
+function adoptPreferences({ id, darkMode }: Profile): void {
+  const { ownerId } = usePreferences.getState();
+  if (ownerId !== null && ownerId !== id) {
+    setPreferences({ detailLevel: DEFAULT_PREFERENCES.detailLevel });
+  }
+  setPreferences({ ownerId: id, darkMode });
 }
 
 export function keepProfile(fromServer: Profile): void {
   const profile = { ...fromServer, ...useSession.getState().unsentChoices };
-  setPreferences({ darkMode: profile.darkMode });
+  adoptPreferences(profile);
   useSession.setState({ profile });
 }
 
 export async function beginSession({ token, profile }: SignedIn): Promise<void> {
   // If the last session's record was lost, its saved replies are still here.
   await forgetQueries();
-  setPreferences({ onboarded: true, ...(profile && { darkMode: profile.darkMode }) });
+  setPreferences({ onboarded: true });
+  if (profile) {
+    adoptPreferences(profile);
+  }
   useSession.setState({ ...NO_SESSION, token, profile });
   // Nothing was saved to the device while signed out.
   void queryClient.invalidateQueries();

@@ -1,23 +1,21 @@
-import { signedInSchema } from '@stargazing/core/schemas';
-import { useSession } from '@store/session';
+import { SIGN_IN_CODE_MINUTES, signedInSchema } from '@stargazing/core/schemas';
+import { MINUTE_MS } from '@stargazing/core/time';
+import { nanoid } from 'nanoid/non-secure';
+import { useSession, type AwaitedCode } from '@store/session';
 import { api } from '../http';
-import { beginSession, endSession } from './session';
+import { beginSession } from './session';
 
-export const requestCode = (email: string): Promise<void> => api.post('/auth/code', { email });
-
-export async function verifyCode(email: string, code: string): Promise<void> {
-  await beginSession(await api.post('/auth/verify', { email, code }, signedInSchema));
+export async function requestCode(email: string): Promise<void> {
+  await api.post('/auth/code', { email });
+  const awaitedCode = { email, sentAt: Date.now(), clientId: nanoid() };
+  useSession.setState({ awaitedCode, notice: null });
 }
 
-/** Works offline too: the server is told if it can be, and is not waited for. */
-export async function signOut(): Promise<void> {
-  if (useSession.getState().token) {
-    api.post('/auth/sign-out').catch(() => {});
-    await endSession('signedOut');
-  }
-}
+export const stopAwaitingCode = (): void => void useSession.setState({ awaitedCode: null });
 
-export async function deleteAccount(): Promise<void> {
-  await api.delete('/profile');
-  await endSession('deleted');
+export const hasExpired = ({ sentAt }: AwaitedCode, now: number): boolean =>
+  now - sentAt > SIGN_IN_CODE_MINUTES * MINUTE_MS;
+
+export async function verifyCode({ email, clientId }: AwaitedCode, code: string): Promise<void> {
+  await beginSession(await api.post('/auth/verify', { email, code, clientId }, signedInSchema));
 }

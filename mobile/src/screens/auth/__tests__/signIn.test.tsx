@@ -1,6 +1,7 @@
-import Geolocation from '@react-native-community/geolocation';
 import { screen, waitFor } from '@testing-library/react-native';
 import { setPreferences } from '@store/preferences';
+import { startClockAt } from '@testing/clock';
+import { phonePosition } from '@testing/fakeGeolocation';
 import { FakeServer, refuse } from '@testing/fakeServer';
 import { press, type } from '@testing/gestures';
 import { closeApp, currentRoute, renderApp } from '@testing/renderApp';
@@ -18,18 +19,16 @@ async function askForCode(email = 'ana@example.org') {
 }
 
 describe('Onboarding', () => {
-  beforeEach(() => Geolocation.requestAuthorization.mockClear());
-
   test('shows three panels, asks for location access, and goes on when it is refused', async () => {
     await renderApp({ signedIn: false });
     for (const title of ['Is tonight worth it?', 'Catch the clear nights', 'Look up together']) {
       expect(await screen.findByText(title)).toBeOnTheScreen();
       await press('Continue');
     }
-    expect(Geolocation.requestAuthorization).not.toHaveBeenCalled();
+    expect(phonePosition.prompts).toBe(0);
     await press('Allow location access');
     expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
-    expect(Geolocation.requestAuthorization).toHaveBeenCalledTimes(1);
+    expect(phonePosition.prompts).toBe(1);
   });
 
   test('can be skipped without a prompt, and is shown only once', async () => {
@@ -39,7 +38,7 @@ describe('Onboarding', () => {
     await closeApp();
     await renderApp({ signedIn: false });
     expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
-    expect(Geolocation.requestAuthorization).not.toHaveBeenCalled();
+    expect(phonePosition.prompts).toBe(0);
   });
 });
 
@@ -49,7 +48,7 @@ test('an email and a code sign in as people type them', async () => {
   await type('Code', '000 000');
   await reachesLocations();
   expect(server.requestsTo('POST /auth/verify').map(request => request.body)).toEqual([
-    { email: 'ana@example.org', code: '000000' },
+    { email: 'ana@example.org', code: '000000', clientId: expect.any(String) },
   ]);
 });
 
@@ -121,4 +120,34 @@ test('a new person chooses a valid name, even after closing the app halfway', as
   await press('Continue');
   await reachesLocations();
   expect(server.profile.displayName).toBe('Ana Lima');
+});
+
+test('the code step outlives a restart, and a retry after a lost reply is known as one', async () => {
+  const server = await openSignIn();
+  await askForCode();
+  server.losesReplies = true;
+  await type('Code', '000000');
+  await screen.findByText("Can't reach the server");
+  await closeApp();
+
+  server.losesReplies = false;
+  await renderApp({ server, signedIn: false });
+  await type('Code', '000000');
+  await reachesLocations();
+  const [first, second] = server.requestsTo('POST /auth/verify');
+  expect(second.body).toEqual(first.body);
+  expect(server.requestsTo('POST /auth/code')).toHaveLength(1);
+});
+
+test('used-up tries are named, and once the code has expired the email is offered again', async () => {
+  const usedUp = refuse(401, 'tries_used_up', 'All 5 tries for this code are used up');
+  const server = await openSignIn(new FakeServer().on('POST /auth/verify', () => usedUp));
+  await askForCode();
+  await type('Code', '000000');
+  expect(await screen.findByText(/tries for this code are used up/)).toBeOnTheScreen();
+  await closeApp();
+
+  startClockAt(Date.now() + 11 * 60_000);
+  await renderApp({ server, signedIn: false });
+  expect(await screen.findByLabelText('Email')).toHaveDisplayValue('ana@example.org');
 });

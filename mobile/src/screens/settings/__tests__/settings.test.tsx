@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { openInTabs } from '@navigation/navigationRef';
 import { onSignOut } from '@services/account/session';
+import { setPreferences, usePreferences } from '@store/preferences';
 import { aProfile, FakeServer, refuse, TEST_TOKEN } from '@testing/fakeServer';
 import { press, setValue, type } from '@testing/gestures';
 import { closeApp, renderApp, returnToForeground, setOnline } from '@testing/renderApp';
@@ -95,7 +97,8 @@ test('signing out ends the session on the server and forgets it on the device', 
 
   expect(cleanUp.mock.calls).toEqual([['signedOut']]);
   expect(server.sessionValid).toBe(false);
-  expect(await everythingSaved()).not.toMatch(new RegExp(`${TEST_TOKEN}|ana@|entitlement`));
+  const traces = new RegExp(`${TEST_TOKEN}|ana@|entitlement`);
+  await waitFor(async () => expect(await everythingSaved()).not.toMatch(traces));
 });
 
 test('an account is deleted only once the server agrees, and then leaves nothing behind', async () => {
@@ -111,4 +114,69 @@ test('an account is deleted only once the server agrees, and then leaves nothing
   expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
   expect(server.profile).toBeNull();
   await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
+});
+
+async function signOutOnScreen() {
+  await press('Sign out');
+  await press('Sign out of this device');
+  await screen.findByLabelText('Email');
+}
+
+async function signInOnScreen() {
+  await type('Email', 'someone@example.org');
+  await press('Send code');
+  await type('Code', '000000');
+}
+
+test('a sign-out made offline reaches the server later, even after a restart', async () => {
+  const server = await openSettings();
+  await setOnline(server, false);
+  await signOutOnScreen();
+  await closeApp();
+  await renderApp({ server, signedIn: false });
+  await setOnline(server, false);
+  expect(server.sessionValid).toBe(true);
+
+  await setOnline(server, true);
+  await waitFor(() => expect(server.sessionValid).toBe(false));
+  await waitFor(async () => expect(await everythingSaved()).not.toContain(TEST_TOKEN));
+});
+
+test('a deletion cannot be cancelled on its way, and counts although its reply is lost', async () => {
+  let finishDeleting;
+  const server = await openSettings(
+    new FakeServer().on('DELETE /profile', () => new Promise(resolve => (finishDeleting = resolve)))
+  );
+  await press('Delete account');
+  await press('Delete for good');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled());
+
+  Object.assign(server, { sessionValid: false, losesReplies: true });
+  await act(async () => finishDeleting());
+  await screen.findByText("Can't reach the server");
+  server.losesReplies = false;
+  await press('Delete for good');
+  expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
+});
+
+test('dark mode and the detail level stay with their owner, and pass to no one else', async () => {
+  const server = await openSettings();
+  await setValue('Dark mode', true);
+  await act(async () => setPreferences({ detailLevel: 'photographer' }));
+  await signOutOnScreen();
+  await signInOnScreen();
+  await act(async () => openInTabs({ screen: 'SettingsTab' }));
+  await screen.findByText('ana@example.org');
+  expect(usePreferences.getState()).toMatchObject({ darkMode: true, detailLevel: 'photographer' });
+
+  await signOutOnScreen();
+  const ben = { id: '0a000000-0000-4000-8000-000000000003' };
+  server.profile = null;
+  server.on('POST /profile', ({ body }) => (server.profile = aProfile({ ...body, ...ben })));
+  await signInOnScreen();
+  await type('Display name', 'Ben');
+  await press('Continue');
+  await waitFor(() => expect(backgrounds()).not.toEqual([]));
+  expect(server.profile.darkMode).toBe(false);
+  expect(usePreferences.getState().detailLevel).toBe('observer');
 });
