@@ -4,6 +4,7 @@ import alerts from './003_alerts';
 import chat from './004_chat';
 import budget from './005_budget';
 import signIn from './006_sign_in';
+import trackRecord from './007_track_record';
 import alertNotices from './008_alert_notices';
 import siteClientIds from './010_site_client_ids';
 import deletedSenders from './011_deleted_senders';
@@ -16,6 +17,7 @@ export const MIGRATIONS: Record<string, string> = {
   '004_chat': chat,
   '005_budget': budget,
   '006_sign_in': signIn,
+  '007_track_record': trackRecord,
   '008_alert_notices': alertNotices,
   '010_site_client_ids': siteClientIds,
   '011_deleted_senders': deletedSenders,
