@@ -15,9 +15,7 @@ export default defineConfig({
   dts: false,
   shims: true,
   logLevel: 'warn',
-  deps: {
-    neverBundle: [...unbundled, 'pg-native', 'bufferutil', 'utf-8-validate'],
-    alwaysBundle: id => !unbundled.some(name => name.test(id)),
-    onlyBundle: false,
-  },
+  external: [...unbundled, 'pg-native', 'bufferutil', 'utf-8-validate'],
+  noExternal: id => !unbundled.some(name => name.test(id)),
+  inlineOnly: false,
 });
