@@ -61,7 +61,10 @@ export async function createWeather(
       { name: 'import-stations', everyMs: MINUTE_MS, run: stations.importIfDue },
       { name: 'prune-forecasts', everyMs: HOUR_MS, run: forecasts.prune },
     ],
-    health: async () => ({ ...(await stations.health()), forecasts: await budget.health() }),
+    async health() {
+      const [ofStations, ofForecasts] = await Promise.all([stations.health(), budget.health()]);
+      return { ...ofStations, forecasts: ofForecasts };
+    },
     async stop() {
       shutdown.abort();
       await Promise.all([forecasts.settle(), stations.settle()]);

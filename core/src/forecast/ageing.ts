@@ -6,6 +6,7 @@ import { blockAt, hourOfCell, type AgedHour } from './blockHours';
 import { WINDOW_NIGHTS } from './buildForecast';
 import { cellSpan } from './cells';
 import { judgementAt, revisedNight } from './revisions';
+import type { ForecastVerdicts } from './tonight';
 
 export const REFETCH_AFTER_MS = HOUR_MS;
 export const STALE_AFTER_MS = 6 * HOUR_MS;
@@ -90,7 +91,7 @@ export function datesBeyond({ nights }: Pick<AgedForecast, 'nights'>, tier: Tier
 }
 
 /** When to build the forecast again: the hour turns, a span or the night ends, or a report ages. */
-export function rebuildAt(forecast: AgedForecast, site: Coordinates, now: number): number {
+export function rebuildAt(forecast: ForecastVerdicts, site: Coordinates, now: number): number {
   const { station, nights, utcOffsets } = forecast;
   const observed = forecast.now?.observed;
   const moments = [

@@ -1,5 +1,7 @@
 import type { Cell, Forecast, Hour, Judgement, Night, Tier } from '../schemas';
+import { blankHour } from '../scoring';
 import { tonightDate } from '../sky';
+import type { BlendedHour } from '../stations';
 import {
   ceilToHour,
   floorToHour,
@@ -12,8 +14,11 @@ import {
 import { CELL_HOURS, cellOf, dayWeatherOf } from './cells';
 import { judgementAt, judgementWithRevisions } from './revisions';
 import { hourLookup, stationOf, type ForecastSource } from './source';
+import type { ForecastVerdicts } from './tonight';
 
 export const WINDOW_NIGHTS: Record<Tier, number> = { free: 3, premium: 7 };
+
+const BLANK_HOUR: Hour = { utcOffsetMinutes: 0, ...blankHour('') };
 
 const hoursFrom = <T>(start: number, count: number, hourAt: (time: number) => T): T[] =>
   Array.from({ length: count }, (_, index) => hourAt(start + index * HOUR_MS));
@@ -26,27 +31,63 @@ export function judgeNightOf(source: ForecastSource, date: string, now: number):
   return judgementAt({ site: source.site, elevation: source.elevation, hours }, now);
 }
 
-export function buildForecast(source: ForecastSource, tier: Tier, now: number): Forecast {
-  const { site, elevation, fetchedAt, utcOffsets } = source;
-  const offsetAt = offsetLookup(utcOffsets);
+/** A tier's window as nights: each with its judgement, and its place among the window's hours. */
+function judgeWindow<T extends BlendedHour>(
+  source: ForecastSource,
+  tier: Tier,
+  now: number,
+  hourAt: (time: number) => T,
+  isRevised: (index: number) => boolean
+) {
+  const { site, elevation } = source;
+  const offsetAt = offsetLookup(source.utcOffsets);
   const station = stationOf(source, now);
   const blendEndsAt = station?.blendEndsAt ? toMs(station.blendEndsAt) : null;
-  const siteHourAt = hourLookup(source, now);
-  const hourAt = (time: number): Hour => ({
-    utcOffsetMinutes: offsetAt(time),
-    ...siteHourAt(time),
-  });
 
   const tonight = tonightDate(site, now, offsetAt);
-  const firstHourOf = (index: number) =>
-    ceilToHour(nightSpan(shiftDate(tonight, index), offsetAt).start);
-  const windowStart = firstHourOf(0);
-  const nightCount = WINDOW_NIGHTS[tier];
-  const hours = hoursFrom(windowStart, nightCount * 24, hourAt);
+  const dates = Array.from({ length: WINDOW_NIGHTS[tier] }, (_, index) =>
+    shiftDate(tonight, index)
+  );
+  const starts = dates.map(date => ceilToHour(nightSpan(date, offsetAt).start));
+  const windowStart = starts[0]!;
+  const hours = hoursFrom(windowStart, dates.length * 24, hourAt);
+  const edges = starts.map(start => (start - windowStart) / HOUR_MS);
 
-  // The last night absorbs the hour that a clock change adds or takes.
-  const edgeOf = (index: number) =>
-    index === nightCount ? hours.length : (firstHourOf(index) - windowStart) / HOUR_MS;
+  const nights = dates.map((date, index) => {
+    // The last night absorbs the hour that a clock change adds or takes.
+    const [from, to] = [edges[index]!, edges[index + 1] ?? hours.length];
+    const night = { site, elevation, hours: hours.slice(from, to) };
+    const judgement = isRevised(index)
+      ? judgementWithRevisions(night, now, blendEndsAt)
+      : { ...judgementAt(night, now), revisions: [] };
+    return { from, to, judged: { date, ...judgement } };
+  });
+  return { station, windowStart, hours, nights };
+}
+
+/** What the forecast says of each night, for a fraction of its cost: no cells, and only tonight's revisions. */
+export function buildVerdicts(source: ForecastSource, tier: Tier, now: number): ForecastVerdicts {
+  const hourAt = hourLookup(source, now);
+  const { station, nights } = judgeWindow(source, tier, now, hourAt, index => index === 0);
+  return {
+    fetchedAt: source.fetchedAt,
+    utcOffsets: source.utcOffsets,
+    now: hourAt(floorToHour(now)),
+    station,
+    nights: nights.map(night => night.judged),
+  };
+}
+
+export function buildForecast(source: ForecastSource, tier: Tier, now: number): Forecast {
+  const { elevation, fetchedAt, utcOffsets } = source;
+  const offsetAt = offsetLookup(utcOffsets);
+  const siteHourAt = hourLookup(source, now);
+  const hourAt = (time: number): Hour =>
+    Object.assign({ ...BLANK_HOUR }, siteHourAt(time), { utcOffsetMinutes: offsetAt(time) });
+  // A phone that has the hours judges later nights again by itself.
+  const isRevised = (index: number) => tier === 'free' || index === 0;
+  const window = judgeWindow(source, tier, now, hourAt, isRevised);
+  const { station, windowStart, hours } = window;
 
   const size = CELL_HOURS[tier];
   function cellsOf(all: readonly Hour[], from: number, to: number, bestHour: string | null) {
@@ -63,21 +104,11 @@ export function buildForecast(source: ForecastSource, tier: Tier, now: number): 
     return cells;
   }
 
-  const nights = Array.from({ length: nightCount }, (_, index): Night => {
-    const [from, to] = [edgeOf(index), edgeOf(index + 1)];
-    const night = { site, elevation, hours: hours.slice(from, to) };
-    // A phone that has the hours judges later nights again by itself.
-    const judgement =
-      tier === 'free' || index === 0
-        ? judgementWithRevisions(night, now, blendEndsAt)
-        : { ...judgementAt(night, now), revisions: [] };
-    return {
-      date: shiftDate(tonight, index),
-      ...judgement,
-      weather: dayWeatherOf(night.hours),
-      cells: cellsOf(hours, from, to, judgement.bestHour),
-    };
-  });
+  const nights = window.nights.map(({ from, to, judged }): Night => ({
+    ...judged,
+    weather: dayWeatherOf(hours.slice(from, to)),
+    cells: cellsOf(hours, from, to, judged.bestHour),
+  }));
 
   const hoursToNoon = Math.max(0, (windowStart - floorToHour(now)) / HOUR_MS - 1);
   const morningLength = Math.ceil(hoursToNoon / size) * size;

@@ -1,6 +1,14 @@
-import type { Coordinates, Forecast, Night, Tonight } from '../schemas';
+import type { Coordinates, Forecast, Hour, Night, Tonight } from '../schemas';
 import { nightOverAt } from '../sky';
 import { offsetLookup, toIso, toMs } from '../time';
+
+type JudgedNight = Omit<Night, 'cells' | 'weather'>;
+
+/** The part of a forecast that says what its nights are worth, and for how long that holds. */
+export interface ForecastVerdicts extends Pick<Forecast, 'fetchedAt' | 'utcOffsets' | 'station'> {
+  now: Pick<Hour, 'observed'> | null;
+  nights: readonly JudgedNight[];
+}
 
 const SUMMARISED = [
   'verdict',
@@ -12,7 +20,7 @@ const SUMMARISED = [
   'darkHours',
 ] as const;
 
-const glanceAt = ({ date, verdict, bestScore, goodHours, darkHours }: Night) => ({
+const glanceAt = ({ date, verdict, bestScore, goodHours, darkHours }: JudgedNight) => ({
   date,
   verdict,
   bestScore,
@@ -22,7 +30,7 @@ const glanceAt = ({ date, verdict, bestScore, goodHours, darkHours }: Night) => 
 
 /** What a Locations row shows. Null when the forecast holds no night that is still to come. */
 export function summariseTonight(
-  forecast: Pick<Forecast, 'nights' | 'fetchedAt' | 'utcOffsets'>,
+  forecast: Pick<ForecastVerdicts, 'nights' | 'fetchedAt' | 'utcOffsets'>,
   site: Coordinates,
   now: number
 ): Tonight | null {

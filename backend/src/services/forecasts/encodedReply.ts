@@ -12,11 +12,12 @@ export interface EncodedReply {
 
 const [brotli, gzipped] = [promisify(brotliCompress), promisify(gzip)];
 
-// Higher settings cost several times as much for a few percent.
-const ENCODERS: Record<Encoding, (json: string) => Promise<Buffer>> = {
-  br: json => brotli(json, { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } }),
-  gzip: json => gzipped(json, { level: 9 }),
-  identity: async json => Buffer.from(json),
+// Higher settings take two to three times as long, to save 1 or 2 KB of 13.
+const BROTLI_PARAMS = { [constants.BROTLI_PARAM_QUALITY]: 2, [constants.BROTLI_PARAM_LGWIN]: 18 };
+const ENCODERS: Record<Encoding, (json: Buffer) => Promise<Buffer>> = {
+  br: json => brotli(json, { params: BROTLI_PARAMS }),
+  gzip: json => gzipped(json, { level: 6 }),
+  identity: async json => json,
 };
 
 /** The smallest encoding that an Accept-Encoding header offers. */
@@ -29,10 +30,9 @@ export function encodingFor(accepted = ''): Encoding {
 }
 
 export async function encodeReply(value: unknown, encoding: Encoding): Promise<EncodedReply> {
-  const json = JSON.stringify(value);
-  return {
-    // Copied, because zlib's result is a view that keeps a larger buffer alive.
-    body: Buffer.from(await ENCODERS[encoding](json)),
-    etag: `W/"${createHash('sha1').update(json).digest('base64url')}"`,
-  };
+  const json = Buffer.from(JSON.stringify(value));
+  const encoded = ENCODERS[encoding](json);
+  const etag = `W/"${createHash('sha1').update(json).digest('base64url')}"`;
+  // Copied, because zlib's result is a view that keeps a larger buffer alive.
+  return { body: Buffer.from(await encoded), etag };
 }

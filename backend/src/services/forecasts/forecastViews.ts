@@ -3,11 +3,13 @@ import pLimit from 'p-limit';
 import {
   blendedHours,
   buildForecast,
+  buildVerdicts,
   rebuildAt,
   summariseTonight,
   type ForecastSource,
+  type ForecastVerdicts,
 } from '@stargazing/core/forecast';
-import type { Forecast, RefreshProblem, Tier, Tonight } from '@stargazing/core/schemas';
+import type { RefreshProblem, Tier, Tonight } from '@stargazing/core/schemas';
 import { toMs } from '@stargazing/core/time';
 import type { Foundation } from '../foundation';
 import type { StationService } from '../stations/stationService';
@@ -31,7 +33,7 @@ const keyOf = ({ lat, lon, timezone }: ForecastSite, tier: Tier) =>
 
 const builtFrom = <Value>(
   source: ForecastSource,
-  forecast: Forecast,
+  forecast: ForecastVerdicts,
   now: number,
   value: Value
 ): Built<Value> => ({
@@ -67,10 +69,13 @@ export function createForecastViews(
     { tier, encoding }: ReplyRequest,
     refreshProblem?: RefreshProblem
   ) {
-    const source = await storedSource(site);
     const now = clock.now();
     const latest = stations.chosenFor(site, now);
-    source.reports = latest ? await stations.withHistory(latest, now) : [];
+    const [source, reports] = await Promise.all([
+      storedSource(site),
+      latest ? stations.withHistory(latest, now) : [],
+    ]);
+    source.reports = reports;
     const { modelGround } = source;
     const forecast = { ...buildForecast(source, tier, now), modelGround, refreshProblem };
     const reply = await encodeReply(forecast, encoding);
@@ -82,7 +87,7 @@ export function createForecastViews(
     const now = clock.now();
     const latest = stations.chosenFor(site, now);
     source.reports = latest ? [latest] : [];
-    const forecast = buildForecast(source, tier, now);
+    const forecast = buildVerdicts(source, tier, now);
     const tonight = summariseTonight(forecast, site, now);
     tonights.set(keyOf(site, tier), builtFrom(source, forecast, now, tonight));
     return tonight;

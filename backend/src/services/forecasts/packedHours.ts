@@ -8,12 +8,17 @@ const FIELDS = Object.keys(blankHour('')).filter(field => field !== 'time') as F
 
 /**
  * Consecutive hours as one list per field, a quarter of the size of a list of hours. A row lacks
- * the fields that were added after it was stored.
+ * the fields that are missing in every hour, and those that were added after it was stored.
  */
-type PackedHours = { start: string; score: unknown[] } & { [Name in Field]?: ScoredHour[Name][] };
+type PackedHours = { start: string; darkness: unknown[] } & {
+  [Name in Field]?: ScoredHour[Name][];
+};
 
 export function packHours(hours: readonly ScoredHour[]): string {
-  const columns = FIELDS.map(field => [field, hours.map(hour => hour[field])]);
+  const columns = FIELDS.filter(field => hours.some(hour => hour[field] !== null)).map(field => [
+    field,
+    hours.map(hour => hour[field]),
+  ]);
   return JSON.stringify({ start: hours[0]?.time, ...Object.fromEntries(columns) });
 }
 
@@ -32,15 +37,15 @@ function fillColumn<Name extends Field>(
   field: Name,
   values: ScoredHour[Name][]
 ) {
-  hours.forEach((hour, row) => {
-    hour[field] = values[row]!;
-  });
+  for (let row = 0; row < hours.length; row++) {
+    hours[row]![field] = values[row]!;
+  }
 }
 
 /** A field that the row lacks reads as missing. */
 export function unpackHours(text: string): ScoredHour[] {
   const packed = JSON.parse(text) as PackedHours;
-  const hours = timesFrom(packed.start, packed.score.length).map(blankHour);
+  const hours = timesFrom(packed.start, packed.darkness.length).map(blankHour);
   for (const field of FIELDS) {
     const values = packed[field];
     if (values) {

@@ -4,7 +4,14 @@ import { BERLIN, localTime, PROPERTY_RUNS, reportOf, sourceOf } from '../../__te
 import { createFormatter } from '../../format';
 import { forecastSchema } from '../../schemas';
 import { HOUR_MS, MINUTE_MS, offsetLookup, toIso } from '../../time';
-import { bestNightOf, buildForecast, forecastAt, rebuildAt, summariseTonight } from '..';
+import {
+  bestNightOf,
+  buildForecast,
+  buildVerdicts,
+  forecastAt,
+  rebuildAt,
+  summariseTonight,
+} from '..';
 
 const NEW_MOON_EVENING = localTime('2026-01-18 21:10', BERLIN.zone);
 const cellsOf = forecast => forecast.nights.flatMap(night => night.cells);
@@ -138,6 +145,19 @@ describe('as time passes', () => {
     const source = sourceOf(BERLIN, builtAt, weatherAt, [reportOf(builtAt - 50 * MINUTE_MS)]);
     return { builtAt, source, saved: buildForecast(source, tier, builtAt) };
   }
+
+  test('the verdicts alone give the same row as the whole forecast, for as long', () => {
+    fc.assert(
+      fc.property(scenario, input => {
+        const { builtAt, source, saved } = setUp(input);
+        const verdicts = buildVerdicts(source, input.tier, builtAt);
+        for (const read of [summariseTonight, rebuildAt]) {
+          expect(read(verdicts, BERLIN, builtAt)).toEqual(read(saved, BERLIN, builtAt));
+        }
+      }),
+      { ...PROPERTY_RUNS, numRuns: 50 }
+    );
+  });
 
   test('a built forecast holds until it says it must be rebuilt', () => {
     fc.assert(
