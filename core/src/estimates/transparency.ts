@@ -1,4 +1,8 @@
-import type { WeatherHour } from '../schemas';
+import type { Caution, Hour, WeatherHour } from '../schemas';
+import { FOG_VISIBILITY_M } from './condition';
+
+export const POOR_EXTINCTION = 0.6;
+const THICK_AIR: readonly Caution[] = ['fog', 'smoke', 'dust', 'visibility'];
 
 export interface Transparency {
   rating: 'excellent' | 'good' | 'fair' | 'poor';
@@ -9,7 +13,8 @@ export interface Transparency {
 type TransparencyInputs = Pick<
   WeatherHour,
   'aerosolDepth' | 'humidity' | 'visibility' | 'cloudHigh'
->;
+> &
+  Pick<Hour, 'observed'>;
 
 export function extinctionOf(aerosolDepth: number | null, elevation: number | null): number | null {
   return aerosolDepth === null || elevation === null
@@ -19,10 +24,14 @@ export function extinctionOf(aerosolDepth: number | null, elevation: number | nu
 
 /** How little the air dims what is behind it. Null is unknown. */
 export function transparencyOf(
-  { aerosolDepth, humidity, visibility, cloudHigh }: TransparencyInputs,
+  { aerosolDepth, humidity, visibility, cloudHigh, observed }: TransparencyInputs,
   elevation: number | null
 ): Transparency | null {
   const extinction = extinctionOf(aerosolDepth, elevation);
+  const isReportedThick = observed?.cautions.some(caution => THICK_AIR.includes(caution));
+  if (isReportedThick || (visibility ?? Infinity) < FOG_VISIBILITY_M) {
+    return { rating: 'poor', extinction };
+  }
   if (extinction === null && humidity === null && visibility === null && cloudHigh === null) {
     return null;
   }
@@ -31,7 +40,7 @@ export function transparencyOf(
   if (extinction === null) {
     return { rating: isMurky ? 'fair' : 'good', extinction };
   }
-  if (extinction >= 0.6) {
+  if (extinction >= POOR_EXTINCTION) {
     return { rating: 'poor', extinction };
   }
   if (extinction >= 0.4 || isMurky) {

@@ -16,15 +16,23 @@ export interface NightSource {
 export const judgementAt = ({ site, elevation, hours }: NightSource, now: number): Judgement =>
   judgeNight(nightHoursOf(hours, hourStretches(site, hours), elevation), now);
 
-const isSame = (a: unknown, b: unknown) =>
-  a === b || (typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b));
+/** Whether two JSON values are equal. */
+function isSame(a: unknown, b: unknown): boolean {
+  if (a === b || !a || !b || typeof a !== 'object' || typeof b !== 'object') {
+    return a === b;
+  }
+  const keys = Object.keys(a) as (keyof object)[];
+  return keys.length === Object.keys(b).length && keys.every(key => isSame(a[key], b[key]));
+}
 
 function changesBetween(before: Judgement, after: Judgement): Partial<Judgement> {
-  return Object.fromEntries(
-    Object.entries(after).filter(
-      ([field, value]) => !isSame(value, before[field as keyof Judgement])
-    )
-  );
+  const changes: Record<string, unknown> = {};
+  for (const field of Object.keys(after) as (keyof Judgement)[]) {
+    if (!isSame(before[field], after[field])) {
+      changes[field] = after[field];
+    }
+  }
+  return changes;
 }
 
 /** When the hour in progress ends, or before that a span that is on show. */

@@ -1,4 +1,5 @@
 export * from './blend';
 export * from './history';
 export * from './observation';
+export { cautionsOfGroup } from './presentWeather';
 export * from './wording';

@@ -1,7 +1,7 @@
 import { cellSpan, weatherOf } from '../forecast';
 import type { Cell, Hour, Night, Tier } from '../schemas';
 import { HOUR_MS, overlapOf, spanHolds, toMs, toSpan, type Span } from '../time';
-import { isClearHour, judgeHour, RAIN_CAUTION_PERCENT } from '../verdict';
+import { isClearHour, isWeatherInTheWay, judgeHour, RAIN_CAUTION_PERCENT } from '../verdict';
 
 /** What the weather leaves of the sky. Only the Moon and planets show through a veil. */
 export type Cover = 'clear' | 'broken' | 'veiled' | 'closed' | 'unknown';
@@ -43,7 +43,7 @@ function coverOf({ cloudTotal, cloudLow, cloudMid, cloudHigh, precipProb }: Clou
 
 export function hourWeather(hour: Hour, elevation: number | null): SkyWeather {
   const judged = judgeHour(hour, elevation);
-  const otherwise = judged.ruledOutBy ? 'closed' : coverOf(judged.trusted);
+  const otherwise = isWeatherInTheWay(judged) ? 'closed' : coverOf(judged.trusted);
   const cover = isClearHour(judged) ? 'clear' : otherwise;
   return { coverAt: () => cover, hourAt: () => hour, changes: [] };
 }
@@ -64,7 +64,7 @@ export function nightWeather(night: Night, tier: Tier, elevation: number | null)
 
   function coverOfCell(cell: Cell, span: Span): Cover {
     const judged = judgeHour(cell.hour, elevation);
-    if (judged.ruledOutBy) {
+    if (isWeatherInTheWay(judged)) {
       return 'closed';
     }
     if (!cell.block) {

@@ -15,7 +15,7 @@ function whatToWear(feelsLike: number): string {
   return feelsLike <= CHILLY_AT_OR_BELOW ? 'Take a warm coat.' : 'A light layer will do.';
 }
 
-/** "Feels like −6° by 02:00. Frost from 23:00." Null when the weather for it is missing. */
+/** "Feels like −6° by 02:00. Take a hat and gloves. Frost from 23:00." Null when the weather for it is missing. */
 export function describeComfort(
   { coldest, windowDew }: Pick<Judgement, 'coldest' | 'windowDew'>,
   format: Formatter,
@@ -24,8 +24,7 @@ export function describeComfort(
   const cold =
     coldest &&
     `Feels like ${format.temp(coldest.feelsLike)} by ${format.time(coldest.at, offsetAt)}.`;
-  const advice = windowDew
-    ? describeDew(windowDew, format, offsetAt)
-    : coldest && whatToWear(coldest.feelsLike);
-  return [cold, advice].filter(Boolean).join(' ') || null;
+  const wear = coldest && whatToWear(coldest.feelsLike);
+  const dew = windowDew && describeDew(windowDew, format, offsetAt);
+  return [cold, wear, dew].filter(Boolean).join(' ') || null;
 }

@@ -1,4 +1,10 @@
-import { agreementOf, codedConditionOf, FOG_VISIBILITY_M, transparencyOf } from '../estimates';
+import {
+  agreementOf,
+  codedConditionOf,
+  extinctionOf,
+  FOG_VISIBILITY_M,
+  POOR_EXTINCTION,
+} from '../estimates';
 import { cautionSchema, type Caution } from '../schemas';
 import { GALE_WIND } from '../scoring';
 import type { BlendedHour } from '../stations';
@@ -13,8 +19,12 @@ const BLINDING_VISIBILITY_M = 300;
 export const CAUTIONS: readonly Caution[] = cautionSchema.options;
 
 /** Each caution that any of the lists holds, once and in order. */
-export const mergeCautions = (lists: readonly (readonly Caution[] | undefined)[]): Caution[] =>
-  CAUTIONS.filter(kind => lists.some(list => list?.includes(kind)));
+export function mergeCautions(lists: readonly (readonly Caution[] | undefined)[]): Caution[] {
+  const raised = lists.filter(list => list?.length);
+  return raised.length > 0
+    ? CAUTIONS.filter(kind => raised.some(list => list?.includes(kind)))
+    : [];
+}
 
 export function forecastCautionsOf(hour: BlendedHour, elevation: number | null): Caution[] {
   const coded = codedConditionOf(hour.weatherCode);
@@ -38,7 +48,7 @@ export function forecastCautionsOf(hour: BlendedHour, elevation: number | null):
   if ((hour.windGust ?? 0) > GUST_CAUTION) {
     cautions.push('gusts');
   }
-  if (transparencyOf(hour, elevation)?.rating === 'poor') {
+  if ((extinctionOf(hour.aerosolDepth, elevation) ?? 0) >= POOR_EXTINCTION) {
     cautions.push('haze');
   }
   if (agreementOf(hour)?.level === 'disagree') {

@@ -4,6 +4,6 @@ export * from './describeHour';
 export * from './judgeNight';
 export * from './sights';
 export * from './wording';
-export { isClearHour, judgeHour, type JudgedHour } from './judgedHour';
+export { isClearHour, isWeatherInTheWay, judgeHour, type JudgedHour } from './judgedHour';
 export { exactSpanOf, nightHoursOf, type NightHours } from './nightHours';
 export { describeSummit, scoreAboveCloud } from './summit';

@@ -132,6 +132,14 @@ function fullReason({ reason, window }: Decision, hours: readonly JudgedHour[]):
   return blindSpot ? { ...full, blindSpot } : full;
 }
 
+/** By the score on show. An hour that a station warns of loses a tie. */
+function bestHourOf(hours: readonly JudgedHour[]) {
+  const shown = hours.map(hour => hour.shown);
+  const best = bestOf(shown);
+  const unwarned = best?.observed && bestOf(shown.filter(hour => !hour.observed));
+  return unwarned && unwarned.score === best.score ? unwarned : best;
+}
+
 function coldestOf(hours: readonly JudgedHour[]): Judgement['coldest'] {
   const coldest = maxBy(hours, hour => -(feelsLike(hour.shown) ?? Infinity));
   const felt = coldest ? feelsLike(coldest.shown) : null;
@@ -154,7 +162,7 @@ export function judgeNight(night: NightHours, now: number): Judgement {
   }
 
   const { hours, parts } = ahead;
-  const best = bestOf(hours.map(hour => hour.shown));
+  const best = bestHourOf(hours);
   const good = verdict === 'no' ? [] : parts.filter(countsForGo);
   const dew = dewOnset(hours.map(hour => hour.shown));
   const spansWhere = (passes: Test) =>

@@ -89,12 +89,15 @@ export const countsForGo = (hour: JudgedHour): boolean =>
 
 const LEAVES_SKY_OPEN: readonly Caution[] = ['gusts', 'haze', 'models'];
 
+/** Rain, fog, smoke or the like is in the way, whatever the cloud figure. */
+export const isWeatherInTheWay = (hour: JudgedHour): boolean =>
+  !!hour.ruledOutBy || hour.cautions.some(caution => !LEAVES_SKY_OPEN.includes(caution));
+
 /** Dark, with little cloud and no weather that hides the stars. The Moon may be up. */
 export const isClearHour = (hour: JudgedHour): boolean =>
   isDark(hour) &&
   (hour.trusted.cloudTotal ?? Infinity) <= CLEAR_MAX_CLOUD &&
-  !hour.ruledOutBy &&
-  hour.cautions.every(caution => LEAVES_SKY_OPEN.includes(caution));
+  !isWeatherInTheWay(hour);
 
 export const isMoonUp = (hour: JudgedHour): boolean => hour.trusted.moonAlt > 0;
 export const isFullyDark = (hour: JudgedHour): boolean => hour.darkness === 'night';

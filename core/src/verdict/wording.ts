@@ -8,7 +8,7 @@ import type {
   ScoreFactor,
   Verdict,
 } from '../schemas';
-import { describeWeatherGroups } from '../stations';
+import { cautionsOfGroup, describeWeatherGroups } from '../stations';
 import { HOUR_MS, toMs } from '../time';
 import { mergeCautions } from './cautions';
 
@@ -176,8 +176,22 @@ export function describeReason(
   return reason.blindSpot ? `${sentence} ${BLIND_SPOTS[reason.blindSpot]}` : sentence;
 }
 
+/** A night's cautions, but for those that its reason has just spelled out. */
+export function cautionsBesideReason({
+  reason,
+  cautions,
+}: Pick<Judgement, 'reason' | 'cautions'>): Caution[] {
+  const said: Cause[] = [reason.cause, ...(reason.reported ?? []).flatMap(cautionsOfGroup)];
+  // Rain or thunder before the window may come back after it.
+  const mayReturn = (kind: Caution) =>
+    reason.timing === 'before' && (kind === 'rain' || kind === 'thunder');
+  return cautions.filter(kind => mayReturn(kind) || !said.includes(kind));
+}
+
 // Under this, "1 hour" would promise too much.
 const NEARLY_AN_HOUR = 0.8;
+const HALVES_UNDER = 2;
+const BEYOND_ROUNDING = 0.6;
 // With less than this share of the good time dark, counting only that would undersell the night.
 const MOSTLY = 0.6;
 
@@ -197,8 +211,10 @@ export function describeGoodHours({
     return 'Under an hour of good sky';
   }
   const isMostlyDark = !!darkHours && darkHours >= Math.max(NEARLY_AN_HOUR, goodHours * MOSTLY);
-  const count = Math.round(isMostlyDark ? darkHours : goodHours);
+  const hours = isMostlyDark ? darkHours : goodHours;
+  const count = hours < HALVES_UNDER ? Math.round(hours * 2) / 2 : Math.round(hours);
+  const figure = `${Math.floor(count)}${Number.isInteger(count) ? '' : '½'}`;
   const windowHours = window ? (toMs(window.end) - toMs(window.start)) / HOUR_MS : Infinity;
-  const total = count > Math.ceil(windowHours) ? ' in all' : '';
-  return `${count} ${isMostlyDark ? 'clear, dark' : 'good'} ${count === 1 ? 'hour' : 'hours'}${total}`;
+  const total = count > windowHours + BEYOND_ROUNDING ? ' in all' : '';
+  return `${figure} ${isMostlyDark ? 'clear, dark' : 'good'} ${count === 1 ? 'hour' : 'hours'}${total}`;
 }

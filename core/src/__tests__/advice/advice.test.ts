@@ -109,7 +109,7 @@ function checkNight(world, oracle, forecast, night) {
     }
   }
 
-  const [, count, kind] = /^(\d+) (good|clear, dark)/.exec(describeGoodHours(night)) ?? [];
+  const [, count, kind] = /^(\d+)½? (good|clear, dark)/.exec(describeGoodHours(night)) ?? [];
   if (count) {
     const counts = hour =>
       isGood(hour) && (kind === 'good' || (hour.sunAlt <= -18 && !hour.isMoonUp));

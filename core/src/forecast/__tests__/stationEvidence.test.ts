@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { BERLIN, darkHour, EVENING, localTime, reportOf, sourceOf } from '../../__tests__/builders';
-import { conditionOf } from '../../estimates';
+import { conditionOf, transparencyOf } from '../../estimates';
 import { blendHour } from '../../stations';
 import { HOUR_MS, MINUTE_MS, toIso } from '../../time';
 import { cautionsOf, describeHour, describeReason, judgeHour } from '../../verdict';
@@ -64,6 +64,12 @@ describe("a station's weather under a clear forecast", () => {
   test('rain from a deck over a hill counts, though the station is far below', () => {
     const sky = { ...overcastAt(610), ...seeing(500, '-RA', 'FG') };
     expect(forecastWith(sky, { elevation: 1140 }).nights[0].cautions).toEqual(['rain', 'cloudier']);
+  });
+
+  test('a blizzard is neither the best hour nor transparent', () => {
+    const { now, nights } = forecastWith(BLIZZARD);
+    expect(nights[0].bestHour).toBe(toIso(HOUR + 2 * HOUR_MS));
+    expect(transparencyOf(now, 40).rating).toBe('poor');
   });
 
   test('a Maybe sends people out after the warning, not into it', () => {

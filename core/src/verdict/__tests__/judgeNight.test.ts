@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { EVENING } from '../../__tests__/builders';
 import { judge, nightOf } from '../../__tests__/nights';
 import { HOUR_MS, toIso } from '../../time';
-import { describeGoodHours, describeReason } from '..';
+import { cautionsBesideReason, describeGoodHours, describeReason } from '..';
 
 const allNight = changes => nightOf(changes, changes, changes, changes);
 const hourAt = index => toIso(EVENING + index * HOUR_MS);
@@ -130,6 +130,7 @@ test('fog all night scores 80, but is a No with no clear hour', () => {
     clear: [],
   });
   expect(describeReason(judgement)).toBe('Fog hides the stars.');
+  expect([judgement.cautions, cautionsBesideReason(judgement)]).toEqual([['fog'], []]);
 });
 
 test('frost starts at one time, inside the window or before it', () => {
@@ -160,6 +161,7 @@ test.each([
   [11.1, 9.3, '9 clear, dark hours'],
   [11.1, 3, '11 good hours'],
   [1, 1, '1 clear, dark hour'],
+  [1.4, 0.4, '1½ good hours'],
   [0.4, 0.4, 'Under an hour of good sky'],
   [0, 0, null],
   [null, null, null],

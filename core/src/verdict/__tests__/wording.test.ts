@@ -18,7 +18,7 @@ test('the advice names the cold and the frost, or what to wear', () => {
   const coldest = { feelsLike: -6.2, at: '2026-01-19T02:00:00Z' };
   const windowDew = { from: '2026-01-18T23:00:00Z', frost: true };
   expect(describeComfort({ coldest, windowDew }, format, utc)).toBe(
-    'Feels like −6° by 02:00. Frost from 23:00.'
+    'Feels like −6° by 02:00. Take a hat and gloves. Frost from 23:00.'
   );
   expect(describeComfort({ coldest, windowDew: null }, format, utc)).toMatch(/hat and gloves/);
   expect(describeComfort({ coldest: null, windowDew: null }, format, utc)).toBeNull();

@@ -1,6 +1,11 @@
 import { bestNightOf } from '@stargazing/core/forecast';
 import type { Night } from '@stargazing/core/schemas';
-import { CAUTION_WORDS, describeGoodHours, describeReason } from '@stargazing/core/verdict';
+import {
+  CAUTION_WORDS,
+  cautionsBesideReason,
+  describeGoodHours,
+  describeReason,
+} from '@stargazing/core/verdict';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
@@ -62,6 +67,7 @@ export function NightVerdict({ view, night, onChoose }: NightVerdictProps) {
   const { format, offsetAt, tonight, outlookFrom } = view;
   const explain = useExplain();
   const reason = describeReason(night, time => format.time(time, offsetAt));
+  const cautions = cautionsBesideReason(night);
   const goodHours = describeGoodHours(night);
   const window = night.window && format.timeRange(night.window, offsetAt);
   // Any night with one clear hour can score 100, so the lead is how long it is good.
@@ -110,9 +116,9 @@ export function NightVerdict({ view, night, onChoose }: NightVerdictProps) {
           </>
         )}
         {night.hasGaps ? `${reason} Some hours have no data.` : reason}
-        {night.cautions.length > 0 && (
+        {cautions.length > 0 && (
           <Text tone="fair" style={styles.reason}>
-            {night.cautions.map(caution => ` ${CAUTION_WORDS[caution]}.`).join('')}
+            {cautions.map(caution => ` ${CAUTION_WORDS[caution]}.`).join('')}
           </Text>
         )}
       </Text>

@@ -1,9 +1,10 @@
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 import { radii, useTheme } from '@theme';
 
 const WIDTH = 112;
 const HEIGHT = 108;
 const PEAK_Y = 44;
+const DECK_DEPTH = 16;
 const MOUNTAIN = `M4 ${HEIGHT}L38 66l7 5L56 ${PEAK_Y}l15 27 6-4 31 ${HEIGHT - 67}z`;
 const PUFF = 'a2.5 2.5 0 0 1 1-4.8a4 3 0 0 1 7-1a4 3 0 0 1 6.5 1a2.5 2.5 0 0 1 1 4.8z';
 // In the order in which they fill, so that half cover looks like a broken sky.
@@ -22,18 +23,23 @@ interface SummitPictureProps {
 export function SummitPicture({ cloudAbove, cloudBelow, deckHeight }: SummitPictureProps) {
   const { colors, chartColors } = useTheme();
   const puffs = PUFFS_ABOVE.slice(0, Math.round((cloudAbove / 100) * PUFFS_ABOVE.length));
-  const size = WIDTH / BILLOWS;
-  const deckTop = HEIGHT - 14 - deckHeight * (HEIGHT - 14 - PEAK_Y);
-  const billows = BILLOW_ORDER.slice(0, Math.round((cloudBelow / 100) * BILLOWS)).map(
-    slot =>
-      `M${slot * size} ${deckTop + 6}a${size / 2} 6 0 0 1 ${size} 0v4a${size / 2} 4 0 0 1 ${-size} 0z`
-  );
+  const deckTop = HEIGHT - DECK_DEPTH - deckHeight * (HEIGHT - DECK_DEPTH - PEAK_Y);
+  const billows = BILLOW_ORDER.slice(0, Math.round((cloudBelow / 100) * BILLOWS));
   return (
     <Svg aria-hidden width={WIDTH} height={HEIGHT}>
       <Rect width={WIDTH} height={HEIGHT} rx={radii.control} fill={chartColors.twilight.night} />
       <Path d={puffs.map(at => `M${at}${PUFF}`).join('')} fill={chartColors.cloud.mid} />
       <Path d={MOUNTAIN} fill={colors.control} />
-      <Path d={billows.join('')} fill={chartColors.cloud.low} />
+      {billows.map(slot => (
+        <Ellipse
+          key={slot}
+          cx={12 + (slot * (WIDTH - 24)) / (BILLOWS - 1)}
+          cy={deckTop + (slot % 2 === 0 ? 11 : 8)}
+          rx={slot % 2 === 0 ? 12 : 15}
+          ry={slot % 2 === 0 ? 5 : 8}
+          fill={chartColors.cloud.low}
+        />
+      ))}
       <Circle cx={56} cy={PEAK_Y} r={4} fill={colors.link} />
     </Svg>
   );
