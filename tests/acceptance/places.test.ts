@@ -169,7 +169,7 @@ describe('the list', () => {
     await expect.poll(savedForecasts).toEqual([]);
   });
 
-  test('the Current row follows the phone, and goes when access is denied', async () => {
+  test('the Current row follows the phone, and is only hidden when access is denied', async () => {
     const phone = await openAsNewUser({ position: BERLIN }, [{ name: 'Ridge' }]);
     await phone.scoredRow('Current location').waitFor();
     expect(await phone.button(/^Options for/).count()).toBe(1);
@@ -183,6 +183,12 @@ describe('the list', () => {
     await phone.context.grantPermissions([]);
     await phone.returnToForeground();
     await phone.row('Current location').waitFor({ state: 'detached' });
+    expect(await phone.saved()).toMatchObject([{ isCurrent: true }, { name: 'Ridge' }]);
+
+    await phone.openTab('Settings');
+    await phone.button(/^Forget my position/).click();
+    await expectAccessible(phone.device, 'forget-position');
+    await phone.button('Forget position').click();
     await expect.poll(phone.saved).toMatchObject([{ name: 'Ridge' }]);
   });
 

@@ -50,6 +50,8 @@ export interface AccountTables {
     horizonNote: string | null;
     isCurrent: boolean;
     sortOrder: number;
+    /** Chosen by the device that saved the site, so that a repeat of its request is known. */
+    clientId: string | null;
     createdAt: string;
   };
   entitlements: {

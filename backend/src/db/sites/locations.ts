@@ -1,4 +1,4 @@
-import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
+import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Db } from '../database';
 import type { Tables } from '../tables';
 
@@ -33,7 +33,7 @@ export const findSiteByClientId = (db: Db, profileId: string, clientId: string) 
     .selectFrom('locations')
     .select(COLUMNS)
     .where('profileId', '=', profileId)
-    .where(sql.ref('clientId'), '=', clientId)
+    .where('clientId', '=', clientId)
     .executeTakeFirst();
 
 export const insertSite = (db: Db, site: Insertable<Tables['locations']>): Promise<Site> =>

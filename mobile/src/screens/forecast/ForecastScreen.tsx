@@ -18,6 +18,7 @@ import { SkyTimeline } from '@components/forecast/night/SkyTimeline';
 import { NightVerdict } from '@components/forecast/night/NightVerdict';
 import { Card } from '@components/layout/Card';
 import { Screen } from '@components/layout/Screen';
+import { PremiumPausedBanner } from '@components/premium/PremiumPausedBanner';
 import { RedLightButton } from '@components/redLight/RedLightButton';
 import { useOutOfView } from '@hooks/common/useOutOfView';
 import { useForecastScreen, type ForecastScreenState } from '@hooks/forecast/useForecastScreen';
@@ -60,6 +61,7 @@ function LoadedForecast(state: LoadedState) {
       onScroll={rest.draw}
       contentStyle={styles.page}>
       <AgeBanner view={view} error={error} onRetry={refresh} retrying={refreshing} />
+      <PremiumPausedBanner />
       {allowanceUsedUp && <Banner message={FIT_RESUMES} />}
       <Card style={styles.answer}>
         <NightVerdict view={view} night={night} onChoose={chooseNight} />

@@ -7,6 +7,7 @@ import { HourAnswer, HourDetail } from '@components/forecast/hour/HourDetail';
 import { HourStepper } from '@components/forecast/hour/HourStepper';
 import { Screen } from '@components/layout/Screen';
 import { EmptyState } from '@components/feedback/StateViews';
+import { PremiumPausedBanner } from '@components/premium/PremiumPausedBanner';
 import { RedLightButton } from '@components/redLight/RedLightButton';
 import { useOutOfView } from '@hooks/common/useOutOfView';
 import { useHourDetailScreen } from '@hooks/forecast/useHourDetailScreen';
@@ -28,6 +29,7 @@ export function HourDetailScreen({ route }: ScreenProps<'HourDetail'>) {
   if (!open) {
     return (
       <Screen>
+        <PremiumPausedBanner />
         <EmptyState
           icon={Clock}
           title="This hour is not in the forecast"

@@ -26,6 +26,10 @@ export async function restoreSession(): Promise<void> {
   const stores = [useSession, usePreferences, useUnsentSignOuts];
   const unread = stores.filter(store => !store.persist.hasHydrated());
   await Promise.all(unread.map(store => store.persist.rehydrate()));
+  const { profile } = useSession.getState();
+  if (profile) {
+    adoptPreferences(profile);
+  }
 }
 
 /** The last person's choices hold on Sign-in, and for them if they return, but for no one else. */

@@ -6,7 +6,7 @@ import { startClockAt } from '@testing/clock';
 import { RIDGE, serverWithForecast } from '@testing/fakeForecast';
 import { anEntitlement } from '@testing/fakeServer';
 import { press } from '@testing/gestures';
-import { renderApp, returnToForeground } from '@testing/renderApp';
+import { closeApp, renderApp, returnToForeground, setOnline } from '@testing/renderApp';
 
 const PERIOD_MS = 30 * DAY_MS;
 const FORECAST = `sites/${RIDGE.id}`;
@@ -68,4 +68,21 @@ test('a purchase, and its end, on another device reach an open Forecast and the 
   server.entitlement = anEntitlement('free');
   await act(async () => navigationRef.navigate('Paywall'));
   expect(await screen.findByRole('button', { name: 'Buy' })).toBeOnTheScreen();
+});
+
+test('after 72 hours out of reach, Forecast says why nights are missing', async () => {
+  const server = serverWithForecast();
+  server.entitlement = anEntitlement('premium');
+  await renderApp({ server, path: FORECAST });
+  await screen.findAllByTestId(/^cell-/);
+  await closeApp();
+
+  startClockAt(Date.now() + 73 * HOUR_MS);
+  server.reachable = false;
+  await renderApp({ server, path: FORECAST });
+  expect(await screen.findByText('Premium is paused')).toBeOnTheScreen();
+  await setOnline(server, false);
+  server.entitlement = anEntitlement('premium');
+  await setOnline(server, true);
+  await waitFor(() => expect(screen.queryByText('Premium is paused')).toBeNull());
 });
