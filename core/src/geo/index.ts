@@ -1,1 +1,2 @@
+export * from './degrees';
 export * from './greatCircle';

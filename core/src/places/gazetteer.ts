@@ -59,6 +59,10 @@ export class Gazetteer {
     return { lat: latOfRow(this.file.rows, row), lon: lonOfRow(this.file.rows, row) };
   }
 
+  size(row: number): number {
+    return sizeOfRow(this.file.rows, row);
+  }
+
   kind(row: number): StargazingKind | undefined {
     return this.file.kinds[row] as StargazingKind | undefined;
   }
@@ -82,7 +86,7 @@ export class Gazetteer {
       id: row,
       name,
       area: [region?.name === name ? '' : region?.name, country?.name].filter(Boolean).join(', '),
-      size: sizeOfRow(this.file.rows, row),
+      size: this.size(row),
       kind: this.kind(row),
       ...this.coordinates(row),
     };

@@ -1,6 +1,5 @@
-import { distanceKm, KM_PER_DEGREE, RADIANS } from '../geo';
+import { distanceKm, KM_PER_DEGREE, RADIANS, wrapLongitude } from '../geo';
 import type { Coordinates } from '../schemas';
-import { wrapLongitude } from './coordinates';
 import type { Gazetteer, Place } from './gazetteer';
 import {
   cellBand,
@@ -9,7 +8,6 @@ import {
   latOfRow,
   lonOfRow,
   ROW_NUMBER_WIDTH,
-  sizeOfRow,
 } from './gazetteerFile';
 import { unpack } from './packedDigits';
 
@@ -70,29 +68,34 @@ export function placesIn(
   smallestSize = 0
 ): Place[] {
   return rowsIn(gazetteer, bounds, limit)
-    .map(row => ({ row, size: sizeOfRow(gazetteer.file.rows, row) }))
+    .map(row => ({ row, size: gazetteer.size(row) }))
     .filter(({ size }) => size >= smallestSize)
     .sort((a, b) => b.size - a.size || a.row - b.row)
     .slice(0, limit)
     .map(({ row }) => gazetteer.place(row));
 }
 
+/** The rows of all places within a distance of a point, and how far each is. */
+export function rowsWithin(gazetteer: Gazetteer, point: Coordinates, radiusKm: number) {
+  const latReach = radiusKm / KM_PER_DEGREE;
+  const polewardLat = Math.min(90, Math.abs(point.lat) + latReach);
+  const lonReach = Math.min(180, latReach / Math.cos(polewardLat * RADIANS));
+  const bounds = {
+    south: point.lat - latReach,
+    north: point.lat + latReach,
+    west: point.lon - lonReach,
+    east: point.lon + lonReach,
+  };
+  return rowsIn(gazetteer, bounds, Infinity)
+    .map(row => ({ row, km: distanceKm(point, gazetteer.coordinates(row)) }))
+    .filter(({ km }) => km <= radiusKm);
+}
+
 /** The closest place, or null with none within 250 km. */
 export function nearestPlace(gazetteer: Gazetteer, point: Coordinates): Place | null {
   for (const radiusKm of SEARCH_RADII_KM) {
-    const latReach = radiusKm / KM_PER_DEGREE;
-    const polewardLat = Math.min(90, Math.abs(point.lat) + latReach);
-    const lonReach = Math.min(180, latReach / Math.cos(polewardLat * RADIANS));
-    const bounds = {
-      south: point.lat - latReach,
-      north: point.lat + latReach,
-      west: point.lon - lonReach,
-      east: point.lon + lonReach,
-    };
-    const [closest] = rowsIn(gazetteer, bounds, Infinity)
-      .map(row => ({ row, km: distanceKm(point, gazetteer.coordinates(row)) }))
-      .sort((a, b) => a.km - b.km);
-    if (closest && closest.km <= radiusKm) {
+    const [closest] = rowsWithin(gazetteer, point, radiusKm).sort((a, b) => a.km - b.km);
+    if (closest) {
       return gazetteer.place(closest.row);
     }
   }

@@ -3,7 +3,6 @@ import { distanceKm } from '../geo';
 import type { Coordinates } from '../schemas';
 import { foldName } from './folding';
 import type { Gazetteer, NameList, Place } from './gazetteer';
-import { sizeOfRow } from './gazetteerFile';
 import { withoutKindWords } from './placeKinds';
 import { bindingAreas, liesIn, typedArea, type TypedArea } from './typedAreas';
 
@@ -121,7 +120,7 @@ class Matches {
     if ((stargazingOnly && !this.gazetteer.kind(row)) || !liesIn(this.gazetteer, row, areas)) {
       return false;
     }
-    const total = points + sizeOfRow(this.gazetteer.file.rows, row);
+    const total = points + this.gazetteer.size(row);
     this.points.set(row, Math.max(total, this.points.get(row) ?? total));
     return true;
   }

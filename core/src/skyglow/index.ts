@@ -1,3 +1,4 @@
+export * from './darkerNearby';
 export * from './lights';
 export * from './lightsFile';
 export * from './skyglow';

@@ -79,7 +79,7 @@ export class Skyglow {
     this.file = file;
   }
 
-  /** The clear, moonless sky overhead in mag/arcsec², where higher is darker. */
+  /** The clear, moonless sky overhead in mag/arcsec², to a hundredth. Higher is darker. */
   sqmAt({ lat, lon }: Coordinates): number {
     const kmPerLon = KM_PER_DEGREE * Math.cos(lat * RADIANS);
     const latReach = REACH_KM / KM_PER_DEGREE;
@@ -91,7 +91,7 @@ export class Skyglow {
         glow += square ? glowFrom(square, lat - south, lon - west, kmPerLon) : 0;
       }
     }
-    return NATURAL_SKY - 2.5 * Math.log10(1 + glow);
+    return Math.round(100 * (NATURAL_SKY - 2.5 * Math.log10(1 + glow))) / 100;
   }
 
   private square(key: number): Cluster | undefined {

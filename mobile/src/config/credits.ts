@@ -28,6 +28,16 @@ export const CREDITS = [
         url: 'https://www.geonames.org/',
       },
       {
+        name: 'NASA Earth Observatory',
+        use: 'Earth at Night, 2012, by way of NASA WorldWind (Apache License 2.0). With GeoNames towns, it gives our estimate of how dark a sky is.',
+        url: 'https://earthobservatory.nasa.gov/features/NightLights',
+      },
+      {
+        name: 'Globe at Night',
+        use: "Volunteers' sky-meter readings, gathered by NSF NOIRLab, to which that estimate was fitted. CC BY 4.0.",
+        url: 'https://globeatnight.org/',
+      },
+      {
         name: 'Natural Earth',
         use: 'Map outlines. Public domain.',
         url: 'https://www.naturalearthdata.com/',

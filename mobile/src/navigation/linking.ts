@@ -8,6 +8,7 @@ const sitePaths = (base: string) => ({
   Forecast: `${base}/:locationId`,
   HourDetail: `${base}/:locationId/hours/:start`,
   Targets: `${base}/:locationId/targets`,
+  DarkerNearby: `${base}/:locationId/darker`,
   AlertRule: `${base}/:locationId/alert`,
 });
 

@@ -12,6 +12,7 @@ export type SiteRoutes = {
   Forecast: { locationId: string; night?: string };
   HourDetail: { locationId: string; start: string };
   Targets: { locationId: string; night?: string };
+  DarkerNearby: { locationId: string };
   AlertRule: { locationId: string };
 };
 

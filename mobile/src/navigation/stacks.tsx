@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { AddLocationScreen } from '@screens/sites/AddLocationScreen';
+import { AddLocationOnDemand, DarkerNearbyOnDemand } from '@screens/sites/PlaceScreensOnDemand';
 import { AlertRuleScreen } from '@screens/alerts/AlertRuleScreen';
 import { AlertsScreen } from '@screens/alerts/AlertsScreen';
 import { BlockedPeopleScreen } from '@screens/chat/BlockedPeopleScreen';
@@ -26,6 +26,11 @@ const siteScreens = (
     <Screen name="Forecast" component={ForecastScreen} />
     <Screen name="HourDetail" component={HourDetailScreen} options={{ title: 'Hour Detail' }} />
     <Screen name="Targets" component={TargetsScreen} />
+    <Screen
+      name="DarkerNearby"
+      component={DarkerNearbyOnDemand}
+      options={{ title: 'Darker nearby' }}
+    />
     <Screen name="AlertRule" component={AlertRuleScreen} options={{ title: 'Alert Rule' }} />
   </>
 );
@@ -44,7 +49,7 @@ export function LocationsStack() {
       <Screen name="Locations" component={LocationsScreen} />
       <Screen
         name="AddLocation"
-        component={AddLocationScreen}
+        component={AddLocationOnDemand}
         options={{ title: 'Add Location' }}
       />
       <Screen

@@ -5,5 +5,4 @@ import { Skyglow } from '@stargazing/core/skyglow';
 const skyglow = new Skyglow(lights);
 
 /** Quick enough to work out for each reply, so it is never stored and never out of date. */
-export const estimatedSqmAt = (site: Coordinates): number =>
-  Math.round(skyglow.sqmAt(site) * 100) / 100;
+export const estimatedSqmAt = (site: Coordinates): number => skyglow.sqmAt(site);

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { formatCoordinates, looksLikeCoordinates, parseCoordinates, wrapLongitude } from '..';
+import { looksLikeCoordinates, parseCoordinates } from '..';
+import { formatCoordinates, wrapLongitude } from '../../geo';
 
 const near = (lat, lon, digits = 6) => ({
   coordinates: { lat: expect.closeTo(lat, digits), lon: expect.closeTo(lon, digits) },

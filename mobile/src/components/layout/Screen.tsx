@@ -29,6 +29,8 @@ interface ScreenProps {
   footer?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
   scrollRef?: Ref<ScrollView>;
+  /** The child that stays at the top once it has scrolled there. */
+  stickyIndex?: number;
   onScroll?: () => void;
 }
 
@@ -44,6 +46,7 @@ export function Screen({
   footer,
   contentStyle,
   scrollRef,
+  stickyIndex,
   onScroll,
 }: ScreenProps) {
   const styles = useStyles();
@@ -78,6 +81,7 @@ export function Screen({
               onScroll={onScroll}
               scrollEventThrottle={100}
               tabIndex={0}
+              stickyHeaderIndices={stickyIndex === undefined ? undefined : [stickyIndex]}
               indicatorStyle="white"
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={column}

@@ -6,8 +6,12 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { Banner } from '@components/feedback/Banner';
 import { IconButton } from '@components/controls/IconButton';
-import { useGazetteer, useOutlines } from '@hooks/common/useBundledData';
+import { useGazetteer } from '@hooks/places/useGazetteer';
+import { useOutlines } from '@hooks/places/useOutlines';
+import { useSkyglow } from '@hooks/places/useSkyglow';
 import { makeStyles, spacing, tint, useTheme } from '@theme';
+import { Glow } from './Glow';
+import { GlowLegend } from './GlowLegend';
 import { Graticule } from './Graticule';
 import { PlaceLabels } from './PlaceLabels';
 import { ScaleBar } from './ScaleBar';
@@ -40,6 +44,7 @@ function SizedMap({ size, ...props }: SiteMapProps & { size: Size }) {
   const styles = useStyles();
   const outlines = useOutlines();
   const gazetteer = useGazetteer();
+  const skyglow = useSkyglow();
   const { view, zoomBy, gesture } = useViewport(size, props);
   const surface = useRef<View>(null);
   useWheelZoom(surface, zoomBy);
@@ -58,6 +63,7 @@ function SizedMap({ size, ...props }: SiteMapProps & { size: Size }) {
           aria-label="Map. Tap it to drop a pin, or type a place or coordinates above.">
           <Svg {...size} pointerEvents="none" aria-hidden>
             {outlines.data && <Terrain levels={outlines.data} view={view} />}
+            {skyglow.data && <Glow skyglow={skyglow.data} view={view} />}
             <Graticule view={view} />
             {gazetteer.data && <PlaceLabels gazetteer={gazetteer.data} view={view} />}
             {pin && <Pin {...pin} />}
@@ -66,6 +72,7 @@ function SizedMap({ size, ...props }: SiteMapProps & { size: Size }) {
       </GestureDetector>
       <View style={styles.scale}>
         <ScaleBar view={view} />
+        {skyglow.data && <GlowLegend zoom={view.zoom} />}
       </View>
       <View style={styles.zoom}>
         <IconButton
@@ -120,7 +127,13 @@ export function OutlineMap(props: SiteMapProps) {
 
 const useStyles = makeStyles(({ colors, mapColors }) => ({
   frame: { ...StyleSheet.absoluteFill, overflow: 'hidden', backgroundColor: mapColors.sea },
-  scale: { position: 'absolute', left: spacing.sm, bottom: spacing.sm, pointerEvents: 'none' },
+  scale: {
+    position: 'absolute',
+    left: spacing.sm,
+    bottom: spacing.sm,
+    gap: spacing.xs,
+    pointerEvents: 'none',
+  },
   zoom: { position: 'absolute', right: spacing.sm, bottom: spacing.sm, gap: spacing.sm },
   button: { backgroundColor: colors.surface, borderColor: colors.raised, borderWidth: 1 },
   failure: { position: 'absolute', top: spacing.sm, left: spacing.sm, right: spacing.sm },

@@ -6,8 +6,9 @@ import { chooseLabels, isCity, LABEL_OFFSET, labelFontSize, labellingView } from
 import { toScreen, type Viewport } from './viewport';
 
 const Label = memo(({ place }: { place: Place }) => {
-  const { mapColors } = useTheme();
-  const colour = isCity(place) ? mapColors.city : mapColors.town;
+  const { colors, mapColors } = useTheme();
+  const townColour = isCity(place) ? mapColors.city : mapColors.town;
+  const colour = place.kind ? colors.accentText : townColour;
   const lettering = {
     x: LABEL_OFFSET,
     y: 4,

@@ -1,5 +1,5 @@
-import { RADIANS } from '@stargazing/core/geo';
-import { wrapLongitude, type Bounds } from '@stargazing/core/places';
+import { RADIANS, wrapLongitude } from '@stargazing/core/geo';
+import type { Bounds } from '@stargazing/core/places';
 import type { Coordinates } from '@stargazing/core/schemas';
 
 export interface Point {
@@ -37,6 +37,11 @@ export function toWorld({ lat, lon }: Coordinates): Point {
 
 const latitudeAt = (y: number) => Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS;
 
+export const fromWorld = ({ x, y }: Point): Coordinates => ({
+  lat: latitudeAt(y),
+  lon: wrapLongitude(x * 360 - 180),
+});
+
 /** Keeps the view between the poles, and lets it run on round the world. */
 export function settle(view: Viewport): Viewport {
   const zoom = clamp(view.zoom, minZoom(view), MAX_ZOOM);
@@ -56,10 +61,10 @@ export function toScreen(view: Viewport, place: Coordinates): Point {
 
 export function fromScreen(view: Viewport, { x, y }: Point): Coordinates {
   const size = worldSize(view.zoom);
-  return {
-    lat: latitudeAt(view.y + (y - view.height / 2) / size),
-    lon: wrapLongitude((view.x + (x - view.width / 2) / size) * 360 - 180),
-  };
+  return fromWorld({
+    x: view.x + (x - view.width / 2) / size,
+    y: view.y + (y - view.height / 2) / size,
+  });
 }
 
 export const isInView = (view: Size, { x, y }: Point): boolean =>

@@ -1,8 +1,9 @@
-import { formatCoordinates, STARGAZING_KINDS } from '@stargazing/core/places';
+import { formatCoordinates } from '@stargazing/core/geo';
+import { STARGAZING_KINDS } from '@stargazing/core/places';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { ScrollView, StyleSheet } from 'react-native';
-import type { PlaceSearch } from '@hooks/sites/usePlaceSearch';
+import type { PlaceSearch } from '@hooks/places/usePlaceSearch';
 import { makeStyles, spacing, touch } from '@theme';
 import type { Spot } from '@utils/sites/spot';
 import { Skeleton } from '@components/feedback/Skeleton';

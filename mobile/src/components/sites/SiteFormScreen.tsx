@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { formatCoordinates } from '@stargazing/core/places';
+import { formatCoordinates } from '@stargazing/core/geo';
 import type { Coordinates } from '@stargazing/core/schemas';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';

@@ -1,8 +1,8 @@
-import { formatCoordinates, MAX_LINK_LENGTH } from '@stargazing/core/places';
+import { formatCoordinates } from '@stargazing/core/geo';
+import { MAX_LINK_LENGTH } from '@stargazing/core/places';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Pointer from 'lucide-react-native/icons/pointer';
 import X from 'lucide-react-native/icons/x';
-import { lazy, Suspense } from 'react';
 import { View } from 'react-native';
 import type { AddLocationState } from '@hooks/sites/useAddLocationScreen';
 import { makeStyles, radii, spacing, touch, useTheme } from '@theme';
@@ -12,10 +12,9 @@ import { ErrorBoundary } from '@components/feedback/ErrorBoundary';
 import { IconButton } from '@components/controls/IconButton';
 import { Screen } from '@components/layout/Screen';
 import { Input } from '@components/controls/TextField';
+import SiteMap from '../map/SiteMap';
 import { SearchResults } from './SearchResults';
 import { SpotLine } from './SpotLine';
-
-const SiteMap = lazy(() => import('../map/SiteMap'));
 
 /** Keeps a browser's Tab key off the covered map's buttons. */
 const OUT_OF_REACH = { inert: true };
@@ -63,9 +62,7 @@ export function SpotPicker({ screen }: { screen: AddLocationState }) {
             fallback={
               <Banner kind="warning" message="The map did not load. Search still works." />
             }>
-            <Suspense>
-              <SiteMap pin={spot} focus={focus} onPick={screen.drop} />
-            </Suspense>
+            <SiteMap pin={spot} focus={focus} onPick={screen.drop} />
           </ErrorBoundary>
           <Button
             label="Use my position"

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { Gazetteer } from '@stargazing/core/places';
 
 interface BundledData<T> {
   data: T | null;
@@ -31,11 +30,3 @@ export function loadedOnDemand<T>(load: () => Promise<T>): () => BundledData<T> 
     return useData();
   };
 }
-
-export const useGazetteer = loadedOnDemand(
-  async () => new Gazetteer((await import('../../generated/gazetteer.json')).default)
-);
-
-export const useOutlines = loadedOnDemand(
-  async () => (await import('../../generated/outlines.json')).default
-);

@@ -9,11 +9,11 @@ import { askAndReadPosition } from '@services/position/position';
 import { phoneOffsetAt } from '@utils/phoneZone';
 import type { MapFocus } from '@utils/sites/mapFocus';
 import { describeSpot, type Spot } from '@utils/sites/spot';
-import { useGazetteer } from '@hooks/common/useBundledData';
+import { useGazetteer } from '@hooks/places/useGazetteer';
+import { usePlaceSearch } from '@hooks/places/usePlaceSearch';
 import { useFormatter } from '@hooks/settings/useFormatter';
 import { useAddSite } from './useAddSite';
 import { useLocations } from './useLocations';
-import { usePlaceSearch } from './usePlaceSearch';
 import { useSiteForm } from './useSiteForm';
 
 const ZOOM = { world: 1, region: 7, town: 10 };

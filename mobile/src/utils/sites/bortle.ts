@@ -1,5 +1,11 @@
+export interface BortleChoice {
+  value: number | null;
+  title: string;
+  sign: string;
+}
+
 /** John Bortle's nine classes of night sky, by what anyone can see on a clear, moonless night. */
-export const BORTLE_CLASSES = [
+const CLASSES = [
   {
     name: 'Darkest sky',
     sign: 'Far from any light. The Milky Way is bright enough to cast shadows.',
@@ -8,9 +14,12 @@ export const BORTLE_CLASSES = [
     name: 'Truly dark',
     sign: 'The Milky Way is richly detailed. Clouds look like black holes in the stars.',
   },
-  { name: 'Rural', sign: 'The Milky Way is striking. Distant towns glow faintly on the horizon.' },
   {
-    name: 'Edge of the countryside',
+    name: 'Dark countryside',
+    sign: 'The Milky Way is striking. Distant towns glow faintly on the horizon.',
+  },
+  {
+    name: 'Rural',
     sign: 'The Milky Way is clear overhead. Towns glow in several directions.',
   },
   { name: 'Suburban', sign: 'The Milky Way is faint overhead. Clouds are brighter than the sky.' },
@@ -18,4 +27,18 @@ export const BORTLE_CLASSES = [
   { name: 'Edge of a city', sign: 'No Milky Way. The whole sky is light grey.' },
   { name: 'City', sign: 'The sky is grey or orange, and many constellations have stars missing.' },
   { name: 'Inner city', sign: 'Only the Moon, the planets and the brightest stars show.' },
-].map((words, index) => ({ ...words, value: index + 1 }));
+];
+
+const ESTIMATED: BortleChoice = {
+  value: null,
+  title: 'Not sure',
+  sign: 'We estimate it from the lights of the towns around.',
+};
+
+export const BORTLE_CHOICES: BortleChoice[] = [
+  ESTIMATED,
+  ...CLASSES.map(({ name, sign }, at) => ({ value: at + 1, title: `${at + 1} · ${name}`, sign })),
+];
+
+export const bortleChoiceOf = (value: number | null): BortleChoice =>
+  BORTLE_CHOICES.find(choice => choice.value === value) ?? ESTIMATED;

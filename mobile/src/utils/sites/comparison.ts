@@ -1,27 +1,42 @@
-import { bestNightOf } from '@stargazing/core/forecast';
+import { bestOutingOf } from '@stargazing/core/darkness';
 import type { Location, Tonight } from '@stargazing/core/schemas';
 import type { SiteSummary } from './summary';
 
-export type Outing = Tonight['nights'][number] & { site: Location };
+export const FEWEST_COMPARED = 2;
+
+export type SiteNight = Tonight['nights'][number] & { site: Location };
 
 export interface ComparedNight {
   date: string;
   /** One for each site, in order. Sites in far time zones do not share every night. */
-  outings: (Outing | undefined)[];
-  best: Outing | undefined;
+  outings: (SiteNight | undefined)[];
+  best: SiteNight | undefined;
 }
 
 export function compareSites(summaries: SiteSummary[]) {
   const all = summaries.flatMap(({ site, tonight }) =>
-    (tonight?.nights ?? []).map((night): Outing => ({ ...night, site }))
+    (tonight?.nights ?? []).map((night): SiteNight => ({ ...night, site }))
   );
   const nights = [...new Set(all.map(({ date }) => date))].sort().map((date): ComparedNight => {
     const onDate = all.filter(outing => outing.date === date);
     return {
       date,
       outings: summaries.map(({ site }) => onDate.find(outing => outing.site === site)),
-      best: bestNightOf(onDate),
+      best: bestOutingOf(onDate),
     };
   });
-  return { nights, best: bestNightOf(nights.flatMap(night => night.best ?? [])) };
+  return { nights, best: bestOutingOf(nights.flatMap(night => night.best ?? [])) };
+}
+
+/** The sites that were chosen, or all of them once deletions leave too few to compare. */
+export function chosenSites(summaries: SiteSummary[], leftOut: string[]): SiteSummary[] {
+  const chosen = summaries.filter(({ site }) => !leftOut.includes(site.id));
+  return chosen.length >= FEWEST_COMPARED ? chosen : summaries;
+}
+
+/** Even runs of nights, each of which fits across the screen. */
+export function inPages(nights: ComparedNight[], mostAcross: number): ComparedNight[][] {
+  const count = Math.ceil(nights.length / mostAcross);
+  const size = Math.ceil(nights.length / count);
+  return Array.from({ length: count }, (_page, at) => nights.slice(at * size, (at + 1) * size));
 }

@@ -10,8 +10,12 @@ export interface Spot extends Coordinates {
 
 const IN_TOWN_KM = 1.5;
 const NEAR_TOWN_KM = 30;
+const LONGEST_SITE_NAME = 40;
 
 const ifValid = (name: string) => siteDetailsSchema.shape.name.safeParse(name).data ?? '';
+
+export const siteNameOf = (place: Place): string =>
+  [...place.name].slice(0, LONGEST_SITE_NAME).join('');
 
 /** Where a spot is, in words, and a name to offer for a site there. */
 export function describeSpot(spot: Spot, gazetteer: Gazetteer | null, format: Formatter) {
@@ -21,7 +25,7 @@ export function describeSpot(spot: Spot, gazetteer: Gazetteer | null, format: Fo
   }
   const km = distanceKm(place, spot);
   if (km <= IN_TOWN_KM) {
-    return { title: `${place.name}, ${place.area}`, name: ifValid(place.name) };
+    return { title: `${place.name}, ${place.area}`, name: siteNameOf(place) };
   }
   return {
     title: `${format.distance(km)} ${format.compass(bearing(place, spot))} of ${place.name}`,

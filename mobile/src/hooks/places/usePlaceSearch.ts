@@ -10,7 +10,7 @@ import {
 import type { Coordinates } from '@stargazing/core/schemas';
 import { useMemo, useState } from 'react';
 import type { Spot } from '@utils/sites/spot';
-import { useGazetteer } from '@hooks/common/useBundledData';
+import { useGazetteer } from './useGazetteer';
 
 type Outcome =
   | { kind: 'found'; spots: Spot[]; lookalikes: Spot[] }
