@@ -8,6 +8,7 @@ import trackRecord from './007_track_record';
 import alertNotices from './008_alert_notices';
 import siteClientIds from './010_site_client_ids';
 import deletedSenders from './011_deleted_senders';
+import windUnit from './012_wind_unit';
 
 /** SQL for PostgreSQL 15, applied at start in the order of these names. Never edit a released one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -21,4 +22,5 @@ export const MIGRATIONS: Record<string, string> = {
   '008_alert_notices': alertNotices,
   '010_site_client_ids': siteClientIds,
   '011_deleted_senders': deletedSenders,
+  '012_wind_unit': windUnit,
 };

@@ -29,6 +29,7 @@ describe('the profile', () => {
       displayName: 'Zoë Lima',
       timezone: 'Asia/Tokyo',
       units: 'metric',
+      windUnit: null,
       clock: 'h24',
       darkMode: false,
       isModerator: false,
@@ -44,11 +45,12 @@ describe('the profile', () => {
 
   it('changes only what is sent', async () => {
     const ana = await server.signIn({ clock: 'h12' });
-    await ana.patch('/profile', { units: 'imperial', darkMode: true });
+    await ana.patch('/profile', { units: 'imperial', windUnit: 'knots', darkMode: true });
     expect((await ana.patch('/profile', {})).status).toBe(200);
     expect((await ana.get('/profile')).body).toEqual({
       ...ana.profile,
       units: 'imperial',
+      windUnit: 'knots',
       darkMode: true,
     });
   });
@@ -65,6 +67,7 @@ describe('the profile', () => {
     [{ displayName: 'Ana\0Lima' }, 'cannot be stored'],
     [{ timezone: 'Mars/Olympus' }, 'Time zone must be'],
     [{ units: 'nautical' }, 'Units must be'],
+    [{ windUnit: 'beaufort' }, 'Wind unit must be'],
     [{ darkMode: 'yes' }, 'darkMode'],
   ])('refuses %j and keeps what it had', async (changes, cause) => {
     const ana = await server.signIn();

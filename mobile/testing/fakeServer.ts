@@ -42,6 +42,7 @@ export const aProfile = (fields: Partial<Profile> = {}): Profile => ({
   mutedUntil: null,
   blockedIds: [],
   units: 'metric',
+  windUnit: null,
   clock: 'h24',
   darkMode: false,
   timezone: Intl.DateTimeFormat().resolvedOptions().timeZone,

@@ -251,8 +251,8 @@ describe.each([PHONE, SMALL_PHONE])('at $width by $height', viewport => {
     await button('Add').click();
     await page.getByTestId('map-label-Lagos').waitFor();
     await expectAccessible(device, named('add-map'));
-    await search('cherry springs');
-    await text('No town by that name').waitFor();
+    await search('xqzzyv');
+    await text('No place by that name').waitFor();
     await expectAccessible(device, named('add-no-match'));
     await search('bergen');
     await expectAccessible(device, named('add-search'));

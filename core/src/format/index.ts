@@ -1,13 +1,13 @@
 import type { Profile } from '../schemas';
-import { measureFormats } from './measures';
+import { measureFormats, type UnitChoices } from './measures';
 import { timeFormats } from './times';
 
-export { figure, KM_PER_MILE, MISSING } from './measures';
+export { figure, KM_PER_MILE, MISSING, WIND_UNITS, windUnitOf } from './measures';
 
 export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** The one place where values become text in a person's units and clock. */
-export const createFormatter = ({ units, clock }: Pick<Profile, 'units' | 'clock'>) => ({
+export const createFormatter = ({ clock, ...units }: UnitChoices & Pick<Profile, 'clock'>) => ({
   ...measureFormats(units),
   ...timeFormats(clock),
 });

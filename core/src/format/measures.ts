@@ -1,10 +1,11 @@
-import type { Units } from '../schemas';
+import type { Units, WindUnit } from '../schemas';
 
 export const MISSING = '–';
 
 type Value = number | null | undefined;
 
 export const KM_PER_MILE = 1.609344;
+const KM_PER_NAUTICAL_MILE = 1.852;
 const FEET_PER_METRE = 3.28084;
 
 /** With thousands separators, a real minus sign and never "-0". */
@@ -25,11 +26,30 @@ const POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 const POINT_WORDS = 'north north-east east south-east south south-west west north-west'.split(' ');
 const pointOf = (degrees: number) => Math.round(degrees / 45) % 8;
 
+export const WIND_UNITS: Record<WindUnit, { name: string; spoken: string; perMs: number }> = {
+  kmh: { name: 'km/h', spoken: 'kilometres per hour', perMs: 3.6 },
+  mph: { name: 'mph', spoken: 'miles per hour', perMs: 3.6 / KM_PER_MILE },
+  ms: { name: 'm/s', spoken: 'metres per second', perMs: 1 },
+  knots: { name: 'kn', spoken: 'knots', perMs: 3.6 / KM_PER_NAUTICAL_MILE },
+};
+
+export interface UnitChoices {
+  units: Units;
+  windUnit?: WindUnit | null;
+}
+
+/** Until a person picks the wind's unit, it goes with the rest. */
+export const windUnitOf = ({ units, windUnit }: UnitChoices): WindUnit =>
+  windUnit ?? (units === 'metric' ? 'kmh' : 'mph');
+
 /** Every input is in the API's units: °C, m/s, m, mm, km for `distance`, and degrees. */
-export function measureFormats(units: Units) {
-  const isMetric = units === 'metric';
-  const windPerMs = isMetric ? 3.6 : 3.6 / KM_PER_MILE;
-  const windUnit = isMetric ? 'km/h' : 'mph';
+export function measureFormats(choices: UnitChoices) {
+  const isMetric = choices.units === 'metric';
+  const {
+    name: windUnit,
+    spoken: spokenWindUnit,
+    perMs: windPerMs,
+  } = WIND_UNITS[windUnitOf(choices)];
   const degreesOf = (celsius: number) => figure(isMetric ? celsius : celsius * 1.8 + 32);
 
   function distance(km: number) {
@@ -66,9 +86,7 @@ export function measureFormats(units: Units) {
     spokenTemp: orUnknown(
       celsius => `${degreesOf(celsius)} degrees ${isMetric ? 'Celsius' : 'Fahrenheit'}`
     ),
-    spokenWind: orUnknown(
-      speed => `${figure(speed * windPerMs)} ${isMetric ? 'kilometres' : 'miles'} per hour`
-    ),
+    spokenWind: orUnknown(speed => `${figure(speed * windPerMs)} ${spokenWindUnit}`),
     spokenPercent: orUnknown(value => `${figure(value)} percent`),
   };
 }

@@ -35,6 +35,10 @@ const displayNameSchema = typedName('Display name', 3, 24).refine(
 
 const timezoneSchema = z.string('Time zone must be a name such as Europe/Berlin').trim().max(64);
 const unitsSchema = z.enum(['metric', 'imperial'], 'Units must be metric or imperial');
+const windUnitSchema = z
+  .enum(['kmh', 'mph', 'ms', 'knots'], 'Wind unit must be kmh, mph, ms or knots')
+  .nullable()
+  .describe('Null follows `units`');
 const clockSchema = z.enum(['h24', 'h12'], 'Clock must be h24 or h12');
 
 export const profileSchema = z.object({
@@ -47,6 +51,7 @@ export const profileSchema = z.object({
   mutedUntil: instantSchema.nullable(),
   blockedIds: z.array(idSchema),
   units: unitsSchema,
+  windUnit: windUnitSchema.default(null),
   clock: clockSchema,
   darkMode: z.boolean(),
   alertEmails: z.boolean().default(false),
@@ -66,6 +71,7 @@ export const profileChangesSchema = z
     displayName: displayNameSchema,
     timezone: timezoneSchema,
     units: unitsSchema,
+    windUnit: windUnitSchema,
     clock: clockSchema,
     darkMode: z.boolean(),
     alertEmails: z.boolean('Alert emails must be true or false'),
@@ -83,6 +89,7 @@ export const serverInfoSchema = z.object({
 });
 
 export type Units = z.infer<typeof unitsSchema>;
+export type WindUnit = NonNullable<z.infer<typeof windUnitSchema>>;
 export type ClockStyle = z.infer<typeof clockSchema>;
 export type Profile = z.infer<typeof profileSchema>;
 export type NewProfile = z.infer<typeof newProfileSchema>;

@@ -6,6 +6,7 @@ import { savedAs } from './savedAs';
 
 const displayChoicesSchema = profileChangesSchema.pick({
   units: true,
+  windUnit: true,
   clock: true,
   darkMode: true,
 });

@@ -1,5 +1,5 @@
 import type { Generated } from 'kysely';
-import type { ClockStyle, Thresholds, Tier, Units } from '@stargazing/core/schemas';
+import type { ClockStyle, Thresholds, Tier, Units, WindUnit } from '@stargazing/core/schemas';
 
 export interface AccountTables {
   accounts: { id: Generated<string>; email: string; createdAt: string };
@@ -34,6 +34,7 @@ export interface AccountTables {
     mutedUntil: string | null;
     blockedIds: Generated<string[]>;
     units: Generated<Units>;
+    windUnit: WindUnit | null;
     clock: Generated<ClockStyle>;
     darkMode: Generated<boolean>;
     alertEmails: Generated<boolean>;

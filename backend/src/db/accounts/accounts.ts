@@ -19,7 +19,16 @@ export const findProfile = (db: Db, id: string) =>
     .selectFrom('profiles')
     .innerJoin('accounts', 'accounts.id', 'profiles.id')
     .select(['profiles.id', 'accounts.id as authId', 'email', 'displayName', 'profiles.createdAt'])
-    .select(['mutedUntil', 'blockedIds', 'units', 'clock', 'darkMode', 'alertEmails', 'timezone'])
+    .select([
+      'mutedUntil',
+      'blockedIds',
+      'units',
+      'windUnit',
+      'clock',
+      'darkMode',
+      'alertEmails',
+      'timezone',
+    ])
     .where('profiles.id', '=', id)
     .executeTakeFirst();
 

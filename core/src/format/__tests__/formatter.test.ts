@@ -26,6 +26,22 @@ test.each([
   expect([metric[kind](value), imperial[kind](value)]).toEqual([inMetric, inImperial]);
 });
 
+test.each([
+  ['metric', 'mph', '22 mph', '22 miles per hour', '20°C'],
+  ['metric', 'ms', '10 m/s', '10 metres per second', '20°C'],
+  ['imperial', 'knots', '19 kn', '19 knots', '68°F'],
+  ['imperial', 'kmh', '36 km/h', '36 kilometres per hour', '68°F'],
+])('with %s units the wind can be in %s', (units, windUnit, ...expected) => {
+  const format = createFormatter({ units, windUnit, clock: 'h24' });
+  expect([format.wind(10), format.spokenWind(10), format.tempWithUnit(20)]).toEqual(expected);
+  expect(format.fromWindUnits(format.toWindUnits(10))).toBeCloseTo(10);
+});
+
+test('a duration leaves out the part that is zero', () => {
+  const lengths = [26, 540, 465].map(minutes => metric.duration(minutes * MINUTE_MS));
+  expect(lengths.join('|').replaceAll('\u00a0', ' ')).toBe('26 min|9 h|7 h 45 min');
+});
+
 test('both clocks read midnight, noon and minutes', () => {
   const minutes = [0, 720, 1300];
   expect(minutes.map(metric.clockTime)).toEqual(['00:00', '12:00', '21:40']);

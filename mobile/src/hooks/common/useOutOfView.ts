@@ -16,20 +16,21 @@ const BOTTOM_ALLOWANCE = touch.row + 32;
 export function useOutOfView() {
   const { height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
-  const [isWanted, setIsWanted] = useState(false);
+  const [isDrawn, setIsDrawn] = useState(height >= TALL_WINDOW);
   const ref = useRef<View>(null);
-  const draw = useCallback(() => setIsWanted(true), []);
+  const draw = useCallback(() => setIsDrawn(true), []);
 
   function drawIfInView() {
-    ref.current?.measureInWindow((_x, top) => {
-      if (top < height - bottom - BOTTOM_ALLOWANCE) {
+    ref.current?.measureInWindow((_x, top, width) => {
+      // A screen that another has covered measures nothing.
+      if (width > 0 && top < height - bottom - BOTTOM_ALLOWANCE) {
         draw();
       }
     });
   }
 
   return {
-    isDrawn: isWanted || height >= TALL_WINDOW,
+    isDrawn,
     draw,
     standIn: { ref, onLayout: drawIfInView, style: { height } },
   };

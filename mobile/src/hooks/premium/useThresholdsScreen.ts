@@ -31,7 +31,7 @@ export function useThresholdsScreen() {
       values,
       unsaved,
       change,
-      /** The wind slider moves in whole km/h or mph, while the server keeps m/s. */
+      /** The wind slider moves in whole steps of the person's unit, while the server keeps m/s. */
       wind: {
         value: Math.round(format.toWindUnits(values.maxWind)),
         valueText: format.wind(values.maxWind),

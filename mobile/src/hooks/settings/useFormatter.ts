@@ -3,6 +3,6 @@ import { useMemo } from 'react';
 import { useProfile } from '@hooks/account/useProfile';
 
 export function useFormatter(): Formatter {
-  const { units, clock } = useProfile();
-  return useMemo(() => createFormatter({ units, clock }), [units, clock]);
+  const { units, windUnit, clock } = useProfile();
+  return useMemo(() => createFormatter({ units, windUnit, clock }), [units, windUnit, clock]);
 }

@@ -1,3 +1,4 @@
+import { WIND_UNITS, windUnitOf } from '@stargazing/core/format';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
@@ -10,6 +11,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserX from 'lucide-react-native/icons/user-x';
+import Wind from 'lucide-react-native/icons/wind';
 import { StyleSheet } from 'react-native';
 import { Badge } from '@components/content/Badge';
 import { Dialog } from '@components/feedback/Dialog';
@@ -31,6 +33,11 @@ const UNITS = [
   { value: 'metric', label: 'Metric' },
   { value: 'imperial', label: 'Imperial' },
 ] as const;
+
+const WINDS = (['kmh', 'mph', 'ms', 'knots'] as const).map(value => ({
+  value,
+  label: WIND_UNITS[value].name,
+}));
 
 const CLOCKS = [
   { value: 'h24', label: '24h' },
@@ -76,6 +83,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             value={profile.units}
             onChange={units => choose({ units })}
             style={styles.choice}
+          />
+        </SettingsRow>
+        <SettingsRow icon={Wind} label="Wind">
+          <SegmentedControl
+            label="Wind unit"
+            options={WINDS}
+            value={windUnitOf(profile)}
+            onChange={windUnit => choose({ windUnit })}
           />
         </SettingsRow>
         <SettingsRow icon={Clock} label="Clock">

@@ -53,6 +53,7 @@ export function NightHeads({ view, chosenDate, closedDates, columns, onChoose }:
             key={date}
             testID={`night-${date}`}
             aria-label={buttonName(shown, spoken.filter(Boolean).join(', '))}
+            repeatable
             onPress={() => onChoose(date)}
             style={[styles.head, { width: columns.night }]}>
             {date === chosenDate && <View style={styles.chosen} />}

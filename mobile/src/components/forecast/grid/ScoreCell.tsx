@@ -3,6 +3,7 @@ import { Platform, StyleSheet, Text } from 'react-native';
 import { makeStyles, opacity, tint, typography } from '@theme';
 import type { CellLook } from '@utils/forecast/cellState';
 import { CELL_GAP } from '@utils/forecast/gridLayout';
+import { shieldTappedSpot } from '@components/controls/DoubleTapShield';
 import { MAX_GRID_TEXT_SCALE } from './GridText';
 
 const LINE_HEIGHT = 14;
@@ -32,7 +33,10 @@ export function ScoreCell({ start, lines, label, look, top, height, onOpen }: Sc
       testID={`cell-${start}`}
       aria-label={label}
       maxFontSizeMultiplier={MAX_GRID_TEXT_SCALE}
-      onPress={() => onOpen(start)}
+      onPress={event => {
+        shieldTappedSpot(event);
+        onOpen(start);
+      }}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
       style={[styles.cell, looks[look], isPressed && styles.pressed, box]}>

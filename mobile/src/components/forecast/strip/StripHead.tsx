@@ -53,6 +53,7 @@ export function StripHead({ strip, columns, size, weekday, format }: StripHeadPr
         <Touchable
           testID="turn-strip"
           aria-label={buttonName([weather, sky], spoken)}
+          repeatable
           onPress={strip.turn}
           style={styles.button}>
           <View style={styles.track}>

@@ -30,6 +30,8 @@ test('choices made offline hold across a restart, and are sent on reconnecting',
   const server = await openSettings();
   await setOnline(server, false);
   await press('Imperial', 'radio');
+  expect(screen.getByRole('radio', { name: 'mph' })).toBeChecked();
+  await press('m/s', 'radio');
   await press('12h', 'radio');
   expect(await screen.findByText(/Saved on this device/)).toBeOnTheScreen();
   await closeApp();
@@ -39,7 +41,9 @@ test('choices made offline hold across a restart, and are sent on reconnecting',
   expect(screen.getByRole('radio', { name: 'Imperial' })).toBeChecked();
   expect(server.profile.units).toBe('metric');
   await setOnline(server, true);
-  await waitFor(() => expect(server.profile).toMatchObject({ units: 'imperial', clock: 'h12' }));
+  await waitFor(() =>
+    expect(server.profile).toMatchObject({ units: 'imperial', windUnit: 'ms', clock: 'h12' })
+  );
 });
 
 test('a new name is saved, and a failed save keeps what was typed', async () => {
