@@ -62,5 +62,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   compact: { minHeight: touch.target, minWidth: touch.target, paddingHorizontal: spacing.md },
-  label: { flexShrink: 1 },
+  // With no least width, a browser breaks a word that is wider than the button, as a phone does.
+  label: { flexShrink: 1, minWidth: 0 },
 });

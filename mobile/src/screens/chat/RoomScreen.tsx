@@ -71,15 +71,6 @@ function Conversation({ roomId }: { roomId: RoomId }) {
 
   const footer = (
     <>
-      {unseenCount > 0 && (
-        <Button
-          compact
-          variant="secondary"
-          icon={ArrowDown}
-          label={`${unreadLabel(unseenCount)} new ${unseenCount === 1 ? 'message' : 'messages'}`}
-          onPress={showNewest}
-        />
-      )}
       {menu.notice && <Banner kind="success" message={menu.notice} />}
       {room.isReconnecting && (
         <Banner kind="warning" message="Reconnecting. New messages will show once that works." />
@@ -137,6 +128,15 @@ function Conversation({ roomId }: { roomId: RoomId }) {
             indicatorStyle="white"
             contentContainerStyle={styles.messages}
           />
+          {unseenCount > 0 && (
+            <Button
+              compact
+              style={styles.unseen}
+              icon={ArrowDown}
+              label={`${unreadLabel(unseenCount)} new ${unseenCount === 1 ? 'message' : 'messages'}`}
+              onPress={showNewest}
+            />
+          )}
         </>
       )}
       {menu.dialog && <Dialog {...menu.dialog} />}
@@ -147,6 +147,7 @@ function Conversation({ roomId }: { roomId: RoomId }) {
 const styles = StyleSheet.create({
   states: { flexGrow: 1, padding: layout.gutter },
   banner: { paddingHorizontal: layout.gutter, paddingVertical: spacing.sm },
+  unseen: { position: 'absolute', bottom: spacing.sm, alignSelf: 'center' },
   // The list is upside down, so this pads its top.
   messages: { paddingHorizontal: layout.gutter, paddingBottom: spacing.md },
 });
