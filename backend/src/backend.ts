@@ -16,6 +16,7 @@ import { createChat } from './features/chat';
 import type { Feature, Platform } from './features/feature';
 import { createPremium } from './features/premium';
 import { createSites } from './features/sites';
+import { createTrackRecord } from './features/trackRecord';
 import { createWeather } from './features/weather';
 import { housekeepingJobs } from './jobs/housekeeping';
 import { createScheduler } from './jobs/scheduler';
@@ -104,6 +105,7 @@ export async function startBackend(config: Config, parts: BackendParts = {}) {
       createAccounts(platform),
       createSites(platform, weather.siteForecasts),
       createPremium(platform, weather.siteForecasts),
+      createTrackRecord(platform, weather),
       weather,
       alerts,
       chat,

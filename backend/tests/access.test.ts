@@ -5,7 +5,15 @@ import { BERLIN, httpClient, TEST_START } from './support';
 import { serverForFile } from './support/suite';
 
 const server = await serverForFile();
-const PUBLIC = ['get /health', 'get /about', 'post /auth/code', 'post /auth/verify'];
+const PUBLIC = [
+  'get /health',
+  'get /health/track-record',
+  'get /about',
+  'post /auth/code',
+  'post /auth/verify',
+  'get /alert-mail/unsubscribe',
+  'post /alert-mail/unsubscribe',
+];
 
 // From the server's own list, so that a route added later is covered too.
 const routes = Object.entries(server.backend.app.swagger().paths).flatMap(([path, methods]) =>
@@ -30,6 +38,7 @@ describe('access', () => {
       id => ben.patch(`/locations/${id}`, { name: 'Mine' }),
       id => ben.delete(`/locations/${id}`),
       id => ben.get(`/forecast?locationId=${id}`),
+      id => ben.get(`/locations/${id}/track-record`),
       id => ben.post('/personal-fit', { locationId: id, time: TEST_START }),
     ];
     for (const attempt of attempts) {

@@ -1,0 +1,4 @@
+export * from './recording';
+export * from './schemas';
+export * from './tally';
+export * from './wording';
