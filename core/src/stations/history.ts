@@ -5,9 +5,6 @@ import { blindSpotOf } from './blend';
 
 const HOURS_CHECKED = 6;
 
-// A station reports in steps of about 25 points, so a smaller gap is no evidence.
-const NOTABLE_GAP = 25;
-
 /** Each of the last six hours' latest cloud report, beside what the models say of that hour. */
 export function cloudChecks(
   reports: readonly StationReport[],
@@ -33,29 +30,4 @@ export function cloudChecks(
     }
   }
   return checks;
-}
-
-function trendOf({ observed, forecast }: CloudCheck) {
-  const gap = observed - forecast;
-  return Math.abs(gap) <= NOTABLE_GAP ? 'As' : gap < 0 ? 'Clearer than' : 'Cloudier than';
-}
-
-/** Answers "Is the forecast holding?" by the latest report and those just before that agree. */
-export function describeCloudChecks(checks: readonly CloudCheck[]): string {
-  const latest = checks[checks.length - 1];
-  if (!latest) {
-    return 'No cloud reports in the last 6 hours to check against.';
-  }
-  if (!latest.comparable) {
-    return "The station cannot see this site's whole sky, so it is no check on the forecast.";
-  }
-  const alike: CloudCheck[] = [];
-  for (const check of [...checks].reverse()) {
-    if (!check.comparable || trendOf(check) !== trendOf(latest)) {
-      break;
-    }
-    alike.unshift(check);
-  }
-  const hours = (toMs(latest.time) - toMs((alike[0] ?? latest).time)) / HOUR_MS + 1;
-  return `${trendOf(latest)} forecast ${hours === 1 ? 'at the latest report' : `for the last ${hours} hours`}.`;
 }

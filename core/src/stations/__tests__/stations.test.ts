@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { darkHour, EVENING, reportOf } from '../../__tests__/builders';
 import { HOUR_MS, MINUTE_MS } from '../../time';
-import { blendHour, blendStatusOf, cloudChecks, describeCloudChecks } from '..';
+import { blendHour, blendStatusOf, cloudChecks } from '..';
 
 test.each([
   [30, 90 * MINUTE_MS, 19, 'blended'],
@@ -17,17 +17,20 @@ test('a station alone does not make a score where the models have no cloud', () 
 });
 
 test.each([
-  [[100, 75, 19, 0, 19], 'Clearer than forecast for the last 3 hours.'],
-  [[75, 44, 75], 'As forecast for the last 3 hours.'],
-  [[0, 100], 'Cloudier than forecast at the latest report.'],
-  [[null], 'No cloud reports in the last 6 hours to check against.'],
-  [[0, 0, 0, 0, 0, 0, 0, 0], 'Clearer than forecast for the last 6 hours.'],
-])('hourly reports of %o against a forecast of 60: %s', (observed, sentence) => {
+  [
+    [100, null, 19],
+    [100, 19],
+  ],
+  [
+    [100, 75, 0, 0, 0, 0, 0, 19],
+    [0, 0, 0, 0, 0, 19],
+  ],
+])('hourly reports of %o are listed as %o', (observed, kept) => {
   const reports = observed
     .reverse()
     .map((cloudCover, hoursAgo) => reportOf(EVENING - hoursAgo * HOUR_MS, { cloudCover }));
   const checks = cloudChecks(reports, () => darkHour({ cloudTotal: 60 }), 40, EVENING);
-  expect(describeCloudChecks(checks)).toBe(sentence);
+  expect(checks).toMatchObject(kept.map(cloud => ({ observed: cloud, forecast: 60 })));
 });
 
 test('a sensor that cannot see cirrus is no check on the forecast', () => {
@@ -38,5 +41,5 @@ test('a sensor that cannot see cirrus is no check on the forecast', () => {
     40,
     EVENING
   );
-  expect(describeCloudChecks(checks)).toMatch(/cannot see/);
+  expect(checks).toMatchObject([{ comparable: false }]);
 });

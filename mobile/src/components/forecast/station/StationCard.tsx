@@ -11,8 +11,8 @@ import { Card } from '@components/layout/Card';
 import { Text } from '@components/content/Text';
 import { CardTitle } from '../Explainer';
 import { BlendNote } from './BlendNote';
-import { HoldingChart } from './HoldingChart';
 import { StationReadings } from './StationReadings';
+import { TrackRecordSection } from './TrackRecordSection';
 
 interface StationCardProps {
   view: SiteView;
@@ -56,9 +56,6 @@ export function StationCard({ view, isCurrentHour }: StationCardProps) {
       <Text>{sky.filter(Boolean).join('. ')}.</Text>
       {isObserver && <StationReadings station={station} format={format} />}
       <BlendNote view={view} station={station} isCurrentHour={isCurrentHour} />
-      {isObserver && station.blendStatus !== 'too-far' && (
-        <HoldingChart view={view} checks={station.history} />
-      )}
       {isPhotographer && (
         <View style={styles.raw}>
           <Text selectable variant="caption" tone="soft">
@@ -66,6 +63,7 @@ export function StationCard({ view, isCurrentHour }: StationCardProps) {
           </Text>
         </View>
       )}
+      {station.blendStatus !== 'too-far' && <TrackRecordSection locationId={view.site.id} />}
       <Text variant="caption" tone="faint">
         Station data: NOAA Aviation Weather Center
       </Text>

@@ -1,0 +1,65 @@
+import { describeTrackRecord, isEnoughToTell } from '@stargazing/core/trackRecord';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useDetailLevel } from '@hooks/forecast/useDetailLevel';
+import { useTrackRecord } from '@hooks/forecast/useTrackRecord';
+import { makeStyles, spacing } from '@theme';
+import { Icon } from '@components/content/Icon';
+import { Text } from '@components/content/Text';
+import { Touchable } from '@components/controls/Touchable';
+import { TrackRecordTable } from './TrackRecordTable';
+
+/** How this site's past forecasts compared with what the station then reported. */
+export function TrackRecordSection({ locationId }: { locationId: string }) {
+  const styles = useStyles();
+  const { record, hasFailed } = useTrackRecord(locationId);
+  const { isObserver, isPhotographer } = useDetailLevel();
+  const [choice, setChoice] = useState<boolean>();
+  const isOpen = choice ?? isPhotographer;
+
+  const placeholder = hasFailed
+    ? 'The record could not be loaded just now.'
+    : 'Loading the record…';
+  const summary = (
+    <View style={styles.words}>
+      <Text variant="bodyStrong" tone="strong">
+        Track record
+      </Text>
+      <Text tone={record ? undefined : 'faint'}>
+        {record ? describeTrackRecord(record) : placeholder}
+      </Text>
+    </View>
+  );
+  const hasTable = isObserver && record?.leads.some(({ forecast }) => isEnoughToTell(forecast));
+
+  return (
+    <View testID="track-record" style={styles.section}>
+      {hasTable ? (
+        <Touchable aria-expanded={isOpen} onPress={() => setChoice(!isOpen)} style={styles.row}>
+          {summary}
+          <Icon icon={isOpen ? ChevronUp : ChevronDown} />
+        </Touchable>
+      ) : (
+        <View accessible style={styles.row}>
+          {summary}
+        </View>
+      )}
+      {record && hasTable && isOpen && (
+        <TrackRecordTable leads={record.leads} withModels={isPhotographer} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  section: {
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 44 },
+  words: { flex: 1 },
+}));
