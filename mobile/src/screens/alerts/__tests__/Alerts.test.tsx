@@ -65,7 +65,7 @@ describe('Alerts', () => {
 
     await press('Email me');
     await waitFor(() => expect(server.profile.alertEmails).toBe(true));
-    expect(screen.queryByText('Get alerts by email too?')).toBeNull();
+    await waitFor(() => expect(screen.queryAllByText('Email me').length).toBe(0));
   });
 
   it('says what keeps an alert away: quiet hours, the budget, a server that cannot mail', async () => {
