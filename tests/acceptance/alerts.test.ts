@@ -17,8 +17,8 @@ beforeEach(async () => {
 
 let places = 0;
 
-async function observer() {
-  const user = await stage.server.signIn();
+async function observer(options = {}) {
+  const user = await stage.server.signIn(options);
   const site = await user.addSite({ name: 'Ridge', lat: 52 + ++places / 100 });
   await settleAlerts(stage.server);
   return { user, site };
@@ -73,7 +73,7 @@ test('7. Alert fires', async () => {
   const collected = page.waitForResponse('**/push/inbox');
   await device.goto('alerts');
   await collected;
-  await text(/^Sent /).waitFor();
+  await text(/^Seen /).waitFor();
   expect(await historyOf(user)).toHaveLength(1);
   expect([tray.shown, await button('Dismiss alert').count()]).toEqual([[TEXT], 0]);
 });
@@ -104,6 +104,50 @@ test('quiet hours set in the editor hold an alert until they end', async () => {
   await text(TEXT).waitFor();
 });
 
+test('quiet hours are shown on the chosen clock, and can be typed on either', async () => {
+  const { user, site } = await observer({ clock: 'h12' });
+  const device = await stage.open({ user, path: `sites/${site.id}/alert` });
+  const { field, button, text } = device;
+  await switchOf(device, 'Quiet hours').click();
+  expect(await field('From').inputValue()).toBe('11\u00a0pm');
+  await field('From').fill('late');
+  await text('Quiet start must be a time such as 22:30').waitFor();
+  await field('From').fill('22:15');
+  await field('Until').fill('6.30 AM');
+  expect(await field('From').inputValue()).toBe('10:15\u00a0pm');
+  await button('Save rule').click();
+  await expect
+    .poll(async () => (await user.get('/alert-rules')).body)
+    .toMatchObject([{ quietStart: '22:15', quietEnd: '06:30', enabled: true }]);
+});
+
+test("an alert opens its own night in the forecast that raised it, and goes when it is called off", async () => {
+  stage.providers.setWeather(clearFrom());
+  const { user, site } = await observer();
+  await putRule(user, site);
+  const device = await stage.open({ user, path: `sites/${site.id}?night=2026-11-11` });
+  const { text, button } = device;
+  async function forecastTurns(...starts) {
+    stage.providers.setWeather(clearFrom(...starts));
+    await stage.advance(2 * MINUTE_MS);
+    await forecastOf(user, site, { pull: true });
+    await settleAlerts(stage.server);
+  }
+  await button(/^Thursday night: No/).click();
+  await forecastTurns(TONIGHT);
+  await text(TEXT).click();
+  await button(/^Tonight: Go.*selected/).waitFor();
+
+  await forecastTurns(TONIGHT, TOMORROW_NIGHT);
+  await text(/^Ridge: .* on Thursday night/).waitFor();
+  await forecastTurns(TONIGHT);
+  await text('Ridge: good skies are no longer expected on Thursday night.').waitFor();
+  await expectAccessible(device, 'alert-called-off');
+  await device.openTab('Alerts');
+  await button(/Called off/).nth(1).waitFor();
+  await expectAccessible(device, 'alerts-called-off');
+});
+
 describe.each([PHONE, SMALL_PHONE])('at $width by $height', viewport => {
   const named = (screen: string) => `${screen}-${viewport.width}`;
 
@@ -124,13 +168,16 @@ describe.each([PHONE, SMALL_PHONE])('at $width by $height', viewport => {
 
     const device = await stage.open({ user, viewport, path: 'alerts' });
     const { page, text, button } = device;
-    await text('Rain or snow possible').waitFor();
-    await text('Tonight, 22:00–01:00').waitFor();
+    await text('Rain or snow possible, though the sky scores well').waitFor();
+    await text(/^Tonight, 22:00–01:00/).waitFor();
     await expectAccessible(device, named('alert-banner'));
     await button('Dismiss alert').click();
     await expectAccessible(device, named('alerts'));
     await text('Held until 18:00').scrollIntoViewIfNeeded();
-    await expectAccessible(device, named('alerts-history'));
+    await button('Email me').click();
+    await text(/prints alert emails in its terminal/).scrollIntoViewIfNeeded();
+    await expect.poll(async () => (await user.get('/profile')).body.alertEmails).toBe(true);
+    await expectAccessible(device, named('alerts-mail'));
 
     await button(/^Edit rule for Ridge/).click();
     await text('Thursday night').waitFor();
