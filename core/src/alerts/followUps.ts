@@ -49,6 +49,11 @@ function latestWindowOf(
   return run ? windowOf(run, criteria, forecast, now) : null;
 }
 
+function dippedWindowOf(record: AlertRecord, forecast: SiteHours, context: RuleContext) {
+  const window = latestWindowOf(record, withMargin(record), forecast, context);
+  return window && { ...window, isBelowRule: true };
+}
+
 /** Whether a run still lies where it was announced. Editing the rule does not change the weather. */
 export const isAsAnnounced = (
   announced: Span,
@@ -58,7 +63,13 @@ export const isAsAnnounced = (
 ): boolean => runsMeeting(criteria, forecast, siteOffsetAt).some(run => overlapOf(run, announced));
 
 function announcedWindowOf({ start, end, night, peakScore, exact }: AlertRecord): AlertWindow {
-  const details = { cautions: [], dew: null, ignoresMoon: false, isRainLikely: false };
+  const details = {
+    cautions: [],
+    dew: null,
+    ignoresMoon: false,
+    isRainLikely: false,
+    isBelowRule: false,
+  };
   return {
     ...details,
     start: toIso(start),
@@ -119,13 +130,13 @@ export function reviewSent(
   if (!rule.enabled) {
     return { ...silent, stillExpected, spoiledWindow: null };
   }
-  // Once called off, a night must meet the rule in full to count as good again.
   const latestWindow =
-    latestWindowOf(record, record, forecast, context) ??
-    (wasCalledOff ? null : latestWindowOf(record, withMargin(record), forecast, context));
+    latestWindowOf(record, record, forecast, context) ?? dippedWindowOf(record, forecast, context);
   if (latestWindow) {
     const toldAt = record.sentAt ?? now;
-    const reminderDueAt = wasReminded ? null : reminderTimeOf(latestWindow, toldAt, context);
+    // Once called off, a night must meet the rule in full to be worth a reminder.
+    const isOwed = !wasReminded && !(wasCalledOff && latestWindow.isBelowRule);
+    const reminderDueAt = isOwed ? reminderTimeOf(latestWindow, toldAt, context) : null;
     return { ...silent, stillExpected, latestWindow, spoiledWindow: null, reminderDueAt };
   }
   const spoiledWindow = spoiledWindowOf(record, forecast, context);

@@ -109,6 +109,7 @@ export function windowOf(
     exact: exactSpanOf(source.site, hours, run.hours, criteria.minScore),
     ignoresMoon: criteria.ignoreMoon && run.hours.some(hour => hour.moonAlt > 0),
     isRainLikely: ahead.some(hour => hour.ruledOutBy === 'rain'),
+    isBelowRule: false,
     judgement: { verdict, reason },
   };
 }

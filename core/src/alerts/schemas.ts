@@ -79,6 +79,7 @@ const alertWindowSchema = spanSchema.extend({
   exact: spanSchema.nullable().default(null).describe("The run, to the sun's and Moon's minute"),
   ignoresMoon: z.boolean().default(false).describe('The peak leaves out the Moon'),
   isRainLikely: z.boolean().default(false),
+  isBelowRule: z.boolean().default(false).describe('It has dipped, but is not called off'),
   judgement: judgementSchema
     .pick({ verdict: true, reason: true })
     .nullable()

@@ -31,6 +31,9 @@ export function describeWatchOuts(
 ): string {
   const { cautions, dew } = window;
   const warnings = cautions.map(caution => describeCaution(caution, window));
+  if (window.isBelowRule) {
+    warnings.push('Now a little below your rule');
+  }
   if (dew) {
     const from = toMs(dew.from);
     const time =
@@ -109,6 +112,9 @@ export function describeHeadline(alerts: readonly SiteAlert[], now: number): str
   if (offCount > 0) {
     const others = good.length === 1 ? 'a good spell' : `${good.length} good spells`;
     return good.length === 0 ? 'Called off' : `${offCount} called off, ${others} ahead`;
+  }
+  if (windows.every(window => window.isBelowRule)) {
+    return 'A little below your rule now';
   }
   const hasBegun = windows.some(window => shownSpanOf(window).start <= now);
   const isReminder = good.every(alert => alert.kind === 'reminder');

@@ -42,9 +42,9 @@ export function createMailOutbox(
     try {
       await mailer({ ...mail, to: profile.email, beforeEnd });
     } catch (error) {
-      // The error's own text may hold the address.
+      // A mail server's own words may hold the address.
       const { code, responseCode } = error as { code?: string; responseCode?: number };
-      log.warn({ code, responseCode }, 'An alert mail was not confirmed');
+      log.warn(code ? { code, responseCode } : { err: error }, 'An alert mail was not confirmed');
       if (isRecipientRefusal(error)) {
         await releaseMails(db, alerts, leaseEnd, null);
       } else if (isMarked && isAnswered(error)) {

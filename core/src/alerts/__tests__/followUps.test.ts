@@ -42,6 +42,14 @@ describe('a night is called off', () => {
     expect(kindsSent(now, runs, options)).toEqual([]);
   });
 
+  it('and the call-off is withdrawn from those who have not had it once the night is near again', () => {
+    const off = evaluate('10 16:00', {}, {}, sent).records;
+    const options = { rule: { remind: true }, deliveries: { wasCalledOff: true } };
+    expect(evaluate('10 17:00', { '10 22:00': [65, 65] }, options, off).records).toMatchObject([
+      { spoiledWindow: null, latestWindow: { isBelowRule: true }, reminderDueAt: null },
+    ]);
+  });
+
   it('after quiet hours, and not at all if it has recovered by then', () => {
     const options = { rule: { quietStart: '16:00', quietEnd: '18:00' } };
     const { records, toSend } = evaluate('10 16:00', {}, options, sent);

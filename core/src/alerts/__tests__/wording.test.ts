@@ -44,6 +44,7 @@ describe('composeNotice', () => {
   it.each([
     [[{ window: { cautions: ['fog'] } }], 'Fog, though the sky scores well'],
     [[{}, { window: { cautions: ['fog'] } }], 'Fog in 1 of 2 good spells'],
+    [[{ kind: 'reminder', window: { isBelowRule: true } }], 'A little below your rule now'],
     [[{ kind: 'reminder' }], 'Reminder: good skies ahead'],
     [[{ kind: 'called-off' }], 'Called off'],
     [[{}, { kind: 'called-off' }], '1 called off, a good spell ahead'],

@@ -9,11 +9,12 @@ import { Touchable } from '@components/controls/Touchable';
 import { SettingsGroup } from '@components/layout/SettingsGroup';
 import { useNow } from '@hooks/common/useNow';
 import { useFormatter } from '@hooks/settings/useFormatter';
+import { useLocation } from '@hooks/sites/useLocations';
 import { spacing, type Status } from '@theme';
 import { WindowSummary } from './WindowSummary';
-import { heldUntilWords, MOON_IGNORED, timesOf } from './windowWords';
+import { heldUntilWords, MOON_IGNORED, nightOf, timesOf } from './windowWords';
 
-const PAGE = 5;
+const PAGE = 20;
 
 interface Badge {
   label: string;
@@ -44,7 +45,12 @@ function changeBadgeOf({
   stillExpected,
 }: AlertEvent): Badge | null {
   if (calledOffAt) {
-    return outlook ? { label: 'Back on', status: 'good' } : { label: 'Called off', status: 'poor' };
+    if (!outlook) {
+      return { label: 'Called off', status: 'poor' };
+    }
+    return outlook.isBelowRule
+      ? { label: 'Called off, now improving', status: 'fair' }
+      : { label: 'Back on', status: 'good' };
   }
   const isDropped = state === 'sent' && !outlook && (isOff || !stillExpected);
   return isDropped ? { label: 'No longer expected', status: 'fair' } : null;
@@ -60,12 +66,15 @@ function AlertRow({ event, onOpen }: { event: AlertEvent; onOpen: () => void }) 
   const times = latest ? timesOf(latest, utcOffsets, format) : announcedTimes;
   const hasChanged = latest && (times !== announcedTimes || !event.stillExpected);
   const changeBadge = changeBadgeOf(event);
+  const site = useLocation(event.locationId).data;
+  const night =
+    canOpen && site ? nightOf(event, site, format, now) : `Night of ${format.date(event.night)}`;
 
   const summary = (
     <WindowSummary
       title={event.isElsewhere ? 'Where you were then' : event.locationName}
+      when={[`${night},`, times]}
       details={[
-        `Night of ${format.date(event.night)}, ${times}`,
         latest ? describeWatchOuts(latest, offsetLookup(utcOffsets), format) : '',
         (latest ?? event).ignoresMoon ? MOON_IGNORED : '',
         hasChanged ? `Announced as ${announcedTimes}, peak ${peakScore}.` : '',
@@ -88,11 +97,13 @@ function AlertRow({ event, onOpen }: { event: AlertEvent; onOpen: () => void }) 
 
 interface AlertListProps {
   events: AlertEvent[];
+  /** How many show before the person asks for more. */
+  firstCount: number;
   onOpen: (event: AlertEvent) => void;
 }
 
-export function AlertList({ events, onOpen }: AlertListProps) {
-  const [count, setCount] = useState(PAGE);
+export function AlertList({ events, firstCount, onOpen }: AlertListProps) {
+  const [count, setCount] = useState(firstCount);
   return (
     <>
       <SettingsGroup>
@@ -102,9 +113,9 @@ export function AlertList({ events, onOpen }: AlertListProps) {
       </SettingsGroup>
       {events.length > count && (
         <Button
-          label="Show more alerts"
+          label={`Show ${Math.min(PAGE, events.length - count)} more`}
           variant="plain"
-          onPress={() => setCount(count + 4 * PAGE)}
+          onPress={() => setCount(count + PAGE)}
         />
       )}
     </>

@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { SwitchRow } from '@components/controls/SwitchRow';
 import { Banner } from '@components/feedback/Banner';
 import { SettingsGroup } from '@components/layout/SettingsGroup';
 import { useAlertMail } from '@hooks/alerts/useAlertMail';
+import { useAlertRules } from '@hooks/alerts/useAlertRules';
 
 const FOOTERS = {
   mail: 'Sent when no device has shown an alert within 10 minutes, even if you never open the app.',
@@ -19,6 +21,30 @@ export function AlertMailSwitch() {
         <SwitchRow
           label="Alert emails"
           description={`For every site, to ${mail.address}`}
+          value={mail.isOn}
+          onChange={mail.set}
+        />
+      </SettingsGroup>
+      {mail.error && <Banner kind="error" title="Not saved" message={mail.error} />}
+    </>
+  );
+}
+
+/** For the editor, which is where someone who comes by the bell makes their first rule. */
+export function MailOfferSwitch() {
+  const mail = useAlertMail();
+  const rules = useAlertRules().data;
+  // Decided once, so that the switch does not vanish under the thumb.
+  const [isOffered] = useState(!mail.isOn && rules?.length === 0);
+  if (!isOffered || !mail.isAvailable) {
+    return null;
+  }
+  return (
+    <>
+      <SettingsGroup>
+        <SwitchRow
+          label="Email me too"
+          description={mail.mode === 'terminal' ? "Printed in the server's terminal" : undefined}
           value={mail.isOn}
           onChange={mail.set}
         />

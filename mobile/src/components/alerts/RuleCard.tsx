@@ -55,7 +55,7 @@ function useNextWindowLine(site: Location, rule: AlertRule | undefined) {
       ? {
           icon: TriangleAlert,
           color: colors.fair,
-          text: `${describeCaution(caution, next)}: ${when}`,
+          text: `${when}. ${describeCaution(caution, next)}`,
         }
       : { icon: Sparkles, color: colors.good, text: when };
   }

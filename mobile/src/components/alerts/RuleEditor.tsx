@@ -19,7 +19,7 @@ import { SwitchRow } from '@components/controls/SwitchRow';
 import { useRuleEditor } from '@hooks/alerts/useAlertRuleScreen';
 import { useFormatter } from '@hooks/settings/useFormatter';
 import { describeError } from '@services/requestError';
-import { AlertMailSwitch } from './AlertMailSwitch';
+import { MailOfferSwitch } from './AlertMailSwitch';
 import { RulePreviewCard } from './RulePreviewCard';
 import { TimeSlider } from '@components/redLight/TimeSlider';
 import { useRedLight } from '@hooks/settings/useRedLight';
@@ -40,6 +40,7 @@ export function RuleEditor({ site, stored }: { site: Location; stored: AlertRule
       sky="trails"
       footer={
         <>
+          <MailOfferSwitch />
           {problem ? <Banner kind="error" message={problem} /> : null}
           <Button label="Save rule" onPress={editor.save} busy={editor.saving} />
         </>
@@ -47,12 +48,12 @@ export function RuleEditor({ site, stored }: { site: Location; stored: AlertRule
       <SettingsGroup>
         <SwitchRow
           label={`Alerts for ${site.name}`}
-          description="At most one a night, and word if it is called off"
+          description="One a night, and word if it is called off"
           value={settings.enabled}
           onChange={enabled => change({ enabled })}
         />
       </SettingsGroup>
-      {settings.enabled && <RuleWarnings rule={stored} />}
+      <RuleWarnings rule={stored} />
       <Card>
         <Slider
           label="Minimum score"
@@ -72,15 +73,9 @@ export function RuleEditor({ site, stored }: { site: Location; stored: AlertRule
       <SettingsGroup>
         <SwitchRow
           label="Ignore the Moon"
-          description="For the Moon and planets: moonlight costs no points"
+          description="For watching the Moon and planets"
           value={settings.ignoreMoon}
           onChange={ignoreMoon => change({ ignoreMoon })}
-        />
-        <SwitchRow
-          label="Remind me"
-          description="About two hours before, with the latest forecast"
-          value={settings.remind}
-          onChange={remind => change({ remind })}
         />
       </SettingsGroup>
 
@@ -98,7 +93,13 @@ export function RuleEditor({ site, stored }: { site: Location; stored: AlertRule
         <Skeleton cards={1} lines={2} label="Checking the forecast" />
       )}
 
-      <SettingsGroup title="Do not disturb" footer={describeWaiting(settings, format)}>
+      <SettingsGroup title="Timing" footer={describeWaiting(settings, format)}>
+        <SwitchRow
+          label="Remind me"
+          description="About two hours before, with the latest forecast"
+          value={settings.remind}
+          onChange={remind => change({ remind })}
+        />
         <SwitchRow
           label="Quiet hours"
           value={quietStart !== null}
@@ -115,8 +116,6 @@ export function RuleEditor({ site, stored }: { site: Location; stored: AlertRule
           <QuietTime label="Until" value={quietEnd} onChange={time => change({ quietEnd: time })} />
         )}
       </SettingsGroup>
-
-      {settings.enabled && <AlertMailSwitch />}
 
       <DiscardGuard when={editor.hasUnsavedChanges} />
     </Screen>

@@ -40,8 +40,8 @@ export function RulePreviewCard({ site, preview }: RulePreviewCardProps) {
         <WindowSummary
           key={caught.night}
           title={nightOf(caught, site, format, now)}
+          when={[timesOf(caught, site.utcOffsets, format)]}
           details={[
-            timesOf(caught, site.utcOffsets, format),
             describeWatchOuts(caught, offsetLookup(site.utcOffsets), format),
             caught.ignoresMoon ? MOON_IGNORED : '',
           ]}

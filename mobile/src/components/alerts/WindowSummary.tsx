@@ -6,6 +6,8 @@ import { scoreStatus } from '@utils/scoreStatus';
 
 interface WindowSummaryProps {
   title: string;
+  /** One line, which breaks only between its parts. */
+  when: string[];
   details: string[];
   peakScore: number;
   /** For a window that is over, dropped or never announced. */
@@ -14,7 +16,14 @@ interface WindowSummaryProps {
 }
 
 /** A window of good hours, led by its peak score. */
-export function WindowSummary({ title, details, peakScore, muted, badges }: WindowSummaryProps) {
+export function WindowSummary({
+  title,
+  when,
+  details,
+  peakScore,
+  muted,
+  badges,
+}: WindowSummaryProps) {
   const { colors, scoreColors } = useTheme();
   const { fill, ink } = muted
     ? { fill: colors.muted, ink: colors.textSoft }
@@ -33,6 +42,11 @@ export function WindowSummary({ title, details, peakScore, muted, badges }: Wind
         <Text variant="heading" tone="strong">
           {title}
         </Text>
+        <View style={styles.when}>
+          {when.map(part => (
+            <Text key={part}>{part}</Text>
+          ))}
+        </View>
         {details.filter(Boolean).map(detail => (
           <Text key={detail} tone="soft">
             {detail}
@@ -58,6 +72,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   words: { flex: 1, gap: 2 },
+  when: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   badge: { marginTop: spacing.xs },
 });

@@ -17,8 +17,12 @@ export function timesOf(
   return format.timeRange(span, offsetAt) + mark;
 }
 
-export const nightOf = (window: AlertWindow, site: Location, format: Formatter, now: number) =>
-  format.nightName(window.night, tonightDate(site, now, offsetLookup(site.utcOffsets)));
+export const nightOf = (
+  window: { night: string },
+  site: Location,
+  format: Formatter,
+  now: number
+) => format.nightName(window.night, tonightDate(site, now, offsetLookup(site.utcOffsets)));
 
 /** Quiet hours are the person's own, so this time is the phone's. */
 export const heldUntilWords = (heldUntil: string | null, format: Formatter) =>

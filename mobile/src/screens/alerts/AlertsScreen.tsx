@@ -5,7 +5,8 @@ import { useCallback } from 'react';
 import { splitByTime, type AlertEvent } from '@stargazing/core/alerts';
 import { AlertList } from '@components/alerts/AlertList';
 import { AlertMailSwitch } from '@components/alerts/AlertMailSwitch';
-import { BatterySaverNote, ReachOffer } from '@components/alerts/DeliveryNotes';
+import { BatterySaverNote } from '@components/alerts/BatterySaverNote';
+import { ReachOffer } from '@components/alerts/ReachOffer';
 import { RuleCard } from '@components/alerts/RuleCard';
 import { Banner } from '@components/feedback/Banner';
 import { IconButton } from '@components/controls/IconButton';
@@ -77,7 +78,7 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>) {
       ) : (
         <>
           {coming.length > 0 && <SectionHeading title="Coming up" small />}
-          {coming.length > 0 && <AlertList events={coming} onOpen={open} />}
+          {coming.length > 0 && <AlertList events={coming} firstCount={3} onOpen={open} />}
           {alerts.hasRuleOn && <ReachOffer />}
           <SectionHeading title="Rules" small />
           {rows.map(({ site, rule }) => (
@@ -100,7 +101,7 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>) {
               </Text>
             </Card>
           )}
-          {past.length > 0 && <AlertList events={past} onOpen={open} />}
+          {past.length > 0 && <AlertList events={past} firstCount={10} onOpen={open} />}
           {!history && !alerts.historyFailed && <Skeleton cards={1} label="Loading history" />}
         </>
       )}

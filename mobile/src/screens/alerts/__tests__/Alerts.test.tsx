@@ -119,13 +119,14 @@ describe('Alerts', () => {
     ];
     await openAlerts();
     await screen.findByText('Seen 30 min ago');
+    await press('Show 2 more');
     const inOrder = [
       'Coming up',
       'Held until 18:00',
       'Not sent yet, retrying',
       'Called off',
       'Mailed 30 min ago',
-      'Night of Wed 11 Nov, 03:00–05:00',
+      '03:00–05:00',
       'Announced as 22:00–01:00, peak 86.',
       'Not seen yet',
       'Rules',
@@ -209,6 +210,8 @@ describe('Alert Rule', () => {
     });
     await flip('Alerts for Ridge', true);
     await screen.findByText('Notifications off');
+    await flip('Email me too', true);
+    await waitFor(() => expect(server.profile.alertEmails).toBe(true));
     navigationRef.goBack();
     await screen.findByText('Discard your changes?');
   });

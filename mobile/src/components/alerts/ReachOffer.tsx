@@ -7,10 +7,7 @@ import { Banner } from '@components/feedback/Banner';
 import { Card } from '@components/layout/Card';
 import { Icon } from '@components/content/Icon';
 import { useAlertMail } from '@hooks/alerts/useAlertMail';
-import {
-  useBatterySaverRemedy,
-  useNotificationPermission,
-} from '@hooks/alerts/useNotificationPermission';
+import { useNotificationPermission } from '@hooks/alerts/useNotificationPermission';
 import { spacing, useTheme } from '@theme';
 
 const WHEN_CLOSED =
@@ -52,23 +49,16 @@ export function ReachOffer() {
           <Text tone="soft">{areOff ? whenNotificationsOff(turnOn !== null) : WHEN_CLOSED}</Text>
         </View>
       </View>
+      {offersMail && mail.mode === 'terminal' && (
+        <Text variant="caption" tone="faint">
+          This server has no SMTP_URL, so it would print them in its terminal.
+        </Text>
+      )}
       {mail.error && <Banner kind="error" title="Not saved" message={mail.error} />}
       <View style={styles.actions}>
         {actions.map(action => action && <Button key={action.label} compact {...action} />)}
       </View>
     </Card>
-  );
-}
-
-export function BatterySaverNote() {
-  const openSettings = useBatterySaverRemedy();
-  return (
-    openSettings && (
-      <Banner
-        message="Android can hold an alert back for an hour, and longer while it saves battery on this app."
-        action={{ label: 'Battery settings', onPress: openSettings }}
-      />
-    )
   );
 }
 
