@@ -5,6 +5,7 @@ import { clearFrom, historyOf, inboxOf, putRule } from '../../backend/tests/supp
 import { runAlertJobs, settleAlerts } from '../../backend/tests/support/alerts';
 import { TOMORROW_NIGHT, TONIGHT } from '../../backend/tests/support/alerts';
 import { forecastOf } from '../../backend/tests/support/weather';
+import { signInOnScreen } from './support';
 import { expectAccessible, PHONE, SMALL_PHONE, stageForFile, type Device } from './support';
 
 const stage = stageForFile();
@@ -149,6 +150,20 @@ test('an alert opens its own night in the forecast that raised it, and goes when
     .nth(1)
     .waitFor();
   await expectAccessible(device, 'alerts-called-off');
+});
+
+test("a mail's link opens its night, also in a browser that has never signed in", async () => {
+  stage.providers.setWeather(clearFrom(TOMORROW_NIGHT));
+  const { user, site } = await observer();
+  await user.patch('/profile', { alertEmails: true });
+  await putRule(user, site);
+  await settleAlerts(stage.server);
+  const [, path] = new RegExp(`/app/(sites/${site.id}\\S+)`).exec(stage.server.output());
+  const device = await stage.open({ path });
+  await device.button('Skip').click();
+  await device.button('Skip').click();
+  await signInOnScreen(stage, device, user.email);
+  await device.button(/Thursday night: Go.*chosen/).waitFor();
 });
 
 describe.each([PHONE, SMALL_PHONE])('at $width by $height', viewport => {

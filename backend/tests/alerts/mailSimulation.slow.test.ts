@@ -100,7 +100,6 @@ it('mails each good night once and calls off each spoiled one, over 30 days with
     await compare();
   }
 
-  console.log(tally, troubles);
   expect(tally.alerts).toBeGreaterThan(100);
   expect(tally.callOffs).toBeGreaterThan(20);
   expect(Object.entries({ ...tally, ...troubles }).filter(([, count]) => count === 0)).toEqual([]);

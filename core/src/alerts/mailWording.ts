@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, offsetLookup } from '../time';
+import { DAY_MS, HOUR_MS, offsetLookup, shiftDate, toMs, toWallClock } from '../time';
 import { describeReason, VERDICT_WORDS } from '../verdict';
 import { describeHours } from './ruleWording';
 import type { SiteAlert } from './schemas';
@@ -36,10 +36,12 @@ function sectionOf(alert: SiteAlert, { format }: Reader): MailSection {
   const when = `${times} site time (${format.zone(siteOffsetAt(span.start))})`;
   const { judgement } = window;
   const sentence = judgement && describeReason(judgement, time => format.time(time, siteOffsetAt));
+  const nextDate = shiftDate(window.night, 1);
+  const startsNextDay = toWallClock(span.start, siteOffsetAt) >= toMs(nextDate);
   const isOff = alert.kind === 'called-off';
   return {
     alert,
-    night: `Night of ${format.date(window.night)}`,
+    night: `Night of ${format.date(window.night)}${startsNextDay ? `, early on ${format.weekdayInFull(nextDate)}` : ''}`,
     window: isOff
       ? `Called off: good skies are no longer expected for ${when}.`
       : `${when}, ${describePeak(window)}.`,

@@ -3,6 +3,7 @@ import { offsetsOf, zoneOf } from '../../__tests__/builders';
 import { createFormatter } from '../../format';
 import { toIso } from '../../time';
 import { evaluateRule } from '../evaluation';
+import { composeMail } from '../mailWording';
 import { composeNotice } from '../wording';
 import { at, contextAt, siteAlert } from './fixtures';
 
@@ -90,4 +91,18 @@ describe('composeNotice', () => {
     expect(lines).toHaveLength(5);
     expect(lines[4]).toBe('And 3 more in Alerts.');
   });
+});
+
+it('says in a mail which morning a window after midnight is on', () => {
+  const format = createFormatter({ units: 'metric', clock: 'h24' });
+  const alerts = [siteAlert(), siteAlert({ start: '11 00:30', end: '11 03:00' })];
+  const { sections } = composeMail(alerts, {
+    format,
+    offsetAt: zoneOf('UTC'),
+    now: at('10 15:00'),
+  });
+  expect(sections.map(({ night }) => night)).toEqual([
+    'Night of Tue 10 Mar',
+    'Night of Tue 10 Mar, early on Wednesday',
+  ]);
 });
