@@ -113,9 +113,15 @@ export const narrowedTo = (conditions: Conditions, span: Span): Conditions =>
 export const isPlannedAsClear = ({ outlook }: Conditions, purpose: Purpose): boolean =>
   purpose === 'camera' ? outlook !== 'clear' : outlook === 'closed' || outlook === 'unknown';
 
-// Hours of waiting up that halve a sight's worth: few for a family, and none for a camera.
-const PATIENCE_HOURS: Record<Purpose, number> = { eye: 2.5, instrument: 10, camera: Infinity };
+/** Hours that people gladly stay out, and further hours that halve a sight's worth. */
+const PATIENCE: Record<Purpose, { glad: number; halving: number }> = {
+  eye: { glad: 0, halving: 2.5 },
+  instrument: { glad: 4, halving: 8 },
+  camera: { glad: Infinity, halving: 1 },
+};
 
 /** The share of a sight's worth that is left after waiting up for it. */
-export const worthWaiting = (conditions: Conditions, time: number, purpose: Purpose): number =>
-  1 / (1 + Math.max(0, time - conditions.outingStart) / HOUR_MS / PATIENCE_HOURS[purpose]);
+export function worthWaiting({ outingStart }: Conditions, time: number, purpose: Purpose): number {
+  const { glad, halving } = PATIENCE[purpose];
+  return 1 / (1 + Math.max(0, (time - outingStart) / HOUR_MS - glad) / halving);
+}

@@ -12,7 +12,7 @@ const ring = (x: number, y: number, radius: number) =>
 const dots = (...points: [x: number, y: number][]) =>
   points.map(([x, y]) => ring(x, y, 0.6)).join('');
 
-const NEBULA = `M7 4h10a3 3 0 0 1 3 3v10a3 3 0 0 1-3 3H7a3 3 0 0 1-3-3V7a3 3 0 0 1 3-3${dots([12, 12])}`;
+const NEBULA = `M11 3c4-1 5 3 8 4s3 6 0 8s-2 6-6 6s-4-3-7-4s-4-6-1-8s2-5 6-6${dots([10, 11], [14, 14])}`;
 const SCATTERED = dots([6, 7], [13, 4], [19, 9], [11, 12], [5, 16], [17, 17], [11, 20]);
 
 /** After the symbols of a star atlas. */

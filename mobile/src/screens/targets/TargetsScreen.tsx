@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Text } from '@components/content/Text';
 import { SegmentedControl } from '@components/controls/SegmentedControl';
 import { Input } from '@components/controls/TextField';
+import { Banner } from '@components/feedback/Banner';
 import { Skeleton } from '@components/feedback/Skeleton';
 import { EmptyState, OfflineState } from '@components/feedback/StateViews';
 import { ForecastUnavailable } from '@components/forecast/ForecastUnavailable';
@@ -16,7 +17,7 @@ import {
 } from '@hooks/targets/useTargetsScreen';
 import type { ScreenProps } from '@navigation/routes';
 import { useHeader } from '@navigation/useHeader';
-import { layout, spacing } from '@theme';
+import { layout, spacing, touch } from '@theme';
 import { siteTimeNote } from '@utils/siteTime';
 
 const PURPOSES = [
@@ -34,12 +35,7 @@ function ListHeading({ planned, siteState, purpose, setPurpose, now }: ListProps
   const { conditions, offsetAt, format } = telling;
   const weather =
     conditions.outlook === 'unknown' ? 'There is no cloud forecast' : 'No clear time is forecast';
-  const sentences = [
-    `${nightName} at ${siteState.site?.name}, best first, each with its greatest height`,
-    assumesClearSky && conditions.slots.length > 0 && `${weather}: these times are for a clear sky`,
-    siteTimeNote(offsetAt, now, format),
-    purpose === 'camera' && 'Starred targets lead at the Astrophoto level',
-  ];
+  const subject = [`${nightName} at ${siteState.site?.name}`, siteTimeNote(offsetAt, now, format)];
   return (
     <View style={styles.heading}>
       <SegmentedControl
@@ -48,9 +44,17 @@ function ListHeading({ planned, siteState, purpose, setPurpose, now }: ListProps
         value={purpose}
         onChange={setPurpose}
       />
-      <Text variant="caption" tone="soft">
-        {sentences.filter(Boolean).join('. ')}.
-      </Text>
+      {assumesClearSky && conditions.slots.length > 0 && (
+        <Banner message={`${weather}, so these times are for a clear sky.`} />
+      )}
+      <View style={styles.columns}>
+        <Text variant="caption" tone="soft" style={styles.subject}>
+          {subject.filter(Boolean).join(' · ')}
+        </Text>
+        <Text aria-hidden variant="caption" tone="soft">
+          Highest
+        </Text>
+      </View>
     </View>
   );
 }
@@ -71,12 +75,12 @@ function TargetList(props: ListProps) {
           onStar={star}
         />
       )}
-      ListHeaderComponent={<ListHeading {...props} />}
+      ListHeaderComponent={found.length > 0 ? <ListHeading {...props} /> : null}
       ListEmptyComponent={
         <EmptyState
           icon={SearchX}
           title="No such target"
-          message="Try a number such as M42 or NGC 7000, a name such as Orion, or a kind such as galaxy."
+          message="Try a number such as M42, a name such as Orion, or a kind such as galaxy."
         />
       }
       indicatorStyle="white"
@@ -125,6 +129,13 @@ export function TargetsScreen({ route }: ScreenProps<'Targets'>) {
 
 const styles = StyleSheet.create({
   search: { padding: layout.gutter, paddingBottom: spacing.sm },
-  heading: { gap: spacing.sm, marginBottom: spacing.xs },
+  heading: { gap: spacing.md },
+  columns: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.md,
+    paddingRight: touch.button,
+  },
+  subject: { flex: 1 },
   list: { gap: spacing.sm, padding: layout.gutter, paddingTop: 0 },
 });
