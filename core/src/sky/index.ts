@@ -3,7 +3,6 @@ export * from './hourStretches';
 export * from './moonPhase';
 export * from './nightSky';
 export { skyAt, type HourSky, type SkyPosition } from './positions';
-export * from './targets';
 export * from './tonight';
 export { longestOf } from './altitudeTrack';
 export * from './course';

@@ -1,6 +1,6 @@
-import { figure, type Formatter } from '../format';
+import { figure } from '../format';
 import type { NewMoonSpell } from '../sky';
-import { shiftDate } from '../time';
+import { nightDateAt, shiftDate } from '../time';
 import { moonDistanceOf } from './placement';
 import type { Prospect } from './prospect';
 import type { Absence } from './season';
@@ -50,7 +50,11 @@ function describePartOfMonth(date: string): string {
   return (day <= 10 ? 'early ' : day <= 20 ? 'mid-' : 'late ') + month;
 }
 
-function describeAbsence(absence: Absence, date: string, format: Formatter): string {
+export function describeAbsence(
+  absence: Absence,
+  { conditions, format, offsetAt }: Telling
+): string {
+  const date = nightDateAt(conditions.sky.span.start, offsetAt);
   if (absence.kind === 'never-rises') {
     return 'Never rises at this site';
   }
@@ -100,7 +104,6 @@ function describeChance(prospect: Prospect, telling: Telling): string {
 export function describeEntry(
   prospect: Prospect,
   absence: Absence | null,
-  date: string,
   telling: Telling
 ): Entry {
   const { target, purpose } = prospect;
@@ -108,9 +111,7 @@ export function describeEntry(
   return {
     title: titleOf(target, purpose),
     kind: [describeKind(target, telling.conditions), gear].filter(Boolean).join(' · '),
-    status: absence
-      ? describeAbsence(absence, date, telling.format)
-      : describeChance(prospect, telling),
+    status: absence ? describeAbsence(absence, telling) : describeChance(prospect, telling),
     facts: () => factsOf(prospect, telling),
   };
 }

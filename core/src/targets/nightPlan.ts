@@ -97,6 +97,8 @@ export function planHour(
 export interface BestNight {
   date: string;
   hours: number;
+  /** It is not moonlit, where other nights are: why it may win with fewer hours. */
+  escapesMoon: boolean;
 }
 
 /** Each target's best night for a camera, by its id. One with no usable hour in any has none. */
@@ -117,7 +119,8 @@ export function bestNightsOf(
     // Merit stops growing at a full session, but more hours still make a deeper picture.
     const best = maxBy(own, offer => offer.merit * Math.sqrt(offer.hours));
     if (best) {
-      bestNights.set(target.id, { date: best.date, hours: best.hours });
+      const escapesMoon = !best.isMoonlit && own.some(offer => offer.isMoonlit);
+      bestNights.set(target.id, { date: best.date, hours: best.hours, escapesMoon });
     }
   }
   return bestNights;

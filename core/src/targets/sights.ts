@@ -1,8 +1,10 @@
 import { capitalised } from '../format';
 import { moonCourse, type LunarEclipse } from '../sky';
 import { MINUTE_MS } from '../time';
+import { describeAbsence } from './entry';
 import type { Plan } from './nightPlan';
 import type { Prospect } from './prospect';
+import { absenceFinder } from './season';
 import { shortlistOf } from './shortlist';
 import type { ShowerProspect, ShowerRate } from './showers';
 import type { Purpose, TargetKind } from './target';
@@ -24,19 +26,31 @@ export interface Sight extends Description {
   targetId: string | null;
   title: string;
   time: number | null;
-  /** Beside the title: the time by eye, and the usable hours for a camera. */
+  /** Beside the title: the time to look, or the usable hours for a camera. */
   figure: string | null;
 }
 
+function figureOf({ purpose, bestTime, hours }: Prospect, { format, offsetAt }: Telling) {
+  if (bestTime === null) {
+    return null;
+  }
+  const time = format.time(bestTime, offsetAt);
+  return { eye: time, instrument: `Best ${time}`, camera: describeHours(hours) }[purpose];
+}
+
 function targetSight(prospect: Prospect, telling: Telling): Sight {
-  const { target, purpose, bestTime, hours } = prospect;
+  const { target, purpose, bestTime } = prospect;
+  const { site, sky } = telling.conditions;
+  const absence = absenceFinder(site, sky)(prospect);
   return {
     kind: target.kind,
     targetId: target.id,
     title: titleOf(target, purpose),
     time: bestTime,
-    figure: purpose === 'camera' && hours > 0 ? describeHours(hours) : null,
-    ...describeProspect(prospect, telling),
+    figure: figureOf(prospect, telling),
+    ...(absence
+      ? { detail: describeAbsence(absence, telling), note: null }
+      : describeProspect(prospect, telling)),
   };
 }
 
@@ -70,7 +84,7 @@ function showerSight(shower: ShowerProspect, purpose: Purpose, telling: Telling)
     targetId: null,
     title: `${name.replace(/s$/, '')} meteors${isPeakNight ? ', at their peak' : ''}`,
     time: roundTime(shown),
-    figure: null,
+    figure: purpose === 'eye' ? timeOf(shown) : null,
     detail: rate,
     note: advice.filter(Boolean).join(' ') || null,
   };
@@ -95,7 +109,7 @@ function eclipseSight(eclipse: LunarEclipse, { conditions, format, offsetAt }: T
     targetId: null,
     title: `${capitalised(kind)} eclipse of the Moon`,
     time,
-    figure: null,
+    figure: format.time(time, offsetAt),
     detail: looks,
     note: `${capitalised(where)}.${isClouded ? ' The weather is likely to hide it.' : ''}`,
   };
@@ -109,15 +123,7 @@ function sightsOf(plan: Plan, starred: readonly string[], telling: Telling): Sig
     ...showers.slice(0, purpose === 'eye' ? 1 : 2).map(one => showerSight(one, purpose, telling)),
   ];
   const sights = [...events, ...shortlistOf(plan, starred).map(one => targetSight(one, telling))];
-  if (purpose !== 'eye') {
-    return sights;
-  }
-  return sights
-    .sort((a, b) => (a.time ?? 0) - (b.time ?? 0))
-    .map(sight => ({
-      ...sight,
-      figure: sight.time ? telling.format.time(sight.time, telling.offsetAt) : null,
-    }));
+  return purpose === 'eye' ? sights.sort((a, b) => (a.time ?? 0) - (b.time ?? 0)) : sights;
 }
 
 export interface SightList {

@@ -120,18 +120,19 @@ function forTheEye({ target, course }: Prospect, time: number, telling: Telling)
 
 function forAnObserver(prospect: Prospect, time: number, telling: Telling): Description {
   const { target, course, isMoonlit } = prospect;
-  const { conditions, format, offsetAt } = telling;
+  const { conditions, format } = telling;
   const { altitude, azimuth } = course.positionAt(time);
-  const way = altitude < OVERHEAD ? ` in the ${format.compassWord(azimuth)}` : '';
+  const way = altitude < OVERHEAD ? ` in the ${format.compassWord(azimuth)}` : ', almost overhead';
   const hour = conditions.weather.hourAt(time);
   const seeing = hour && seeingOf(hour);
   return {
-    detail: `Best at ${format.time(time, offsetAt)}, ${format.angle(altitude)} high${way}`,
+    detail: `${format.angle(altitude)} high${way}`,
     note: isFixed(target)
       ? joined(KIND_WORDS[target.kind], GEAR_WORDS[target.gear], isMoonlit && 'moonlit')
       : joined(
-          describeKind(target, conditions),
-          seeing ? `seeing ${seeing} (estimate)` : 'seeing unknown'
+          target.kind === 'moon' && `${conditions.sky.moon.illumination}% lit`,
+          seeing ? `Seeing ${seeing} (estimate)` : 'Seeing unknown',
+          target.appeal.eye === 0 && GEAR_WORDS[target.gear]
         ),
   };
 }
@@ -193,5 +194,5 @@ export function describeBestNight(best: BestNight | undefined, dates: string[], 
     return 'No usable hours in this forecast';
   }
   const night = best.date === dates[0] ? 'tonight' : format.weekdayInFull(best.date);
-  return `Best ${dates.length >= 7 ? 'this week' : 'in this forecast'}: ${night}, ${describeHours(best.hours)}`;
+  return `Best ${dates.length >= 7 ? 'this week' : 'in this forecast'}: ${night}, ${describeHours(best.hours)}${best.escapesMoon ? ' out of moonlight' : ''}`;
 }

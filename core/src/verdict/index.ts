@@ -2,7 +2,6 @@ export * from './advice';
 export * from './cautions';
 export * from './describeHour';
 export * from './judgeNight';
-export * from './sights';
 export * from './wording';
 export { isClearHour, isWeatherInTheWay, judgeHour, type JudgedHour } from './judgedHour';
 export { exactSpanOf, nightHoursOf, type NightHours } from './nightHours';

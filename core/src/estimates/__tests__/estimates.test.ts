@@ -7,11 +7,11 @@ import {
   extinctionOf,
   faintestStar,
   feelsLike,
-  moonlightBrightness,
   precipitationKindOf,
   relativeHumidity,
   seeingOf,
   skyBrightnessAt,
+  skyGlowAt,
   transparencyOf,
 } from '..';
 
@@ -72,13 +72,9 @@ test('wind makes it feel colder, and a missing input leaves it unknown', () => {
 
 test("the faintest star and moonlight match their papers' check values", () => {
   expect([22, 20, 18].map(faintestStar)).toEqual([6.5, 5.5, 4]);
-  const moonlight = moonlightBrightness({
-    targetZenithDistance: 20,
-    moonZenithDistance: 70,
-    separation: 50,
-    phaseAngle: 45,
-    extinction: 0.15,
-  });
+  // A phase angle of 45°, the Moon 20° up, and a point 70° up and 50° from it.
+  const glow = skyGlowAt({ sunAlt: -30, moonAlt: 20, moonIllum: 85.355 }, 21.5, 0.15);
+  const { moonlight } = glow(Math.sin(70 * (Math.PI / 180)), Math.cos(50 * (Math.PI / 180)));
   expect(moonlight).toBeCloseTo(19.855, 2);
 });
 

@@ -3,7 +3,18 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { BERLIN, localTime, PROPERTY_RUNS, zoneOf } from '../../__tests__/builders';
 import { HOUR_MS, MINUTE_MS, nightSpan } from '../../time';
-import { nextDarkNight, nightSky, nightTargets, skyAt, tonightDate } from '..';
+import {
+  fixedCourse,
+  GALACTIC_CENTRE,
+  milkyWayCoreSpan,
+  moonCourse,
+  nextDarkNight,
+  nightSky,
+  planetDirection,
+  precessionTo,
+  skyAt,
+  tonightDate,
+} from '..';
 
 const skyOf = (lat, lon, zone, date) => nightSky({ lat, lon }, nightSpan(date, zoneOf(zone)));
 
@@ -82,20 +93,35 @@ describe('tonight', () => {
 describe('what to look at', () => {
   test('Jupiter at opposition stands high in the south at midnight', () => {
     const sky = nightSky(BERLIN, nightSpan('2026-01-10', zoneOf(BERLIN.zone)));
-    const { planets, milkyWayCore } = nightTargets(BERLIN, sky);
-    expect(planets.map(planet => planet.name)).toEqual(['Jupiter', 'Saturn']);
-    const { altitude, azimuth } = planets[0].positionAt(localTime('2026-01-11 00:10', BERLIN.zone));
+    const time = localTime('2026-01-11 00:10', BERLIN.zone);
+    const { altitude, azimuth } = fixedCourse(BERLIN, planetDirection('Jupiter', time)).positionAt(
+      time
+    );
     expect(Math.abs(altitude - 59.7)).toBeLessThan(1);
     expect(Math.abs(azimuth - 180)).toBeLessThan(3);
-    expect(milkyWayCore.up).toBeNull();
+    expect(milkyWayCoreSpan(BERLIN, sky.stages.night)).toBeNull();
   });
 
   test("the Milky Way's core passes overhead in the Atacama in June", () => {
     const site = { lat: -29, lon: -70.7 };
     const sky = nightSky(site, nightSpan('2026-06-15', zoneOf('America/Santiago')));
-    const { milkyWayCore } = nightTargets(site, sky);
-    expect(milkyWayCore.up.end - milkyWayCore.up.start).toBeGreaterThan(10 * HOUR_MS);
-    expect(milkyWayCore.positionAt(Date.parse('2026-06-16T04:52Z')).altitude).toBeGreaterThan(88);
+    const { start, end } = milkyWayCoreSpan(site, sky.stages.night);
+    expect(end - start).toBeGreaterThan(10 * HOUR_MS);
+    const core = fixedCourse(site, precessionTo(start)(GALACTIC_CENTRE));
+    expect(core.positionAt(Date.parse('2026-06-16T04:52Z')).altitude).toBeGreaterThan(88);
+  });
+
+  test("the Moon's peak is the highest that it stands, through a whole month", () => {
+    const moon = moonCourse(BERLIN);
+    for (let day = 0; day < 30; day++) {
+      const start = Date.parse('2026-01-01T15:00Z') + day * 24 * HOUR_MS;
+      const heights = Array.from(
+        { length: 97 },
+        (_, step) => moon.positionAt(start + step * 10 * MINUTE_MS).altitude
+      );
+      const { altitude } = moon.peakIn({ start, end: start + 16 * HOUR_MS });
+      expect(Math.abs(altitude - Math.max(...heights))).toBeLessThan(0.1);
+    }
   });
 });
 

@@ -76,10 +76,11 @@ describe('for an observer', () => {
     const weather = hour => ({ jetWind: hour < 12 ? 35 : 5 });
     const { sights } = nightAt(MUNICH, NEW_MOON, { weather }).list('instrument');
     expect(sights.find(sight => sight.title === 'Jupiter')).toMatchObject({
-      detail: 'Best at 03:00, 56° high in the south',
-      note: 'Planet · seeing poor (estimate)',
+      figure: 'Best 03:00',
+      detail: '56° high in the south',
+      note: 'Seeing poor (estimate)',
     });
-    expect(sights.find(sight => sight.title === 'Saturn').note).toContain('seeing very good');
+    expect(sights.find(sight => sight.title === 'Saturn').note).toContain('Seeing very good');
   });
 
   test('the Moon and planets lead in moonlight, and are all that is left under a veil', () => {
@@ -123,6 +124,7 @@ describe('for a camera', () => {
       figure: null,
       detail: 'No clear sky while it is up',
     });
+    expect(list('camera', ['M8']).sights[0].detail).toMatch(/^Out of season\. Returns in/);
   });
 
   test('the free tier gets the same hours, though its blocks average cloud away', () => {

@@ -50,7 +50,7 @@ export function nightAt(site, date, { tier = 'premium', weather = () => ({}), at
     entry(id, purpose = 'instrument') {
       const found = prospect(id, purpose);
       const telling = { conditions: plan(purpose).conditions, format, offsetAt };
-      return describeEntry(found, absenceFinder(site, ahead.sky)(found), date, telling);
+      return describeEntry(found, absenceFinder(site, ahead.sky)(found), telling);
     },
   };
 }

@@ -12,7 +12,7 @@ import { spacing } from '@theme';
 import type { SiteView } from '@utils/forecast/siteView';
 import { SightRow } from './SightRow';
 
-export const CATALOGUE_FAILED = 'The list of targets did not load. Check your connection.';
+const CATALOGUE_FAILED = 'The list of targets did not load. Check your connection.';
 
 /** What to look at in a night, at the person's level. */
 export const SightsCard = memo(function SightsCardView(props: { view: SiteView; night: Night }) {

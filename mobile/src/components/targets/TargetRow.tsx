@@ -19,15 +19,10 @@ interface TargetRowProps {
 export const TargetRow = memo(function TargetRowView(props: TargetRowProps) {
   const { prospect, planned, isStarred, onStar } = props;
   const { target, hours, peak } = prospect;
-  const { telling, date, absenceOf } = planned;
+  const { telling, absenceOf } = planned;
   const { colors } = useTheme();
   const [isOpen, setOpen] = useState(false);
-  const { title, kind, status, facts } = describeEntry(
-    prospect,
-    absenceOf(prospect),
-    date,
-    telling
-  );
+  const { title, kind, status, facts } = describeEntry(prospect, absenceOf(prospect), telling);
   const degrees = Math.round(peak.altitude) || 0;
   const shownFacts = isOpen ? facts() : [];
 

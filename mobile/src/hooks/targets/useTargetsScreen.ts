@@ -48,7 +48,6 @@ export function useTargetsScreen({ locationId, night: linkedDate }: SiteRoutes['
     const place = observingSiteOf(site, elevation);
     const plan = planNight(catalogue.data, place, { night, tier, sky, now }, purpose);
     return {
-      date,
       nightName: format.nightName(date, tonight),
       prospects: plan.prospects,
       assumesClearSky: isPlannedAsClear(plan.conditions, purpose),
