@@ -56,7 +56,7 @@ test('a starred target leads the list and joins the chart, but not for the next 
   await expect
     .poll(() => showing('sight').first().innerText())
     .toMatch(/^M1 Crab[^]*Best this week: /);
-  await text(/^M1(, °| altitude.*)?$/).waitFor();
+  await text(/^M1$/).waitFor();
 
   await view.openTab('Settings');
   await button('Sign out').click();

@@ -36,11 +36,11 @@ function partsOf(date: string) {
   return { year, month: MONTHS[month - 1] ?? '', day };
 }
 
-/** "4–10 Jan 2027", "29 Jul – 4 Aug 2027". */
+/** "4–10 Jan 2027", "29 Jul–4 Aug 2027". */
 export function describeSpell({ firstNight, lastNight }: NewMoonSpell): string {
   const [first, last] = [partsOf(firstNight), partsOf(lastNight)];
   const from =
-    first.month === last.month ? `${first.day}–` : `${first.day} ${first.month.slice(0, 3)} – `;
+    first.month === last.month ? `${first.day}–` : `${first.day} ${first.month.slice(0, 3)}–`;
   return `${from}${last.day} ${last.month.slice(0, 3)} ${last.year}`;
 }
 

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { darkHour, reportOf } from '../../__tests__/builders';
 import { createFormatter } from '../../format';
 import { describeLayers, describePresentWeather, describeWhereabouts } from '../../stations';
-import { describeComfort, describeHour, describeSummit, describePosition, judgeHour } from '..';
+import { describeComfort, describeHour, describeSummit, judgeHour } from '..';
 
 const format = createFormatter({ units: 'metric', clock: 'h24' });
 const utc = () => 0;

@@ -26,7 +26,7 @@ function SpellTable({ view: { site, tonight, offsetAt } }: { view: SiteView }) {
           Nights
         </Text>
         <Text variant="caption" tone="faint" align="right" style={styles.hours}>
-          Full darkness
+          Fully dark
         </Text>
         <Text variant="caption" tone="faint" align="right" style={styles.hours}>
           Milky Way core
@@ -71,7 +71,7 @@ export function NewMoonCard({ view }: { view: SiteView }) {
       <SettingsRow
         icon={CalendarDays}
         label="Next twelve new Moons"
-        description="For planning a trip. Astronomy only: no weather"
+        description="Plan a trip. Astronomy only, no weather"
         aria-expanded={isOpen}
         endIcon={isOpen ? ChevronUp : ChevronDown}
         onPress={() => setOpen(!isOpen)}
@@ -83,7 +83,7 @@ export function NewMoonCard({ view }: { view: SiteView }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   table: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  row: { flexDirection: 'row', alignItems: 'flex-end', paddingVertical: 6 },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs, paddingVertical: 6 },
   ruled: { borderTopWidth: 1, borderTopColor: colors.divider },
   dates: { flex: 2.3 },
   hours: { flex: 1 },
