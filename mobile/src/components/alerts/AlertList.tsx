@@ -26,8 +26,14 @@ function stateBadgeOf(event: AlertEvent, format: Formatter, now: number): Badge 
     return { label: UNSENT_WORDS[event.unsentReason], status: 'neutral' };
   }
   switch (event.state) {
-    case 'sent':
-      return { label: describeDelivery(event, format, now), status: 'neutral' };
+    case 'sent': {
+      const delivery = describeDelivery(event, format, now);
+      // Beside "Called off", it must be plain that this is about the alert.
+      return {
+        label: event.calledOffAt ? `Alert ${delivery.toLowerCase()}` : delivery,
+        status: 'neutral',
+      };
+    }
     case 'held':
       return { label: heldUntilWords(event.heldUntil, format), status: 'info' };
     case 'failed':

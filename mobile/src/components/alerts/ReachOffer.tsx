@@ -30,7 +30,8 @@ export function ReachOffer() {
   const mail = useAlertMail();
   const { areOff, turnOn } = useNotificationPermission();
   const offersMail = mail.isAvailable && !mail.isOn && (areOff || !mail.wasDeclined);
-  if (!offersMail && (!areOff || mail.isOn)) {
+  const isCoveredByMail = mail.isOn && mail.mode === 'mail';
+  if (!offersMail && (!areOff || (isCoveredByMail && !turnOn))) {
     return null;
   }
   const actions: (ButtonProps | false | null)[] = [
@@ -44,7 +45,7 @@ export function ReachOffer() {
         <Icon icon={areOff ? BellOff : Mail} color={areOff ? colors.fair : colors.accentText} />
         <View style={styles.words}>
           <Text variant="heading" tone="strong">
-            {offersMail ? 'Get alerts by email too?' : 'You may miss alerts'}
+            {offersMail ? 'Get alerts by email too?' : 'Notifications are off'}
           </Text>
           <Text tone="soft">{areOff ? whenNotificationsOff(turnOn !== null) : WHEN_CLOSED}</Text>
         </View>

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useProfile } from '@hooks/account/useProfile';
 import { useServerInfo } from '@hooks/common/useServerInfo';
-import { setAlertEmails } from '@services/alerts/alertMail';
+import { setAlertEmails } from '@services/account/profile';
 import { describeError } from '@services/requestError';
 import { declineAlertMail, useAlertChoices } from '@store/alertChoices';
 

@@ -65,6 +65,9 @@ export function createProfile(displayName: string): Promise<void> {
 export const renameProfile = (displayName: string): Promise<void> =>
   requestProfile(() => patch({ displayName }));
 
+export const setAlertEmails = (alertEmails: boolean): Promise<void> =>
+  requestProfile(() => patch({ alertEmails }));
+
 /** Takes effect at once, even offline. The server is told when it can be reached. */
 export function chooseDisplay(choices: DisplayChoices): void {
   const { profile, unsentChoices } = useSession.getState();

@@ -89,6 +89,9 @@ describe('Alerts', () => {
     await flip('Alerts for Ridge', true);
     await screen.findByText('Notifications off');
     expect(server.rules).toMatchObject([{ enabled: true }]);
+    await press('Email me');
+    await screen.findByText('Notifications are off');
+    expect(screen.getByText('Allow notifications')).toBeOnTheScreen();
 
     phone.permission = AuthorizationStatus.AUTHORIZED;
     await returnToForeground();
@@ -125,7 +128,7 @@ describe('Alerts', () => {
       'Held until 18:00',
       'Not sent yet, retrying',
       'Called off',
-      'Mailed 30 min ago',
+      'Alert mailed 30 min ago',
       '03:00–05:00',
       'Announced as 22:00–01:00, peak 86.',
       'Not seen yet',

@@ -151,6 +151,21 @@ describe('in quiet hours', () => {
     expect(phone.tray.size).toBe(0);
   });
 
+  it("goes by the phone's zone after a flight, which Hermes' Date would miss", async () => {
+    const { DateTimeFormat } = Intl;
+    const timeZone = 'Asia/Kathmandu';
+    const flight = jest
+      .spyOn(Intl, 'DateTimeFormat')
+      .mockImplementation(
+        (locale, options) => new DateTimeFormat(locale, { ...options, timeZone })
+      );
+    setTime(Date.parse('2026-11-10T09:00Z'));
+    server.inbox = [anAlert(QUIET)];
+    const nextAt = await collectAlerts();
+    flight.mockRestore();
+    expect(toIso(nextAt)).toBe('2026-11-10T10:15:00.000Z');
+  });
+
   it('keeps the schedule when the server cannot be reached', async () => {
     server.inbox = [HELD];
     await collectAlerts();
