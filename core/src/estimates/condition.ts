@@ -42,7 +42,7 @@ const CONDITION_BY_CODE = new Map(
 
 export const CLEAR_MAX_CLOUD = 20;
 export const FOG_VISIBILITY_M = 1000;
-const OVERCAST_FROM = 75;
+export const OVERCAST_FROM = 75;
 const SNOW_AT_OR_BELOW = 0.5;
 
 type Sky = Pick<WeatherHour, 'weatherCode' | 'cloudTotal'> &

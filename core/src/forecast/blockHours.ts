@@ -3,10 +3,28 @@ import type { Cell, Coordinates, Hour } from '../schemas';
 import { bestOf, isDark, missingWeather, scoreHour } from '../scoring';
 import type { BlendedHour } from '../stations';
 import { floorToHour, HOUR_MS, spanHolds, toIso, toIsoSpan, toMs, type OffsetAt } from '../time';
-import { cellSpan, weatherOf } from './cells';
+import { CELL_HOURS, cellSpan, weatherOf } from './cells';
 
 /** An hour on the phone. With `average`, its weather is that of the block around it. */
 export type AgedHour = Hour & Pick<BlendedHour, 'average'>;
+
+const CLOUD_LAYERS = [
+  'cloudTotal',
+  'cloudLow',
+  'cloudMid',
+  'cloudHigh',
+  'cloudAbove',
+  'cloudBelow',
+] as const;
+
+/** The hour that a block holds is its best, so the block's mean would flatter the other two. */
+function coverOfOtherHours(mean: number | null, held: number | null): number | null {
+  if (mean === null || held === null) {
+    return mean;
+  }
+  const others = (mean * CELL_HOURS.free - held) / (CELL_HOURS.free - 1);
+  return Math.min(100, Math.max(0, Math.round(others)));
+}
 
 /**
  * A free phone holds one hour of each block. For the other two it has the block's weather, and it
@@ -16,7 +34,10 @@ export function hourOfCell(cell: Cell, time: number, site: Coordinates): AgedHou
   if (!cell.block || toMs(cell.hour.time) === time) {
     return cell.hour;
   }
-  const { darkness, cautions, ...weather } = weatherOf(cell);
+  const { darkness, cautions, hasGaps, ...weather } = weatherOf(cell);
+  for (const layer of CLOUD_LAYERS) {
+    weather[layer] = hasGaps ? null : coverOfOtherHours(weather[layer], cell.hour[layer]);
+  }
   return {
     ...scoreHour({ ...missingWeather(toIso(time)), ...weather }, site),
     utcOffsetMinutes: cell.hour.utcOffsetMinutes,
@@ -53,7 +74,7 @@ export function describeBlockHour(
   now: number
 ): string | null {
   if (hour.average) {
-    return `From the saved forecast for ${format.timeRange(hour.average, offsetAt)} as a whole. Connect for this hour's own.`;
+    return `Estimated from the saved forecast for ${format.timeRange(hour.average, offsetAt)}. Connect for this hour's own.`;
   }
   if (!cell?.block) {
     return null;

@@ -39,10 +39,13 @@ const blockWeatherSchema = hourSchema
     cloudLow: true,
     cloudMid: true,
     cloudHigh: true,
+    cloudAbove: true,
+    cloudBelow: true,
     visibility: true,
   })
   .extend({
     cautions: z.array(cautionSchema).optional().describe("The forecast's, in any of its hours"),
+    hasGaps: z.boolean().optional().describe('Some of its hours have no cloud figure'),
   });
 
 const cellSchema = z.object({

@@ -49,6 +49,10 @@ const reasonSchema = z.object({
   cloudLevel: cloudLevelSchema.optional(),
   timing: z.enum(['before', 'after']).optional().describe('When it strikes, next to the window'),
   at: instantSchema.optional().describe('When the Moon rises or sets, if that is the cause'),
+  isPartial: z
+    .boolean()
+    .optional()
+    .describe('The cloud covers less than three quarters of the sky'),
   also: scoreFactorSchema.optional().describe('A second cause, when it takes two'),
   reported: z
     .array(z.string())

@@ -4,14 +4,15 @@ import { HOUR_MS, MINUTE_MS, toIso, toMs } from '../time';
 import { misleadingBlindSpot } from './causes';
 import { countsForGo, countsForMaybe, type JudgedHour } from './judgedHour';
 import { flawOfFairHours, flawOfGoodHours, reasonForNo } from './reason';
-import { judgeAboveCloud } from './summit';
+import { gainsFromHeight, judgeAboveCloud } from './summit';
 import { describeReason, describeReported, type TimeOf } from './wording';
 
 function decide(hour: JudgedHour): Pick<Judgement, 'verdict' | 'reason'> {
   if (countsForGo(hour)) {
     return { verdict: 'go', reason: flawOfGoodHours([hour]) };
   }
-  if (countsForGo(judgeAboveCloud(hour))) {
+  const above = judgeAboveCloud(hour);
+  if (countsForGo(above) && gainsFromHeight(above)) {
     return { verdict: 'maybe', reason: { cause: 'above-cloud' } };
   }
   return countsForMaybe(hour)

@@ -14,6 +14,7 @@ import {
 } from './judgedHour';
 import { closestRun, spanOf, unbrokenRuns, type NightHours, type Run } from './nightHours';
 import { reasonForMaybe, reasonForNo, reasonToGo } from './reason';
+import { gainsFromHeight } from './summit';
 
 const MIN_GO_HOURS = 2;
 const MAYBE_WINDOW_REACH = 20;
@@ -113,13 +114,12 @@ function decide(night: NightHours, ahead: NightHours): Decision {
     const reason = reasonToGo(surroundingsOf(go.parts, ahead), isNeverFullyDark);
     return { verdict: 'go', window: go, reason };
   }
+  const maybe = decideMaybe(ahead, isNeverFullyDark);
   const aboveCloud = ahead.aboveCloud && goWindow(ahead.aboveCloud);
-  if (aboveCloud) {
+  if (aboveCloud && (!maybe || aboveCloud.hours.some(gainsFromHeight))) {
     return { verdict: 'maybe', window: aboveCloud, reason: { cause: 'above-cloud' } };
   }
-  return (
-    decideMaybe(ahead, isNeverFullyDark) ?? { verdict: 'no', reason: reasonForNo(ahead.hours) }
-  );
+  return maybe ?? { verdict: 'no', reason: reasonForNo(ahead.hours) };
 }
 
 function fullReason({ reason, window }: Decision, hours: readonly JudgedHour[]): Reason {

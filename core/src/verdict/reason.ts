@@ -1,4 +1,4 @@
-import { CLEAR_MAX_CLOUD } from '../estimates';
+import { CLEAR_MAX_CLOUD, OVERCAST_FROM } from '../estimates';
 import type { Reason, ScoreFactor } from '../schemas';
 import { maxBy } from '../scoring';
 import { HOUR_MS } from '../time';
@@ -120,7 +120,8 @@ function rulingCause(ruledOut: Hours): Reason | undefined {
 
 export function reasonForNo(darkHours: Hours): Reason {
   const hours = darkHours.filter(hour => hour.score !== null);
-  const isHidden = meanOver(hours, cloudOf) >= HIDING_CLOUD;
+  const cover = meanOver(hours, cloudOf);
+  const isHidden = cover >= HIDING_CLOUD;
   // Nobody stays in for the Moon or dew on a night of rain or gales.
   const isStormy = !isHidden && hours.every(hour => hour.ruledOutBy);
   const ruling = rulingCause(isStormy ? hours : hours.filter(isPromising));
@@ -129,7 +130,7 @@ export function reasonForNo(darkHours: Hours): Reason {
   }
   const [first, second] = factorsByCost(hours);
   if (isHidden || !first) {
-    return factorCause('cloud', hours);
+    return { ...factorCause('cloud', hours), ...(cover < OVERCAST_FROM && { isPartial: true }) };
   }
   // No other factor makes an hour poor by itself, so it takes two.
   const cloud = [first, second].some(one => one?.factor === 'cloud') && factorCause('cloud', hours);

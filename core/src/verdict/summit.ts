@@ -7,6 +7,7 @@ import { judgeHour, judgeWith, type JudgedHour } from './judgedHour';
 // With this much cloud under the site, the models' fog is that cloud and not the site's air.
 const DECK_COVER = 50;
 const SOME_CLOUD = 20;
+const CLOUD_WORTH_NAMING = 10;
 
 /** A summit's hour, judged on the sky above it alone. Off summits it is the hour itself. */
 export function judgeAboveCloud(hour: JudgedHour): JudgedHour {
@@ -26,6 +27,10 @@ export function judgeAboveCloud(hour: JudgedHour): JudgedHour {
       : {};
   return judgeWith(hour, { ...overDeck, cloudTotal: above, modelCloud: [] });
 }
+
+/** Whether an hour judged above the cloud has left enough of it behind to be worth saying. */
+export const gainsFromHeight = ({ shown, trusted }: JudgedHour): boolean =>
+  (shown.cloudTotal ?? 0) - (trusted.cloudTotal ?? 0) >= CLOUD_WORTH_NAMING;
 
 export const scoreAboveCloud = (hour: BlendedHour, elevation: number | null): number | null =>
   judgeAboveCloud(judgeHour(hour, elevation)).score;

@@ -154,7 +154,7 @@ function mainSentence(verdict: Verdict | null, reason: Reason, timeOf?: TimeOf):
     },
     maybe: { cloud: `Some ${cloud} gets in the way.` },
     no: {
-      cloud: `${capitalised(cloud)} hides the stars.`,
+      cloud: `${capitalised(cloud)} hides ${reason.isPartial ? 'much of the sky' : 'the stars'}.`,
       wind: 'Too windy to set up.',
       thunder: 'Thunderstorms are forecast.',
       rain: 'Rain or snow is likely.',

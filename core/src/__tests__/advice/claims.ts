@@ -77,8 +77,10 @@ const CLAIMS = [
       mostlyClear(facts) && has('cloud')(facts) && isAtLevel(facts.subject, level),
   ],
   [
-    new RegExp(`^${LEVEL}[Cc]loud hides the stars\\.$`),
-    (facts, level = '') => !mostlyClear(facts) && isAtLevel(facts.subject, level),
+    new RegExp(`^${LEVEL}[Cc]loud hides (the stars|much of the sky)\\.$`),
+    (facts, level = '', extent) =>
+      mean(facts.subject, hour => hour.cloud) >= (extent === 'the stars' ? 75 : 47) &&
+      isAtLevel(facts.subject, level),
   ],
   [
     /^(.+) and (.+) spoil the view\.$/,
@@ -141,7 +143,9 @@ const CLAIMS = [
   ],
   [
     /^It may be clear up here/,
-    ({ subject }) => subject.map(aboveCloud).every(isGood) && !subject.every(isGood),
+    ({ subject }) =>
+      subject.map(aboveCloud).every(isGood) &&
+      subject.some(hour => hour.cloudAbove < hour.cloudTotal),
   ],
   [/^The score is raised by a station/, facts => shownBeats(facts, 1)],
   [/^The score counts cloud at a station far below you\.$/, facts => shownBeats(facts, -1)],

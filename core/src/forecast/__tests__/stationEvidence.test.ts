@@ -133,7 +133,7 @@ describe('the blend', () => {
     }).nights;
     expect(night).toMatchObject({ verdict: 'no', bestScore: 65 });
     expect(describeReason(night)).toBe(
-      'High cloud hides the stars. The score is raised by a station that cannot see high cloud.'
+      'High cloud hides much of the sky. The score is raised by a station that cannot see high cloud.'
     );
   });
 });

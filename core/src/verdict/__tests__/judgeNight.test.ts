@@ -183,6 +183,11 @@ test('a summit over a sea of cloud is a Maybe that says why, and keeps its score
   expect(describeReason(judgement)).toMatch(/cloud that may lie below this summit/);
 });
 
+test('a wisp of cloud under a summit is not given as the reason for a Maybe', () => {
+  const wisp = { sunAlt: -9, cloudTotal: 5, cloudLow: 5, cloudAbove: 0, cloudBelow: 5 };
+  expect(judge(allNight(wisp), EVENING, 2400).reason).toEqual({ cause: 'twilight' });
+});
+
 test.each([[{ cloudAbove: 60 }], [{ cloudAbove: null }], [{ windSpeed: 20 }], [MOONLIT]])(
   'with %o the sky above a summit would be no Go, so it stays a No',
   changes => {

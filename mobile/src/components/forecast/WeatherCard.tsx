@@ -4,8 +4,8 @@ import {
   feelsLike,
   precipitationKindOf,
 } from '@stargazing/core/estimates';
+import { describeBlockHour, type AgedHour } from '@stargazing/core/forecast';
 import { capitalised } from '@stargazing/core/format';
-import type { Hour } from '@stargazing/core/schemas';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import { StyleSheet, View } from 'react-native';
@@ -20,13 +20,14 @@ import { ConditionIcon } from './ConditionIcon';
 
 interface WeatherCardProps {
   view: SiteView;
-  hour: Hour;
+  hour: AgedHour;
   title: string;
   onPress?: () => void;
 }
 
 /** One hour's everyday weather. */
-export function WeatherCard({ view: { format }, hour, title, onPress }: WeatherCardProps) {
+export function WeatherCard({ view, hour, title, onPress }: WeatherCardProps) {
+  const { format, offsetAt, now } = view;
   const { colors } = useTheme();
   const condition = conditionOf(hour);
   const felt = feelsLike(hour);
@@ -57,6 +58,11 @@ export function WeatherCard({ view: { format }, hour, title, onPress }: WeatherC
           value={format.percent(hour.precipProb)}
         />
       </View>
+      {hour.average && (
+        <Text variant="caption" tone="faint">
+          {describeBlockHour(format, offsetAt, undefined, hour, now)}
+        </Text>
+      )}
       {onPress && hour.blend && (
         <Badge status="info" icon={RadioTower} label="Checked by a station" />
       )}

@@ -52,8 +52,7 @@ export function HourSummaryCard({ view, open }: { view: SiteView; open: OpenHour
       {hour.blend && <Badge status="info" icon={RadioTower} label="Checked by a station" />}
       {hour.blend?.blindSpot && (
         <Text variant="caption" tone="faint">
-          The station cannot see this site's whole sky. On the models alone it scores{' '}
-          {hour.blend.modelScore}.
+          On the models alone it scores {hour.blend.modelScore}.
         </Text>
       )}
       {forecast.tier === 'premium' && isDark(hour) && <PersonalFitLine view={view} hour={hour} />}
