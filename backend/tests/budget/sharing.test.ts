@@ -97,6 +97,18 @@ describe("a person's share", () => {
     expect((await forecastOf(ana, current)).fetchedAt).toBe(toIso(clock.now()));
   });
 
+  it('is not used up by an outage', async () => {
+    const site = await ana.addSite(newPlace());
+    await forecastOf(ana, site);
+    providers.fail('down');
+    for (let pulls = 0; pulls < 8; pulls++) {
+      expect((await pullUntilRefused(ana, site)).refreshProblem).toBe('provider-failing');
+    }
+    providers.recover();
+    clock.advance(MINUTE_MS);
+    expect((await forecastOf(ana, site, { pull: true })).fetchedAt).toBe(toIso(clock.now()));
+  });
+
   it('and the count of the day survive a restart', async () => {
     const site = await ana.addSite(newPlace());
     await pullUntilRefused(ana, site);

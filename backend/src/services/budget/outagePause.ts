@@ -28,14 +28,11 @@ export function createOutagePause() {
       pause = NO_PAUSE;
     },
 
-    failed({ fault, retryAt }: ProviderError, now: number) {
-      // A refused request is a fault of its one place.
-      if (fault !== 'refused') {
-        failuresInARow += 1;
-        const pauseMs = retryAt === undefined ? outagePauseMs() : retryAt - now;
-        if (pauseMs > 0) {
-          pause = { start: now, end: now + Math.min(pauseMs, LONGEST_PAUSE_MS) };
-        }
+    failed({ retryAt }: ProviderError, now: number) {
+      failuresInARow += 1;
+      const pauseMs = retryAt === undefined ? outagePauseMs() : retryAt - now;
+      if (pauseMs > 0) {
+        pause = { start: now, end: now + Math.min(pauseMs, LONGEST_PAUSE_MS) };
       }
     },
   };

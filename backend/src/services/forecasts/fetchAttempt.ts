@@ -81,7 +81,8 @@ export function createFetchAttempt(
       if (!(error instanceof ProviderError)) {
         throw error;
       }
-      if (error.fault === 'limited' || error.fault === 'key-refused') {
+      // Only what the provider worked on counts, so an outage uses up no one's share.
+      if (error.fault !== 'malformed' && error.fault !== 'refused') {
         await budget.refund(claim, CALLS.forecast, now);
       }
       if (signal.aborted) {

@@ -48,7 +48,7 @@ describe('a pause', () => {
     ['unreachable', 4, 0],
     ['unreachable', 5, 1],
     ['key-refused', 50, 5],
-    ['refused', 50, 0],
+    ['refused', 6, 2],
   ])('after requests that are %s %i times lasts %i minutes', (fault, failures, minutes) => {
     const pause = createOutagePause();
     for (let count = 0; count < failures; count++) {
