@@ -12,9 +12,9 @@ import {
   toMs,
 } from '../time';
 import { CELL_HOURS, cellOf, dayWeatherOf } from './cells';
-import { judgementAt, judgementWithRevisions } from './revisions';
+import { judgementAt, judgementWithRevisions, type Revision } from './revisions';
 import { hourLookup, stationOf, type ForecastSource } from './source';
-import type { ForecastVerdicts } from './tonight';
+import { changesSummary, type ForecastVerdicts } from './tonight';
 
 export const WINDOW_NIGHTS: Record<Tier, number> = { free: 3, premium: 7 };
 
@@ -37,7 +37,7 @@ function judgeWindow<T extends BlendedHour>(
   tier: Tier,
   now: number,
   hourAt: (time: number) => T,
-  isRevised: (index: number) => boolean
+  revisions: { nights: number; until?: (revision: Revision) => boolean }
 ) {
   const { site, elevation } = source;
   const offsetAt = offsetLookup(source.utcOffsets);
@@ -57,18 +57,22 @@ function judgeWindow<T extends BlendedHour>(
     // The last night absorbs the hour that a clock change adds or takes.
     const [from, to] = [edges[index]!, edges[index + 1] ?? hours.length];
     const night = { site, elevation, hours: hours.slice(from, to) };
-    const judgement = isRevised(index)
-      ? judgementWithRevisions(night, now, blendEndsAt)
-      : { ...judgementAt(night, now), revisions: [] };
+    const judgement =
+      index < revisions.nights
+        ? judgementWithRevisions(night, now, blendEndsAt, revisions.until)
+        : { ...judgementAt(night, now), revisions: [] };
     return { from, to, judged: { date, ...judgement } };
   });
   return { station, windowStart, hours, nights };
 }
 
-/** What the forecast says of each night, for a fraction of its cost: no cells, and only tonight's revisions. */
+/** Enough for a Locations row: no cells, and revisions only until the row would change. */
 export function buildVerdicts(source: ForecastSource, tier: Tier, now: number): ForecastVerdicts {
   const hourAt = hourLookup(source, now);
-  const { station, nights } = judgeWindow(source, tier, now, hourAt, index => index === 0);
+  const { station, nights } = judgeWindow(source, tier, now, hourAt, {
+    nights: 1,
+    until: changesSummary,
+  });
   return {
     fetchedAt: source.fetchedAt,
     utcOffsets: source.utcOffsets,
@@ -85,8 +89,8 @@ export function buildForecast(source: ForecastSource, tier: Tier, now: number): 
   const hourAt = (time: number): Hour =>
     Object.assign({ ...BLANK_HOUR }, siteHourAt(time), { utcOffsetMinutes: offsetAt(time) });
   // A phone that has the hours judges later nights again by itself.
-  const isRevised = (index: number) => tier === 'free' || index === 0;
-  const window = judgeWindow(source, tier, now, hourAt, isRevised);
+  const revisedNights = tier === 'free' ? WINDOW_NIGHTS.free : 1;
+  const window = judgeWindow(source, tier, now, hourAt, { nights: revisedNights });
   const { station, windowStart, hours } = window;
 
   const size = CELL_HOURS[tier];

@@ -4,7 +4,7 @@ import { withoutBlend, withoutOldObservation, type BlendedHour } from '../statio
 import { floorToHour, HOUR_MS, toIso, toMs } from '../time';
 import { judgeNight, nightHoursOf, type NightHours } from '../verdict';
 
-type Revision = Night['revisions'][number];
+export type Revision = Night['revisions'][number];
 
 /** One night's consecutive hours, with what is needed to judge them. */
 export interface NightSource {
@@ -47,7 +47,8 @@ function nextLapse({ parts }: NightHours, standing: Judgement, now: number): num
 export function judgementWithRevisions(
   { site, elevation, hours }: NightSource,
   now: number,
-  blendEndsAt: number | null
+  blendEndsAt: number | null,
+  isLastWanted?: (revision: Revision) => boolean
 ): Judgement & { revisions: Revision[] } {
   const stretches = hourStretches(site, hours);
   const observed = hours.find(hour => hour.observed)?.observed;
@@ -67,7 +68,8 @@ export function judgementWithRevisions(
   for (;;) {
     const since = time;
     time = Math.min(nextLapse(night, standing, since), ...stationEnds.filter(end => end > since));
-    if (time === Infinity) {
+    const latest = revisions.at(-1);
+    if (time === Infinity || (latest && isLastWanted?.(latest))) {
       return { ...first, revisions };
     }
     if (stationEnds.includes(time)) {

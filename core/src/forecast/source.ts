@@ -55,10 +55,8 @@ export function hourLookup(source: ForecastSource, now: number): (time: number) 
   const hourStart = floorToHour(now);
   const current = currentHourOf(source, now);
   const observed = observationAt(source, now);
-  const firstStart = source.hours[0] ? toMs(source.hours[0].time) : 0;
   return time => {
-    const stored = source.hours[(time - firstStart) / HOUR_MS];
-    const hour = time === hourStart ? current : (stored ?? modelHourAt(source, time));
+    const hour = time === hourStart ? current : modelHourAt(source, time);
     const isSoon = time === hourStart || time === hourStart + HOUR_MS;
     return observed && isSoon ? { ...hour, observed } : hour;
   };

@@ -20,6 +20,9 @@ const SUMMARISED = [
   'darkHours',
 ] as const;
 
+export const changesSummary = (revision: Night['revisions'][number]): boolean =>
+  SUMMARISED.some(field => field in revision);
+
 const glanceAt = ({ date, verdict, bestScore, goodHours, darkHours }: JudgedNight) => ({
   date,
   verdict,
@@ -39,7 +42,7 @@ export function summariseTonight(
     return null;
   }
   const change = night.revisions.find(
-    revision => toMs(revision.from) > now && SUMMARISED.some(field => field in revision)
+    revision => toMs(revision.from) > now && changesSummary(revision)
   );
   const over = nightOverAt(site, night.date, offsetLookup(forecast.utcOffsets));
   return {

@@ -1,4 +1,5 @@
 import type { IsoSpan } from '../schemas';
+import { remembered } from './remembered';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -10,8 +11,10 @@ export interface Span {
   end: number;
 }
 
-export const toIso = (time: number): string => new Date(time).toISOString();
-export const toMs = (iso: string): number => Date.parse(iso);
+// Every forecast names the same few hundred hours, and reading and writing them is slow.
+export const toIso = remembered((time: number) => new Date(time).toISOString());
+export const toMs = remembered((iso: string) => Date.parse(iso));
+
 export const toSpan = (span: IsoSpan): Span => ({ start: toMs(span.start), end: toMs(span.end) });
 export const toIsoSpan = (span: Span): IsoSpan => ({
   start: toIso(span.start),

@@ -22,16 +22,6 @@ export function packHours(hours: readonly ScoredHour[]): string {
   return JSON.stringify({ start: hours[0]?.time, ...Object.fromEntries(columns) });
 }
 
-// Every place fetched on the same day has the same times, and writing them out is slow.
-let lastTimes: string[] = [];
-
-function timesFrom(start: string, length: number): string[] {
-  if (lastTimes[0] !== start || lastTimes.length !== length) {
-    lastTimes = Array.from({ length }, (_, row) => toIso(toMs(start) + row * HOUR_MS));
-  }
-  return lastTimes;
-}
-
 function fillColumn<Name extends Field>(
   hours: ScoredHour[],
   field: Name,
@@ -45,7 +35,8 @@ function fillColumn<Name extends Field>(
 /** A field that the row lacks reads as missing. */
 export function unpackHours(text: string): ScoredHour[] {
   const packed = JSON.parse(text) as PackedHours;
-  const hours = timesFrom(packed.start, packed.darkness.length).map(blankHour);
+  const start = toMs(packed.start);
+  const hours = packed.darkness.map((_, row) => blankHour(toIso(start + row * HOUR_MS)));
   for (const field of FIELDS) {
     const values = packed[field];
     if (values) {
