@@ -55,6 +55,7 @@ export async function createWeather(
       tonightAt: views.tonightAt,
       hoursAt: views.hoursAt,
       startFetchIfOld: forecasts.startFetchIfOld,
+      refusalAt: forecasts.refusalAt,
     },
     routes: api => forecastRoutes(api, views),
     jobs: [

@@ -77,7 +77,9 @@ describe("a person's share", () => {
     for (let count = 0; count < 12; count++) {
       replies.push(await openNewSite(ana));
     }
-    expect(await bodyOf(ana.get('/locations'))).toHaveLength(12);
+    const rows = await bodyOf(ana.get('/locations'));
+    expect([rows.length, rows[0].budgetProblem]).toEqual([12, undefined]);
+    expect(rows[11]).toMatchObject({ tonight: null, budgetProblem: 'personal-share' });
     expect(replies[0].status).toBe(200);
     expect(replies.at(-1)).toMatchObject({
       status: 503,

@@ -73,6 +73,10 @@ export const locationSchema = z.object({
   sortOrder: z.int(),
   createdAt: instantSchema,
   tonight: tonightSchema.nullable(),
+  budgetProblem: z
+    .enum(['server-budget', 'personal-share'])
+    .optional()
+    .describe('Present when `tonight` is null because the weather budget refused the fetch'),
 });
 
 export type Coordinates = z.infer<typeof coordinatesSchema>;

@@ -153,6 +153,8 @@ export function createForecastService(
 
     startFetchIfOld: (site: OwnedSite) => void refresher.startOrJoin({ site, cause: 'save' }),
 
+    refusalAt: (site: OwnedSite) => refresher.latestRefusalOf({ site, cause: 'save' }),
+
     async prune(): Promise<void> {
       const now = clock.now();
       await deleteForecasts(db, { unused: now, spent: now - HORIZON_DAYS * DAY_MS });

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
-import { MINUTE_MS, spanHolds, toMs } from '@stargazing/core/time';
+import { MINUTE_MS, toMs } from '@stargazing/core/time';
 import { findLeaseEnd } from '../../db/forecasts/forecasts';
 import type { Refusal } from '../budget/claims';
 import type { Foundation } from '../foundation';
@@ -35,17 +36,8 @@ export function createRefresher(foundation: Foundation, settings: RefreshSetting
   const attempt = createFetchAttempt(foundation, settings);
   const pendingFetches = new Map<string, PendingFetch>();
   const underWay = new Set<Promise<unknown>>();
-  let refusals = { span: { start: 0, end: 0 }, byAsker: new Map<string, Refusal>() };
-
-  /** This minute's refusals, so that asking again and again costs the database nothing. */
-  function recentRefusals() {
-    const now = clock.now();
-    if (!spanHolds(refusals.span, now)) {
-      const start = now - (now % MINUTE_MS);
-      refusals = { span: { start, end: start + MINUTE_MS }, byAsker: new Map() };
-    }
-    return refusals.byAsker;
-  }
+  const refusals = new LRUCache<string, { refusal: Refusal; minute: number }>({ max: 20_000 });
+  const thisMinute = () => Math.floor(clock.now() / MINUTE_MS);
 
   async function waitForLeaseToEnd(placeKey: PlaceKey) {
     for (let polls = 0; polls < LEASE_POLLS && !settings.signal.aborted; polls++) {
@@ -61,8 +53,11 @@ export function createRefresher(foundation: Foundation, settings: RefreshSetting
     const priority = isWaitedFor(request) ? 1 : 0;
     const outcome = await queue.add(() => attempt(request), { priority, throwOnTimeout: true });
     if (isRefusal(outcome)) {
-      recentRefusals().set(askerOf(request), outcome);
-    } else if (outcome === 'skipped' && isWaitedFor(request)) {
+      refusals.set(askerOf(request), { refusal: outcome, minute: thisMinute() });
+      return outcome;
+    }
+    refusals.delete(askerOf(request));
+    if (outcome === 'skipped' && isWaitedFor(request)) {
       await waitForLeaseToEnd(placeKeyOf(request.site));
     }
     return outcome;
@@ -77,9 +72,10 @@ export function createRefresher(foundation: Foundation, settings: RefreshSetting
   }
 
   function startOrJoin(request: FetchRequest): PendingFetch {
-    const refusal = recentRefusals().get(askerOf(request));
-    if (refusal) {
-      return { outcome: Promise.resolve(refusal), startedAt: performance.now() };
+    // A refusal stands for its minute, so that asking again and again costs the database nothing.
+    const latest = refusals.get(askerOf(request));
+    if (latest?.minute === thisMinute()) {
+      return { outcome: Promise.resolve(latest.refusal), startedAt: performance.now() };
     }
     const name = `${placeKeyOf(request.site)} ${isWaitedFor(request)}`;
     const shared = pendingFetches.get(name);
@@ -98,6 +94,7 @@ export function createRefresher(foundation: Foundation, settings: RefreshSetting
 
   return {
     startOrJoin,
+    latestRefusalOf: (request: FetchRequest) => refusals.get(askerOf(request))?.refusal,
 
     async settle(): Promise<void> {
       await Promise.all(underWay);

@@ -42,6 +42,7 @@ export function createLocations({ db, bus, clock }: Foundation, forecasts: SiteF
     estimatedSqm: estimatedSqmAt(site),
     utcOffsets: utcOffsetsIn(site.timezone, clock.now(), OFFSET_DAYS),
     tonight,
+    budgetProblem: tonight ? undefined : forecasts.refusalAt(site),
   });
 
   const announce = (site: Site, change: Change) =>

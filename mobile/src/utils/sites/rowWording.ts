@@ -1,6 +1,7 @@
 import { describeSiteSky } from '@stargazing/core/darkness';
 import { isStale } from '@stargazing/core/forecast';
 import { MISSING, type Formatter } from '@stargazing/core/format';
+import { REFRESH_PROBLEM_WORDS } from '@stargazing/core/refresh';
 import type { Tonight } from '@stargazing/core/schemas';
 import { offsetLookup } from '@stargazing/core/time';
 import { describeGoodHours, describeReason } from '@stargazing/core/verdict';
@@ -18,6 +19,9 @@ export interface ListState {
 export function absenceOf({ site }: SiteSummary, { error, isOverdue }: ListState): string {
   if (error) {
     return `No forecast ${site.tonight ? 'for tonight' : 'yet'} — connect to load.`;
+  }
+  if (site.budgetProblem) {
+    return REFRESH_PROBLEM_WORDS[site.budgetProblem];
   }
   return isOverdue
     ? 'The weather service is not answering. Still trying…'
