@@ -4,7 +4,7 @@ import { expectAccessible, PHONE, SMALL_PHONE, stageForFile } from './support';
 const stage = stageForFile();
 
 const MUNICH = { name: 'Balcony', lat: 48.14, lon: 11.58 };
-const ALPS = { name: 'Winklmoosalm', lat: 47.66, lon: 12.58 };
+const ALPS = { name: 'Winklmoosalm', lat: 47.67, lon: 12.6 };
 
 async function openWithSites(details, pathOf, { premium = false, ...options } = {}) {
   const user = await stage.server.signIn({ premium });
@@ -113,10 +113,10 @@ test("a person's correction is saved, shown when it fails, and decides what is d
   );
   await button(/^City sky, estimated/).click();
   await page.route('**/locations/*', route => route.abort(), { times: 1 });
-  await page.getByRole('radio', { name: /^3/ }).click();
+  await page.getByRole('radio', { name: /^3 ·/ }).click();
   await text('Not saved').waitFor();
   await device.screenshot('sky-not-saved');
-  await page.getByRole('radio', { name: /^3/ }).click();
+  await page.getByRole('radio', { name: /^3 ·/ }).click();
   await text('Dark sky, Bortle 3').waitFor();
   await text('Nothing darker nearby').waitFor();
   await expectAccessible(device, 'darker-none');

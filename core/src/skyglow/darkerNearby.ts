@@ -1,4 +1,4 @@
-import { siteSkyBrightness, skyBandOf, type SiteSky } from '../darkness';
+import { siteSkyBrightness, SKY_BANDS, skyBandOf, type SiteSky } from '../darkness';
 import { bearing, distanceKm, RADIANS } from '../geo';
 import { rowsWithin, type Gazetteer, type Place } from '../places';
 import type { Coordinates } from '../schemas';
@@ -77,5 +77,11 @@ export function darkerNearby(
       chosen.push({ place, sqm, distanceKm: km, bearing: bearing(site, position) });
     }
   }
-  return chosen;
+  // People see only the band, so within one the nearer place comes first.
+  const bandRank = ({ sqm }: DarkerPlace) => SKY_BANDS.indexOf(skyBandOf(sqm));
+  const darkSkyRank = ({ place }: DarkerPlace) => Number(place.kind === 'dark-sky');
+  return chosen.sort(
+    (a, b) =>
+      darkSkyRank(b) - darkSkyRank(a) || bandRank(b) - bandRank(a) || a.distanceKm - b.distanceKm
+  );
 }

@@ -1,4 +1,5 @@
-// The lists in places/ are model-compiled. docs/darkness.md says how far they were checked.
+// The lists in places/ are model-compiled. `checkedAgainst` names a public source that agrees with
+// the position, and is empty where none was found: see docs/darkness.md.
 import { readdirSync, readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
 import { around } from 'geokdbush';

@@ -109,7 +109,7 @@ const useStyles = makeStyles(({ colors }) => ({
     minHeight: 68,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingTop: 6,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
     borderRadius: radii.control,
   },
@@ -119,5 +119,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderStyle: 'dashed',
     borderWidth: 1,
   },
-  star: { position: 'absolute', top: 3, right: 3 },
+  star: { position: 'absolute', top: 2, right: 3 },
 }));

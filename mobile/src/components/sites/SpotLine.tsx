@@ -10,12 +10,13 @@ import { Text } from '@components/content/Text';
 interface SpotLineProps {
   title: string;
   detail: string;
+  note?: string | null;
   icon?: LucideIcon;
   /** Shown at the right. */
   children?: ReactNode;
 }
 
-export function SpotLine({ title, detail, icon = MapPin, children }: SpotLineProps) {
+export function SpotLine({ title, detail, note, icon = MapPin, children }: SpotLineProps) {
   const { colors } = useTheme();
   useAnnouncement(title);
   return (
@@ -28,6 +29,11 @@ export function SpotLine({ title, detail, icon = MapPin, children }: SpotLinePro
         <Text testID="spot-detail" variant="caption" tone="soft">
           {detail}
         </Text>
+        {note ? (
+          <Text variant="caption" tone="accent">
+            {note}
+          </Text>
+        ) : null}
       </View>
       {children}
     </View>

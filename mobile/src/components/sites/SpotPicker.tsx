@@ -1,9 +1,11 @@
+import { describeSiteSky } from '@stargazing/core/darkness';
 import { formatCoordinates } from '@stargazing/core/geo';
 import { MAX_LINK_LENGTH } from '@stargazing/core/places';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Pointer from 'lucide-react-native/icons/pointer';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
+import { useSkyglow } from '@hooks/places/useSkyglow';
 import type { AddLocationState } from '@hooks/sites/useAddLocationScreen';
 import { makeStyles, radii, spacing, touch, useTheme } from '@theme';
 import { Banner } from '@components/feedback/Banner';
@@ -24,6 +26,9 @@ export function SpotPicker({ screen }: { screen: AddLocationState }) {
   const { colors } = useTheme();
   const { search, spot, focus, positionProblem } = screen;
   const { outcome } = search;
+  const skyglow = useSkyglow().data;
+  const sky =
+    spot && skyglow && describeSiteSky({ bortle: null, estimatedSqm: skyglow.sqmAt(spot) });
   const showsMap = outcome.kind === 'idle' || outcome.kind === 'unreadable';
 
   return (
@@ -81,7 +86,7 @@ export function SpotPicker({ screen }: { screen: AddLocationState }) {
           {positionProblem && <Banner kind="error" message={positionProblem} />}
           <View style={styles.choice}>
             {spot ? (
-              <SpotLine title={screen.title} detail={formatCoordinates(spot)}>
+              <SpotLine title={screen.title} detail={formatCoordinates(spot)} note={sky}>
                 <Button label="Next" onPress={screen.next} />
               </SpotLine>
             ) : (
@@ -119,5 +124,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderWidth: 1,
   },
   // Room for two lines of title, so that the map keeps its size as the pin moves.
-  choice: { minHeight: 62, justifyContent: 'center' },
+  choice: { minHeight: 80, justifyContent: 'center' },
 }));
