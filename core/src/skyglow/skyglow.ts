@@ -1,7 +1,6 @@
 import { KM_PER_DEGREE, RADIANS } from '../geo';
 import type { Coordinates } from '../schemas';
-import type { Light } from './lights';
-import { readSquare, squareKey, type LightsFile } from './lightsFile';
+import { readClusters, squareKey, type Cluster, type LightsFile } from './lightsFile';
 
 /** In mag/arcsec². No estimate is darker. */
 export const NATURAL_SKY = 21.7;
@@ -9,60 +8,17 @@ const REACH_KM = 200;
 /** A square of lights counts as one light from this many times its side away. */
 const FAR_IN_SIDES = 2.5;
 
-/** The lights of a square taken as one, at their centre of strength. */
-interface Cluster extends Light {
-  /** The square's side in degrees, or 0 for a single light. */
-  side: number;
-  members: Light[];
-  /** Its quarters, made when a site first lies close enough to need them. */
-  parts: Cluster[] | null;
-}
-
-function clusterOf(members: Light[], side: number): Cluster {
-  let [strength, lat, lon, spreadKm2] = [0, 0, 0, 0];
-  for (const light of members) {
-    strength += light.strength;
-    lat += light.strength * light.lat;
-    lon += light.strength * light.lon;
-    spreadKm2 += light.strength * light.spreadKm2;
-  }
-  return {
-    lat: lat / strength,
-    lon: lon / strength,
-    strength,
-    spreadKm2: spreadKm2 / strength,
-    side: members.length > 1 ? side : 0,
-    members,
-    parts: null,
-  };
-}
-
-const FEW_LIGHTS = 6;
-
-function partsOf({ members, side }: Cluster): Cluster[] {
-  if (members.length <= FEW_LIGHTS) {
-    return members.map(light => clusterOf([light], 0));
-  }
-  const half = side / 2;
-  const quarters: Light[][] = [[], [], [], []];
-  for (const light of members) {
-    quarters[(light.lat % side < half ? 0 : 2) + (light.lon % side < half ? 0 : 1)]?.push(light);
-  }
-  return quarters.filter(lights => lights.length > 0).map(lights => clusterOf(lights, half));
-}
-
 /** In natural skies, at a site whose position is counted from the same corner as the cluster's. */
 function glowFrom(cluster: Cluster, lat: number, lon: number, kmPerLon: number): number {
   const north = (cluster.lat - lat) * KM_PER_DEGREE;
   const east = (cluster.lon - lon) * kmPerLon;
   const km2 = north * north + east * east;
   const farKm = cluster.side * KM_PER_DEGREE * FAR_IN_SIDES;
-  // Lights at one point never come apart, so a cluster well inside its own spread is one light too.
-  if (km2 + 1 > farKm * farKm) {
+  if (km2 >= farKm * farKm) {
     const spread = km2 + cluster.spreadKm2;
     return km2 > REACH_KM * REACH_KM ? 0 : cluster.strength / (spread * Math.sqrt(spread));
   }
-  const parts = (cluster.parts ??= partsOf(cluster));
+  const parts = (cluster.parts ??= readClusters(cluster.packedParts, cluster.side / 2));
   let glow = 0;
   for (let at = 0; at < parts.length; at++) {
     glow += glowFrom(parts[at] as Cluster, lat, lon, kmPerLon);
@@ -70,10 +26,10 @@ function glowFrom(cluster: Cluster, lat: number, lon: number, kmPerLon: number):
   return glow;
 }
 
-/** Estimates how dark the sky is anywhere, unpacking each square's lights when first wanted. */
+/** Estimates how dark the sky is anywhere, unpacking lights only when they are first wanted. */
 export class Skyglow {
   private readonly file: LightsFile;
-  private readonly squares = new Map<number, Cluster>();
+  private readonly squares = new Map<number, Cluster | undefined>();
 
   constructor(file: LightsFile) {
     this.file = file;
@@ -97,7 +53,7 @@ export class Skyglow {
   private square(key: number): Cluster | undefined {
     const text = this.file[key];
     if (text && !this.squares.has(key)) {
-      this.squares.set(key, clusterOf(readSquare(text), 1));
+      this.squares.set(key, readClusters(text, 1)[0]);
     }
     return this.squares.get(key);
   }
