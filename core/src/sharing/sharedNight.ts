@@ -12,6 +12,8 @@ export interface NightToShare {
   /** The names of what there is to see. */
   sights: string[];
   fetchedAt: string;
+  /** Too far ahead for cloud to be forecast with any skill. */
+  isOutlook: boolean;
   /** The person's choice. Without it, nothing that is shared says where the site is. */
   includesPosition: boolean;
 }
@@ -36,7 +38,7 @@ const rounded = (degrees: number) => Number(degrees.toFixed(4));
 
 /** It is read elsewhere and later, so it gives dates and the zone, and never says "tonight". */
 export function sharedNightOf(
-  { site, night, moon, sights, fetchedAt, includesPosition }: NightToShare,
+  { site, night, moon, sights, fetchedAt, isOutlook, includesPosition }: NightToShare,
   format: Formatter,
   offsetAt: OffsetAt
 ): SharedNight {
@@ -50,6 +52,7 @@ export function sharedNightOf(
 
   const description = [
     night.verdict ? `${VERDICT_WORDS[night.verdict]}${hours ?? ''}. ${reason}` : reason,
+    isOutlook && 'Only an outlook, this far ahead.',
     `${moon.name}, ${moon.illumination}% lit.`,
     window && sights.length > 0 && `To see: ${sights.join(', ')}.`,
     position && `Position: ${position.lat}, ${position.lon}`,

@@ -115,7 +115,7 @@ export const isPlannedAsClear = ({ outlook }: Conditions, purpose: Purpose): boo
 
 /** Hours that people gladly stay out, and further hours that halve a sight's worth. */
 const PATIENCE: Record<Purpose, { glad: number; halving: number }> = {
-  eye: { glad: 0, halving: 2.5 },
+  eye: { glad: 2, halving: 2 },
   instrument: { glad: 4, halving: 8 },
   camera: { glad: Infinity, halving: 1 },
 };

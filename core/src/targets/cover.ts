@@ -1,5 +1,6 @@
 import { cellSpan, weatherOf } from '../forecast';
 import type { Cell, Hour, Night, Tier } from '../schemas';
+import { FAIR_SCORE } from '../scoring';
 import { HOUR_MS, overlapOf, spanHolds, toMs, toSpan, type Span } from '../time';
 import { isClearHour, isWeatherInTheWay, judgeHour, RAIN_CAUTION_PERCENT } from '../verdict';
 
@@ -13,12 +14,15 @@ export interface SkyWeather {
   hourAt(time: number): Hour | null;
   /** Moments at which the cover may change, besides whole hours. */
   changes: number[];
+  /** Whether a night has a window, or an hour a fair score. */
+  isPromising: boolean;
 }
 
 export const UNKNOWN_WEATHER: SkyWeather = {
   coverAt: () => 'unknown',
   hourAt: () => null,
   changes: [],
+  isPromising: false,
 };
 
 const MOST_CLOUD_WITH_GAPS = 50;
@@ -45,7 +49,12 @@ export function hourWeather(hour: Hour, elevation: number | null): SkyWeather {
   const judged = judgeHour(hour, elevation);
   const otherwise = isWeatherInTheWay(judged) ? 'closed' : coverOf(judged.trusted);
   const cover = isClearHour(judged) ? 'clear' : otherwise;
-  return { coverAt: () => cover, hourAt: () => hour, changes: [] };
+  return {
+    coverAt: () => cover,
+    hourAt: () => hour,
+    changes: [],
+    isPromising: (judged.score ?? 0) >= FAIR_SCORE,
+  };
 }
 
 /** A copy saved by the first release has no clear spans: only the hours that it holds count. */
@@ -88,6 +97,7 @@ export function nightWeather(night: Night, tier: Tier, elevation: number | null)
       const found = cellAt(time);
       return found ? coverOfCell(found.cell, found.span) : 'unknown';
     },
+    isPromising: window !== null,
     hourAt: time => cellAt(time)?.cell.hour ?? null,
     changes: [...clear, ...(window ? [window] : [])].flatMap(({ start, end }) => [start, end]),
   };

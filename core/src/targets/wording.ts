@@ -1,8 +1,8 @@
-import { seeingOf } from '../estimates';
+import { CLEAR_MAX_CLOUD, seeingOf } from '../estimates';
 import { capitalised, figure, type Formatter } from '../format';
 import type { SkyPosition } from '../sky';
 import type { OffsetAt } from '../time';
-import { isPlannedAsClear, type Conditions } from './conditions';
+import { isPlannedAsClear, type Conditions, type Slot } from './conditions';
 import type { BestNight } from './nightPlan';
 import { moonDistanceOf } from './placement';
 import type { Obstacle, Prospect } from './prospect';
@@ -72,18 +72,26 @@ export function describePosition({ altitude, azimuth }: SkyPosition, format: For
 export const describeHours = (hours: number): string =>
   hours < 0.95 ? `${Math.round(hours * 12) * 5}\u00a0min` : `${figure(hours, 1)}\u00a0h`;
 
+/** The list's heading, which must not promise more than the verdict above it. */
 export function describeOutlook(conditions: Conditions, purpose: Purpose): string {
+  const { slots, outlook, weather } = conditions;
   const usual = purpose === 'camera' ? 'What to photograph' : 'What to look at';
-  if (conditions.slots.length === 0) {
+  if (slots.length === 0 || outlook === 'clear') {
     return usual;
   }
-  if (conditions.outlook === 'unknown') {
+  if (outlook === 'unknown') {
     return 'Up there, if it is clear';
   }
   if (isPlannedAsClear(conditions, purpose)) {
-    return 'Up there, should it clear';
+    // Wind or fog can close a cloudless sky.
+    const isCloudy = (slot: Slot) =>
+      (weather.hourAt(slot.middle)?.cloudTotal ?? 100) > CLEAR_MAX_CLOUD;
+    return slots.some(isCloudy) ? 'Up there, should it clear' : 'Up there, weather allowing';
   }
-  return conditions.outlook === 'veiled' ? 'Through high cloud' : usual;
+  if (outlook === 'veiled') {
+    return 'Through high cloud';
+  }
+  return weather.isPromising ? usual : 'Should you get a gap';
 }
 
 /** Why there is nothing to list. */

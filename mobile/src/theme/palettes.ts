@@ -43,7 +43,7 @@ export const standardPalette = {
 export type Palette = typeof standardPalette;
 
 const black = '#000000';
-/** The dimmest red that has a contrast of 4.5 on every surface below. */
+/** About the dimmest red that has a contrast of 4.5 on a card, a muted fill and a badge. */
 const legibleRed = '#F80000';
 
 /** No green or blue at all, which is what dark-adapted eyes are most sensitive to. */
@@ -51,7 +51,7 @@ export const redLightPalette: Palette = {
   page: black,
   surface: '#0C0000',
   highlight: '#FF0000',
-  muted: '#200000',
+  muted: '#180000',
   raised: '#480000',
   control: '#900000',
   strip: '#200000',
@@ -61,7 +61,7 @@ export const redLightPalette: Palette = {
   textFaint: legibleRed,
   accent: '#900000',
   accentText: legibleRed,
-  button: '#3C0000',
+  button: '#360000',
   link: legibleRed,
   good: '#FF0000',
   fair: legibleRed,

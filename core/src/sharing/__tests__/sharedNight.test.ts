@@ -31,6 +31,7 @@ test('a night is a few lines that stay true elsewhere and later, and an event fo
     'Forecast of Wed 6 Jan, 00:30. Weather data by Open-Meteo.com',
   ]);
   expect(event).toMatchObject({ ...toSpan(night.window), title: 'Stargazing at Ridge' });
+  expect(share({ isOutlook: true }).text).toContain('Only an outlook');
 });
 
 test('the position goes along only by choice', () => {

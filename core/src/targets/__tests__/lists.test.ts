@@ -23,6 +23,14 @@ describe('by eye', () => {
     expect(sights.find(sight => sight.title === 'Saturn').detail).toBe('Halfway up in the south');
   });
 
+  test.each([MUNICH, CHERRY_SPRINGS, { ...MUNICH, brightness: 21.2 }, NAMIB])(
+    'Orion is on every January list at $lat° under a sky of $brightness',
+    site => {
+      const dates = ['01', '08', '15', '22', '29'].map(day => `2027-01-${day}`);
+      expect(dates.filter(date => !nightAt(site, date).ids('eye').includes('Orion'))).toEqual([]);
+    }
+  );
+
   test('the Milky Way needs a dark site and no Moon', () => {
     expect(nightAt(CHERRY_SPRINGS, NEW_MOON).ids('eye').filter(isMilkyWay)).toHaveLength(1);
     expect(nightAt(CHERRY_SPRINGS, FULL_MOON).ids('eye').filter(isMilkyWay)).toEqual([]);
@@ -174,6 +182,14 @@ test.each(['eye', 'instrument', 'camera'])('a night with no opening says so (%s)
     sights: [],
     whyEmpty: 'The sky stays too light for stars.',
   });
+});
+
+test.each([
+  [{ windSpeed: 30 }, 'Up there, weather allowing'],
+  [cloud(49), 'Should you get a gap'],
+  [cloud(null), 'Up there, if it is clear'],
+])('with %o the heading is "%s"', (weather, title) => {
+  expect(nightAt(MUNICH, NEW_MOON, { weather: () => weather }).list('eye').title).toBe(title);
 });
 
 test.each([

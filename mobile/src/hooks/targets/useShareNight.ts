@@ -21,8 +21,17 @@ export function useShareNight(view: SiteView, night: Night) {
     return sightListOf(plan, [], { format, offsetAt }).sights.map(sight => sight.title);
   }, [catalogue, site, forecast, night, sky, now, format, offsetAt]);
 
+  const isOutlook = night.date >= view.outlookFrom;
   const { text, event } = sharedNightOf(
-    { site, night, moon: sky.moon, sights, fetchedAt: forecast.fetchedAt, includesPosition },
+    {
+      site,
+      night,
+      moon: sky.moon,
+      sights,
+      fetchedAt: forecast.fetchedAt,
+      isOutlook,
+      includesPosition,
+    },
     format,
     offsetAt
   );

@@ -29,6 +29,18 @@ test('red light recolours the running app and leaves no colour behind', async ()
   expect(screen.UNSAFE_getByType(StatusBar).props.hidden).toBe(true);
 });
 
+test('red light keeps text at a contrast of 4.5, and a score on its dim box at 3', () => {
+  const light = name =>
+    0.2126 * ((parseInt(redLightPalette[name].slice(1, 3), 16) / 255 + 0.055) / 1.055) ** 2.4;
+  const contrast = (ink, fill) => (light(ink) + 0.05) / (light(fill) + 0.05);
+  const texts = ['text', 'textSoft', 'textFaint', 'link', 'good', 'fair', 'poor'];
+  const onSurfaces = ['page', 'surface', 'muted', 'strip'].flatMap(fill =>
+    texts.map(ink => contrast(ink, fill))
+  );
+  expect(Math.min(...onSurfaces, contrast('textStrong', 'button'))).toBeGreaterThanOrEqual(4.5);
+  expect(contrast('onGoodFill', 'goodFill')).toBeGreaterThanOrEqual(3);
+});
+
 test('red light has no green or blue, and its scores dim from good to poor', () => {
   expect(Object.values(redLightPalette).filter(colour => !colour.endsWith('0000'))).toEqual([]);
   const { goodFill, fairFill, poorFill } = redLightPalette;
