@@ -11,8 +11,8 @@ export function PremiumPausedBanner() {
     <Banner
       kind="warning"
       title="Premium is paused"
-      message="It could not be checked for 72 hours. All seven nights return once it can be."
-      action={{ label: 'Check now', onPress: recheck, busy: checking }}
+      message="Not checked for 72 hours, so nights 4–7 are locked."
+      action={{ label: 'Check', onPress: recheck, busy: checking }}
     />
   );
 }

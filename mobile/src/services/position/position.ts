@@ -3,7 +3,13 @@ import { queryOptions } from '@tanstack/react-query';
 import { deviceStorage } from '../device/deviceStorage';
 import { queryClient } from '../queryClient';
 import { getPositionAccess, probePositionAccess, requestPositionAccess } from './positionAccess';
-import { PositionError, readBestFix, type FixKind, type PositionAccess } from './positionFix';
+import {
+  isDenial,
+  PositionError,
+  readBestFix,
+  type FixKind,
+  type PositionAccess,
+} from './positionFix';
 
 export { PositionError, type PositionAccess } from './positionFix';
 
@@ -45,7 +51,12 @@ export async function stopFollowingPosition(): Promise<void> {
 
 /** Never prompts. Rejects with a `PositionError`. */
 export async function readPosition(first: FixKind): Promise<Coordinates> {
-  const { lat, lon } = await readBestFix(first);
+  const { lat, lon } = await readBestFix(first).catch(error => {
+    if (isDenial(error)) {
+      void recheckPositionAccess();
+    }
+    throw error;
+  });
   return { lat, lon };
 }
 

@@ -23,6 +23,6 @@ export async function followPosition(): Promise<void> {
 
 /** Deletes the Current row for the whole account, and keeps this device from making it again. */
 export async function forgetPosition(row: Location): Promise<void> {
-  await deleteSite(row);
   await stopFollowingPosition();
+  await deleteSite(row);
 }
