@@ -29,7 +29,7 @@ test("the station card gives the site's track record, and at Astrophoto each mod
   await view.button(/A day ahead, 41 of 48 hours forecast clear were clear\./).click();
   expect(
     await cell('Ours, 1 day ahead: 41 of 48 hours forecast clear were clear').innerText()
-  ).toMatch(/^85%\s+41 of 48$/);
+  ).toMatch(/^85%\s+of 48 h$/);
   await cell('Ours, 2 days ahead: too early to tell').waitFor();
   expect(await view.showing('track-record').innerText()).not.toContain('GFS');
 

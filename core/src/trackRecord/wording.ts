@@ -48,6 +48,6 @@ export function summariseClearCalls(tally: Tally): { value: string; note: string
   return {
     // Rounded down, so that only a perfect record reads 100%.
     value: `${Math.floor((100 * rightlyClear) / forecastClear)}%`,
-    note: `${rightlyClear} of ${forecastClear}`,
+    note: `of ${forecastClear} h`,
   };
 }

@@ -57,14 +57,10 @@ test('a stale or empty forecast is not recorded', () => {
 });
 
 test.each([
-  [[200, 48, 41, 150], 'A day ahead, 41 of 48 hours forecast clear were clear.', '85% 41 of 48'],
-  [
-    [400, 300, 299, 0],
-    'A day ahead, 299 of 300 hours forecast clear were clear.',
-    '99% 299 of 300',
-  ],
-  [[30, 2, 1, 20], 'A day ahead, 1 of 2 hours forecast clear was clear.', '50% 1 of 2'],
-  [[30, 1, 0, 20], 'A day ahead, the one hour forecast clear was not.', '0% 0 of 1'],
+  [[200, 48, 41, 150], 'A day ahead, 41 of 48 hours forecast clear were clear.', '85% of 48 h'],
+  [[400, 300, 299, 0], 'A day ahead, 299 of 300 hours forecast clear were clear.', '99% of 300 h'],
+  [[30, 2, 1, 20], 'A day ahead, 1 of 2 hours forecast clear was clear.', '50% of 2 h'],
+  [[30, 1, 0, 20], 'A day ahead, the one hour forecast clear was not.', '0% of 1 h'],
   [
     [30, 0, 0, 28],
     'A day ahead, no hour was forecast clear, and 28 of 30 hours forecast cloudy were cloudy.',

@@ -1,7 +1,8 @@
+import type { Location } from '@stargazing/core/schemas';
 import { useQuery } from '@tanstack/react-query';
 import { trackRecordQuery } from '@services/forecast/trackRecord';
 
-export function useTrackRecord(locationId: string) {
-  const { data, isError } = useQuery(trackRecordQuery(locationId));
+export function useTrackRecord(site: Location) {
+  const { data, isError } = useQuery(trackRecordQuery(site));
   return { record: data, hasFailed: isError };
 }

@@ -1,11 +1,13 @@
+import type { Location } from '@stargazing/core/schemas';
 import { trackRecordSchema } from '@stargazing/core/trackRecord';
 import { queryOptions } from '@tanstack/react-query';
 import { api } from '../http';
 
-export const trackRecordQuery = (locationId: string) =>
+export const trackRecordQuery = ({ id, lat, lon }: Location) =>
   queryOptions({
-    queryKey: ['track-record', locationId],
-    queryFn: () => api.get(`/locations/${locationId}/track-record`, trackRecordSchema),
+    // The record is the place's, and the Current row moves.
+    queryKey: ['track-record', id, lat.toFixed(2), lon.toFixed(2)],
+    queryFn: () => api.get(`/locations/${id}/track-record`, trackRecordSchema),
     // It also says whether the site has an alert, which may have been turned on a moment ago.
     staleTime: 0,
     meta: { savedAs: trackRecordSchema },

@@ -63,7 +63,7 @@ export function StationCard({ view, isCurrentHour }: StationCardProps) {
           </Text>
         </View>
       )}
-      {station.blendStatus !== 'too-far' && <TrackRecordSection locationId={view.site.id} />}
+      {station.blendStatus !== 'too-far' && <TrackRecordSection site={view.site} />}
       <Text variant="caption" tone="faint">
         Station data: NOAA Aviation Weather Center
       </Text>

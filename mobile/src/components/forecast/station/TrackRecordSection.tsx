@@ -1,3 +1,4 @@
+import type { Location } from '@stargazing/core/schemas';
 import { describeTrackRecord, isEnoughToTell } from '@stargazing/core/trackRecord';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -5,16 +6,16 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useDetailLevel } from '@hooks/forecast/useDetailLevel';
 import { useTrackRecord } from '@hooks/forecast/useTrackRecord';
-import { makeStyles, spacing } from '@theme';
+import { makeStyles, spacing, touch } from '@theme';
 import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
 import { Touchable } from '@components/controls/Touchable';
 import { TrackRecordTable } from './TrackRecordTable';
 
 /** How this site's past forecasts compared with what the station then reported. */
-export function TrackRecordSection({ locationId }: { locationId: string }) {
+export function TrackRecordSection({ site }: { site: Location }) {
   const styles = useStyles();
-  const { record, hasFailed } = useTrackRecord(locationId);
+  const { record, hasFailed } = useTrackRecord(site);
   const { isObserver, isPhotographer } = useDetailLevel();
   const [choice, setChoice] = useState<boolean>();
   const isOpen = choice ?? isPhotographer;
@@ -60,6 +61,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 44 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: touch.target },
   words: { flex: 1 },
 }));

@@ -99,7 +99,7 @@ export function TrackRecordTable({ leads, withModels }: TrackRecordTableProps) {
 
 const styles = StyleSheet.create({
   table: { gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  source: { flex: 4 },
-  cell: { flex: 5 },
+  row: { flexDirection: 'row' },
+  source: { width: 66 },
+  cell: { flex: 1 },
 });
