@@ -12,7 +12,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { DAY_MS } from '@stargazing/core/time';
-import { BERLIN, createEmbeddedDatabase, spawnBackend } from '../support';
+import { BERLIN, bodyOf, createEmbeddedDatabase, spawnBackend } from '../support';
 import { serverForTest } from '../support/suite';
 
 function folderForTest() {
@@ -46,7 +46,7 @@ function restoreSynced(disk, identity, folder) {
 
 async function sitesAfterRestart(user, DATA_DIR) {
   const server = await serverForTest({ database: { env: { DATA_DIR } } });
-  return (await user.via(server).get('/locations')).body.map(site => site.id);
+  return (await bodyOf(user.via(server).get('/locations'))).map(site => site.id);
 }
 
 describe('the embedded database', () => {
