@@ -26,7 +26,7 @@ update alert_events set lat = locations.lat, lon = locations.lon
 update alert_events set seen_at = sent_at
   where id in (select event_id from push_deliveries where acknowledged);
 update alert_events set latest_window = ('{"exact": null, "ignoresMoon": false,
-  "isRainLikely": false, "isBelowRule": false, "judgement": null}'::jsonb || latest_window::jsonb)::json
+  "isRainLikely": false, "isBelowRule": false}'::jsonb || latest_window::jsonb)::json
   where latest_window is not null;
 
 alter table alert_events

@@ -27,7 +27,7 @@ export async function createAlerts(
 ): Promise<Alerts> {
   const { config, db, clock, mailer, terminal } = platform;
   const mailRoute = alertMailRoute(config, mailer, terminal);
-  const outbox = mailRoute && createMailOutbox(platform, mailRoute);
+  const outbox = mailRoute && createMailOutbox(platform, weather, mailRoute);
   const mailSender = outbox && createMailSender(platform, outbox);
   const sender = mailSender ? allOf([deviceSender, mailSender]) : deviceSender;
   const dispatch = createDispatch(platform, sender);

@@ -1,4 +1,3 @@
-import { judgeNightOf } from '../forecast';
 import { HOUR_MS, MINUTE_MS, overlapOf, spanHolds, toIso, toMs, type Span } from '../time';
 import { addresseeOf, type RuleContext } from './candidates';
 import type { AlertRecord, Deliveries } from './record';
@@ -77,7 +76,6 @@ function announcedWindowOf({ start, end, night, peakScore, exact }: AlertRecord)
     night,
     peakScore,
     exact,
-    judgement: null,
   };
 }
 
@@ -102,11 +100,7 @@ function spoiledWindowOf(
   );
   const hasCome = isAsAnnounced(record, withMargin(record), forecast, context);
   const isCutShort = record.end - now > record.minRunHours * HOUR_MS;
-  if (hasGaps || (hasCome && !isCutShort)) {
-    return null;
-  }
-  const { verdict, reason } = judgeNightOf(forecast.source, record.night, now);
-  return { ...expected, judgement: { verdict, reason } };
+  return hasGaps || (hasCome && !isCutShort) ? null : expected;
 }
 
 function callOffTimeOf(spoiled: AlertWindow, context: RuleContext): number | null {

@@ -1,3 +1,4 @@
+import { judgeNightOf, type ForecastSource } from '../forecast';
 import { DAY_MS, HOUR_MS, offsetLookup, shiftDate, toMs, toWallClock } from '../time';
 import { describeReason, VERDICT_WORDS } from '../verdict';
 import { describeHours } from './ruleWording';
@@ -24,7 +25,11 @@ export interface MailWords {
   forecastAge: string | null;
 }
 
-function sectionOf(alert: SiteAlert, { format }: Reader): MailSection {
+function sectionOf(
+  alert: SiteAlert,
+  source: ForecastSource | undefined,
+  { format, now }: Reader
+): MailSection {
   const { window } = alert;
   const siteOffsetAt = offsetLookup(alert.utcOffsets);
   const span = shownSpanOf(window);
@@ -34,7 +39,7 @@ function sectionOf(alert: SiteAlert, { format }: Reader): MailSection {
       ? `${describeHours(hours)} from ${format.time(span.start, siteOffsetAt)}`
       : format.timeRange(span, siteOffsetAt);
   const when = `${times} site time (${format.zone(siteOffsetAt(span.start))})`;
-  const { judgement } = window;
+  const judgement = source && judgeNightOf(source, window.night, now);
   const sentence = judgement && describeReason(judgement, time => format.time(time, siteOffsetAt));
   const nextDate = shiftDate(window.night, 1);
   const startsNextDay = toWallClock(span.start, siteOffsetAt) >= toMs(nextDate);
@@ -67,7 +72,12 @@ export function describePlaces(
   return `${first.locationName} ${nights}`;
 }
 
-export function composeMail(alerts: [SiteAlert, ...SiteAlert[]], reader: Reader): MailWords {
+/** `forecasts` is by site id. */
+export function composeMail(
+  alerts: [SiteAlert, ...SiteAlert[]],
+  forecasts: ReadonlyMap<string, ForecastSource>,
+  reader: Reader
+): MailWords {
   const said = worthSaying(alerts);
   const [first = alerts[0], ...rest] = said;
   const headline = describeHeadline(said, reader.now);
@@ -75,7 +85,7 @@ export function composeMail(alerts: [SiteAlert, ...SiteAlert[]], reader: Reader)
   return {
     subject: `${headline}${headline.includes(':') ? ' at' : ':'} ${places}`,
     headline,
-    sections: said.map(alert => sectionOf(alert, reader)),
+    sections: said.map(alert => sectionOf(alert, forecasts.get(alert.locationId), reader)),
     forecastAge: describeForecastAge(said, reader),
   };
 }

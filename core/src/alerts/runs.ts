@@ -1,5 +1,5 @@
 import { dewOnset } from '../estimates';
-import { blendedHours, judgeNightOf, STALE_AFTER_MS, type ForecastSource } from '../forecast';
+import { blendedHours, STALE_AFTER_MS, type ForecastSource } from '../forecast';
 import type { ScoredHour } from '../schemas';
 import { scoreOf } from '../scoring';
 import {
@@ -98,7 +98,6 @@ export function windowOf(
   const ahead = run.hours
     .map(hour => judgeHour(hour, source.elevation))
     .filter(hour => hour.end > now);
-  const { verdict, reason } = judgeNightOf(source, run.night, now);
   const hours = hoursScoredBy(criteria, forecast);
   return {
     ...spanOfRun(run.hours),
@@ -110,6 +109,5 @@ export function windowOf(
     ignoresMoon: criteria.ignoreMoon && run.hours.some(hour => hour.moonAlt > 0),
     isRainLikely: ahead.some(hour => hour.ruledOutBy === 'rain'),
     isBelowRule: false,
-    judgement: { verdict, reason },
   };
 }

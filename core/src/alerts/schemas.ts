@@ -80,11 +80,6 @@ const alertWindowSchema = spanSchema.extend({
   ignoresMoon: z.boolean().default(false).describe('The peak leaves out the Moon'),
   isRainLikely: z.boolean().default(false),
   isBelowRule: z.boolean().default(false).describe('It has dipped, but is not called off'),
-  judgement: judgementSchema
-    .pick({ verdict: true, reason: true })
-    .nullable()
-    .default(null)
-    .describe('What the forecast says of the whole night'),
 });
 
 const noticeKindSchema = z.enum(['alert', 'reminder', 'called-off']);

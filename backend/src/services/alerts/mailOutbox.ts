@@ -1,6 +1,5 @@
 import pLimit from 'p-limit';
 import { composeMail, noticeKeyOf, planNotices, type PlannedNotice } from '@stargazing/core/alerts';
-import type { Profile } from '@stargazing/core/schemas';
 import { MINUTE_MS, toIso } from '@stargazing/core/time';
 import type { NoticeRef } from '../../db/alerts/alertEvents';
 import { leaseMails, listPeopleWithMailDue, markMailed } from '../../db/alerts/alertMails';
@@ -8,7 +7,8 @@ import { releaseMails, unmarkMailed, unsubscribeTokenOf } from '../../db/alerts/
 import { renderAlertMail } from '../../email/alertMail';
 import type { MailRoute } from '../../email/alertMailRoute';
 import { isAnswered, isRecipientRefusal } from '../../email/mailer';
-import type { People } from '../accounts/people';
+import type { People, Person } from '../accounts/people';
+import type { WeatherServices } from '../forecasts/weatherServices';
 import type { Foundation } from '../foundation';
 import { readerFor, readOpenNotices } from './notices';
 
@@ -23,24 +23,36 @@ const LOOK_AGAIN_MS = 10 * MINUTE_MS;
 /** Sends the queued mails that are due, one for each person, worded from the latest forecast. */
 export function createMailOutbox(
   { db, clock, log, people }: Foundation & { people: People },
+  weather: WeatherServices,
   { mailer, publicUrl }: MailRoute
 ) {
   const limit = pLimit(MAILS_AT_ONCE);
+
+  async function compose({ profile, sites }: Person, { at, alerts }: PlannedNotice) {
+    const named = sites.filter(site => alerts.some(alert => alert.locationId === site.id));
+    const sources = await weather.forecasts.sourcesOf(named);
+    const forecasts = new Map(
+      named.flatMap(({ id }, index) => (sources[index] ? [[id, sources[index]] as const] : []))
+    );
+    const token = await unsubscribeTokenOf(db, profile.id);
+    const words = composeMail(alerts, forecasts, readerFor(profile, at));
+    return { ...renderAlertMail(words, { publicUrl, token }), to: profile.email };
+  }
 
   /**
    * SMTP cannot ask whether a mail arrived. So it is marked as mailed just before its last bytes
    * go: a backend that dies earlier leaves it due, and one that dies later has sent it.
    */
-  async function send(profile: Profile, { at, alerts }: PlannedNotice, leaseEnd: string) {
-    const token = await unsubscribeTokenOf(db, profile.id);
-    const mail = renderAlertMail(composeMail(alerts, readerFor(profile, at)), { publicUrl, token });
+  async function send(person: Person, planned: PlannedNotice, leaseEnd: string) {
+    const { alerts } = planned;
+    const mail = await compose(person, planned);
     let isMarked = false;
     async function beforeEnd() {
       await markMailed(db, alerts, leaseEnd, toIso(clock.now()));
       isMarked = true;
     }
     try {
-      await mailer({ ...mail, to: profile.email, beforeEnd });
+      await mailer({ ...mail, beforeEnd });
     } catch (error) {
       // A mail server's own words may hold the address.
       const { code, responseCode } = error as { code?: string; responseCode?: number };
@@ -57,10 +69,11 @@ export function createMailOutbox(
     const now = clock.now();
     const leaseEnd = toIso(now + LEASE_MS);
     const leased = await leaseMails(db, profileId, toIso(now), leaseEnd);
-    const profile = leased.length > 0 && (await people.find(profileId))?.profile;
-    if (!profile) {
+    const person = leased.length > 0 && (await people.find(profileId));
+    if (!person) {
       return;
     }
+    const { profile } = person;
     const { events, notices } = await readOpenNotices(db, profileId, now);
     const noticeOf = (ref: NoticeRef) =>
       notices.find(({ alert }) => noticeKeyOf(alert) === noticeKeyOf(ref));
@@ -84,7 +97,7 @@ export function createMailOutbox(
     );
     await releaseMails(db, later, leaseEnd, toIso(nextAt));
     if (due) {
-      await send(profile, due, leaseEnd);
+      await send(person, due, leaseEnd);
     }
   }
 

@@ -76,7 +76,6 @@ describe('previewRule', () => {
     expect(preview(BERLIN, '2026-01-02', { rule }).catches[0]).toMatchObject({
       peakScore: 100,
       ignoresMoon: true,
-      judgement: { verdict: 'maybe', reason: { cause: 'moon-only' } },
     });
     const cloudy = preview(BERLIN, '2026-01-02', { rule, weather: { cloudTotal: 30 } });
     expect(cloudy.obstacle).toEqual({ cause: 'weather', reachable: 59 });

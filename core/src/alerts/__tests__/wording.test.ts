@@ -96,7 +96,7 @@ describe('composeNotice', () => {
 it('says in a mail which morning a window after midnight is on', () => {
   const format = createFormatter({ units: 'metric', clock: 'h24' });
   const alerts = [siteAlert(), siteAlert({ start: '11 00:30', end: '11 03:00' })];
-  const { sections } = composeMail(alerts, {
+  const { sections } = composeMail(alerts, new Map(), {
     format,
     offsetAt: zoneOf('UTC'),
     now: at('10 15:00'),

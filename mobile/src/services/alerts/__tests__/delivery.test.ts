@@ -1,7 +1,7 @@
 import notifee, { AlarmType, AuthorizationStatus } from '@notifee/react-native';
 import { AppState, Platform } from 'react-native';
 import { toIso } from '@stargazing/core/time';
-import { signOut } from '@services/account/signIn';
+import { signOut } from '@services/account/signOut';
 import { useAnnouncedAlerts } from '@store/announcedAlerts';
 import { AlertServer, anAlert, idOf, onPhone, resetPhone, RIDGE } from '@testing/alertWorld';
 import { setTime, TONIGHT } from '@testing/alertWorld';
