@@ -82,7 +82,10 @@ export function describeReported({
   cautions,
 }: Pick<Observation, 'weather' | 'cautions'>): string {
   const [worst] = mergeCautions([cautions]);
-  const named = describeWeatherGroups(weather).join(' and ');
+  const groups = describeWeatherGroups(weather).map(words =>
+    words.includes('storm') ? `a ${words}` : words
+  );
+  const named = [groups.slice(0, -1).join(', '), groups.at(-1)].filter(Boolean).join(' and ');
   if (worst === 'visibility' && named) {
     return `poor visibility in ${named}`;
   }

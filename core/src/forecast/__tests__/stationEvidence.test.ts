@@ -28,8 +28,14 @@ describe("a station's weather under a clear forecast", () => {
   test.each([
     [BLIZZARD, ['rain', 'fog'], 'snow and freezing fog', 'snow'],
     [{ ...CLEAR_SENSOR, ...seeing(805, 'FU') }, ['smoke'], 'smoke', 'smoke'],
-    [{ ...CAVOK, clearCode: 'NSC', ...seeing(600, 'DS') }, ['dust'], 'dust storm', 'dust'],
-    [{ weather: ['VCTS'] }, ['thunder'], 'thunderstorm nearby', 'thunder'],
+    [{ ...CAVOK, clearCode: 'NSC', ...seeing(600, 'DS') }, ['dust'], 'a dust storm', 'dust'],
+    [{ weather: ['VCTS'] }, ['thunder'], 'a thunderstorm nearby', 'thunder'],
+    [
+      seeing(400, '-SN', 'FZFG', 'DRSN'),
+      ['rain', 'fog'],
+      'light snow, freezing fog and drifting snow',
+      'snow',
+    ],
     [seeing(1200, 'BLSN'), ['visibility'], 'poor visibility in blowing snow', 'clear'],
     [{ ...NO_SKY, ...seeing(2900) }, ['visibility'], 'poor visibility', 'clear'],
     [overcastAt(310), ['cloudier'], 'more cloud than forecast', 'partly-cloudy'],
