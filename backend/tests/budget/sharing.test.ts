@@ -99,6 +99,14 @@ describe("a person's share", () => {
     expect((await forecastOf(ana, current)).fetchedAt).toBe(toIso(clock.now()));
   });
 
+  it('is given as the reason when the list asks for the same place at the same moment', async () => {
+    const site = await ana.addSite(newPlace());
+    await pullUntilRefused(ana, site);
+    clock.advance(HOUR_MS);
+    await forecasts().fetchTimeWithoutWaiting(site);
+    expect((await forecasts().waitForRecentFetch(site)).problem).toBe('personal-share');
+  });
+
   it('is not used up by an outage', async () => {
     const site = await ana.addSite(newPlace());
     await forecastOf(ana, site);

@@ -49,16 +49,25 @@ export function createRefresher(foundation: Foundation, settings: RefreshSetting
     }
   }
 
-  async function fetchInTurn(request: FetchRequest): Promise<RefreshOutcome> {
+  async function attemptInTurn(request: FetchRequest): Promise<RefreshOutcome> {
     const priority = isWaitedFor(request) ? 1 : 0;
     const outcome = await queue.add(() => attempt(request), { priority, throwOnTimeout: true });
-    if (isRefusal(outcome)) {
-      refusals.set(askerOf(request), { refusal: outcome, minute: thisMinute() });
-      return outcome;
-    }
-    refusals.delete(askerOf(request));
     if (outcome === 'skipped' && isWaitedFor(request)) {
       await waitForLeaseToEnd(placeKeyOf(request.site));
+    }
+    return outcome;
+  }
+
+  async function fetchInTurn(request: FetchRequest): Promise<RefreshOutcome> {
+    let outcome = await attemptInTurn(request);
+    if (outcome === 'skipped' && isWaitedFor(request)) {
+      // Whoever held the place may have been refused by the budget, and fetched nothing.
+      outcome = await attemptInTurn(request);
+    }
+    if (isRefusal(outcome)) {
+      refusals.set(askerOf(request), { refusal: outcome, minute: thisMinute() });
+    } else {
+      refusals.delete(askerOf(request));
     }
     return outcome;
   }
