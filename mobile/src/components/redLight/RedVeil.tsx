@@ -5,14 +5,15 @@ import { redLightPalette } from '@theme';
 const FIRST_ANDROID_THAT_BLENDS = 29;
 
 /** An older Android would draw the veil as a solid sheet. */
-export const canVeil = Platform.OS !== 'android' || Platform.Version >= FIRST_ANDROID_THAT_BLENDS;
+export const canVeil = (): boolean =>
+  Platform.OS !== 'android' || Platform.Version >= FIRST_ANDROID_THAT_BLENDS;
 
 /**
  * Takes the green and blue out of what the theme cannot colour: emoji, pictures, the system's map
  * and controls. It goes last in a parent with a solid background, since over nothing it is red.
  */
 export function RedVeil() {
-  return useRedLight() && canVeil ? (
+  return useRedLight() && canVeil() ? (
     <View aria-hidden testID="red-veil" style={styles.veil} />
   ) : null;
 }

@@ -1,4 +1,6 @@
 import type { Hour, Night } from '@stargazing/core/schemas';
+import type { Sight } from '@stargazing/core/targets';
+import { toMs } from '@stargazing/core/time';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@components/content/Text';
@@ -59,11 +61,14 @@ export const SightsCard = memo(function SightsCardView(props: { view: SiteView; 
 /** What there is to see by eye in one hour. By day it is nothing, and draws nothing. */
 export function HourSightsCard({ view, hour }: { view: SiteView; hour: Hour }) {
   const { list, sky } = useHourSights(view, hour);
+  // The page is headed by the hour, so only a later time in it is news.
+  const withoutTheHour = (sight: Sight) =>
+    sight.time === toMs(hour.time) ? { ...sight, figure: null } : sight;
   return list?.sights.length ? (
     <Card testID="hour-sights">
       <CardTitle title={list.title} />
       {list.sights.map(sight => (
-        <SightRow key={sight.title} sight={sight} moon={sky.moon} />
+        <SightRow key={sight.title} sight={withoutTheHour(sight)} moon={sky.moon} />
       ))}
     </Card>
   ) : null;

@@ -162,7 +162,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <Dialog
         visible={dialog === 'signOut'}
         title="Sign out?"
-        message="Your sites and alert rules stay in your account. This device stops getting alerts, and forgets its saved forecasts and any unsent messages."
+        message="Your sites and alert rules stay in your account. This device stops getting alerts, and forgets its saved forecasts, starred targets and any unsent messages."
         actions={[{ label: 'Sign out of this device', onPress: settings.signOut }]}
         onClose={closeDialog}
       />

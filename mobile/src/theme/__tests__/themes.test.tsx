@@ -1,5 +1,5 @@
 import { act, renderHook, screen } from '@testing-library/react-native';
-import { StatusBar, StyleSheet } from 'react-native';
+import { Platform, StatusBar, StyleSheet } from 'react-native';
 import { setPreferences } from '@store/preferences';
 import { RIDGE, serverWithForecast } from '@testing/fakeForecast';
 import { renderApp } from '@testing/renderApp';
@@ -16,6 +16,7 @@ function standardColoursOnScreen() {
 }
 
 test('red light recolours the running app and leaves no colour behind', async () => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(29);
   setPreferences({ detailLevel: 'photographer' });
   await renderApp({ server: serverWithForecast(), path: `sites/${RIDGE.id}` });
   await screen.findByTestId('night-chart');
