@@ -37,9 +37,9 @@ function Cell({ outing, isBest, onOpen }: CellProps) {
   ];
   const spoken = [
     `${site.name}, ${useFormatter().date(date)}: ${verdictWord(verdict)}`,
-    hours && `${hours} good ${hours === 1 ? 'hour' : 'hours'}`,
     bestScore !== null && `best score ${bestScore}`,
     isBest && 'the best site that night',
+    hours && `${hours} good ${hours === 1 ? 'hour' : 'hours'}`,
   ];
   return (
     <Touchable
