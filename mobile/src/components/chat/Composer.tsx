@@ -3,11 +3,14 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { TextInputKeyPressEvent, TextStyle } from 'react-native';
 import { useComposer } from '@hooks/chat/useComposer';
+import { useAnnouncement } from '@hooks/common/useAnnouncement';
 import { spacing, touch } from '@theme';
 import { Banner } from '@components/feedback/Banner';
 import { IconButton } from '@components/controls/IconButton';
 import { Text } from '@components/content/Text';
 import { Input } from '@components/controls/TextField';
+
+const IN_LINE = `${SEND_INTERVAL_RULE}. Yours is in line.`;
 
 const inBrowser = Platform.OS === 'web';
 
@@ -17,6 +20,7 @@ const growing = inBrowser && ({ fieldSizing: 'content' } as TextStyle);
 export function Composer({ roomId, onSent }: { roomId: RoomId; onSent: () => void }) {
   const composer = useComposer(roomId);
   const send = () => composer.send() && onSent();
+  useAnnouncement(composer.isPaced ? IN_LINE : null);
 
   function sendOnEnter(event: TextInputKeyPressEvent) {
     const press: { key: string; shiftKey?: boolean; isComposing?: boolean } = event.nativeEvent;
@@ -34,7 +38,7 @@ export function Composer({ roomId, onSent }: { roomId: RoomId; onSent: () => voi
       {composer.error && <Banner kind="error" message={composer.error} />}
       {composer.isPaced && (
         <Text role="status" aria-live="polite" variant="caption" tone="soft">
-          {SEND_INTERVAL_RULE}. Yours is in line.
+          {IN_LINE}
         </Text>
       )}
       {composer.counter && (
