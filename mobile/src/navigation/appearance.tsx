@@ -1,7 +1,7 @@
 import { DarkTheme, type Theme } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { ErrorBoundary } from '@components/feedback/ErrorBoundary';
 import { IconButton } from '@components/controls/IconButton';
@@ -30,12 +30,12 @@ export const useNavigationTheme = makeThemed(({ colors }): Theme => ({
 }));
 
 // Phones draw their own Back button. The one that browsers get is too small for a thumb.
-function BrowserBackButton() {
+const BrowserBackButton = memo(function BrowserBackButtonView() {
   const navigation = useAppNavigation();
   return (
     <IconButton icon={ArrowLeft} label="Go back" onPress={navigation.goBack} style={styles.back} />
   );
-}
+});
 
 const styles = StyleSheet.create({ back: { marginLeft: spacing.xs, marginRight: spacing.xs } });
 

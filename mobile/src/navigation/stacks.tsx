@@ -16,6 +16,7 @@ import { SettingsScreen } from '@screens/settings/SettingsScreen';
 import { SubscriptionScreen } from '@screens/premium/SubscriptionScreen';
 import { TargetsScreen } from '@screens/targets/TargetsScreen';
 import { ThresholdsScreen } from '@screens/premium/ThresholdsScreen';
+import { savedSite } from '@services/sites/locations';
 import { stackDefaults } from './appearance';
 import type { StackRoutes } from './routes';
 
@@ -24,7 +25,13 @@ const { Navigator, Screen } = createNativeStackNavigator<StackRoutes>();
 const siteScreens = (
   <>
     <Screen name="Forecast" component={ForecastScreen} />
-    <Screen name="HourDetail" component={HourDetailScreen} options={{ title: 'Hour Detail' }} />
+    <Screen
+      name="HourDetail"
+      component={HourDetailScreen}
+      options={({ route }) => ({
+        title: savedSite(route.params.locationId)?.name ?? 'Hour Detail',
+      })}
+    />
     <Screen name="Targets" component={TargetsScreen} />
     <Screen
       name="DarkerNearby"

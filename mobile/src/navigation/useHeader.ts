@@ -1,5 +1,5 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { useAppNavigation } from './routes';
 
 type HeaderOptions = Pick<NativeStackNavigationOptions, 'title' | 'headerRight'>;
@@ -10,4 +10,16 @@ export function useHeader({ title, headerRight }: HeaderOptions): void {
   useLayoutEffect(() => {
     navigation.setOptions({ ...(title !== undefined && { title }), headerRight });
   }, [navigation, title, headerRight]);
+}
+
+/** For a screen that its stack opens with the right title. Setting one draws every header again. */
+export function useTitleChanges(title: string | undefined): void {
+  const navigation = useAppNavigation();
+  const shown = useRef(title);
+  useLayoutEffect(() => {
+    if (title !== undefined && title !== shown.current) {
+      shown.current = title;
+      navigation.setOptions({ title });
+    }
+  }, [navigation, title]);
 }

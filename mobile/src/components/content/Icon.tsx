@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@theme';
 
@@ -9,11 +10,11 @@ interface IconProps {
 }
 
 /** An ornament: screen readers skip it, so its meaning must also be given in words. */
-export function Icon({ icon: Glyph, size = 20, color }: IconProps) {
+export const Icon = memo(function IconView({ icon: Glyph, size = 20, color }: IconProps) {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph size={size} color={color ?? colors.textSoft} />
     </View>
   );
-}
+});

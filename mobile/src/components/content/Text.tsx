@@ -1,5 +1,5 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { typography, useTheme, type TextVariant, type Theme } from '@theme';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { makeStyles, typography, type TextVariant, type Theme } from '@theme';
 
 export type Tone = keyof Theme['textColors'];
 
@@ -10,12 +10,26 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', tone = 'normal', align, style, ...props }: TextProps) {
-  const { textColors } = useTheme();
+  const tones = useTones();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...props}
-      style={[typography[variant], { color: textColors[tone], textAlign: align }, style]}
+      style={[variants[variant], tones[tone], align && alignments[align], style]}
     />
   );
 }
+
+// Style sheets throughout, which a browser applies much faster than styles given inline.
+const variants = StyleSheet.create(typography);
+
+const alignments = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const useTones = makeStyles(({ textColors }) => {
+  const entries = Object.entries(textColors).map(([tone, color]) => [tone, { color }]);
+  return Object.fromEntries(entries) as Record<Tone, { color: string }>;
+});

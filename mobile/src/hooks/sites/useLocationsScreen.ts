@@ -24,9 +24,15 @@ export function useLocationsScreen() {
     },
     askForPosition,
     request,
-    manage: (site: Location, step: SiteStep) =>
-      setRequest(last => ({ site, step, number: (last?.number ?? 0) + 1 })),
-    open: (site: Location) => navigation.navigate('Forecast', { locationId: site.id }),
+    manage: useCallback(
+      (site: Location, step: SiteStep) =>
+        setRequest(last => ({ site, step, number: (last?.number ?? 0) + 1 })),
+      []
+    ),
+    open: useCallback(
+      (site: Location) => navigation.navigate('Forecast', { locationId: site.id }),
+      [navigation]
+    ),
     add: useCallback(() => navigation.navigate('AddLocation'), [navigation]),
     compare: useCallback(() => navigation.navigate('Compare'), [navigation]),
   };

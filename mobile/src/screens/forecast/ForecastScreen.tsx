@@ -2,7 +2,7 @@ import { datesBeyond } from '@stargazing/core/forecast';
 import type { Night } from '@stargazing/core/schemas';
 import Bell from 'lucide-react-native/icons/bell';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useCallback, useDeferredValue } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@components/controls/IconButton';
 import { Banner } from '@components/feedback/Banner';
@@ -44,11 +44,15 @@ function closedDatesOf({ view, allowedTier, openPaywall, refresh }: LoadedState)
   });
 }
 
+// A part of its own, as each hour that is opened changes the count that it watches.
+function AllowanceBanner({ view }: { view: SiteView }) {
+  return useIsAllowanceUsedUp(view) ? <Banner message={FIT_RESUMES} /> : null;
+}
+
 function LoadedForecast(state: LoadedState) {
   const { view, night, error, chooseNight, openHour, refresh, refreshing } = state;
   const sky = useNightSky(view, night.date);
   const isShort = useWindowDimensions().height < SHORT_BELOW;
-  const allowanceUsedUp = useIsAllowanceUsedUp(view);
   const rest = useOutOfView();
   // What lies under the grid follows it, so that a tap or a scroll answers at once.
   const detailNight = useDeferredValue(rest.isDrawn ? night : null);
@@ -62,7 +66,7 @@ function LoadedForecast(state: LoadedState) {
       contentStyle={styles.page}>
       <AgeBanner view={view} error={error} onRetry={refresh} retrying={refreshing} />
       <PremiumPausedBanner />
-      {allowanceUsedUp && <Banner message={FIT_RESUMES} />}
+      <AllowanceBanner view={view} />
       <Card style={styles.answer}>
         <NightVerdict view={view} night={night} onChoose={chooseNight} />
         {!isShort && timeline}
@@ -91,16 +95,17 @@ function LoadedForecast(state: LoadedState) {
 export function ForecastScreen({ route }: ScreenProps<'Forecast'>) {
   const state = useForecastScreen(route.params);
   const { site, view, night, refresh, refreshing, openAlertRule } = state;
-  const headerRight = useCallback(
-    () => (
+  // The same element each time, so that the header can be drawn again without its buttons.
+  const headerRight = useMemo(() => {
+    const buttons = (
       <View style={styles.buttons}>
         <RedLightButton />
         <IconButton icon={Bell} label="Alert rule" onPress={openAlertRule} />
         <IconButton icon={RefreshCw} label="Refresh" onPress={refresh} busy={refreshing} />
       </View>
-    ),
-    [openAlertRule, refresh, refreshing]
-  );
+    );
+    return () => buttons;
+  }, [openAlertRule, refresh, refreshing]);
   useHeader({ title: site?.name ?? 'Forecast', headerRight: site ? headerRight : undefined });
 
   return view && night ? (

@@ -8,20 +8,17 @@ import { HourStepper } from '@components/forecast/hour/HourStepper';
 import { Screen } from '@components/layout/Screen';
 import { EmptyState } from '@components/feedback/StateViews';
 import { PremiumPausedBanner } from '@components/premium/PremiumPausedBanner';
-import { RedLightButton } from '@components/redLight/RedLightButton';
 import { useOutOfView } from '@hooks/common/useOutOfView';
 import { useHourDetailScreen } from '@hooks/forecast/useHourDetailScreen';
 import type { ScreenProps } from '@navigation/routes';
-import { useHeader } from '@navigation/useHeader';
+import { useTitleChanges } from '@navigation/useHeader';
 import { spacing } from '@theme';
-
-const headerRight = () => <RedLightButton />;
 
 export function HourDetailScreen({ route }: ScreenProps<'HourDetail'>) {
   const state = useHourDetailScreen(route.params);
   const { site, view, open, stepTo, error, refresh, refreshing } = state;
   const rest = useOutOfView();
-  useHeader({ title: site?.name, headerRight });
+  useTitleChanges(site?.name);
 
   if (!view) {
     return <ForecastUnavailable {...state} />;

@@ -4,7 +4,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Telescope from 'lucide-react-native/icons/telescope';
-import { useCallback, useDeferredValue } from 'react';
+import { memo, useCallback, useDeferredValue } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Banner } from '@components/feedback/Banner';
 import { Button } from '@components/controls/Button';
@@ -23,34 +23,40 @@ import { useLocationsScreen, type LocationsScreenState } from '@hooks/sites/useL
 import { useHeader } from '@navigation/useHeader';
 import { haptics } from '@services/haptics';
 import { spacing } from '@theme';
+import type { ListState } from '@utils/sites/rowWording';
 import type { SiteSummary } from '@utils/sites/summary';
 
-const FIRST_ROWS = 5;
+const FIRST_ROWS = 7;
 
-function Row({ summary, screen }: { summary: SiteSummary; screen: LocationsScreenState }) {
-  const { site } = summary;
-  const open = () => screen.open(site);
+type RowProps = SiteSummary &
+  ListState &
+  Pick<LocationsScreenState, 'open' | 'manage'> & { hasNoFix: boolean };
+
+// Opening a site draws this screen again, and its rows need not be.
+const Row = memo(function RowView({ site, tonight, hasNoFix, open, manage, ...list }: RowProps) {
+  const summary = { site, tonight };
+  const openSite = () => open(site);
   if (site.isCurrent) {
-    const caption = screen.currentRow.hasNoFix ? 'Last known position' : undefined;
-    return <SiteCard summary={summary} list={screen} caption={caption} onPress={open} />;
+    const caption = hasNoFix ? 'Last known position' : undefined;
+    return <SiteCard summary={summary} list={list} caption={caption} onPress={openSite} />;
   }
   return (
-    <SwipeToDelete onDelete={() => screen.manage(site, 'delete')}>
+    <SwipeToDelete onDelete={() => manage(site, 'delete')}>
       {unlessSwiping => (
         <SiteCard
           summary={summary}
-          list={screen}
-          onPress={unlessSwiping(open)}
+          list={list}
+          onPress={unlessSwiping(openSite)}
           onLongPress={unlessSwiping(() => {
             haptics.press();
-            screen.manage(site, 'rename');
+            manage(site, 'rename');
           })}
-          onMenu={unlessSwiping(() => screen.manage(site, 'menu'))}
+          onMenu={unlessSwiping(() => manage(site, 'menu'))}
         />
       )}
     </SwipeToDelete>
   );
-}
+});
 
 export function LocationsScreen() {
   const screen = useLocationsScreen();
@@ -89,7 +95,16 @@ export function LocationsScreen() {
         />
       )}
       {drawnRows.map(summary => (
-        <Row key={summary.site.id} summary={summary} screen={screen} />
+        <Row
+          key={summary.site.id}
+          {...summary}
+          now={screen.now}
+          error={screen.error}
+          isOverdue={screen.isOverdue}
+          hasNoFix={currentRow.hasNoFix}
+          open={screen.open}
+          manage={screen.manage}
+        />
       ))}
       {summaries && savedCount === 0 && (
         <EmptyState
@@ -120,6 +135,6 @@ export function LocationsScreen() {
 }
 
 const styles = StyleSheet.create({
-  page: { paddingTop: 0, gap: spacing.sm },
+  page: { paddingTop: spacing.xs, gap: spacing.sm },
   tools: { flexDirection: 'row', marginVertical: -spacing.md, marginRight: -spacing.sm },
 });

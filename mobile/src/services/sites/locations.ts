@@ -19,6 +19,9 @@ export const locationsQuery = queryOptions({
   meta: { savedAs: locationsSchema },
 });
 
+export const savedSite = (id: string): Location | undefined =>
+  queryClient.getQueryData(locationsQuery.queryKey)?.find(site => site.id === id);
+
 export const refreshLocations = (): Promise<void> => queryClient.invalidateQueries(locationsQuery);
 
 // The site may have been deleted on another device.

@@ -13,6 +13,7 @@ import { dewMetric, skyMetrics } from '@utils/forecast/metrics';
 import type { SiteView } from '@utils/forecast/siteView';
 import { Icon } from '@components/content/Icon';
 import { Button } from '@components/controls/Button';
+import { SiteSkyCard } from '@components/darkness/SiteSkyCard';
 import { Card } from '@components/layout/Card';
 import { SectionHeading } from '@components/layout/SectionHeading';
 import { ShareNightButton } from '@components/sharing/ShareNightButton';
@@ -96,6 +97,7 @@ export const NightDetail = memo(function NightDetailView(props: NightDetailProps
         <WeatherCard view={view} hour={now} title="Now" onPress={() => onOpenHour(CURRENT_HOUR)} />
       )}
       {isObserver && <BestHour {...props} />}
+      <SiteSkyCard site={view.site} />
       <NewMoonCard view={view} />
       <ShareNightButton view={view} night={night} />
       <WeatherCredit />
