@@ -1,4 +1,3 @@
-import { expect } from 'vitest';
 import { bodyOf } from '../../backend/tests/support';
 
 export const EVENING = '2026-11-11T20:10:00Z';
@@ -25,14 +24,10 @@ export async function openForecast(
     showing,
     /** Scrolls down and back, as the lower part of a page is drawn only once it is needed. */
     async scrollThrough() {
-      await page.mouse.move(10, 200);
-      await expect
-        .poll(async () => {
-          await page.mouse.wheel(0, 40);
-          return page.getByText('Weather data by').filter({ visible: true }).count();
-        })
-        .toBe(1);
-      await page.mouse.wheel(0, -2000);
+      const scroller = page.locator('div[tabindex="0"]:not([role])').filter({ visible: true });
+      await scroller.first().evaluate(view => (view.scrollTop += 1));
+      await device.text('Weather data by').waitFor();
+      await scroller.first().evaluate(view => (view.scrollTop = 0));
     },
     cellAt: start => page.getByTestId(`cell-${new Date(start).toISOString()}`),
     chooseLevel: name => page.getByRole('radio', { name }).click(),
