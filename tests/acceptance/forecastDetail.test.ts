@@ -123,7 +123,7 @@ test.each([
     { cloudTotal: 100, cloudLow: 100, precipProb: 80, weatherCode: 63 },
     /No.*Low cloud/s,
   ],
-  ['missing', '2026-11-14T20:10Z', {}, NOTHING, /No data.*No cloud forecast/s],
+  ['missing', '2026-11-14T20:10Z', { lat: 52.4 }, NOTHING, /No data.*No cloud forecast/s],
   [
     'full-moon',
     '2026-11-24T20:10Z',

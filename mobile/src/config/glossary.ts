@@ -26,7 +26,7 @@ export const GLOSSARY = {
   ],
   timeline: [
     'The bar',
-    'It runs from sunset to sunrise and darkens with the sky. Green is the best window, the white tick is now, and the pale line under it is when the Moon is up.',
+    'It runs from sunset to sunrise and darkens with the sky. The coloured line is the best window, the white tick is now, and the pale line under it is when the Moon is up.',
   ],
   rain: [
     'Rain and snow',

@@ -32,12 +32,12 @@ export function SettingsRow({
   ...props
 }: SettingsRowProps) {
   const { colors } = useTheme();
-  // With large text, a control moves under its label when both no longer fit on a line.
-  const wraps = useWindowDimensions().fontScale > 1.2 && !onPress;
+  // A control moves under its label when both do not fit on a line. Large text needs more of it.
+  const needsRoom = useWindowDimensions().fontScale > 1.2 && !onPress;
   const content = (
     <>
       {icon && <Icon icon={icon} color={danger ? colors.poor : colors.accentText} />}
-      <View style={[styles.words, wraps && styles.wideWords]}>
+      <View style={[styles.words, needsRoom && styles.wideWords]}>
         <Text variant="large" tone={danger ? 'poor' : 'strong'}>
           {label}
         </Text>
@@ -52,11 +52,11 @@ export function SettingsRow({
           {value}
         </Text>
       ) : null}
-      {children ? <View>{children}</View> : null}
+      {children ? <View style={styles.control}>{children}</View> : null}
     </>
   );
   if (!onPress) {
-    return <View style={[styles.row, wraps && styles.wrapping]}>{content}</View>;
+    return <View style={[styles.row, styles.wrapping]}>{content}</View>;
   }
   return (
     <Touchable {...props} onPress={() => void onPress()} style={styles.row}>
@@ -75,7 +75,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 6,
   },
-  words: { flex: 1, gap: 2, paddingVertical: 6 },
+  words: { flex: 1, minWidth: touch.target, gap: 2, paddingVertical: 6 },
+  control: { marginLeft: 'auto' },
   wrapping: { flexWrap: 'wrap' },
   wideWords: { minWidth: '50%' },
   value: { maxWidth: '45%' },

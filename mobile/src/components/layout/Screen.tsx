@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useRef, useState, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   RefreshControl,
   ScrollView,
   View,
@@ -56,6 +57,9 @@ export function Screen({
   const page = useRef<View>(null);
   const [distanceFromTop, setDistanceFromTop] = useState(0);
 
+  // For the keyboard, which a browser makes room for by itself.
+  const measure = () => page.current?.measureInWindow((_x, y) => setDistanceFromTop(y));
+
   const safeArea = {
     paddingTop: headerless ? insets.top : 0,
     paddingBottom: overTabBar ? 0 : insets.bottom,
@@ -65,10 +69,7 @@ export function Screen({
   const column = [styles.column, padded && styles.padded, { maxWidth }, contentStyle];
 
   return (
-    <View
-      ref={page}
-      onLayout={() => page.current?.measureInWindow((_x, y) => setDistanceFromTop(y))}
-      style={styles.page}>
+    <View ref={page} onLayout={Platform.OS === 'web' ? undefined : measure} style={styles.page}>
       <Backdrop sky={sky} />
       <KeyboardAvoidingView
         behavior="padding"

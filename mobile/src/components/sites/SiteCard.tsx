@@ -51,20 +51,10 @@ export function SiteCard({ summary, list, caption, onPress, onLongPress, onMenu 
               )}
               {words.lead}
             </Text>
-            {notes ? (
-              <Text variant="caption" tone="faint">
-                {notes}
-              </Text>
-            ) : null}
-            {words.age && (
-              <Text variant="captionStrong" tone={words.age.stale ? 'fair' : 'info'}>
-                {words.age.text}
-              </Text>
-            )}
           </View>
           {tonight && (
             <View style={[styles.best, { backgroundColor: statusTint(status) }]}>
-              <Text testID="best-score" variant="section" tone={status} style={unbroken}>
+              <Text testID="best-score" variant="metric" tone={status} style={unbroken}>
                 {words.score}
               </Text>
               <Text variant="caption" tone="soft" style={unbroken}>
@@ -73,6 +63,16 @@ export function SiteCard({ summary, list, caption, onPress, onLongPress, onMenu 
             </View>
           )}
         </View>
+        {notes ? (
+          <Text variant="caption" tone="faint">
+            {notes}
+          </Text>
+        ) : null}
+        {words.age && (
+          <Text variant="captionStrong" tone={words.age.stale ? 'fair' : 'info'}>
+            {words.age.text}
+          </Text>
+        )}
         {tonight && (
           <View style={styles.week}>
             <WeekStrip nights={tonight.nights} format={format} />
@@ -96,7 +96,7 @@ export function SiteCard({ summary, list, caption, onPress, onLongPress, onMenu 
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, gap: spacing.xs },
+  card: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, gap: 2 },
   top: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   besideMenu: { marginRight: touch.target - spacing.xl },
   words: { flex: 1 },
@@ -105,16 +105,17 @@ const styles = StyleSheet.create({
   best: {
     minWidth: 62,
     alignItems: 'center',
-    marginTop: 2,
-    padding: spacing.xs,
+    paddingHorizontal: 6,
+    paddingVertical: 1,
     borderRadius: radii.control,
   },
   week: {
+    marginTop: 2,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  menu: { position: 'absolute', top: 13, right: -spacing.xs },
+  menu: { position: 'absolute', top: 8, right: -spacing.xs },
 });

@@ -11,7 +11,7 @@ const BOTTOM_ALLOWANCE = touch.row + 32;
 
 /**
  * Leaves the lower part of a page undrawn until it can be seen, as most visits end on the first
- * screenful. Give `draw` to the page's `onScroll`, and `standIn` to the view that holds its place.
+ * screenful. Give `draw` to the page's `onScroll`, and show `UndrawnPart` until `isDrawn`.
  */
 export function useOutOfView() {
   const { height } = useWindowDimensions();

@@ -18,6 +18,7 @@ import { SkyTimeline } from '@components/forecast/night/SkyTimeline';
 import { NightVerdict } from '@components/forecast/night/NightVerdict';
 import { Card } from '@components/layout/Card';
 import { Screen } from '@components/layout/Screen';
+import { UndrawnPart } from '@components/layout/UndrawnPart';
 import { PremiumPausedBanner } from '@components/premium/PremiumPausedBanner';
 import { RedLightButton } from '@components/redLight/RedLightButton';
 import { useOutOfView } from '@hooks/common/useOutOfView';
@@ -86,7 +87,7 @@ function LoadedForecast(state: LoadedState) {
           <NightDetail view={view} night={detailNight} onOpenHour={openHour} />
         </View>
       ) : (
-        <View {...rest.standIn} />
+        <UndrawnPart {...rest} />
       )}
     </Screen>
   );

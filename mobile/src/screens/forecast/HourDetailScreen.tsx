@@ -1,11 +1,12 @@
 import Clock from 'lucide-react-native/icons/clock';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AgeBanner } from '@components/forecast/AgeBanner';
 import { Explainer } from '@components/forecast/Explainer';
 import { ForecastUnavailable } from '@components/forecast/ForecastUnavailable';
 import { HourAnswer, HourDetail } from '@components/forecast/hour/HourDetail';
 import { HourStepper } from '@components/forecast/hour/HourStepper';
 import { Screen } from '@components/layout/Screen';
+import { UndrawnPart } from '@components/layout/UndrawnPart';
 import { EmptyState } from '@components/feedback/StateViews';
 import { PremiumPausedBanner } from '@components/premium/PremiumPausedBanner';
 import { useOutOfView } from '@hooks/common/useOutOfView';
@@ -49,7 +50,7 @@ export function HourDetailScreen({ route }: ScreenProps<'HourDetail'>) {
         {rest.isDrawn ? (
           <HourDetail view={view} open={open} onStep={stepTo} />
         ) : (
-          <View {...rest.standIn} />
+          <UndrawnPart {...rest} />
         )}
       </Screen>
     </Explainer>

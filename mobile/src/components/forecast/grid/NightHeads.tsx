@@ -10,8 +10,6 @@ import { VerdictMark, verdictSign } from '../VerdictMark';
 import { whyClosed, type ClosedDate } from './ClosedNight';
 import { GridText } from './GridText';
 
-const HEAD_HEIGHT = 52;
-
 interface NightHeadsProps {
   view: SiteView;
   chosenDate: string;
@@ -56,9 +54,10 @@ export function NightHeads({ view, chosenDate, closedDates, columns, onChoose }:
             repeatable
             onPress={() => onChoose(date)}
             style={[styles.head, { width: columns.night }]}>
-            {date === chosenDate && <View style={styles.chosen} />}
-            <GridText tone={date === chosenDate ? 'strong' : 'soft'}>{shown[0]}</GridText>
-            <VerdictMark verdict={verdict} />
+            <View style={[styles.chip, date === chosenDate && styles.chosen]}>
+              <GridText tone={date === chosenDate ? 'strong' : 'soft'}>{shown[0]}</GridText>
+              <VerdictMark verdict={verdict} />
+            </View>
           </Touchable>
         );
       })}
@@ -71,8 +70,10 @@ export function NightHeads({ view, chosenDate, closedDates, columns, onChoose }:
             `${closed.name}: ${whyClosed(closed)}`
           )}
           onPress={closed.onPress}
-          style={[styles.head, styles.closed, { width: columns.closedNight }]}>
-          <GridText tone="faint">{format.weekday(closed.date)}</GridText>
+          style={[styles.head, { width: columns.closedNight }]}>
+          <View style={styles.chip}>
+            <GridText tone="faint">{format.weekday(closed.date)}</GridText>
+          </View>
         </Touchable>
       ))}
       {bracket && (
@@ -86,29 +87,23 @@ export function NightHeads({ view, chosenDate, closedDates, columns, onChoose }:
 
 const useStyles = makeStyles(({ colors }) => ({
   heads: { flexDirection: 'row' },
-  head: {
-    height: HEAD_HEIGHT,
+  // The room above each chip is for the bracket, and takes taps too.
+  head: { paddingTop: 14, paddingBottom: 1 },
+  chip: {
     alignItems: 'center',
-    justifyContent: 'flex-end',
     gap: 1,
-    paddingBottom: 5,
-    paddingRight: CELL_GAP,
-  },
-  chosen: {
-    position: 'absolute',
-    top: 14,
-    bottom: 1,
-    left: -1,
-    right: 0,
+    marginLeft: -CELL_GAP,
+    paddingTop: 1,
+    paddingBottom: 3,
     borderRadius: 7,
     borderWidth: 1,
-    borderColor: colors.accentText,
-    backgroundColor: tint(colors.accent, 0.3),
+    borderColor: colors.transparent,
   },
-  closed: { paddingBottom: 22 },
+  chosen: { borderColor: colors.accentText, backgroundColor: tint(colors.accent, 0.3) },
   bracket: {
     position: 'absolute',
-    top: -2,
+    bottom: '100%',
+    marginBottom: -13,
     pointerEvents: 'none',
     borderBottomWidth: 1,
     borderBottomColor: colors.raised,

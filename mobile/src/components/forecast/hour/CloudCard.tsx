@@ -46,9 +46,11 @@ function Level({ level, name, cover, format }: LevelProps) {
         {name}
       </Text>
       <View style={styles.sky}>
-        <Svg width="100%" height={ROW_HEIGHT} viewBox={`0 0 ${SLOTS * SLOT_WIDTH} 14`}>
-          <Path d={clouds.join('')} fill={chartColors.cloud[level]} />
-        </Svg>
+        {filled > 0 && (
+          <Svg width="100%" height={ROW_HEIGHT} viewBox={`0 0 ${SLOTS * SLOT_WIDTH} 14`}>
+            <Path d={clouds.join('')} fill={chartColors.cloud[level]} />
+          </Svg>
+        )}
       </View>
       <Text variant="figure" tone="strong" align="right" style={styles.cover}>
         {format.percent(cover)}
@@ -81,7 +83,7 @@ export function CloudCard({ hour, format, byModel }: CloudCardProps) {
       )}
       {hour.blend && (
         <Text variant="caption" tone="faint">
-          The total includes a station's report; the levels are the models'.
+          The heading includes a station's report; the rest is the models'.
         </Text>
       )}
     </Card>
@@ -97,6 +99,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderBottomColor: colors.raised,
   },
   level: {
+    minHeight: ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

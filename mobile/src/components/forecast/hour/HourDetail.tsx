@@ -30,15 +30,13 @@ interface HourDetailProps {
 /** The station speaks of now, so for any other hour it takes one line. */
 function StationLine({ view }: { view: SiteView }) {
   const { format, forecast } = view;
-  const card = <StationCard view={view} isCurrentHour={false} />;
-  if (!forecast.station) {
-    return card;
-  }
-  const { name, distanceKm, cloudCover, temp } = forecast.station;
-  const line = `${name}, ${format.distance(distanceKm)} away, now: cloud ${format.percent(cloudCover)}, ${format.temp(temp)}`;
+  const { station } = forecast;
+  const line = station
+    ? `${station.name}, ${format.distance(station.distanceKm)} away, now: cloud ${format.percent(station.cloudCover)}, ${format.temp(station.temp)}`
+    : 'No station reports right now';
   return (
     <FoldedCard testID="station-line" icon={RadioTower} line={line}>
-      {card}
+      <StationCard view={view} isCurrentHour={false} />
     </FoldedCard>
   );
 }
@@ -74,6 +72,11 @@ export function HourDetail({ view, open, onStep }: HourDetailProps) {
   const { hour, night } = open;
   const { isObserver, isPhotographer } = useDetailLevel();
   const sky = useNightSky(view, open.date);
+  const sights = isDark(hour) && <HourSightsCard view={view} hour={hour} />;
+  // In the current hour the station's card takes its room.
+  const chart = night && (
+    <NightChartCard view={view} night={night} sky={sky} marked={hour.time} onPick={onStep} />
+  );
 
   return (
     <>
@@ -81,15 +84,21 @@ export function HourDetail({ view, open, onStep }: HourDetailProps) {
         <MetricRows title="Weather" metrics={weatherMetrics(view, hour, isPhotographer)} />
       )}
       {!open.isCurrent && <StationLine view={view} />}
-      {isPhotographer && night && (
+      {isPhotographer && night ? (
         <>
-          <NightChartCard view={view} night={night} sky={sky} marked={hour.time} onPick={onStep} />
-          <FoldedCard icon={Camera} line="Session plan for this night">
+          {!open.isCurrent && chart}
+          <FoldedCard
+            testID="night-plan"
+            icon={Camera}
+            line={open.isCurrent ? 'Chart, session plan and sights' : 'Session plan and sights'}>
+            {open.isCurrent && chart}
             <SessionPlanCard view={view} night={night} sky={sky} />
+            {sights}
           </FoldedCard>
         </>
+      ) : (
+        sights
       )}
-      {isDark(hour) && <HourSightsCard view={view} hour={hour} />}
       {isObserver && view.site.horizonNote ? (
         <HorizonNoteCard note={view.site.horizonNote} />
       ) : null}

@@ -48,6 +48,10 @@ function Link({ words, variant, icon, onPress }: LinkProps) {
 function BetterNight({ view, onChoose }: Pick<NightVerdictProps, 'view' | 'onChoose'>) {
   const { forecast, format } = view;
   const best = bestNightOf(forecast.nights);
+  // Nights with no data may yet be good.
+  const later = forecast.nights.slice(1).every(night => night.verdict)
+    ? forecast.nights.length - 1
+    : 0;
   return best ? (
     <Link
       words={`Best night: ${format.weekdayInFull(best.date)} (${verdictWord(best.verdict)})`}
@@ -56,9 +60,11 @@ function BetterNight({ view, onChoose }: Pick<NightVerdictProps, 'view' | 'onCho
       onPress={() => onChoose(best.date)}
     />
   ) : (
-    <Text tone="faint" style={styles.shrinks}>
-      No better night in view
-    </Text>
+    later > 0 && (
+      <Text tone="faint" style={styles.shrinks}>
+        {later === 1 ? 'Nor the next night' : `Nor the next ${later} nights`}
+      </Text>
+    )
   );
 }
 

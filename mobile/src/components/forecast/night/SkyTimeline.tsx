@@ -6,6 +6,7 @@ import Svg, { Path } from 'react-native-svg';
 import { spacing, unbroken, useTheme } from '@theme';
 import type { SiteView } from '@utils/forecast/siteView';
 import { skyEventsOf, type SkyEvent } from '@utils/forecast/skyEvents';
+import { verdictStatus } from '@utils/scoreStatus';
 import { Text } from '@components/content/Text';
 import { Touchable } from '@components/controls/Touchable';
 import { useExplain } from '../Explainer';
@@ -21,7 +22,7 @@ interface SkyTimelineProps {
 
 /** Sunset to sunrise: the best window over the stages of twilight, and the Moon's hours under them. */
 function Bar({ view: { now }, night, sky: { stages, span, moonUp } }: SkyTimelineProps) {
-  const { colors, chartColors } = useTheme();
+  const { colors, chartColors, statusColors } = useTheme();
   const shown = stages.civil
     ? { start: stages.civil.start - HOUR_MS / 2, end: stages.civil.end + HOUR_MS / 2 }
     : span;
@@ -43,7 +44,10 @@ function Bar({ view: { now }, night, sky: { stages, span, moonUp } }: SkyTimelin
         <Path d={stripe(stages.nautical, 0, 8)} fill={colors.raised} />
         <Path d={stripe(stages.astro, 0, 8)} fill={twilight.nautical} />
         <Path d={stripe(stages.night, 0, 8)} fill={twilight.night} />
-        <Path d={stripe(night.window && toSpan(night.window), 2.5, 3)} fill={colors.good} />
+        <Path
+          d={stripe(night.window && toSpan(night.window), 2.5, 3)}
+          fill={statusColors[verdictStatus(night.verdict)]}
+        />
         <Path d={moonUp.map(up => stripe(up, 10, 2)).join('')} fill={colors.moon} />
         {spanHolds(shown, now) && (
           <Path d={`M${xOf(now) - 3} 0h6v8h-6z`} fill={colors.textStrong} />

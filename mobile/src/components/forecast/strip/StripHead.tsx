@@ -33,20 +33,23 @@ export function StripHead({ strip, columns, size, weekday, format }: StripHeadPr
   );
   const spoken = strip.showsSky ? 'Show the weather' : 'Show the sky';
 
+  const titles = (
+    <View aria-hidden style={styles.titles}>
+      {columns.map(({ title, unit, flex }, index) => (
+        <GridText
+          key={index}
+          tone="faint"
+          style={[styles.title, size === 'narrow' && styles.small, { flex }]}>
+          {title && `${title}\n${unit?.(format) ?? ' '}`}
+        </GridText>
+      ))}
+    </View>
+  );
+
   return (
     <View style={styles.head}>
-      <View aria-hidden style={styles.titles}>
-        {columns.map(({ title, unit, flex }, index) => (
-          <GridText
-            key={index}
-            tone="faint"
-            style={[styles.title, size === 'narrow' && styles.small, { flex }]}>
-            {title && `${title}\n${unit?.(format) ?? ' '}`}
-          </GridText>
-        ))}
-      </View>
       {size === 'double' ? (
-        <GridText variant="gridFigure" tone="strong" style={styles.caption}>
+        <GridText variant="gridFigure" tone="strong" style={styles.side}>
           {weekday} night
         </GridText>
       ) : (
@@ -62,18 +65,18 @@ export function StripHead({ strip, columns, size, weekday, format }: StripHeadPr
           </View>
         </Touchable>
       )}
+      {titles}
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  head: { flex: 1, justifyContent: 'flex-end', marginLeft: spacing.xs },
-  titles: { flexDirection: 'row', gap: 1, paddingBottom: 2 },
+  head: { flex: 1, justifyContent: 'space-between', marginLeft: spacing.xs },
+  titles: { flexDirection: 'row', gap: 1, paddingVertical: 2, pointerEvents: 'none' },
   title: { minWidth: 0, lineHeight: 12 },
   small: { fontSize: 9.5 },
-  caption: { position: 'absolute', top: 2, width: '100%' },
-  // The titles lie under it, so that the whole head takes the tap.
-  button: { position: 'absolute', inset: 0 },
+  // It reaches down behind the titles, so that the whole head takes the tap.
+  button: { paddingBottom: 28, marginBottom: -28 },
   track: { flexDirection: 'row', borderRadius: radii.pill, backgroundColor: colors.muted },
   side: { flexGrow: 1, paddingVertical: 3.5, borderRadius: 11 },
   shown: { backgroundColor: colors.raised },

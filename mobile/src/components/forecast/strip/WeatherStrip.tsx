@@ -9,6 +9,9 @@ import type { StripColumn } from './stripColumns';
 // The strongest shade that leaves a figure its contrast.
 const FULL_SHADE = 0.36;
 
+// As many as a narrow strip holds with figures of the usual size.
+const NARROW_COLUMNS = 4;
+
 interface WeatherStripProps {
   view: SiteView;
   /** The chosen night's. */
@@ -20,6 +23,8 @@ interface WeatherStripProps {
 export function WeatherStrip({ view, cells, columns, isNarrow }: WeatherStripProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+
+  const isCrowded = isNarrow && columns.length > NARROW_COLUMNS;
 
   function drawRow({ cell, row, isPast }: PlacedCell) {
     const hour = { view, weather: weatherOf(cell), hour: cell.hour, isNarrow };
@@ -50,7 +55,7 @@ export function WeatherStrip({ view, cells, columns, isNarrow }: WeatherStripPro
               key={index}
               variant="gridFigure"
               tone={isPast ? 'faint' : tone}
-              style={[styles.figure, { flex, backgroundColor: fill }]}>
+              style={[styles.figure, isCrowded && styles.small, { flex, backgroundColor: fill }]}>
               {text}
             </GridText>
           );
@@ -74,6 +79,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopColor: colors.faintFill,
     marginTop: -1,
   },
+  small: { fontSize: 10, letterSpacing: -0.6 },
   picture: { alignItems: 'center' },
   figure: { minWidth: 0, paddingVertical: 4, borderRadius: 3 },
 }));
