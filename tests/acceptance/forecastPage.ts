@@ -42,7 +42,9 @@ export const enlargeText = (page, scale) =>
       return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
     });
     for (const { element, fontSize, lineHeight } of texts) {
-      element.style.fontSize = `${fontSize * factor}px`;
-      element.style.lineHeight = `${lineHeight * factor}px`;
+      // A phone holds the grid's text to the limit that the app sets for it.
+      const allowed = element.closest('[data-testid="grid"]') ? Math.min(factor, 1.15) : factor;
+      element.style.fontSize = `${fontSize * allowed}px`;
+      element.style.lineHeight = `${lineHeight * allowed}px`;
     }
   }, scale);

@@ -38,7 +38,12 @@ export function SegmentedControl<Value extends string | number>({
               onChange(option.value);
             }}
             style={[styles.segment, chosen && styles.chosen]}>
-            <Text variant="bodyStrong" tone={chosen ? 'strong' : 'soft'} align="center">
+            <Text
+              variant="bodyStrong"
+              tone={chosen ? 'strong' : 'soft'}
+              align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit>
               {option.label}
             </Text>
           </Touchable>
@@ -54,8 +59,9 @@ const useStyles = makeStyles(({ colors }) => ({
     flexGrow: 1,
     flexShrink: 1,
     minHeight: touch.target,
+    minWidth: touch.target,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.control,
     borderWidth: 3,
     borderColor: colors.muted,

@@ -1,21 +1,9 @@
-import { MISSING } from '@stargazing/core/format';
 import type { Verdict } from '@stargazing/core/schemas';
 import { makeStyles, tint } from '@theme';
-import { verdictWord } from '@utils/forecast/verdictWord';
 import { GridText } from './grid/GridText';
 
-/** "Maybe" is too long for a night's column. */
-export const verdictSign = (verdict: Verdict | null): string =>
-  verdict === null ? MISSING : verdict === 'maybe' ? '~' : verdictWord(verdict);
-
-interface VerdictMarkProps {
-  verdict: Verdict | null;
-  /** Shown in place of the verdict's own sign. */
-  text?: string;
-}
-
-/** A night's verdict in the least room: solid for Go, outlined for Maybe and bare for No. */
-export function VerdictMark({ verdict, text = verdictSign(verdict) }: VerdictMarkProps) {
+/** A word or an initial, drawn as a verdict: solid for Go, outlined for Maybe and bare for No. */
+export function VerdictMark({ verdict, text }: { verdict: Verdict | null; text: string }) {
   const styles = useStyles();
   return (
     <GridText style={[styles.mark, verdict ? styles[verdict] : styles.unknown]}>{text}</GridText>

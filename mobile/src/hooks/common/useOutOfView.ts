@@ -7,7 +7,7 @@ import { touch } from '@theme';
 const TALL_WINDOW = 1000;
 
 // The tab bar, and a sliver above it that may stay empty.
-const BOTTOM_ALLOWANCE = touch.row + 32;
+const BOTTOM_ALLOWANCE = touch.row + 16;
 
 /**
  * Leaves the lower part of a page undrawn until it can be seen, as most visits end on the first

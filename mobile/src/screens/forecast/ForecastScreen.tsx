@@ -9,7 +9,7 @@ import { Banner } from '@components/feedback/Banner';
 import { AgeBanner } from '@components/forecast/AgeBanner';
 import { Explainer } from '@components/forecast/Explainer';
 import { ForecastUnavailable } from '@components/forecast/ForecastUnavailable';
-import type { ClosedDate } from '@components/forecast/grid/ClosedNight';
+import type { ClosedDate } from '@components/forecast/grid/ClosedNights';
 import { GridPanel } from '@components/forecast/grid/GridPanel';
 import { FIT_RESUMES } from '@components/forecast/hour/PersonalFitLine';
 import { LevelPicker } from '@components/forecast/LevelPicker';

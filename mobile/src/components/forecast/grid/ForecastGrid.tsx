@@ -7,10 +7,11 @@ import type { SiteView } from '@utils/forecast/siteView';
 import { StripHead } from '../strip/StripHead';
 import { stripColumnsOf } from '../strip/stripColumns';
 import { WeatherStrip } from '../strip/WeatherStrip';
-import { ClosedNight, type ClosedDate } from './ClosedNight';
+import { ClosedNights, type ClosedDate } from './ClosedNights';
 import { DaylightSwitch } from './DaylightSwitch';
 import { GridLegend } from './GridLegend';
 import { GridMarks } from './GridMarks';
+import { GridText } from './GridText';
 import { NightHeads } from './NightHeads';
 import { ScoreColumn } from './ScoreColumn';
 import { TimeLabels } from './TimeLabels';
@@ -40,7 +41,10 @@ export function ForecastGrid(props: ForecastGridProps) {
   return (
     <View style={[styles.panel, { width }]}>
       <View testID="grid">
-        <View style={[styles.row, { paddingLeft: columns.time }]}>
+        <View style={styles.row}>
+          <GridText tone="faint" style={[styles.corner, { width: columns.time }]}>
+            {tier === 'free' && '3 h\navg'}
+          </GridText>
           <NightHeads
             view={view}
             chosenDate={chosen.date}
@@ -68,9 +72,14 @@ export function ForecastGrid(props: ForecastGridProps) {
               onOpen={onOpenHour}
             />
           ))}
-          {closedDates.map(closed => (
-            <ClosedNight key={closed.date} closed={closed} width={columns.closedNight} />
-          ))}
+          <ClosedNights
+            dates={closedDates.filter(closed => !closed.isLocked)}
+            width={columns.closedNight}
+          />
+          <ClosedNights
+            dates={closedDates.filter(closed => closed.isLocked)}
+            width={columns.closedNight}
+          />
           <WeatherStrip
             view={view}
             cells={grid.cellsByNight[chosenIndex] ?? []}
@@ -101,5 +110,6 @@ export function ForecastGrid(props: ForecastGridProps) {
 
 const styles = StyleSheet.create({
   panel: { paddingVertical: spacing.xs },
+  corner: { alignSelf: 'flex-end', paddingBottom: 4 },
   row: { flexDirection: 'row' },
 });

@@ -8,12 +8,11 @@ import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
 import { Legend, LegendEntry } from '../Legend';
 import type { StripColumn } from '../strip/stripColumns';
-import { VerdictMark } from '../VerdictMark';
 import { cautionMark, moonMark } from './GridMarks';
 import { useCellLooks } from './ScoreCell';
 
 const BLOCK_NOTE =
-  'A block is the average of its dark hours, so a short clear spell can lie in a poor block. The white bar shows exactly when.';
+  'A block is the average of its dark hours, so a short clear spell can lie in a poor block. A coloured bar shows exactly when.';
 
 function Mark({ path, color }: { path: string; color: string }) {
   return (
@@ -40,7 +39,6 @@ export function GridLegend({ tier, stripColumns }: { tier: Tier; stripColumns: S
         <LegendEntry mark={swatch(styles.window)} label="Best window" />
         <LegendEntry mark={<Mark path={moonMark(0, 0)} color={colors.moon} />} label="Moonlit" />
         <LegendEntry mark={<Mark path={cautionMark(7, 0)} color={colors.fair} />} label="Caution" />
-        <LegendEntry mark={<VerdictMark verdict="maybe" />} label="Maybe" />
         <LegendEntry mark={<Icon icon={RadioTower} size={12} />} label="Checked by a station" />
       </Legend>
       <Text variant="caption" tone="faint">

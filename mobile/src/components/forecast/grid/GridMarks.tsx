@@ -1,38 +1,42 @@
 import { cellSpan, isInWindow } from '@stargazing/core/forecast';
 import type { Night, Tier } from '@stargazing/core/schemas';
-import { toSpan } from '@stargazing/core/time';
+import { overlapOf, toSpan } from '@stargazing/core/time';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import type { PlacedCell, WeekGrid } from '@hooks/forecast/useWeekGrid';
 import { useTheme } from '@theme';
 import { CELL_GAP } from '@utils/forecast/gridLayout';
+import { verdictStatus } from '@utils/scoreStatus';
 
 // Room for outlines, which lie across the cells' edges.
 const BLEED = 2;
+const SPELL_INSET = 5;
 
 /** A crescent in a cell's top left corner, and a folded corner at its top right. */
 export const moonMark = (left: number, top: number) =>
   `M${left + 4} ${top + 1.2}a2.5 2.5 0 1 0 2.5 3.2a2.1 2.1 0 0 1 -2.5 -3.2z`;
 export const cautionMark = (right: number, top: number) => `M${right - 7} ${top}h4q3 0 3 3v4z`;
 
-/** The cells that hold the best window, and for blocks, the exact part of them that it takes. */
+/** The top and bottom of the cells that hold a night's best window. */
 function windowOf(night: Night, cells: PlacedCell[], tier: Tier) {
   const inside = cells.filter(({ cell }) => isInWindow(cell, tier, night.window));
   const [first, last] = [inside[0], inside.at(-1)];
-  if (!first || !last || !night.window) {
-    return null;
-  }
-  const yAt = (time: number, { cell, row }: PlacedCell) => {
-    const { start, end } = cellSpan(cell, tier);
-    return row.top + row.height * Math.max(0, Math.min(1, (time - start) / (end - start)));
-  };
-  const { start, end } = toSpan(night.window);
-  return {
-    top: first.row.top,
-    bottom: last.row.top + last.row.height,
-    exact: first.cell.block && { top: yAt(start, first), bottom: yAt(end, last) },
-  };
+  return first && last && { top: first.row.top, bottom: last.row.top + last.row.height };
+}
+
+/** In each block that looks worse than the window in it, a bar over the window's exact minutes. */
+function spellsOf({ window }: Night, cells: PlacedCell[], x: number): string {
+  const bars = cells.map(({ cell, row, look }) => {
+    const block = cellSpan(cell, 'free');
+    const spell = window && look !== 'good' && !row.isFolded && overlapOf(block, toSpan(window));
+    const yAt = (time: number) =>
+      row.top +
+      SPELL_INSET +
+      ((row.height - 2 * SPELL_INSET) * (time - block.start)) / (block.end - block.start);
+    return spell ? `M${x} ${yAt(spell.start)}V${yAt(spell.end)}` : '';
+  });
+  return bars.join('');
 }
 
 interface GridMarksProps {
@@ -43,7 +47,7 @@ interface GridMarksProps {
 
 /** Everything that is drawn over the cells, as one picture. Each cell's name says the same. */
 export const GridMarks = memo(function GridMarksView({ grid, nights, tier }: GridMarksProps) {
-  const { colors } = useTheme();
+  const { colors, statusColors } = useTheme();
   const pitch = grid.columns.night;
   const width = pitch - CELL_GAP;
   const cells = grid.cellsByNight.flatMap((placed, column) =>
@@ -62,9 +66,6 @@ export const GridMarks = memo(function GridMarksView({ grid, nights, tier }: Gri
     const window = windowOf(night, grid.cellsByNight[column] ?? [], tier);
     return window ? [{ ...window, date: night.date, left: column * pitch }] : [];
   });
-  const exactParts = windows
-    .map(({ left, exact }) => (exact ? `M${left + 2} ${exact.top + 2}V${exact.bottom - 3}` : ''))
-    .join('');
   const size = { width: nights.length * pitch + 2 * BLEED, height: grid.height + 2 * BLEED };
 
   return (
@@ -77,7 +78,17 @@ export const GridMarks = memo(function GridMarksView({ grid, nights, tier }: Gri
       <Path testID="moon-marks" d={moons(false)} fill={colors.moon} opacity={0.75} />
       <Path d={moons(true)} fill={colors.onGoodFill} />
       <Path testID="caution-marks" d={cautions} fill={colors.fair} />
-      <Path d={exactParts} stroke={colors.textStrong} strokeWidth={3} strokeLinecap="round" />
+      {tier === 'free' &&
+        nights.map((night, column) => (
+          <Path
+            key={night.date}
+            testID={`spell-${night.date}`}
+            d={spellsOf(night, grid.cellsByNight[column] ?? [], column * pitch + 4.5)}
+            stroke={statusColors[verdictStatus(night.verdict)]}
+            strokeWidth={3.5}
+            strokeLinecap="round"
+          />
+        ))}
       {windows.map(({ date, left, top, bottom }) => (
         <Rect
           key={date}

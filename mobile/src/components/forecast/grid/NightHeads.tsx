@@ -1,3 +1,4 @@
+import { MISSING } from '@stargazing/core/format';
 import { describeGoodHours } from '@stargazing/core/verdict';
 import { View } from 'react-native';
 import { makeStyles, tint } from '@theme';
@@ -6,9 +7,11 @@ import { CELL_GAP, type GridColumns } from '@utils/forecast/gridLayout';
 import type { SiteView } from '@utils/forecast/siteView';
 import { verdictWord } from '@utils/forecast/verdictWord';
 import { Touchable } from '@components/controls/Touchable';
-import { VerdictMark, verdictSign } from '../VerdictMark';
-import { whyClosed, type ClosedDate } from './ClosedNight';
+import { VerdictMark } from '../VerdictMark';
+import { whyClosed, type ClosedDate } from './ClosedNights';
 import { GridText } from './GridText';
+
+const MAYBE_FONT_SIZE = 11;
 
 interface NightHeadsProps {
   view: SiteView;
@@ -18,22 +21,26 @@ interface NightHeadsProps {
   onChoose: (date: string) => void;
 }
 
+/** Too long a word for a pill, and set as large as its column allows. */
+function Maybe({ width }: { width: number }) {
+  const styles = useStyles();
+  const fontSize = Math.min(MAYBE_FONT_SIZE, width / 3);
+  return (
+    <GridText tone="fair" allowFontScaling={false} style={[styles.maybe, { fontSize }]}>
+      {verdictWord('maybe')}
+    </GridText>
+  );
+}
+
 /** The columns' heads, which are also how a night is picked. */
 export function NightHeads({ view, chosenDate, closedDates, columns, onChoose }: NightHeadsProps) {
   const styles = useStyles();
   const { forecast, format, tonight, outlookFrom } = view;
   const outlookCount = forecast.nights.filter(night => night.date >= outlookFrom).length;
-  const lockedCount = closedDates.filter(closed => closed.isLocked).length;
-  const bracket =
-    lockedCount > 0
-      ? { text: 'Premium', box: { width: lockedCount * columns.closedNight - 3, right: 2 } }
-      : outlookCount > 1 && {
-          text: 'Outlook',
-          box: {
-            width: outlookCount * columns.night - 3,
-            right: closedDates.length * columns.closedNight + 2,
-          },
-        };
+  const bracket = {
+    width: outlookCount * columns.night - 3,
+    right: closedDates.length * columns.closedNight + 2,
+  };
 
   return (
     <View style={styles.heads}>
@@ -45,18 +52,22 @@ export function NightHeads({ view, chosenDate, closedDates, columns, onChoose }:
           date >= outlookFrom && 'outlook only',
           date === chosenDate && 'chosen',
         ];
-        const shown = [format.weekday(date), verdictSign(verdict)];
+        const shown = [format.weekday(date), verdict ? verdictWord(verdict) : MISSING] as const;
         return (
           <Touchable
             key={date}
             testID={`night-${date}`}
-            aria-label={buttonName(shown, spoken.filter(Boolean).join(', '))}
+            aria-label={buttonName([...shown], spoken.filter(Boolean).join(', '))}
             repeatable
             onPress={() => onChoose(date)}
             style={[styles.head, { width: columns.night }]}>
             <View style={[styles.chip, date === chosenDate && styles.chosen]}>
               <GridText tone={date === chosenDate ? 'strong' : 'soft'}>{shown[0]}</GridText>
-              <VerdictMark verdict={verdict} />
+              {verdict === 'maybe' ? (
+                <Maybe width={columns.night} />
+              ) : (
+                <VerdictMark verdict={verdict} text={shown[1]} />
+              )}
             </View>
           </Touchable>
         );
@@ -76,9 +87,9 @@ export function NightHeads({ view, chosenDate, closedDates, columns, onChoose }:
           </View>
         </Touchable>
       ))}
-      {bracket && (
-        <GridText aria-hidden tone="faint" style={[styles.bracket, bracket.box]}>
-          {bracket.text}
+      {outlookCount > 1 && (
+        <GridText aria-hidden tone="faint" style={[styles.bracket, bracket]}>
+          Outlook
         </GridText>
       )}
     </View>
@@ -100,6 +111,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.transparent,
   },
   chosen: { borderColor: colors.accentText, backgroundColor: tint(colors.accent, 0.3) },
+  maybe: { paddingVertical: 1, letterSpacing: -0.7 },
   bracket: {
     position: 'absolute',
     bottom: '100%',

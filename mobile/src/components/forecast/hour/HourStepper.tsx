@@ -2,6 +2,7 @@ import type { Cell } from '@stargazing/core/schemas';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@hooks/common/useAnnouncement';
 import type { OpenHour } from '@hooks/forecast/useHourDetailScreen';
 import type { SiteView } from '@utils/forecast/siteView';
 import { spacing } from '@theme';
@@ -19,6 +20,8 @@ export function HourStepper({ view, open, onStep }: HourStepperProps) {
   const { format, offsetAt, forecast } = view;
   const { hour, date, previous, next } = open;
   const unit = forecast.tier === 'free' ? 'block' : 'hour';
+  const place = `${format.weekday(date)} night, ${format.time(hour.time, offsetAt)}`;
+  useAnnouncement(hour.score === null ? place : `${place}, score ${hour.score}`);
   const stepping = (cell: Cell | undefined) => ({
     variant: 'secondary' as const,
     disabled: !cell,
@@ -34,7 +37,7 @@ export function HourStepper({ view, open, onStep }: HourStepperProps) {
         {...stepping(previous)}
       />
       <Text aria-live="polite" variant="figure" tone="strong" align="center" style={styles.place}>
-        {format.weekday(date)} night, {format.time(hour.time, offsetAt)}
+        {place}
         {hour.score !== null && (
           <Text variant="figure" tone={scoreStatus(hour.score)}>
             {`\u00a0·\u00a0${hour.score}`}
