@@ -14,6 +14,8 @@ const SITES = [
   { name: 'Teide', lat: 28.3, lon: -16.51, bortle: 2 },
   { name: 'Galloway Forest', lat: 55.11, lon: -4.43, bortle: 2 },
   { name: 'Montsec', lat: 42.05, lon: 0.73, bortle: 3 },
+  { name: 'Rhön', lat: 50.5, lon: 9.94 },
+  { name: 'Garden', lat: 48.14, lon: 11.58 },
 ];
 
 let now = () => Date.parse(START);
@@ -59,22 +61,21 @@ async function saveSideBySide(name: string, pictures: Buffer[]) {
     .toFile(`docs/images/${name}.webp`);
 }
 
-const scrollTo = (testId: string) =>
-  page
-    .getByTestId(testId)
-    .filter({ visible: true })
-    .evaluate(part => part.scrollIntoView());
 const atLevel = (name: string) => () => page.getByRole('radio', { name }).click();
 const forecast = `sites/${best.id}`;
-const hour = `${forecast}/hours/now`;
+const hour = `${forecast}/hours/2027-01-12T20:00:00.000Z`;
 
 mkdirSync('docs/images', { recursive: true });
 // The first launch shows the new alert's banner, which would cover the screen.
 await picture('');
-await saveSideBySide('overview', [await picture(''), await picture(forecast), await picture(hour)]);
+await saveSideBySide('overview', [
+  await picture(''),
+  await picture(forecast),
+  await picture(forecast, () => page.getByTestId('turn-strip').click()),
+]);
 await saveSideBySide('levels', [
   await picture(hour, atLevel('Casual')),
-  await picture(hour, () => atLevel('Observer')().then(() => scrollTo('station'))),
+  await picture(hour, atLevel('Observer')),
   await picture(hour, atLevel('Astrophoto')),
 ]);
 await saveSideBySide('sites-and-alerts', [
