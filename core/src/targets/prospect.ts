@@ -25,8 +25,8 @@ export interface Prospect extends Placement {
   merit: number;
 }
 
-// Less than this is gone before one has found it.
-const SHORTEST_USE_MS = 10 * MINUTE_MS;
+// Less than this is gone before one has found it, or framed it.
+const SHORTEST_USE_MINUTES: Record<Purpose, number> = { eye: 10, instrument: 10, camera: 30 };
 const ROUND_TIME_MS = 5 * MINUTE_MS;
 const FULL_SESSION_HOURS: Record<Purpose, number> = { eye: 0.5, instrument: 2, camera: 5 };
 
@@ -59,8 +59,6 @@ function darknessToUse({ target, darkness }: Placement, { sky }: Conditions, pur
   }
   return purpose === 'camera' ? (sky.stages.night ?? sky.stages.astro) : sky.stages.nautical;
 }
-
-const isLongEnough = ({ start, end }: Span) => end - start >= SHORTEST_USE_MS;
 
 const hoursIn = (spans: Span[]) =>
   spans.reduce((sum, { start, end }) => sum + (end - start), 0) / HOUR_MS;
@@ -121,6 +119,8 @@ function offerOf(placement: Placement, conditions: Conditions, purpose: Purpose)
   if (!darkness) {
     return nothingFor('light-night');
   }
+  const isLongEnough = ({ start, end }: Span) =>
+    end - start >= SHORTEST_USE_MINUTES[purpose] * MINUTE_MS;
   const up = course.spansAbove(lowestUsefulAltitude(placement, purpose), darkness);
   if (!up.some(isLongEnough)) {
     return nothingFor('low');

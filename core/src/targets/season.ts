@@ -46,10 +46,11 @@ export function absenceFinder(site: Coordinates, sky: NightSky) {
   }
 
   return (prospect: Prospect): Absence | null => {
-    const { target, darkness, peak, culmination: highest, hours } = prospect;
+    const { target, course, darkness, culmination: highest, hours } = prospect;
     const lowest = lowestUsefulAltitude(prospect, 'instrument');
-    const isDarkEnough = isBrightBody(target) ? darkness : sky.stages.astro;
-    if (target.kind === 'moon' || hours > 0 || (isDarkEnough && peak.altitude >= lowest)) {
+    const darkEnough = isBrightBody(target) ? darkness : sky.stages.astro;
+    const isUp = darkEnough && course.peakIn(darkEnough).altitude >= lowest;
+    if (target.kind === 'moon' || hours > 0 || isUp) {
       return null;
     }
     if (target.kind === 'planet') {

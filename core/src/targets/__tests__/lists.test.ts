@@ -1,7 +1,14 @@
 import { describe, expect, test } from 'vitest';
 import { CATALOGUE } from '../../catalogue';
-import { toMs, toSpan } from '../../time';
-import { bestNightsOf, describeBestNight, planHour, planNight, sightListOf } from '..';
+import { shiftDate, toMs, toSpan } from '../../time';
+import {
+  absenceFinder,
+  bestNightsOf,
+  describeBestNight,
+  planHour,
+  planNight,
+  sightListOf,
+} from '..';
 import { CHERRY_SPRINGS, cloud, format, MUNICH, NAMIB, nightAt, TROMSO } from './plans';
 
 const NEW_MOON = '2027-01-06';
@@ -201,4 +208,15 @@ test.each([
   ['M13', TROMSO, '2027-06-21', 'Out of season. Returns in early September'],
 ])('%s, when it is away, says whether and when it returns', (id, site, date, status) => {
   expect(nightAt(site, date).entry(id).status).toBe(status);
+});
+
+test('each target is in season on the date that it is said to return', () => {
+  const absences = date => {
+    const night = nightAt(MUNICH, date);
+    const absenceOf = absenceFinder(MUNICH, night.sky);
+    return new Map(night.plan('instrument').prospects.map(one => [one.target.id, absenceOf(one)]));
+  };
+  const away = [...absences(NEW_MOON)].filter(([, absence]) => absence?.days);
+  expect(away.length).toBeGreaterThan(20);
+  expect(away.filter(([id, { days }]) => absences(shiftDate(NEW_MOON, days)).get(id))).toEqual([]);
 });
