@@ -119,6 +119,16 @@ describe('the Current row', () => {
     expect(await namesOf(ana)).toEqual(['Berlin']);
   });
 
+  it('keeps a Bortle class only until it moves to another sky', async () => {
+    const ana = await server.signIn();
+    const moveTo = async lat => (await ana.put('/locations/current', { lat, lon: 11.58 })).body;
+    await ana.patch(`/locations/${(await moveTo(48.14)).id}`, { bortle: 8 });
+    expect(await moveTo(48.143)).toMatchObject({ bortle: 8 });
+    const inTheAlps = await moveTo(47.5);
+    expect(inTheAlps.bortle).toBeNull();
+    expect(inTheAlps.estimatedSqm).toBeGreaterThan(20.8);
+  });
+
   it('cannot be renamed or deleted like a saved site', async () => {
     const ana = await server.signIn();
     const { body: current } = await ana.put('/locations/current', BERLIN);

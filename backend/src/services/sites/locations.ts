@@ -1,3 +1,4 @@
+import { distanceKm } from '@stargazing/core/geo';
 import {
   MAX_SAVED_SITES,
   type Coordinates,
@@ -25,6 +26,8 @@ import { estimatedSqmAt } from './skyEstimates';
 import { utcOffsetsIn, zoneAt } from './zones';
 
 const CURRENT_ROW = { name: 'Current location', isCurrent: true, sortOrder: 0 };
+
+const SAME_SKY_KM = 1;
 
 // Enough for the phone to say, offline, in which month dark nights return.
 const OFFSET_DAYS = 400;
@@ -124,7 +127,9 @@ export function createLocations({ db, bus, clock }: Foundation, forecasts: SiteF
         await lockProfile(tx, profileId);
         const current = (await listSites(tx, profileId)).find(other => other.isCurrent);
         if (current) {
-          return [await updateSite(tx, current.id, place), 'moved'] as const;
+          // The class that the person gave describes the sky that they have left.
+          const bortle = distanceKm(current, position) > SAME_SKY_KM ? null : current.bortle;
+          return [await updateSite(tx, current.id, { ...place, bortle }), 'moved'] as const;
         }
         const row = { ...CURRENT_ROW, ...place, profileId, createdAt: toIso(clock.now()) };
         return [await insertSite(tx, row), 'added'] as const;
