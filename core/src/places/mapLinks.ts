@@ -37,6 +37,8 @@ const VIEWS = [
 ];
 
 const ROUTE = /\/dir\/|\/directions\b/;
+/** A place that the link names but gives no plain pin for, under a view that may be anywhere. */
+const UNMARKED_PLACE = /\/(node|way|relation)\/\d+#map=(\d|1[0-3])\/|\/place\/\d+(°|%c2%b0)/;
 
 const unescaped = (link: string) =>
   link.replace(/%[2-7][0-9a-f]/g, escape => String.fromCharCode(parseInt(escape.slice(1), 16)));
@@ -60,8 +62,9 @@ function readPlusCode(text: string): CoordinatesReading | undefined {
   if (plusCodes.isShort(code)) {
     return { problem: 'A short plus code fits many places. Paste the full code, or coordinates' };
   }
-  if (!plusCodes.isFull(code)) {
-    return { problem: "Can't read that plus code" };
+  // Zeros pad the code of a whole region.
+  if (!plusCodes.isFull(code) || code.includes('0')) {
+    return { problem: 'That is not the plus code of one spot' };
   }
   const { latitudeCenter, longitudeCenter } = plusCodes.decode(code);
   return { coordinates: { lat: latitudeCenter, lon: longitudeCenter } };
@@ -74,7 +77,8 @@ export function readMapLink(text: string): CoordinatesReading | undefined {
   if (!pin && ROUTE.test(link)) {
     return { problem: 'This link is a route. Share the place itself, or type its coordinates' };
   }
-  const reading = pin ?? readPlusCode(link) ?? firstPosition(link, VIEWS);
+  const views = UNMARKED_PLACE.test(link) ? [] : VIEWS;
+  const reading = pin ?? readPlusCode(link) ?? firstPosition(link, views);
   if (!reading && LINK.test(link)) {
     return { problem: 'This link holds no position. Open it, and copy the coordinates from there' };
   }

@@ -103,6 +103,9 @@ describe('typed coordinates', () => {
     ['https://maps.app.goo.gl/Xy12Ab', 'This link holds no position'],
     ['https://www.openstreetmap.org/node/240109189', 'This link holds no position'],
     ['https://www.google.com/maps/dir/Paris/Lyon/@47.3,3.5,7z', 'This link is a route'],
+    ['https://www.openstreetmap.org/node/123#map=6/50.1/10.2', 'This link holds no position'],
+    ['google.com/maps/place/47%C2%B040N+12%C2%B001E/@47.1,12.9,9z', 'This link holds no position'],
+    ['8FVC0000+', 'not the plus code of one spot'],
     ['geo:91,2', 'Latitude must be a number from -90 to 90'],
     ['48.8.5, 2.35', "Can't read “48.8.5”"],
   ])('refuses %s and names the cause', (typed, cause) => {

@@ -41,7 +41,8 @@ function Places({ site }: { site: Location }) {
       {places.length > 0 ? (
         <Text variant="caption" tone="soft">
           Skies are estimated from GeoNames towns and NASA's picture of the Earth at night.
-          Distances are in a straight line. Check the way in, and stop clear of street lamps.
+          Distances are in a straight line, which may cross water. Check the way in, and stop clear
+          of street lamps.
         </Text>
       ) : (
         <EmptyState
