@@ -1,6 +1,6 @@
 import { cosineBetween } from '../sky';
-import { overlapOf, type Span } from '../time';
-import { isPlannedAsClear, worthWaiting, type Conditions } from './conditions';
+import type { Span } from '../time';
+import { isPlannedAsClear, worthWaiting, type Conditions, type Slot } from './conditions';
 import type { Placement } from './placement';
 import { contrastQuality, coverQuality, HARMFUL_MOONLIGHT, heightQuality } from './quality';
 import { isFixed, type Purpose } from './target';
@@ -28,33 +28,37 @@ export function chancesOf(
   purpose: Purpose
 ): { chances: Chance[]; hindrance: Hindrance } {
   const ignoresWeather = isPlannedAsClear(conditions, purpose);
+  const fixed = isFixed(target) ? target : null;
   const chances: Chance[] = [];
-  const met = new Set<Hindrance>();
+  const met: Partial<Record<Hindrance, true>> = {};
 
-  for (const span of up) {
-    for (const slot of conditions.slots) {
-      if (slot.end <= span.start || slot.start >= span.end) {
-        continue;
-      }
-      const cover = ignoresWeather ? 1 : coverQuality(slot.cover, target, purpose);
-      const direction = course.directionAt(slot.middle);
-      const altitudeSine = Math.max(0.01, cosineBetween(direction, slot.zenith));
-      const sky = slot.glow(altitudeSine, slot.moon ? cosineBetween(direction, slot.moon) : 0);
-      const contrast = isFixed(target) ? contrastQuality(target, sky, purpose) : 1;
-      if (contrast === 0) {
-        const isMoonToBlame =
-          purpose === 'camera' || sky.moonlight < sky.effective + MOON_TO_BLAME_WITHIN;
-        met.add(isMoonToBlame ? 'moon' : 'bright-sky');
-      } else if (cover === 0) {
-        met.add('weather');
-      } else {
-        const { start, end } = overlapOf(span, slot) ?? slot;
-        const quality = cover * contrast * heightQuality(altitudeSine, purpose);
-        const worth = quality * worthWaiting(conditions, start, purpose);
-        const isMoonlit = isFixed(target) && sky.moonlight < HARMFUL_MOONLIGHT;
-        chances.push({ start, end, quality, worth, isMoonlit });
-      }
+  function weigh(slot: Slot, start: number, end: number) {
+    const direction = course.directionAt(slot.middle);
+    const altitudeSine = Math.max(0.01, cosineBetween(direction, slot.zenith));
+    const sky = slot.glow(altitudeSine, slot.moon ? cosineBetween(direction, slot.moon) : 0);
+    const contrast = fixed ? contrastQuality(fixed, sky, purpose) : 1;
+    const cover = ignoresWeather ? 1 : coverQuality(slot.cover, target, purpose);
+    if (contrast === 0) {
+      const isMoonToBlame =
+        purpose === 'camera' || sky.moonlight < sky.effective + MOON_TO_BLAME_WITHIN;
+      met[isMoonToBlame ? 'moon' : 'bright-sky'] = true;
+    } else if (cover === 0) {
+      met.weather = true;
+    } else {
+      const quality = cover * contrast * heightQuality(altitudeSine, purpose);
+      const worth = quality * worthWaiting(conditions, start, purpose);
+      const isMoonlit = fixed !== null && sky.moonlight < HARMFUL_MOONLIGHT;
+      chances.push({ start, end, quality, worth, isMoonlit });
     }
   }
-  return { chances, hindrance: HINDRANCES.find(hindrance => met.has(hindrance)) ?? 'over' };
+
+  // This runs some thousands of times a night, so it makes no span that it does not keep.
+  up.forEach(({ start, end }) =>
+    conditions.slots.forEach(slot => {
+      if (slot.end > start && slot.start < end) {
+        weigh(slot, Math.max(start, slot.start), Math.min(end, slot.end));
+      }
+    })
+  );
+  return { chances, hindrance: HINDRANCES.find(hindrance => met[hindrance]) ?? 'over' };
 }

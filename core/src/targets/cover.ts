@@ -83,6 +83,10 @@ export function nightWeather(night: Night, tier: Tier, elevation: number | null)
     const means = weatherOf(cell);
     const hasClearPart = clear.some(part => overlapOf(part, span));
     const cover = coverOf(means);
+    // An average says nothing of the hours that were missing from it.
+    if (night.hasGaps && cover !== 'closed') {
+      return 'unknown';
+    }
     return hasClearPart && (means.cloudTotal ?? 0) > MOST_CLOUD_WITH_GAPS / 3 ? 'closed' : cover;
   }
 

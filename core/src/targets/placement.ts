@@ -24,6 +24,9 @@ export interface Placement {
   culmination: number;
 }
 
+// The others move less than a tenth of a degree between midnight and dusk.
+const FAST_PLANETS = ['Mercury', 'Venus', 'Mars'];
+
 function darknessFor(target: Target, { stages }: NightSky): Span | null {
   if (target.kind === 'moon') {
     return stages.civil;
@@ -43,9 +46,11 @@ export function placeTargets(targets: readonly Target[], site: Coordinates, sky:
     if (target.kind === 'moon') {
       return moonCourse(site);
     }
-    // A planet is held still where it is at its peak, so that its height there is exact.
+    // A planet is held still: where it is at midnight, or at its peak if it moves fast.
     const roughly = fixedCourse(site, planetDirection(target.id, midnight));
-    return fixedCourse(site, planetDirection(target.id, roughly.peakIn(span).time));
+    return FAST_PLANETS.includes(target.id)
+      ? fixedCourse(site, planetDirection(target.id, roughly.peakIn(span).time))
+      : roughly;
   }
 
   return targets.map((target): Placement => {

@@ -1,4 +1,3 @@
-import { maxBy } from '../scoring';
 import { planetMagnitude } from '../sky';
 import { HOUR_MS, MINUTE_MS, type Span } from '../time';
 import { chancesOf, type Chance, type Hindrance } from './chances';
@@ -63,17 +62,24 @@ function darknessToUse({ target, darkness }: Placement, { sky }: Conditions, pur
 const hoursIn = (spans: Span[]) =>
   spans.reduce((sum, { start, end }) => sum + (end - start), 0) / HOUR_MS;
 
-function joined(chances: Chance[]): Span[] {
-  const spans: Span[] = [];
-  for (const { start, end } of chances) {
-    const last = spans.at(-1);
-    if (last?.end === start) {
-      last.end = end;
+/** Unbroken time, with the chances that make it up. */
+interface Stretch extends Span {
+  chances: Chance[];
+}
+
+function stretchesOf(chances: Chance[]): Stretch[] {
+  const stretches: Stretch[] = [];
+  let last: Stretch | undefined;
+  chances.forEach(chance => {
+    if (last?.end === chance.start) {
+      last.end = chance.end;
+      last.chances.push(chance);
     } else {
-      spans.push({ start, end });
+      last = { start: chance.start, end: chance.end, chances: [chance] };
+      stretches.push(last);
     }
-  }
-  return spans;
+  });
+  return stretches;
 }
 
 /** The nearest time that is easy to read, within a span of ten minutes or more. */
@@ -85,15 +91,13 @@ function roundedWithin(span: Span, time: number): number {
 
 /** By eye, the first moment that is good enough: few people stay up for the very best. */
 function bestOf(chances: Chance[], purpose: Purpose): Chance | undefined {
-  const best = maxBy(chances, chance => chance.quality);
-  return best && purpose === 'eye'
-    ? chances.find(chance => chance.quality >= best.quality * GOOD_ENOUGH_BY_EYE)
-    : best;
+  const highest = Math.max(...chances.map(chance => chance.quality));
+  const enough = purpose === 'eye' ? highest * GOOD_ENOUGH_BY_EYE : highest;
+  return chances.find(chance => chance.quality >= enough);
 }
 
 /** A look needs one good moment. A picture gathers every hour. */
-function worthOf(chances: Chance[], best: Chance, purpose: Purpose): number {
-  const hours = hoursIn(chances);
+function worthOf(chances: Chance[], best: Chance, hours: number, purpose: Purpose): number {
   const length = Math.sqrt(Math.min(1, hours / FULL_SESSION_HOURS[purpose]));
   if (purpose === 'camera') {
     return (length * chances.reduce((sum, one) => sum + one.quality * hoursIn([one]), 0)) / hours;
@@ -131,23 +135,21 @@ function offerOf(placement: Placement, conditions: Conditions, purpose: Purpose)
   }
 
   const { chances, hindrance } = chancesOf(placement, up, conditions, purpose);
-  const usable = joined(chances).filter(isLongEnough);
-  const stretchOf = (chance: Chance) =>
-    usable.find(({ start, end }) => chance.start >= start && chance.end <= end);
-  const kept = chances.filter(stretchOf);
+  const stretches = stretchesOf(chances).filter(isLongEnough);
+  const kept = stretches.flatMap(stretch => stretch.chances);
   const best = bestOf(kept, purpose);
   if (!best) {
     return nothingFor(hindrance);
   }
   const moment = purpose === 'eye' ? best.start : course.peakIn(best).time;
-  const hours = hoursIn(usable);
+  const hours = hoursIn(stretches);
   return {
-    usable,
+    usable: stretches.map(({ start, end }) => ({ start, end })),
     hours,
-    bestTime: roundedWithin(stretchOf(best) ?? best, moment),
+    bestTime: roundedWithin(stretches.find(stretch => stretch.end >= best.end) ?? best, moment),
     isMoonlit: hoursIn(kept.filter(chance => chance.isMoonlit)) > hours / 2,
     obstacle: null,
-    merit: appeal * worthOf(kept, best, purpose),
+    merit: appeal * worthOf(kept, best, hours, purpose),
   };
 }
 

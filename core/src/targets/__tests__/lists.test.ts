@@ -106,6 +106,12 @@ describe('for an observer', () => {
     expect(veiled.list('instrument').title).toBe('Through high cloud');
   });
 
+  test.each(['free', 'premium'])('an hour with no cloud forecast is not usable (%s)', tier => {
+    const weather = hour => (hour === 22 || hour === 23 ? cloud(null) : {});
+    const { status } = nightAt(CHERRY_SPRINGS, NEW_MOON, { weather, tier }).entry('M42');
+    expect(status).toMatch(/–22:00, 00:00–.* best (21:55|00:00)$/);
+  });
+
   test('the Moon and city light hurt a galaxy more than a cluster', () => {
     const dark = nightAt(CHERRY_SPRINGS, NEW_MOON);
     const kept = (night, id) =>

@@ -32,7 +32,7 @@ test('usable time is ahead, high, dark and open, anywhere and in any weather', (
       const isOpen = time =>
         purpose === 'camera'
           ? night.clear.some(span => spanHolds(toSpan(span), time))
-          : cloudAt(time) < 100;
+          : (cloudAt(time) ?? 100) < 100;
 
       const faults = prospects.flatMap(({ target, course, usable, bestTime, obstacle }) => {
         const moments = usable.flatMap(({ start, end }) => [
