@@ -62,8 +62,13 @@ function SizedMap({ size, ...props }: SiteMapProps & { size: Size }) {
           role="img"
           aria-label="Map. Tap it to drop a pin, or type a place or coordinates above.">
           <Svg {...size} pointerEvents="none" aria-hidden>
-            {outlines.data && <Terrain levels={outlines.data} view={view} />}
-            {skyglow.data && <Glow skyglow={skyglow.data} view={view} />}
+            {outlines.data && (
+              <Terrain
+                levels={outlines.data}
+                view={view}
+                shading={skyglow.data && <Glow skyglow={skyglow.data} view={view} />}
+              />
+            )}
             <Graticule view={view} />
             {gazetteer.data && <PlaceLabels gazetteer={gazetteer.data} view={view} />}
             {pin && <Pin {...pin} />}

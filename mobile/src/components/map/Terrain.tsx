@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { G, Path } from 'react-native-svg';
 import { useTheme, type Theme } from '@theme';
 import { tilesInView, withoutCutEdges, type OutlineLayer, type OutlineLevel } from './outlines';
@@ -15,12 +15,13 @@ interface Pass {
   zooms?: [number, number];
 }
 
-const PASSES: Pass[] = [
-  { layer: 'land', stroke: 'coast', width: 1.6 },
-  { layer: 'land', fill: 'land' },
+const GROUND: Pass[] = [{ layer: 'land', fill: 'land' }];
+
+const WATER_AND_LINES: Pass[] = [
   { layer: 'rivers', stroke: 'river', width: 1, zooms: [3, 8.5] },
-  { layer: 'lakes', stroke: 'coast', width: 1.6 },
   { layer: 'lakes', fill: 'sea' },
+  { layer: 'lakes', stroke: 'coast', width: 1 },
+  { layer: 'land', stroke: 'coast', width: 1 },
   { layer: 'states', stroke: 'state', width: 0.75, zooms: [2.5, 8.5] },
   { layer: 'borders', stroke: 'border', width: 0.8 },
 ];
@@ -38,9 +39,16 @@ const Outline = memo(({ path, pass, scale }: { path: string; pass: Pass; scale: 
   );
 });
 
-export function Terrain({ levels, view }: { levels: OutlineLevel[]; view: Viewport }) {
+interface TerrainProps {
+  levels: OutlineLevel[];
+  view: Viewport;
+  /** Drawn over the land and sea, and under the shores and borders. */
+  shading: ReactNode;
+}
+
+export function Terrain({ levels, view, shading }: TerrainProps) {
   const { tiles, scale } = tilesInView(levels, view);
-  return PASSES.flatMap((pass, order) => {
+  const draw = (pass: Pass, order: number) => {
     const [from, until] = pass.zooms ?? [-Infinity, Infinity];
     return (view.zoom >= from && view.zoom < until ? tiles : []).map(
       ({ key, paths, left, top }) => {
@@ -52,5 +60,12 @@ export function Terrain({ levels, view }: { levels: OutlineLevel[]; view: Viewpo
         ) : null;
       }
     );
-  });
+  };
+  return (
+    <>
+      {GROUND.flatMap(draw)}
+      {shading}
+      {WATER_AND_LINES.flatMap(draw)}
+    </>
+  );
 }
