@@ -12,7 +12,7 @@ const CITY: SkyBand = {
   id: 'city',
   name: 'City sky',
   from: -Infinity,
-  sign: 'The Moon, planets and bright stars. No Milky Way.',
+  sign: 'The Moon, planets and brighter stars only.',
 };
 
 /** From the brightest to the darkest. */

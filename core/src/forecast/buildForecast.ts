@@ -17,6 +17,8 @@ import { hourLookup, stationOf, type ForecastSource } from './source';
 import { changesSummary, type ForecastVerdicts } from './tonight';
 
 export const WINDOW_NIGHTS: Record<Tier, number> = { free: 3, premium: 7 };
+/** Cloud forecasts for later nights are only an outlook. */
+export const TRUSTED_NIGHTS = 5;
 
 const BLANK_HOUR: Hour = { utcOffsetMinutes: 0, ...blankHour('') };
 

@@ -1,4 +1,4 @@
-import { forecastAt, WINDOW_NIGHTS } from '@stargazing/core/forecast';
+import { forecastAt, TRUSTED_NIGHTS, WINDOW_NIGHTS } from '@stargazing/core/forecast';
 import type { Forecast } from '@stargazing/core/schemas';
 import { offsetLookup, shiftDate, type OffsetAt } from '@stargazing/core/time';
 import { useMemo } from 'react';
@@ -8,9 +8,6 @@ import { useFormatter } from '@hooks/settings/useFormatter';
 import { useLocation } from '@hooks/sites/useLocations';
 import { useNow } from '@hooks/common/useNow';
 import type { SiteView } from '@utils/forecast/siteView';
-
-// Cloud forecasts stop beating the seasonal average at about five days.
-const TRUSTED_NIGHTS = 5;
 
 function useOffsets(saved: Forecast | undefined): OffsetAt | undefined {
   const utcOffsets = saved?.utcOffsets;

@@ -1,3 +1,4 @@
+import { WINDOW_NIGHTS } from '@stargazing/core/forecast';
 import { useAppNavigation } from '@navigation/routes';
 import { onSignOut } from '@services/account/session';
 import { ALL_SITES, useComparedSites } from '@store/comparedSites';
@@ -13,6 +14,7 @@ export function useCompareScreen() {
   const navigation = useAppNavigation();
   const format = useFormatter();
   const list = useSiteSummaries();
+  const { tier, isPremium, entitlement } = useEntitlement();
   const everySite = list.summaries ?? [];
   const summaries = chosenSites(everySite, useComparedSites().leftOut);
   const [oldest] = summaries
@@ -33,9 +35,9 @@ export function useCompareScreen() {
       );
       useComparedSites.setState({ leftOut: leftOut.map(({ site }) => site.id) });
     },
-    ...compareSites(summaries),
+    ...compareSites(summaries, WINDOW_NIGHTS[entitlement ? tier : 'premium']),
     age: oldest && ageNote(oldest, list.now, format),
-    isPremium: useEntitlement().isPremium,
+    isPremium,
     nightName: ({ site, date }: SiteNight) =>
       format.nightName(date, summaries.find(one => one.site === site)?.tonight?.date ?? ''),
     open: ({ site, date }: SiteNight) =>

@@ -38,7 +38,8 @@ function BestBet({ screen }: { screen: CompareScreenState }) {
       <SpotLine
         icon={Star}
         title={`Best bet: ${best.site.name}`}
-        detail={`${screen.nightName(best)} · ${verdictWord(best.verdict)} · ${describeOuting(best)}`}>
+        detail={`${screen.nightName(best)} · ${verdictWord(best.verdict)} · ${describeOuting(best)}`}
+        note={best.isOutlook ? 'Only an outlook, this far ahead' : null}>
         <Icon icon={ChevronRight} />
       </SpotLine>
     </Card>

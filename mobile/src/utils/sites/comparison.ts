@@ -1,10 +1,11 @@
 import { bestOutingOf } from '@stargazing/core/darkness';
+import { TRUSTED_NIGHTS } from '@stargazing/core/forecast';
 import type { Location, Tonight } from '@stargazing/core/schemas';
 import type { SiteSummary } from './summary';
 
 export const FEWEST_COMPARED = 2;
 
-export type SiteNight = Tonight['nights'][number] & { site: Location };
+export type SiteNight = Tonight['nights'][number] & { site: Location; isOutlook: boolean };
 
 export interface ComparedNight {
   date: string;
@@ -13,9 +14,12 @@ export interface ComparedNight {
   best: SiteNight | undefined;
 }
 
-export function compareSites(summaries: SiteSummary[]) {
+/** A saved list may hold more nights than the person's `nightCount` allows now. */
+export function compareSites(summaries: SiteSummary[], nightCount: number) {
   const all = summaries.flatMap(({ site, tonight }) =>
-    (tonight?.nights ?? []).map((night): SiteNight => ({ ...night, site }))
+    (tonight?.nights ?? [])
+      .slice(0, nightCount)
+      .map((night, at): SiteNight => ({ ...night, site, isOutlook: at >= TRUSTED_NIGHTS }))
   );
   const nights = [...new Set(all.map(({ date }) => date))].sort().map((date): ComparedNight => {
     const onDate = all.filter(outing => outing.date === date);
@@ -25,7 +29,10 @@ export function compareSites(summaries: SiteSummary[]) {
       best: bestOutingOf(onDate),
     };
   });
-  return { nights, best: bestOutingOf(nights.flatMap(night => night.best ?? [])) };
+  // A night that is only an outlook is the best bet only if it has the better verdict.
+  const bestOfAll = bestOutingOf(all);
+  const bestTrusted = bestOutingOf(all.filter(outing => !outing.isOutlook));
+  return { nights, best: bestTrusted?.verdict === bestOfAll?.verdict ? bestTrusted : bestOfAll };
 }
 
 /** The sites that were chosen, or all of them once deletions leave too few to compare. */
