@@ -40,7 +40,11 @@ export interface BackendParts {
   socketLimits?: Partial<SocketLimits>;
 }
 
-function createPlatform(foundation: Foundation, parts: BackendParts): Platform {
+function createPlatform(
+  foundation: Foundation,
+  parts: BackendParts,
+  ownUrl: () => string
+): Platform {
   const verifier = parts.verifier ?? createLocalVerifier(foundation.config.allowTestPurchases);
   const sessions = createSessions(foundation);
   const entitlements = createEntitlements(foundation, verifier);
@@ -56,6 +60,7 @@ function createPlatform(foundation: Foundation, parts: BackendParts): Platform {
     sockets,
     mailer,
     terminal: parts.output ?? process.stdout,
+    ownUrl,
   };
 }
 
@@ -97,7 +102,8 @@ export async function startBackend(config: Config, parts: BackendParts = {}) {
       : createLocalBus(log);
     onStop('events', 5000, bus.close);
 
-    const platform = createPlatform({ config, clock, log, db, bus }, parts);
+    let url = '';
+    const platform = createPlatform({ config, clock, log, db, bus }, parts, () => url);
     const weather = await createWeather(platform);
     const alerts = await createAlerts(platform, weather, parts.pushSender);
     const chat = await createChat(platform);
@@ -127,9 +133,9 @@ export async function startBackend(config: Config, parts: BackendParts = {}) {
     await app.listen({ host: config.host, port: config.port }).catch(error => {
       throw cannotListen(config, error);
     });
+    url = urlOf(app.server.address() as AddressInfo);
     jobs.start();
 
-    const url = urlOf(app.server.address() as AddressInfo);
     return { url, app, platform, weather, alerts, chat, jobs, failed, stop };
   } catch (error) {
     await stop();

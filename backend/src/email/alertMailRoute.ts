@@ -6,7 +6,7 @@ import type { Mailer } from './mailer';
 export interface MailRoute {
   mailer: Mailer;
   /** The server's address as people reach it. */
-  publicUrl: string;
+  publicUrl(): string;
 }
 
 export function alertMailModeOf({ mail, publicUrl }: Config): ServerInfo['alertMail'] {
@@ -25,12 +25,11 @@ const printerTo =
 
 /** Null without PUBLIC_URL, since a real mail must carry a way to unsubscribe. */
 export function alertMailRoute(
-  { publicUrl, port }: Config,
-  mailer: Mailer | undefined,
-  terminal: Output
+  { publicUrl }: Config,
+  { mailer, terminal, ownUrl }: { mailer?: Mailer; terminal: Output; ownUrl(): string }
 ): MailRoute | null {
   if (!mailer) {
-    return { mailer: printerTo(terminal), publicUrl: publicUrl ?? `http://localhost:${port}` };
+    return { mailer: printerTo(terminal), publicUrl: () => publicUrl ?? ownUrl() };
   }
-  return publicUrl ? { mailer, publicUrl } : null;
+  return publicUrl ? { mailer, publicUrl: () => publicUrl } : null;
 }

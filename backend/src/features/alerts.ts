@@ -25,8 +25,8 @@ export async function createAlerts(
   weather: Weather,
   deviceSender: PushSender = createSocketSender(platform)
 ): Promise<Alerts> {
-  const { config, db, clock, mailer, terminal } = platform;
-  const mailRoute = alertMailRoute(config, mailer, terminal);
+  const { config, db, clock } = platform;
+  const mailRoute = alertMailRoute(config, platform);
   const outbox = mailRoute && createMailOutbox(platform, weather, mailRoute);
   const mailSender = outbox && createMailSender(platform, outbox);
   const sender = mailSender ? allOf([deviceSender, mailSender]) : deviceSender;

@@ -18,6 +18,8 @@ export interface Platform extends Foundation {
   mailer: Mailer | undefined;
   /** Where local mode prints what would be mailed. */
   terminal: Output;
+  /** The address that the server listens on. A browser is signed in at this one only. */
+  ownUrl(): string;
 }
 
 /** What a feature adds to the server. */

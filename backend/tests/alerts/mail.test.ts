@@ -117,6 +117,7 @@ describe('a mail that is refused', () => {
   it.each([
     ['busy', MINUTE_MS, 1],
     ['refuses-data', MINUTE_MS, 1],
+    ['goes-down', MINUTE_MS, 1],
     ['unknown-address', MINUTE_MS, 0],
     ['busy', 9.6 * HOUR_MS, 0],
   ])('by a server that is %s, %i ms on, is sent %i times', async (fault, wait, count) => {
@@ -168,11 +169,12 @@ it('says that it cannot mail without PUBLIC_URL, and prints the mail without SMT
   await world.after(MINUTE_MS);
   expect([await mode(), subjectsTo(user)]).toEqual(['no-public-url', []]);
 
-  await world.server.restart({ env: { SMTP_URL: '' } });
+  await world.server.restart({ env: { SMTP_URL: '', PUBLIC_URL: '' } });
   await setMail(user, true);
   await settleAlerts(world.server);
   expect(await mode()).toBe('terminal');
   expect(world.server.output()).toContain(
     `Alert mail for ${user.email}: Good skies ahead: Ridge tonight`
   );
+  expect(world.server.output()).toContain(`${world.server.url}/app/sites/${site.id}?night=`);
 });

@@ -11,7 +11,13 @@ export async function startMailbox(clock: Clock) {
   const mailbox = {
     mails: [] as (ParsedMail & { recipient?: string; at: number })[],
     fault: null as
-      'busy' | 'unknown-address' | 'refuses-data' | 'stalls-before' | 'stalls-after' | null,
+      | 'busy'
+      | 'unknown-address'
+      | 'refuses-data'
+      | 'goes-down'
+      | 'stalls-before'
+      | 'stalls-after'
+      | null,
     stalls: 0,
   };
   const smtp = new SMTPServer({
@@ -27,6 +33,10 @@ export async function startMailbox(clock: Clock) {
       }
     },
     async onData(stream, { envelope }, done) {
+      if (mailbox.fault === 'goes-down') {
+        // Just after it has asked for the message.
+        return setImmediate(() => smtp.connections.forEach(each => each.send(421, 'Going down')));
+      }
       const mail = await simpleParser(stream);
       if (mailbox.fault === 'refuses-data') {
         return done(refusal(452));

@@ -36,7 +36,7 @@ export function createMailOutbox(
     );
     const token = await unsubscribeTokenOf(db, profile.id);
     const words = composeMail(alerts, forecasts, readerFor(profile, at));
-    return { ...renderAlertMail(words, { publicUrl, token }), to: profile.email };
+    return { ...renderAlertMail(words, { publicUrl: publicUrl(), token }), to: profile.email };
   }
 
   /**
@@ -46,20 +46,29 @@ export function createMailOutbox(
   async function send(person: Person, planned: PlannedNotice, leaseEnd: string) {
     const { alerts } = planned;
     const mail = await compose(person, planned);
-    let isMarked = false;
+    const attempt = new AbortController();
+    let marking: Promise<void> | undefined;
+    let hasEnded = false;
     async function beforeEnd() {
-      await markMailed(db, alerts, leaseEnd, toIso(clock.now()));
-      isMarked = true;
+      attempt.signal.throwIfAborted();
+      marking = markMailed(db, alerts, leaseEnd, toIso(clock.now()));
+      await marking;
+      hasEnded = true;
     }
     try {
       await mailer({ ...mail, beforeEnd });
-    } catch (error) {
-      // A mail server's own words may hold the address.
-      const { code, responseCode } = error as { code?: string; responseCode?: number };
-      log.warn(code ? { code, responseCode } : { err: error }, 'An alert mail was not confirmed');
-      if (isRecipientRefusal(error)) {
+    } catch (err) {
+      attempt.abort();
+      log.warn({ err }, 'An alert mail was not confirmed');
+      const mayHaveArrived = hasEnded && !isAnswered(err);
+      // The mail server can give up while the mark is still being written.
+      const isMarked = await marking?.then(
+        () => true,
+        () => false
+      );
+      if (isRecipientRefusal(err)) {
         await releaseMails(db, alerts, leaseEnd, null);
-      } else if (isMarked && isAnswered(error)) {
+      } else if (isMarked && !mayHaveArrived) {
         await unmarkMailed(db, alerts, leaseEnd);
       }
     }
