@@ -1,4 +1,4 @@
-import { HOUR_MS, toIso } from '@stargazing/core/time';
+import { HOUR_MS, MINUTE_MS, toIso } from '@stargazing/core/time';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { TEST_START } from './support';
 import { historyOf, putRule, runAlertJobs } from './support/alerts';
@@ -81,6 +81,18 @@ describe('an hour after a good fetch', () => {
   });
 });
 
+it('refetches for a pull that comes while a save finds the forecast recent enough', async () => {
+  const site = await newSite();
+  await forecastOf(ana, site);
+  clock.advance(2 * MINUTE_MS);
+  const { forecasts } = server.backend.weather;
+  await forecasts.waitForRecentFetch(site);
+  forecasts.startFetchIfOld(site);
+  expect(await forecasts.waitForRecentFetch(site, { isPull: true })).toEqual({
+    fetchedAt: clock.now(),
+  });
+});
+
 describe('the cloud above a site', () => {
   const SEA_OF_CLOUD = { cloudTotal: 100, cloudLow: 100, cloudHigh: 10 };
   const requestsFor = test => providers.requests.filter(({ query }) => test(query)).length;
@@ -100,6 +112,23 @@ describe('the cloud above a site', () => {
     clock.advance(13 * HOUR_MS);
     await forecastOf(ana, site);
     expect([groundRequests(), levelRequests()]).toEqual([1, 2]);
+  });
+
+  it('outlives a failed fetch only for the hours whose cloud has not changed', async () => {
+    providers.setElevation(2400, 600);
+    providers.setWeather(SEA_OF_CLOUD);
+    const site = await newSite();
+    await forecastOf(ana, site);
+
+    clock.advance(HOUR_MS);
+    providers.setWeather(({ time }) => ({
+      ...SEA_OF_CLOUD,
+      ...(toIso(time) === MIDNIGHT && { cloudHigh: 100 }),
+    }));
+    providers.failWhen(query => query.get('hourly')?.includes('geopotential'));
+    const forecast = await forecastOf(ana, site);
+    expect(midnightOf(forecast)).toMatchObject({ cloudHigh: 100, cloudAbove: null });
+    expect(forecast.now).toMatchObject({ cloudHigh: 10, cloudAbove: 10 });
   });
 
   it.each([

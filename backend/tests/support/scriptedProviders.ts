@@ -62,6 +62,7 @@ export async function startScriptedProviders(clock: { now(): number } = Date) {
   let modelGround: number | null = 100;
   let reports: SourceReport[] = [];
   const faults = new Map<Feed, Fault>();
+  let isRefused: ((query: URLSearchParams) => unknown) | undefined;
   const held: (() => void)[] = [];
   const requests: LoggedRequest[] = [];
 
@@ -78,7 +79,7 @@ export async function startScriptedProviders(clock: { now(): number } = Date) {
     },
     async ({ feed, query }, answer) => {
       requests.push(logEntry(feed, query));
-      const fault = faults.get(feed);
+      const fault = isRefused?.(query) ? 'down' : faults.get(feed);
       if (fault === 'hang') {
         await new Promise<void>(release => held.push(release));
         return answer();
@@ -93,6 +94,7 @@ export async function startScriptedProviders(clock: { now(): number } = Date) {
 
   function recover() {
     faults.clear();
+    isRefused = undefined;
     held.splice(0).forEach(release => release());
   }
 
@@ -122,6 +124,10 @@ export async function startScriptedProviders(clock: { now(): number } = Date) {
     },
     fail(fault: Fault, ...feeds: Feed[]) {
       (feeds.length > 0 ? feeds : ALL_FEEDS).forEach(feed => faults.set(feed, fault));
+    },
+    /** Only the requests that pass the test fail. */
+    failWhen(test: (query: URLSearchParams) => unknown) {
+      isRefused = test;
     },
     recover,
     reset() {

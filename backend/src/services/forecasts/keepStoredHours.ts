@@ -7,15 +7,12 @@ import { CLOUD_MEASURES } from '../../providers/openMeteo/variables';
 const NEAR_MS = 48 * HOUR_MS;
 const LEAST_SHARE_RENEWED = 0.75;
 
-/** Each group is kept or replaced whole, as its first measure is: the others are parts of it. */
-const GROUPS: readonly (readonly WeatherMeasure[])[] = [
-  CLOUD_MEASURES,
-  ['cloudAbove', 'cloudBelow', 'cloudTop'],
-];
-const MEASURE_GROUPS = [
-  ...GROUPS,
-  ...WEATHER_MEASURES.filter(name => !GROUPS.flat().includes(name)).map(name => [name]),
-];
+/** The cloud, split at a summit's height. */
+const SUMMIT_MEASURES = ['cloudAbove', 'cloudBelow', 'cloudTop'] as const;
+
+const SINGLE_MEASURES = WEATHER_MEASURES.filter(
+  name => ![...CLOUD_MEASURES, ...SUMMIT_MEASURES].some(other => other === name)
+);
 
 function nearCloudHours(hours: readonly WeatherHour[], now: number): number {
   const [from, until] = [toIso(floorToHour(now)), toIso(floorToHour(now) + NEAR_MS)];
@@ -32,14 +29,18 @@ export const isTooSparse = (
 
 function filledFrom(fetched: WeatherHour, stored: WeatherHour): WeatherHour {
   const hour = { ...fetched };
-  for (const group of MEASURE_GROUPS) {
-    const lead = group[0]!;
-    if (fetched[lead] === null && stored[lead] !== null) {
-      group.forEach(name => (hour[name] = stored[name]));
-    }
-  }
+  const keep = (names: readonly WeatherMeasure[]) =>
+    names.forEach(name => (hour[name] = stored[name]));
+
+  keep(SINGLE_MEASURES.filter(name => fetched[name] === null));
+  // The layers and the models' values are parts of the total, so they go with it.
   if (fetched.cloudTotal === null && stored.cloudTotal !== null) {
+    keep(CLOUD_MEASURES);
     hour.modelCloud = stored.modelCloud;
+  }
+  // An old split of other cloud could promise a clear sky under a new overcast.
+  if (fetched.cloudAbove === null && CLOUD_MEASURES.every(name => hour[name] === stored[name])) {
+    keep(SUMMIT_MEASURES);
   }
   return hour;
 }

@@ -6,7 +6,7 @@ import { findLeaseEnd } from '../../db/forecasts/forecasts';
 import type { Refusal } from '../budget/claims';
 import type { Foundation } from '../foundation';
 import { createFetchAttempt, type AttemptParts, type RefreshOutcome } from './fetchAttempt';
-import { isWaitedFor, type FetchRequest } from './fetchRequest';
+import { isWaitedFor, maxAgeOf, type FetchRequest } from './fetchRequest';
 import { placeKeyOf, type PlaceKey } from './place';
 
 export interface PendingFetch {
@@ -34,7 +34,7 @@ export function createRefresher(foundation: Foundation, settings: RefreshSetting
   const { db, clock, log } = foundation;
   const queue = new PQueue({ concurrency: settings.concurrency });
   const attempt = createFetchAttempt(foundation, settings);
-  const pendingFetches = new Map<string, PendingFetch>();
+  const pendingFetches = new Map<string, PendingFetch & { maxAgeMs: number }>();
   const underWay = new Set<Promise<unknown>>();
   const refusals = new LRUCache<string, { refusal: Refusal; minute: number }>({ max: 20_000 });
   const thisMinute = () => Math.floor(clock.now() / MINUTE_MS);
@@ -89,15 +89,19 @@ export function createRefresher(foundation: Foundation, settings: RefreshSetting
     const name = `${placeKeyOf(request.site)} ${isWaitedFor(request)}`;
     const shared = pendingFetches.get(name);
     if (shared) {
-      // The one who started it may be refused where this one would not.
+      // The one who started it may be refused where this one would not, or be content with an
+      // older forecast than a pull is.
+      const wantsNewer = maxAgeOf(request) < shared.maxAgeMs;
       const outcome = shared.outcome.then(first =>
-        isRefusal(first) ? startOrJoin(request).outcome : first
+        isRefusal(first) || (first === 'skipped' && wantsNewer)
+          ? startOrJoin(request).outcome
+          : first
       );
       return { outcome: track(outcome), startedAt: shared.startedAt };
     }
     const outcome = fetchInTurn(request).finally(() => pendingFetches.delete(name));
     const pending = { outcome: track(outcome), startedAt: performance.now() };
-    pendingFetches.set(name, pending);
+    pendingFetches.set(name, { ...pending, maxAgeMs: maxAgeOf(request) });
     return pending;
   }
 
