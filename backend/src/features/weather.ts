@@ -63,7 +63,11 @@ export async function createWeather(
       { name: 'prune-forecasts', everyMs: HOUR_MS, run: forecasts.prune },
     ],
     async health() {
-      const [ofStations, ofForecasts] = await Promise.all([stations.health(), budget.health()]);
+      // The budget's figures read many tables, and the server still serves while one is locked.
+      const [ofStations, ofForecasts] = await Promise.all([
+        stations.health(),
+        budget.health().catch(() => null),
+      ]);
       return { ...ofStations, forecasts: ofForecasts };
     },
     async stop() {
