@@ -45,4 +45,8 @@ it('judges what was forecast at the time, at watched places with a station in ra
   expect(await recordOf(unwatched)).toMatchObject({ isWatched: false, leads: nothing });
   expect(await recordOf(remote)).toMatchObject({ isWatched: true, leads: nothing });
   expect((await server.get('/health/track-record')).body).toEqual({ places: 1, leads });
+
+  await ana.delete('/profile');
+  await server.runJob('record-forecasts');
+  expect(await server.db.selectFrom('trackDays').selectAll().execute()).toEqual([]);
 });

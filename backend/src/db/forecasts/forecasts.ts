@@ -47,6 +47,7 @@ export const listWatchedSites = (db: Db, now: number) =>
     .innerJoin('locations', 'locations.id', 'alertRules.locationId')
     .leftJoin('forecasts', 'forecasts.placeKey', 'locations.placeKey')
     .select([
+      'locationId',
       'locations.placeKey',
       'locations.profileId',
       'locations.timezone',

@@ -70,8 +70,13 @@ export async function listRecordedPlaces(db: Db): Promise<number[]> {
   return rows.map(row => row.placeKey);
 }
 
-export const deleteDaysBefore = (db: Db, time: number) =>
-  db.deleteFrom('trackDays').where('day', '<', dayOf(time)).execute();
+/** Also the days of a place with no site left, which would tell where someone has been. */
+export const deleteOldDays = (db: Db, before: number) =>
+  sql`
+    delete from track_days
+    where day < ${dayOf(before)}
+      or not exists (select from locations where locations.place_key = track_days.place_key)
+  `.execute(db);
 
 export async function isWatched(db: Db, locationId: string): Promise<boolean> {
   const rule = await db

@@ -7,8 +7,8 @@ import {
   TRACK_RECORD_DAYS,
   type RecordedHours,
 } from '@stargazing/core/trackRecord';
-import { listWatchedSites } from '../../db/alerts/alertRules';
-import { addRecordedHours, deleteDaysBefore } from '../../db/trackRecord/trackDays';
+import { listWatchedSites } from '../../db/forecasts/forecasts';
+import { addRecordedHours, deleteOldDays } from '../../db/trackRecord/trackDays';
 import { placeKeyOf, type ForecastSite } from '../forecasts/place';
 import type { WeatherServices } from '../forecasts/weatherServices';
 import type { Foundation } from '../foundation';
@@ -24,7 +24,7 @@ export function createRecorder(
 
   /** One site for each place, in the order of their keys, so that two backends cannot deadlock. */
   async function listSitesToRecord(now: number): Promise<ForecastSite[]> {
-    const inRange = (await listWatchedSites(db)).filter(site => {
+    const inRange = (await listWatchedSites(db, now)).filter(site => {
       const report = stations.chosenFor(site, now);
       return report && distanceKm(site, report) <= BLEND_RADIUS_KM;
     });
@@ -54,7 +54,7 @@ export function createRecorder(
       signal.throwIfAborted();
       await recordBatch(sites.slice(start, start + PLACES_PER_BATCH), now);
     }
-    await deleteDaysBefore(db, now - TRACK_RECORD_DAYS * DAY_MS);
+    await deleteOldDays(db, now - TRACK_RECORD_DAYS * DAY_MS);
     recordedHour = hourToRecordAt(now);
   };
 }
