@@ -14,7 +14,7 @@ export const noticeRows = (notices: readonly NoticeRef[]) =>
   sql`unnest(${notices.map(({ id }) => id)}::uuid[], ${notices.map(({ kind }) => kind)}::text[])
     as notices (event_id, kind)`;
 
-export const eventsAtSites = (db: Db) =>
+const eventsAtSites = (db: Db) =>
   db
     .selectFrom('alertEvents')
     .innerJoin('alertRules', 'alertRules.id', 'alertEvents.ruleId')

@@ -57,12 +57,6 @@ export const markRulesDue = (db: Db, locationIds: string[], checkAt: string) =>
 const SITE = ['locationId', 'profileId', 'locations.placeKey'] as const;
 const POSITION = ['locations.lat', 'locations.lon', 'locations.timezone'] as const;
 
-export const listWatchedSites = (db: Db) =>
-  rulesAtSites(db)
-    .select([...SITE, ...POSITION])
-    .where('enabled', '=', true)
-    .execute();
-
 /** Being due is a fact in the database, so a backend that dies mid-way leaves the work to others. */
 const dueRules = (db: Db, now: string) =>
   rulesAtSites(db).where(eb =>
@@ -88,7 +82,7 @@ export function listDueSites(db: Db, scope: RuleScope, now: string) {
     : due.where(sql<boolean>`locations.place_key = any(${scope.placeKeys})`).execute();
 }
 
-export type WatchedSite = Awaited<ReturnType<typeof listDueSites>>[number];
+export type DueSite = Awaited<ReturnType<typeof listDueSites>>[number];
 
 /** Locks those of the sites' rules that are still due, in an order that every backend shares. */
 export const lockDueRules = (tx: Db, locationIds: string[], now: string, skipBusy: boolean) =>

@@ -1,15 +1,4 @@
-export function groupedBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key) {
-  const groups = new Map<Key, [Item, ...Item[]]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
-    if (group) {
-      group.push(item);
-    } else {
-      groups.set(keyOf(item), [item]);
-    }
-  }
-  return groups;
-}
+import { groupedBy } from '../groupedBy';
 
 /** Batches of about `size` that keep a person's sites together, so that they share a notification. */
 export function batchesByPerson<Site extends { profileId: string }>(

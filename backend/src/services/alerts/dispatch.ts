@@ -4,8 +4,8 @@ import { toIso } from '@stargazing/core/time';
 import { confirmSent, markFailed } from '../../db/alerts/alertEvents';
 import { defineTopic } from '../../events/bus';
 import type { Foundation } from '../foundation';
+import { groupedBy } from '../groupedBy';
 import type { Sockets } from '../sockets';
-import { groupedBy } from './batches';
 import type { PushSender } from './pushSender';
 
 // Leaves most of the database's connections to requests.

@@ -2,11 +2,12 @@ import type { ForecastSource } from '@stargazing/core/forecast';
 import { DAY_MS, toIso } from '@stargazing/core/time';
 import { listOpenEvents, saveEvents } from '../../db/alerts/alertEvents';
 import { listDueSites, lockDueRules, recordChecks } from '../../db/alerts/alertRules';
-import type { RuleScope, WatchedSite } from '../../db/alerts/alertRules';
+import type { DueSite, RuleScope } from '../../db/alerts/alertRules';
 import type { Db } from '../../db/database';
 import type { WeatherServices } from '../forecasts/weatherServices';
 import type { Foundation } from '../foundation';
-import { batchesByPerson, groupedBy } from './batches';
+import { groupedBy } from '../groupedBy';
+import { batchesByPerson } from './batches';
 import type { Dispatch } from './dispatch';
 import { outcomeOf } from './outcome';
 
@@ -27,7 +28,7 @@ export function createEvaluator(
 ) {
   async function decide(
     tx: Db,
-    sites: WatchedSite[],
+    sites: DueSite[],
     sources: (ForecastSource | null)[],
     skipBusy: boolean
   ) {
@@ -63,7 +64,7 @@ export function createEvaluator(
     return { now, outcomes };
   }
 
-  async function evaluate(sites: WatchedSite[], skipBusy: boolean) {
+  async function evaluate(sites: DueSite[], skipBusy: boolean) {
     const sources = await weather.forecasts.sourcesOf(sites);
     const { now, outcomes } = await db
       .transaction()

@@ -64,5 +64,3 @@ export function createInbox({ db, clock }: Foundation) {
     },
   };
 }
-
-export type Inbox = ReturnType<typeof createInbox>;

@@ -1,5 +1,6 @@
 import { toIso } from '@stargazing/core/time';
-import { listWatchedSites, markRulesDue } from '../../db/alerts/alertRules';
+import { markRulesDue } from '../../db/alerts/alertRules';
+import { listWatchedSites } from '../../db/forecasts/forecasts';
 import { siteChanged } from '../../events/topics';
 import type { WeatherServices } from '../forecasts/weatherServices';
 import type { Foundation } from '../foundation';
@@ -37,7 +38,7 @@ export function createWatcher(
 
   weather.stations.onChanged(isAffected =>
     background.run(async () => {
-      const affected = (await listWatchedSites(db)).filter(isAffected);
+      const affected = (await listWatchedSites(db, clock.now())).filter(isAffected);
       await markRulesDue(
         db,
         affected.map(site => site.locationId),

@@ -12,6 +12,7 @@ import {
 } from '../../db/forecasts/providerCalls';
 import { isDatedAhead } from '../forecasts/fetchAge';
 import type { Foundation } from '../foundation';
+import { groupedBy } from '../groupedBy';
 import { refusalOf, type Claim, type Refusal } from './claims';
 import type { HostLimits } from './hostLimits';
 import { planWatch, type WatchedPlace } from './watchPlan';
@@ -54,11 +55,8 @@ export function createProviderBudget({ db, clock, log }: Foundation, limits: Hos
       readDayCalls(db, now),
       readKeyRefused(db),
     ]);
-    const sitesByKey = new Map<number, WatchedSite[]>();
-    for (const site of sites) {
-      sitesByKey.set(site.placeKey, [...(sitesByKey.get(site.placeKey) ?? []), site]);
-    }
-    const sitesAt = new Map([...sitesByKey.values()].map(all => [placeOf(all[0]!, now), all]));
+    const sitesByKey = groupedBy(sites, site => site.placeKey);
+    const sitesAt = new Map([...sitesByKey.values()].map(all => [placeOf(all[0], now), all]));
     const places = [...sitesAt.keys()];
     const { toRefresh, ...plan } = planWatch(places, spent, limits.dailyCalls, now);
 
