@@ -175,3 +175,27 @@ test.each([
   await view.screenshot(`strip-${width}-large-text`);
   expect(await crowdedTexts(view.page)).toEqual([]);
 });
+
+test('Locations fits five sites, each with its week and its next Go', async () => {
+  await stage.setTime('2027-04-06T14:10Z');
+  const friday = Date.parse('2027-04-09T10:00Z');
+  stage.providers.setWeather(({ time }) => (time < friday ? { cloudTotal: 95, cloudLow: 95 } : {}));
+  const user = await stage.server.signIn({ premium: true, clock: 'h12' });
+  for (const lat of [47, 48, 49, 50, 51]) {
+    const { id } = await user.addSite({ name: `Hill ${lat}`, lat, lon: 11 });
+    await user.get(`/forecast?locationId=${id}`);
+  }
+  const { page, button } = await stage.open({ user });
+  const last = button(/^Hill 51 .*Next Go: Friday$/);
+  const { y, height } = await last.boundingBox();
+  expect(y + height).toBeLessThan((await page.getByRole('tablist').boundingBox()).y);
+  expect(await last.innerText()).not.toContain('°');
+  expect(await last.getByTestId('week-strip').innerText()).toMatch(/^Tu\sWe\sTh\sFr\sSa\sSu\sMo$/);
+
+  await page.setViewportSize(SMALL_PHONE);
+  await enlargeText(page, 2);
+  const lines = await last
+    .getByText(/^best \d/)
+    .evaluate(time => time.offsetHeight / parseFloat(getComputedStyle(time).lineHeight));
+  expect(lines).toBe(1);
+});

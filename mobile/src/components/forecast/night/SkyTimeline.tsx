@@ -3,6 +3,7 @@ import type { NightSky } from '@stargazing/core/sky';
 import { HOUR_MS, overlapOf, spanHolds, toSpan, type Span } from '@stargazing/core/time';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useProfile } from '@hooks/account/useProfile';
 import { spacing, unbroken, useTheme } from '@theme';
 import type { SiteView } from '@utils/forecast/siteView';
 import { skyEventsOf, type SkyEvent } from '@utils/forecast/skyEvents';
@@ -58,11 +59,13 @@ function Bar({ view: { now }, night, sky: { stages, span, moonUp } }: SkyTimelin
 }
 
 function Event({ label, time }: SkyEvent) {
+  // Times with am and pm fit on a line only a size smaller.
+  const look = [unbroken, useProfile().clock === 'h12' ? styles.smallEvent : styles.event];
   return (
-    <Text variant="caption" tone="faint" style={[unbroken, styles.event]}>
+    <Text variant="caption" tone="faint" style={look}>
       {time ? `${label} ` : label}
       {time && (
-        <Text variant="captionStrong" tone="strong" style={unbroken}>
+        <Text variant="captionStrong" tone="strong" style={look}>
           {time}
         </Text>
       )}
@@ -103,5 +106,6 @@ const styles = StyleSheet.create({
   timeline: { gap: 2 },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 6 },
   event: { letterSpacing: -0.25 },
+  smallEvent: { fontSize: 11, letterSpacing: -0.3 },
   phase: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });
