@@ -67,7 +67,7 @@ const hour = `${forecast}/hours/2027-01-12T20:00:00.000Z`;
 
 mkdirSync('docs/images', { recursive: true });
 // The first launch shows the new alert's banner, which would cover the screen.
-await picture('');
+await picture('', () => device.button('Dismiss alert').click());
 await saveSideBySide('overview', [
   await picture(''),
   await picture(forecast),

@@ -25,7 +25,7 @@ function windowOf(night: Night, cells: PlacedCell[], tier: Tier) {
   return first && last && { top: first.row.top, bottom: last.row.top + last.row.height };
 }
 
-/** In each block that looks worse than the window in it, a bar over the window's exact minutes. */
+/** In each dim block that the window takes only part of, a bar over that part. */
 function spellsOf({ window }: Night, cells: PlacedCell[], x: number): string {
   const bars = cells.map(({ cell, row, look }) => {
     const block = cellSpan(cell, 'free');
@@ -34,7 +34,8 @@ function spellsOf({ window }: Night, cells: PlacedCell[], x: number): string {
       row.top +
       SPELL_INSET +
       ((row.height - 2 * SPELL_INSET) * (time - block.start)) / (block.end - block.start);
-    return spell ? `M${x} ${yAt(spell.start)}V${yAt(spell.end)}` : '';
+    const isPart = spell && spell.end - spell.start < block.end - block.start;
+    return isPart ? `M${x} ${yAt(spell.start)}V${yAt(spell.end)}` : '';
   });
   return bars.join('');
 }

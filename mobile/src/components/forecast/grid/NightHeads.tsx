@@ -24,7 +24,7 @@ interface NightHeadsProps {
 /** Too long a word for a pill, and set as large as its column allows. */
 function Maybe({ width }: { width: number }) {
   const styles = useStyles();
-  const fontSize = Math.min(MAYBE_FONT_SIZE, width / 3);
+  const fontSize = Math.min(MAYBE_FONT_SIZE, 4.5 + width / 6.5);
   return (
     <GridText tone="fair" allowFontScaling={false} style={[styles.maybe, { fontSize }]}>
       {verdictWord('maybe')}
