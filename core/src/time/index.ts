@@ -1,3 +1,4 @@
 export * from './instants';
 export * from './nights';
+export * from './remembered';
 export * from './zones';

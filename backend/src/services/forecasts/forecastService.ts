@@ -4,7 +4,7 @@ import type { ForecastSource } from '@stargazing/core/forecast';
 import { REFRESH_PROBLEM_WORDS } from '@stargazing/core/refresh';
 import type { RefreshProblem } from '@stargazing/core/schemas';
 import { isSummit } from '@stargazing/core/summits';
-import { DAY_MS, toMs } from '@stargazing/core/time';
+import { DAY_MS, remembered, toMs } from '@stargazing/core/time';
 import { deleteForecasts, listFetchTimes, listStoredForecasts } from '../../db/forecasts/forecasts';
 import { ApiError } from '../../errors';
 import type { Foundation } from '../foundation';
@@ -67,29 +67,30 @@ export function createForecastService(
   });
   bus.subscribe(placeRefreshed, ({ placeKey }) => fetchTimes.forget(String(placeKey)));
 
-  async function sourcesOf(sites: readonly ForecastSite[]): Promise<(StoredSource | null)[]> {
+  /** Reads the sites' rows at once. Each is unpacked when asked for, which is most of the work. */
+  async function readSources(sites: readonly ForecastSite[]) {
     const rows = await listStoredForecasts(db, [...new Set(sites.map(placeKeyOf))]);
-    const stored = new Map(
-      rows.map(row => [row.placeKey, { ...row, hours: unpackHours(row.hours) }])
-    );
-    const now = clock.now();
-    return sites.map(site => {
-      const forecast = stored.get(placeKeyOf(site));
-      if (!forecast) {
+    const stored = new Map(rows.map(row => [row.placeKey, row]));
+    // Hours that no other site needs are not kept, as collecting them later costs more.
+    const hoursOf = sites.length > rows.length ? remembered(unpackHours) : unpackHours;
+    return (site: ForecastSite): StoredSource | null => {
+      const row = stored.get(placeKeyOf(site));
+      if (!row) {
         return null;
       }
+      const now = clock.now();
       const report = stations.chosenFor(site, now);
-      const { elevation, modelGround } = forecast;
+      const { elevation, modelGround } = row;
       return {
         site: { lat: site.lat, lon: site.lon },
         utcOffsets: utcOffsetsIn(site.timezone, now, HORIZON_DAYS + 1),
         elevation,
         ...(modelGround !== null && isSummit(elevation, modelGround) && { modelGround }),
-        fetchedAt: forecast.fetchedAt,
-        hours: forecast.hours,
+        fetchedAt: row.fetchedAt,
+        hours: hoursOf(row.hours),
         reports: report ? [report] : [],
       };
-    });
+    };
   }
 
   const isRecent = (request: FetchRequest, fetchedAt: number) =>
@@ -97,8 +98,9 @@ export function createForecastService(
 
   return {
     /** What is stored, with the chosen station's latest report. Never fetches. */
-    sourcesOf,
-    sourceOf: async (site: ForecastSite) => (await sourcesOf([site]))[0] ?? null,
+    sourcesOf: async (sites: readonly ForecastSite[]) => sites.map(await readSources(sites)),
+    sourceOf: async (site: ForecastSite) => (await readSources([site]))(site),
+    readSources,
 
     watchedSitesToRefresh: settings.budget.watchedSitesToRefresh,
 

@@ -85,8 +85,6 @@ export function createForecastViews(
 
   function buildTonight(site: ForecastSite, source: ForecastSource, tier: Tier) {
     const now = clock.now();
-    const latest = stations.chosenFor(site, now);
-    source.reports = latest ? [latest] : [];
     const forecast = buildVerdicts(source, tier, now);
     const tonight = summariseTonight(forecast, site, now);
     tonights.set(keyOf(site, tier), builtFrom(source, forecast, now, tonight));
@@ -132,9 +130,9 @@ export function createForecastViews(
 
       if (unbuilt.length > 0) {
         await fewListsAtOnce(async () => {
-          const sources = await forecasts.sourcesOf(unbuilt);
-          for (const [index, site] of unbuilt.entries()) {
-            const source = sources[index];
+          const sourceOf = await forecasts.readSources(unbuilt);
+          for (const site of unbuilt) {
+            const source = sourceOf(site);
             found.set(site, source ? buildTonight(site, source, tier) : null);
             await yieldToRequests();
           }
