@@ -81,9 +81,9 @@ function LoadedForecast(state: LoadedState) {
         onChoose={chooseNight}
         onOpenHour={openHour}
       />
+      {isShort && <Card style={styles.answer}>{timeline}</Card>}
       {detailNight ? (
         <View style={styles.rest}>
-          {isShort && <Card style={styles.answer}>{timeline}</Card>}
           <NightDetail view={view} night={detailNight} onOpenHour={openHour} />
         </View>
       ) : (
