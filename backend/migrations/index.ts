@@ -6,9 +6,9 @@ import budget from './005_budget';
 import signIn from './006_sign_in';
 import trackRecord from './007_track_record';
 import alertNotices from './008_alert_notices';
-import siteClientIds from './010_site_client_ids';
-import deletedSenders from './011_deleted_senders';
-import windUnit from './012_wind_unit';
+import siteClientIds from './009_site_client_ids';
+import deletedSenders from './010_deleted_senders';
+import windUnit from './011_wind_unit';
 
 /** SQL for PostgreSQL 15, applied at start in the order of these names. Never edit a released one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -20,7 +20,7 @@ export const MIGRATIONS: Record<string, string> = {
   '006_sign_in': signIn,
   '007_track_record': trackRecord,
   '008_alert_notices': alertNotices,
-  '010_site_client_ids': siteClientIds,
-  '011_deleted_senders': deletedSenders,
-  '012_wind_unit': windUnit,
+  '009_site_client_ids': siteClientIds,
+  '010_deleted_senders': deletedSenders,
+  '011_wind_unit': windUnit,
 };
