@@ -27,6 +27,28 @@ test('a blizzard at the station is named, and the window waits for it', async ()
   expect(await wordsOf(view.showing('hour-summary'))).toContain(
     'The station at Test Field reports snow and freezing fog.'
   );
+  expect(await wordsOf(view.showing('hour-summary'))).toMatch(/100 caution/i);
+  expect(await wordsOf(view.showing('score-steps'))).toContain(
+    'Not counted in the score: rain or snow, fog.'
+  );
+
+  await view.goBack();
+  await view.scrollThrough();
+  expect(await wordsOf(view.showing('weather-card'))).toMatch(/^Now Snow.* Snow Nearby/i);
+});
+
+test('a stormy best hour says so on the list, and a Go says that the storm is outside it', async () => {
+  const storm = Date.parse('2026-11-11T21:00Z');
+  stage.providers.setWeather(({ time }) =>
+    time === storm || time === storm + HOUR_MS
+      ? { weatherCode: 95 }
+      : { cloudTotal: 15, cloudHigh: 15 }
+  );
+  const view = await openForecast(stage, { site: { lat: 50, lon: 13.41 } });
+  expect(await wordsOf(view.showing('verdict'))).toMatch(/Go.*At other hours: /);
+  await view.goBack();
+  await view.text('At the best hour: thunder').waitFor();
+  await view.screenshot('advice-storm-list');
 });
 
 test('a summit over a sea of cloud is a Maybe, and its hours show the cloud below', async () => {
@@ -34,6 +56,8 @@ test('a summit over a sea of cloud is a Maybe, and its hours show the cloud belo
   stage.providers.setWeather(OVERCAST);
   const view = await openForecast(stage, { site: { lat: 47.42, lon: 10.99 } });
   expect(await wordsOf(view.showing('verdict'))).toMatch(/Maybe.*below this summit/);
+  await view.scrollThrough();
+  expect(await wordsOf(view.showing('weather-card'))).toMatch(/^Now Cloud below/);
 
   await view.cellAt('2026-11-11T23:00Z').click();
   expect(await wordsOf(view.showing('summit'))).toMatch(/Cloud above 0% You 2,400 m.*below 100%/);

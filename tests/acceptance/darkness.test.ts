@@ -64,7 +64,7 @@ describe.each([PHONE, SMALL_PHONE])('at $width by $height', viewport => {
       () => 'compare',
       { viewport, premium: true }
     );
-    await button(/^Best bet: Winklmoosalm.* \d+ good, clear hours under a dark sky/).waitFor();
+    await button(/^Best bet: Winklmoosalm.* \d+ good, clear hours.* under a dark sky/).waitFor();
     await button(/Quarry, Wed 11 Nov: Go, best score 100, \d+ good hours$/).waitFor();
     await text('City sky, Bortle 8').waitFor();
     await expectAccessible(device, named('compare-darkness'));

@@ -47,7 +47,7 @@ export function describeObstacle(
       message:
         obstacle.reachable > 0
           ? `The best run of ${run} scores ${obstacle.reachable}.`
-          : 'The weather rules out every night in reach.',
+          : `No run of ${run} scores above 0.`,
     };
   }
   const cause =

@@ -1,4 +1,6 @@
+import { countHours } from '../format';
 import type { Night } from '../schemas';
+import { FAIR_SCORE } from '../scoring';
 import type { SkyBand } from './bands';
 import { siteSkyBand, siteSkyBrightness, type SiteSky } from './siteSky';
 
@@ -37,16 +39,19 @@ export function bestOutingOf<T extends Outing>(outings: readonly T[]): T | undef
   )[0];
 }
 
-/** Whole hours, or 0 for less than half of one. */
-export const wholeGoodHours = ({ goodHours }: Pick<Outing, 'goodHours'>): number | null =>
-  goodHours === null ? null : Math.round(goodHours);
+function describeTime({ goodHours, darkHours, bestScore }: Outing): string {
+  const [good, dark] = [countHours(goodHours ?? 0), countHours(darkHours ?? 0)];
+  if (good.count === 0) {
+    // Moonlight, or cloud under a summit, can make a Maybe of a poor score.
+    return (bestScore ?? 0) < FAIR_SCORE ? 'Worth a try' : `A best score of ${bestScore}`;
+  }
+  const part = dark.count >= 1 && dark.count < good.count ? ` (${dark.figure} dark)` : '';
+  return `${good.figure} good, clear ${good.count > 1 ? 'hours' : 'hour'}${part}`;
+}
 
-/** "7 good, clear hours under a rural sky". A good hour is always a clear one. */
+/** "7 good, clear hours (5 dark) under a rural sky". Other screens may lead with the dark ones. */
 export function describeOuting(outing: Outing): string {
-  const hours = wholeGoodHours(outing);
   const band = siteSkyBand(outing.site);
-  const time = hours
-    ? `${hours} good, clear ${hours === 1 ? 'hour' : 'hours'}`
-    : `A best score of ${outing.bestScore}`;
+  const time = describeTime(outing);
   return band ? `${time} under a ${band.name.toLowerCase()}` : time;
 }

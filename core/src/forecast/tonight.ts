@@ -14,6 +14,7 @@ const SUMMARISED = [
   'verdict',
   'bestScore',
   'bestHour',
+  'bestHourCatch',
   'window',
   'reason',
   'goodHours',
@@ -48,6 +49,7 @@ export function summariseTonight(
   return {
     ...glanceAt(night),
     bestHour: night.bestHour,
+    bestHourCatch: night.bestHourCatch,
     window: night.window,
     reason: night.reason,
     fetchedAt: forecast.fetchedAt,

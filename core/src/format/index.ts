@@ -3,6 +3,7 @@ import { measureFormats, type UnitChoices } from './measures';
 import { timeFormats } from './times';
 
 export { figure, KM_PER_MILE, MISSING, WIND_UNITS, windUnitOf } from './measures';
+export { countHours } from './times';
 
 export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 

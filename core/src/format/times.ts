@@ -35,6 +35,14 @@ function duration(ms: number): string {
   return parts.filter(Boolean).join(' ').replace(/ /g, SPACE);
 }
 
+const HALVES_UNDER = 2;
+
+/** Hours as every screen counts them: "½", "1½", and whole ones from two up. */
+export function countHours(hours: number) {
+  const count = hours < HALVES_UNDER ? Math.round(hours * 2) / 2 : Math.round(hours);
+  return { count, figure: Number.isInteger(count) ? `${count}` : `${Math.floor(count) || ''}½` };
+}
+
 /** "UTC+5:30". */
 function zone(offsetMinutes: number): string {
   const size = Math.abs(offsetMinutes);
@@ -42,6 +50,14 @@ function zone(offsetMinutes: number): string {
   return size === 0
     ? 'UTC'
     : `UTC${offsetMinutes < 0 ? '−' : '+'}${Math.floor(size / 60)}${minutes}`;
+}
+
+/** Why a span is not as long as its two times make it look. */
+function clockChange({ start, end }: Span | IsoSpan, offsetAt: OffsetAt): string | null {
+  const shift = offsetAt(asMs(end)) - offsetAt(asMs(start));
+  return shift === 0
+    ? null
+    : `The clocks go ${shift > 0 ? 'forward' : 'back'} ${duration(Math.abs(shift) * MINUTE_MS)} in this time.`;
 }
 
 export function timeFormats(clock: ClockStyle) {
@@ -68,6 +84,7 @@ export function timeFormats(clock: ClockStyle) {
       time(instant, offsetAt).replace(/(:\d\d)\s([ap])m/, '$1$2'),
     timeRange: (span: Span | IsoSpan, offsetAt: OffsetAt): string =>
       `${time(span.start, offsetAt)}–${time(span.end, offsetAt)}`,
+    clockChange,
     age,
     duration,
     zone,

@@ -70,6 +70,11 @@ export const judgementSchema = z.object({
   verdict: verdictSchema.nullable(),
   bestScore: measureSchema,
   bestHour: instantSchema.nullable(),
+  bestHourCatch: z
+    .enum([...cautionSchema.options, 'wind'])
+    .nullable()
+    .default(null)
+    .describe('The worst weather in the best hour, which its score does not show'),
   window: spanSchema
     .nullable()
     .describe('An end that the sun or the Moon decides is to the minute'),
@@ -96,6 +101,7 @@ export const judgementSchema = z.object({
 /** Only what changes. A default here would wipe the value that stands. */
 export const judgementChangesSchema = judgementSchema
   .extend({
+    bestHourCatch: judgementSchema.shape.bestHourCatch.unwrap(),
     goodHours: judgementSchema.shape.goodHours.unwrap(),
     darkHours: judgementSchema.shape.darkHours.unwrap(),
     clear: judgementSchema.shape.clear.unwrap(),

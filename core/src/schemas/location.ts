@@ -40,6 +40,7 @@ const tonightSchema = judgementSchema
     verdict: true,
     bestScore: true,
     bestHour: true,
+    bestHourCatch: true,
     window: true,
     reason: true,
     goodHours: true,

@@ -3,7 +3,7 @@ import type { Coordinates, Location, Night } from '../schemas';
 import type { MoonLook } from '../sky';
 import { toIso, toMs, toSpan, toWallClock } from '../time';
 import type { OffsetAt, Span } from '../time';
-import { describeReason, VERDICT_WORDS } from '../verdict';
+import { describeCautions, describeReason, VERDICT_WORDS } from '../verdict';
 
 export interface NightToShare {
   site: Pick<Location, 'id' | 'name' | 'lat' | 'lon'>;
@@ -52,6 +52,8 @@ export function sharedNightOf(
 
   const description = [
     night.verdict ? `${VERDICT_WORDS[night.verdict]}${hours ?? ''}. ${reason}` : reason,
+    describeCautions(night),
+    window && format.clockChange(window, offsetAt),
     isOutlook && 'Only an outlook, this far ahead.',
     `${moon.name}, ${moon.illumination}% lit.`,
     window && sights.length > 0 && `To see: ${sights.join(', ')}.`,

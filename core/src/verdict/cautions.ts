@@ -1,6 +1,7 @@
 import {
   agreementOf,
   codedConditionOf,
+  couldBeFog,
   extinctionOf,
   FOG_VISIBILITY_M,
   POOR_EXTINCTION,
@@ -42,8 +43,7 @@ export function forecastCautionsOf(hour: BlendedHour, elevation: number | null):
     cautions.push('rain');
   }
   if (isThick || coded === 'fog') {
-    // Thick snow or rain is not fog.
-    cautions.push(isFalling ? 'visibility' : 'fog');
+    cautions.push(couldBeFog(hour) ? 'fog' : 'visibility');
   }
   if ((hour.windGust ?? 0) > GUST_CAUTION) {
     cautions.push('gusts');
@@ -69,15 +69,14 @@ export type RulingWeather = Caution | 'wind';
 
 /** The forecast weather in which nobody should go out, whatever the score. */
 export function forecastRulesOut(hour: BlendedHour): RulingWeather | null {
-  const coded = codedConditionOf(hour.weatherCode);
-  if (coded === 'thunder') {
+  if (codedConditionOf(hour.weatherCode) === 'thunder') {
     return 'thunder';
   }
   if ((hour.precipProb ?? 0) >= RAIN_LIKELY_PERCENT) {
     return 'rain';
   }
   if ((hour.visibility ?? Infinity) < BLINDING_VISIBILITY_M) {
-    return coded === null || coded === 'fog' ? 'fog' : 'visibility';
+    return couldBeFog(hour) ? 'fog' : 'visibility';
   }
   return (hour.windSpeed ?? 0) > GALE_WIND ? 'wind' : null;
 }

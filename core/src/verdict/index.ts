@@ -1,5 +1,6 @@
 export * from './advice';
 export * from './cautions';
+export * from './cautionWording';
 export * from './describeHour';
 export * from './judgeNight';
 export * from './wording';

@@ -163,6 +163,7 @@ export function judgeNight(night: NightHours, now: number): Judgement {
 
   const { hours, parts } = ahead;
   const best = bestHourOf(hours);
+  const bestHour = hours.find(hour => hour.shown === best && best.score);
   const good = verdict === 'no' ? [] : parts.filter(countsForGo);
   const dew = dewOnset(hours.map(hour => hour.shown));
   const spansWhere = (passes: Test) =>
@@ -173,7 +174,8 @@ export function judgeNight(night: NightHours, now: number): Judgement {
   return {
     verdict,
     bestScore: best ? best.score : 0,
-    bestHour: best?.score ? best.time : null,
+    bestHour: bestHour?.time ?? null,
+    bestHourCatch: bestHour?.ruledOutBy ?? bestHour?.cautions[0] ?? null,
     window: window ? toIsoSpan(spanOf(window.parts)) : null,
     reason: fullReason(decision, hours),
     goodHours: verdict && hoursOf(good),

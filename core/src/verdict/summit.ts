@@ -1,31 +1,16 @@
-import { codedConditionOf } from '../estimates';
+import { skyAboveSummit } from '../estimates';
 import type { Formatter } from '../format';
 import type { Hour } from '../schemas';
 import type { BlendedHour } from '../stations';
 import { judgeHour, judgeWith, type JudgedHour } from './judgedHour';
 
-// With this much cloud under the site, the models' fog is that cloud and not the site's air.
-const DECK_COVER = 50;
 const SOME_CLOUD = 20;
 const CLOUD_WORTH_NAMING = 10;
 
 /** A summit's hour, judged on the sky above it alone. Off summits it is the hour itself. */
 export function judgeAboveCloud(hour: JudgedHour): JudgedHour {
-  const { cloudAbove, cloudBelow, cloudTotal, blend, weatherCode } = hour.trusted;
-  if (cloudAbove === null || cloudTotal === null) {
-    return hour;
-  }
-  // A station that sees the site's sky keeps its half of the blend.
-  const above = blend ? Math.round((cloudAbove + blend.stationCloud) / 2) : cloudAbove;
-  if (above >= cloudTotal) {
-    return hour;
-  }
-  const isFogCode = codedConditionOf(weatherCode) === 'fog';
-  const overDeck =
-    (cloudBelow ?? 0) >= DECK_COVER
-      ? { visibility: null, weatherCode: isFogCode ? null : weatherCode }
-      : {};
-  return judgeWith(hour, { ...overDeck, cloudTotal: above, modelCloud: [] });
+  const above = skyAboveSummit(hour.trusted);
+  return above ? judgeWith(hour, { ...above, modelCloud: [] }) : hour;
 }
 
 /** Whether an hour judged above the cloud has left enough of it behind to be worth saying. */

@@ -1,4 +1,4 @@
-import { capitalised } from '../format';
+import { capitalised, countHours } from '../format';
 import type {
   BlindSpot,
   Caution,
@@ -8,7 +8,7 @@ import type {
   ScoreFactor,
   Verdict,
 } from '../schemas';
-import { cautionsOfGroup, describeWeatherGroups } from '../stations';
+import { describeWeatherGroups } from '../stations';
 import { HOUR_MS, toMs } from '../time';
 import { mergeCautions } from './cautions';
 
@@ -33,7 +33,7 @@ export type TimeOf = (instant: string) => string;
 type Cause = Reason['cause'];
 type Sentences = Partial<Record<Cause, string>>;
 
-const RISKS: Sentences = {
+export const RISKS: Sentences = {
   thunder: 'thunder',
   rain: 'rain or snow',
   fog: 'fog',
@@ -162,7 +162,7 @@ function mainSentence(verdict: Verdict | null, reason: Reason, timeOf?: TimeOf):
       thunder: 'Thunderstorms are forecast.',
       rain: 'Rain or snow is likely.',
       fog: 'Fog hides the stars.',
-      visibility: 'Thick rain or snow hides the stars.',
+      visibility: 'Visibility is too poor to see the stars.',
     },
   };
   const { cause } = reason;
@@ -179,21 +179,8 @@ export function describeReason(
   return reason.blindSpot ? `${sentence} ${BLIND_SPOTS[reason.blindSpot]}` : sentence;
 }
 
-/** A night's cautions, but for those that its reason has just spelled out. */
-export function cautionsBesideReason({
-  reason,
-  cautions,
-}: Pick<Judgement, 'reason' | 'cautions'>): Caution[] {
-  const said: Cause[] = [reason.cause, ...(reason.reported ?? []).flatMap(cautionsOfGroup)];
-  // Rain or thunder before the window may come back after it.
-  const mayReturn = (kind: Caution) =>
-    reason.timing === 'before' && (kind === 'rain' || kind === 'thunder');
-  return cautions.filter(kind => mayReturn(kind) || !said.includes(kind));
-}
-
 // Under this, "1 hour" would promise too much.
 const NEARLY_AN_HOUR = 0.8;
-const HALVES_UNDER = 2;
 const BEYOND_ROUNDING = 0.6;
 // With less than this share of the good time dark, counting only that would undersell the night.
 const MOSTLY = 0.6;
@@ -215,8 +202,7 @@ export function describeGoodHours({
   }
   const isMostlyDark = !!darkHours && darkHours >= Math.max(NEARLY_AN_HOUR, goodHours * MOSTLY);
   const hours = isMostlyDark ? darkHours : goodHours;
-  const count = hours < HALVES_UNDER ? Math.round(hours * 2) / 2 : Math.round(hours);
-  const figure = `${Math.floor(count)}${Number.isInteger(count) ? '' : '½'}`;
+  const { count, figure } = countHours(hours);
   const windowHours = window ? (toMs(window.end) - toMs(window.start)) / HOUR_MS : Infinity;
   const total = count > windowHours + BEYOND_ROUNDING ? ' in all' : '';
   return `${figure} ${isMostlyDark ? 'clear, dark' : 'good'} ${count === 1 ? 'hour' : 'hours'}${total}`;

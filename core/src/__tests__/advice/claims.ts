@@ -130,6 +130,7 @@ const CLAIMS = [
   [/^Damp air will mist or frost your optics\.$/, has('damp air')],
   [/^Mostly clear, but rain or snow is possible\.$/, warns('rain or snow')],
   [/^Mostly clear above, but fog may hide it\.$/, warns('fog')],
+  [/^Mostly clear, but there is a risk of poor visibility\.$/, warns('poor visibility')],
   [/^Mostly clear, but gusty\.$/, warns('strong gusts')],
   [/^Mostly clear, but haze dims the stars\.$/, warns('haze')],
   [/^It could be clear, but the forecasts disagree\.$/, warns('disagreement')],

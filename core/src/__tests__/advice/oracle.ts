@@ -20,7 +20,8 @@ export function score(figures) {
 export const hazardsOf = hour => ({
   thunder: hour.weatherCode === 95,
   'rain or snow': hour.precipProb >= 30 || hour.weatherCode > 50,
-  fog: hour.visibility !== null && hour.visibility < 1000,
+  fog: (hour.visibility ?? Infinity) < 1000 && hour.temp - hour.dewPoint <= 4,
+  'poor visibility': (hour.visibility ?? Infinity) < 1000 && hour.temp - hour.dewPoint > 4,
   'strong gusts': hour.windGust > 12,
   haze: hour.aerosolDepth > 0.5,
   disagreement: hour.modelCloud.length > 0,

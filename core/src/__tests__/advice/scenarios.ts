@@ -34,6 +34,7 @@ const air = fc.oneof(
       { precipProb: 10, weatherCode: 71 },
       { precipProb: 25, weatherCode: 95, precipitation: 4 },
       { visibility: 600 },
+      { visibility: 600, dewPoint: 8 },
       { visibility: 150, dewPoint: 10 },
       { aerosolDepth: 0.9 },
       { modelCloud: [0, 5, 70].map(total => [total, null, null, null]) }

@@ -40,5 +40,8 @@ it.each([
   [outing(4, 7.2), '7 good, clear hours under a rural sky'],
   [outing(8, 0.9), '1 good, clear hour under a city sky'],
   [outing(2, 0, { bestScore: 55 }), 'A best score of 55 under a dark sky'],
+  [outing(4, 13.6, { darkHours: 11.6 }), '14 good, clear hours (12 dark) under a rural sky'],
+  [outing(4, 1.4), '1½ good, clear hours under a rural sky'],
+  [outing(2, 0, { bestScore: 0 }), 'Worth a try under a dark sky'],
   [outing(null, null), 'A best score of 95'],
 ])('says why in case %#', (picked, words) => expect(describeOuting(picked)).toBe(words));

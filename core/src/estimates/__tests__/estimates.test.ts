@@ -104,3 +104,21 @@ test('the condition goes by our cloud when dry, and tells rain from snow', () =>
   expect(precipitationKindOf({ weatherCode: 3, temp: -3 })).toBe('snow');
   expect(precipitationKindOf({ weatherCode: 71, temp: 2 })).toBe('snow');
 });
+
+test.each([
+  [{ visibility: 600, dewPoint: 9 }, 'fog'],
+  [{ visibility: 600, dewPoint: null }, 'fog'],
+  [{ visibility: 600, dewPoint: -5 }, 'poor-visibility'],
+  [{ cloudAbove: 0, cloudBelow: 100, visibility: 100, weatherCode: 45 }, 'cloud-below'],
+  [{ cloudAbove: 0, cloudBelow: 100, weatherCode: 61 }, 'rain'],
+  [{ cloudAbove: 90, cloudBelow: 100 }, 'overcast'],
+  [{ cloudAbove: 0, cloudBelow: 100, blend: { stationCloud: 100, blindSpot: null } }, 'overcast'],
+  [{ cloudAbove: 0, cloudBelow: 10, cloudTotal: 10 }, 'clear'],
+])('under full cloud, %j reads as %s', (sky, condition) => {
+  expect(conditionOf({ weatherCode: 3, cloudTotal: 100, temp: 10, ...sky })).toBe(condition);
+});
+
+test("what falls is the station's snow, however mild the forecast", () => {
+  const observed = { cautions: ['rain'], weather: ['-SN'] };
+  expect(precipitationKindOf({ weatherCode: 0, temp: 10, observed })).toBe('snow');
+});

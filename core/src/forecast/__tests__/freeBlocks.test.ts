@@ -41,7 +41,7 @@ test('a block carries the cautions of all its hours', () => {
   const hours = {
     '21:00': {},
     '22:00': { precipProb: 85, cloudTotal: 9 },
-    '23:00': { ...OVERCAST, visibility: 500 },
+    '23:00': { ...OVERCAST, visibility: 500, dewPoint: 8 },
   };
   const block = lateBlock(forecastAtClock('15:00', hours));
   expect(block.hour.precipProb).toBe(0);

@@ -36,8 +36,8 @@ describe("a station's weather under a clear forecast", () => {
       'light snow, freezing fog and drifting snow',
       'snow',
     ],
-    [seeing(1200, 'BLSN'), ['visibility'], 'poor visibility in blowing snow', 'clear'],
-    [{ ...NO_SKY, ...seeing(2900) }, ['visibility'], 'poor visibility', 'clear'],
+    [seeing(1200, 'BLSN'), ['visibility'], 'poor visibility in blowing snow', 'poor-visibility'],
+    [{ ...NO_SKY, ...seeing(2900) }, ['visibility'], 'poor visibility', 'poor-visibility'],
     [overcastAt(310), ['cloudier'], 'more cloud than forecast', 'partly-cloudy'],
   ])('%j takes this hour and the next out of the Go', (sky, cautions, words, condition) => {
     const forecast = forecastWith(sky);

@@ -67,3 +67,11 @@ test('ages read naturally, also when the phone runs slow', () => {
     '2 days ago',
   ]);
 });
+
+test('a span says when the clocks change within it', () => {
+  const { clockChange } = createFormatter({ units: 'metric', clock: 'h24' });
+  const span = { start: 0, end: 3_600_000 };
+  expect(clockChange(span, time => (time < span.end ? -420 : -360))).toMatch(/go forward 1\sh/);
+  expect(clockChange(span, time => (time < span.end ? 660 : 630))).toMatch(/go back 30\smin/);
+  expect(clockChange(span, () => 60)).toBeNull();
+});

@@ -49,3 +49,8 @@ test('a night with no window has no event, and promises no sights', () => {
   expect(text).toContain('\nNo. ');
   expect(text).not.toContain('Saturn');
 });
+
+test('a storm before the window goes along with the Go', () => {
+  const { text } = share({ weather: hour => (hour === 19 ? { weatherCode: 95 } : {}) });
+  expect(text).toMatch(/\nGo, 20:00–.*\nAt other hours: thunder, rain or snow possible\.\n/);
+});

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { EVENING } from '../../__tests__/builders';
 import { judge, nightOf } from '../../__tests__/nights';
 import { HOUR_MS, toIso } from '../../time';
-import { cautionsBesideReason, describeGoodHours, describeReason } from '..';
+import { cautionsBesideReason, describeGoodHours, describeBestHourCatch, describeReason } from '..';
 
 const allNight = changes => nightOf(changes, changes, changes, changes);
 const hourAt = index => toIso(EVENING + index * HOUR_MS);
@@ -19,7 +19,14 @@ test.each([
   [{ windSpeed: 30 }, 'no', 'Too windy to set up.', []],
   [{ ...MOONLIT, windSpeed: 30 }, 'no', 'Too windy to set up.', []],
   [{ windGust: 12.1 }, 'maybe', 'Mostly clear, but gusty.', ['gusts']],
-  [{ visibility: 999 }, 'maybe', 'Mostly clear above, but fog may hide it.', ['fog']],
+  [{ visibility: 999, dewPoint: 8 }, 'maybe', 'Mostly clear above, but fog may hide it.', ['fog']],
+  [
+    { visibility: 999 },
+    'maybe',
+    'Mostly clear, but there is a risk of poor visibility.',
+    ['visibility'],
+  ],
+  [{ visibility: 200 }, 'no', 'Visibility is too poor to see the stars.', ['visibility']],
   [{ aerosolDepth: 0.8 }, 'maybe', 'Mostly clear, but haze dims the stars.', ['haze']],
   [SPLIT, 'maybe', 'It could be clear, but the forecasts disagree.', ['models']],
   [
@@ -56,7 +63,7 @@ test.each([
   [
     { weatherCode: 75, visibility: 200 },
     'no',
-    'Thick rain or snow hides the stars.',
+    'Visibility is too poor to see the stars.',
     ['rain', 'visibility'],
   ],
   [
@@ -149,7 +156,7 @@ test.each([
   [[{ ...STEADY, sunAlt: -9 }, STEADY, STEADY], 'Mostly clear, with a little low cloud.'],
   [[STEADY, STEADY, { cloudTotal: 22, cloudLow: 22 }], 'Mostly clear, with a little low cloud.'],
   [[MOONLIT, {}, {}, { precipProb: 50 }], 'Clear at first, then a risk of rain or snow.'],
-  [[{ visibility: 500 }, {}, {}], 'Clear once the risk of fog has passed.'],
+  [[{ visibility: 500, dewPoint: 8 }, {}, {}], 'Clear once the risk of fog has passed.'],
   [[{}, {}, { windSpeed: 13 }], 'Clear, and best until the wind picks up.'],
   [[{}, MOONLIT, MOONLIT], 'Clear, but best only until the Moon rises.'],
   [[{ sunAlt: -9 }], 'Clear, but there is little dark time.'],
@@ -172,6 +179,18 @@ test.each([
 test('good hours outside the window are counted "in all"', () => {
   const judgement = judge(nightOf({}, {}, {}, OVERCAST, {}, {}));
   expect(describeGoodHours(judgement)).toBe('5 clear, dark hours in all');
+});
+
+test.each([
+  [{ precipProb: 40 }, 'At the best hour: rain or snow possible'],
+  [{ precipProb: 40, weatherCode: 95 }, 'At the best hour: thunder'],
+  [{}, null],
+])('a best hour of %j outside the window says its catch', (weather, words) => {
+  const thin = { cloudTotal: 15, cloudHigh: 15 };
+  const hours = nightOf(weather, OVERCAST, thin, thin);
+  const judgement = judge(hours);
+  expect(judgement).toMatchObject({ bestHour: hours[0].time, window: { start: hours[2].time } });
+  expect(describeBestHourCatch(judgement)).toBe(words);
 });
 
 const SEA_OF_CLOUD = { ...OVERCAST, visibility: 100, cloudAbove: 0, cloudBelow: 100 };

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { darkHour, reportOf } from '../../__tests__/builders';
 import { createFormatter } from '../../format';
 import { describeLayers, describePresentWeather, describeWhereabouts } from '../../stations';
-import { describeComfort, describeHour, describeSummit, judgeHour } from '..';
+import { describeComfort, describeHour, describeSummit, describeUnscored, judgeHour } from '..';
 
 const format = createFormatter({ units: 'metric', clock: 'h24' });
 const utc = () => 0;
@@ -61,4 +61,11 @@ test("a station's layers and whereabouts are in plain words", () => {
   const station = { ...reportOf(0, { layers }), distanceKm: 5.2, bearing: 40 };
   expect(describeLayers(station, format)).toBe('A few clouds at 910\u00a0m, broken cloud');
   expect(describeWhereabouts(station, 2400, format)).toBe('5.2 km north-east, 2,370 m lower');
+});
+
+test.each([
+  [{ weatherCode: 95 }, 'Not counted in the score: thunder, rain or snow.'],
+  [{ modelCloud: [[0], [0], [55]] }, null],
+])('an hour of %j says what its score leaves out', (weather, words) => {
+  expect(describeUnscored(judgeHour(darkHour(weather), 0))).toBe(words);
 });

@@ -1,5 +1,5 @@
-import { describeSiteSky, siteSkyBand, wholeGoodHours } from '@stargazing/core/darkness';
-import { MISSING } from '@stargazing/core/format';
+import { describeSiteSky, siteSkyBand } from '@stargazing/core/darkness';
+import { countHours, MISSING } from '@stargazing/core/format';
 import type { Location } from '@stargazing/core/schemas';
 import Star from 'lucide-react-native/icons/star';
 import { View } from 'react-native';
@@ -24,22 +24,22 @@ interface CellProps {
 function Cell({ outing, isBest, onOpen }: CellProps) {
   const styles = useStyles();
   const { scoreColors, statusColors, statusTint } = useTheme();
-  const { site, date, verdict, bestScore } = outing;
+  const { site, date, verdict, bestScore, goodHours } = outing;
   const status = verdictStatus(verdict);
   const { fill, ink } = isBest
     ? scoreColors[status]
     : { fill: statusTint(status), ink: statusColors[status] };
-  const hours = wholeGoodHours(outing);
+  const hours = goodHours === null ? null : countHours(goodHours);
   const shown = [
     bestScore ?? MISSING,
     verdictWord(verdict),
-    hours === null ? MISSING : `${hours} h`,
+    hours === null ? MISSING : `${hours.figure} h`,
   ];
   const spoken = [
     `${site.name}, ${useFormatter().date(date)}: ${verdictWord(verdict)}`,
     bestScore !== null && `best score ${bestScore}`,
     isBest && 'the best site that night',
-    hours && `${hours} good ${hours === 1 ? 'hour' : 'hours'}`,
+    hours?.count && `${hours.count} good ${hours.count === 1 ? 'hour' : 'hours'}`,
   ];
   return (
     <Touchable

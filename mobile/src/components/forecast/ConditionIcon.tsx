@@ -10,6 +10,7 @@ import CloudMoon from 'lucide-react-native/icons/cloud-moon';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import Haze from 'lucide-react-native/icons/haze';
+import Mountain from 'lucide-react-native/icons/mountain';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sun from 'lucide-react-native/icons/sun';
@@ -23,6 +24,8 @@ const BY_NIGHT: Record<Condition, Look> = {
   clear: [Sparkles, 'moon'],
   'partly-cloudy': [CloudMoon, 'textSoft'],
   overcast: [Cloud, 'textFaint'],
+  'cloud-below': [Mountain, 'textSoft'],
+  'poor-visibility': [Haze, 'textFaint'],
   fog: [CloudFog, 'textFaint'],
   smoke: [Haze, 'textFaint'],
   dust: [Haze, 'sun'],

@@ -2,6 +2,7 @@ import {
   CONDITION_WORDS,
   conditionOf,
   feelsLike,
+  isReportedFalling,
   precipitationKindOf,
 } from '@stargazing/core/estimates';
 import { describeBlockHour, type AgedHour } from '@stargazing/core/forecast';
@@ -55,7 +56,7 @@ export function WeatherCard({ view, hour, title, onPress }: WeatherCardProps) {
         <MetricBlock label="Humidity" value={format.percent(hour.humidity)} />
         <MetricBlock
           label={capitalised(precipitationKindOf(hour))}
-          value={format.percent(hour.precipProb)}
+          value={isReportedFalling(hour) ? 'Nearby' : format.percent(hour.precipProb)}
         />
       </View>
       {hour.average && (

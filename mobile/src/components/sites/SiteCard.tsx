@@ -63,6 +63,11 @@ export function SiteCard({ summary, list, caption, onPress, onLongPress, onMenu 
             </View>
           )}
         </View>
+        {words.bestHourCatch && (
+          <Text variant="caption" tone="fair">
+            {words.bestHourCatch}
+          </Text>
+        )}
         {notes ? (
           <Text variant="caption" tone="faint">
             {notes}

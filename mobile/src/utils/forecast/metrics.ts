@@ -5,6 +5,7 @@ import {
   extinctionOf,
   faintestStar,
   feelsLike,
+  isReportedFalling,
   precipitationKindOf,
   seeingOf,
   skyBrightnessAt,
@@ -87,7 +88,11 @@ export function skyMetrics(view: SiteView, hour: Hour, inDepth: boolean): Metric
       note:
         brightness === null
           ? 'Needs full darkness'
-          : noteOf(describeSiteSky(site), inDepth && `${figure(brightness, 1)} mag/arcsec²`),
+          : noteOf(
+              conditionOf(hour) !== 'clear' && 'If it is clear',
+              describeSiteSky(site),
+              inDepth && `${figure(brightness, 1)} mag/arcsec²`
+            ),
     },
   ];
 }
@@ -153,7 +158,9 @@ export function weatherMetrics(view: SiteView, hour: Hour, inDepth: boolean): Me
       terms: ['rain'],
       label: `Chance of ${precipitationKindOf(hour)}`,
       value: known(hour.precipProb, format.percent),
-      note: noteOf(condition && CONDITION_WORDS[condition]),
+      note: isReportedFalling(hour)
+        ? `A station nearby already reports ${precipitationKindOf(hour)}`
+        : noteOf(condition && CONDITION_WORDS[condition]),
     },
   ];
 }

@@ -4,7 +4,7 @@ import { MISSING, type Formatter } from '@stargazing/core/format';
 import { REFRESH_PROBLEM_WORDS } from '@stargazing/core/refresh';
 import type { Tonight } from '@stargazing/core/schemas';
 import { offsetLookup } from '@stargazing/core/time';
-import { describeGoodHours, describeReason } from '@stargazing/core/verdict';
+import { describeBestHourCatch, describeGoodHours, describeReason } from '@stargazing/core/verdict';
 import { verdictWord } from '@utils/forecast/verdictWord';
 import { siteTimeNote } from '../siteTime';
 import { isDueForRefetch, type SiteSummary } from './summary';
@@ -60,6 +60,7 @@ export function wordRow(summary: SiteSummary, list: ListState, format: Formatter
     ? describeReason(tonight, time => format.time(time, offsetAt))
     : absenceOf(summary, list);
   const goodHours = tonight && describeGoodHours(tonight);
+  const bestHourCatch = tonight && describeBestHourCatch(tonight);
   const nextGo = nextGoOf(tonight?.nights ?? [], format);
   const score = tonight?.bestScore ?? null;
   return {
@@ -70,12 +71,14 @@ export function wordRow(summary: SiteSummary, list: ListState, format: Formatter
     nextGo,
     score: score === null ? MISSING : String(score),
     hour,
+    bestHourCatch,
     age,
     zone: hour ? zone : null,
     spoken: [
       site.name,
       tonight && `Tonight: ${verdictWord(tonight.verdict)}`,
       score !== null && `Best score ${score} out of 100${hour ? ` at ${hour}` : ''}`,
+      bestHourCatch,
       goodHours,
       window && `Best window ${window.replace('–', ' to ')}`,
       hour && zone,

@@ -50,7 +50,7 @@ export function HourAnswer({ view, open }: Omit<HourDetailProps, 'onStep'>) {
       <HourSummaryCard view={view} open={open} />
       <SummitCard view={view} hour={hour} />
       <LevelPicker />
-      {isObserver && <ScoreStepsCard hour={hour} format={view.format} />}
+      {isObserver && <ScoreStepsCard view={view} hour={hour} />}
       {open.isCurrent && <StationCard view={view} isCurrentHour />}
       {isObserver ? (
         <>

@@ -1,7 +1,13 @@
 import { describeBlockHour } from '@stargazing/core/forecast';
 import { isDark, scoreBand } from '@stargazing/core/scoring';
 import { HOUR_MS, toMs } from '@stargazing/core/time';
-import { describeHour, describeSkyChanges, judgeHour } from '@stargazing/core/verdict';
+import {
+  describeHour,
+  describeSkyChanges,
+  isWeatherInTheWay,
+  judgeHour,
+  type JudgedHour,
+} from '@stargazing/core/verdict';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import { StyleSheet } from 'react-native';
 import type { OpenHour } from '@hooks/forecast/useHourDetailScreen';
@@ -15,6 +21,16 @@ import { ageAndClock } from '../AgeBanner';
 import { CautionBadges } from '../CautionBadges';
 import { HeadlineWithScore } from '../HeadlineWithScore';
 import { PersonalFitLine } from './PersonalFitLine';
+
+/** The word under the score. A thunderstorm can score 100, and is not called good. */
+function captionOf(judged: JudgedHour): string {
+  const { score } = judged.shown;
+  if (score === null || !isDark(judged)) {
+    return score === null ? 'No data' : 'Light';
+  }
+  const band = scoreBand(score);
+  return band !== 'poor' && isWeatherInTheWay(judged) ? 'Caution' : band;
+}
 
 export function HourSummaryCard({ view, open }: { view: SiteView; open: OpenHour }) {
   const { forecast, format, offsetAt, tonight, outlookFrom, now } = view;
@@ -30,15 +46,16 @@ export function HourSummaryCard({ view, open }: { view: SiteView; open: OpenHour
   const blockNote = describeBlockHour(format, offsetAt, cell, hour, now);
   const sky = useNightSky(view, date);
   const changes = describeSkyChanges(hour, sky, time => format.time(time, offsetAt));
-  const caption = hour.score === null ? 'No data' : isDark(hour) ? scoreBand(hour.score) : 'Light';
 
   return (
     <Card testID="hour-summary" style={styles.card}>
       <HeadlineWithScore
         overline={notes.filter(Boolean).join(' · ')}
-        sentence={[describeHour(judged), changes].filter(Boolean).join(' ')}
+        sentence={[describeHour(judged), changes, format.clockChange(span, offsetAt)]
+          .filter(Boolean)
+          .join(' ')}
         score={hour.score}
-        caption={caption}>
+        caption={captionOf(judged)}>
         <Text variant="section" tone="strong" maxFontSizeMultiplier={1.4} style={unbroken}>
           {format.timeRange(span, offsetAt)}
         </Text>

@@ -1,8 +1,10 @@
 import type { Formatter } from '@stargazing/core/format';
 import type { Hour } from '@stargazing/core/schemas';
 import { dewMarginOf, scoreSteps, type ScoreStep } from '@stargazing/core/scoring';
+import { describeUnscored, judgeHour } from '@stargazing/core/verdict';
 import { View } from 'react-native';
 import { makeStyles, radii, spacing } from '@theme';
+import type { SiteView } from '@utils/forecast/siteView';
 import { Text } from '@components/content/Text';
 import { Card } from '@components/layout/Card';
 import { CardTitle } from '../Explainer';
@@ -26,7 +28,9 @@ const namesOf = (steps: ScoreStep[]) =>
     .replace(/, (\w+)$/, ' or $1');
 
 /** What takes the score down from 100, the costliest first. */
-export function ScoreStepsCard({ hour, format }: { hour: Hour; format: Formatter }) {
+export function ScoreStepsCard({ view, hour }: { view: SiteView; hour: Hour }) {
+  const { format, forecast } = view;
+  const unscored = describeUnscored(judgeHour(hour, forecast.elevation));
   const styles = useStyles();
   const steps = scoreSteps(hour);
   const costly = steps.filter(step => step.cost > 0).sort((a, b) => b.cost - a.cost);
@@ -43,9 +47,12 @@ export function ScoreStepsCard({ hour, format }: { hour: Hour; format: Formatter
   return (
     <Card testID="score-steps" style={styles.card}>
       <CardTitle
-        title={hour.score === 100 ? 'Nothing limits this score' : 'What limits this hour'}
+        title={
+          hour.score === 100 && !unscored ? 'Nothing limits this score' : 'What limits this hour'
+        }
         term="score"
       />
+      {unscored && <Text tone="fair">{unscored}</Text>}
       {costly.map(step => {
         const [name, cause] = describeStep(step, hour, format);
         return (

@@ -1,7 +1,7 @@
 import type { Night } from '@stargazing/core/schemas';
 import { bestOf } from '@stargazing/core/scoring';
 import { HOUR_MS, toMs } from '@stargazing/core/time';
-import { describeComfort } from '@stargazing/core/verdict';
+import { cautionsOf, describeComfort } from '@stargazing/core/verdict';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -19,6 +19,7 @@ import { SectionHeading } from '@components/layout/SectionHeading';
 import { ShareNightButton } from '@components/sharing/ShareNightButton';
 import { NewMoonCard } from '@components/targets/NewMoonCard';
 import { SightsCard } from '@components/targets/SightsCard';
+import { CautionBadges } from '../CautionBadges';
 import { NightChartCard } from '../chart/NightChartCard';
 import { FactRow } from '../FactRow';
 import { MetricRows } from '../hour/MetricRows';
@@ -68,6 +69,7 @@ function BestHour({ view, night, onOpenHour }: NightDetailProps) {
           style={styles.button}
         />
       </SectionHeading>
+      <CautionBadges cautions={cautionsOf(hour, view.forecast.elevation)} />
       <MetricRows
         metrics={[...skyMetrics(view, hour, isPhotographer), dewMetric(view, hour, isPhotographer)]}
       />

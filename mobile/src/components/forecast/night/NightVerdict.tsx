@@ -1,11 +1,6 @@
 import { bestNightOf } from '@stargazing/core/forecast';
 import type { Night } from '@stargazing/core/schemas';
-import {
-  CAUTION_WORDS,
-  cautionsBesideReason,
-  describeGoodHours,
-  describeReason,
-} from '@stargazing/core/verdict';
+import { describeCautions, describeGoodHours, describeReason } from '@stargazing/core/verdict';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
@@ -72,8 +67,12 @@ function BetterNight({ view, onChoose }: Pick<NightVerdictProps, 'view' | 'onCho
 export function NightVerdict({ view, night, onChoose }: NightVerdictProps) {
   const { format, offsetAt, tonight, outlookFrom } = view;
   const explain = useExplain();
-  const reason = describeReason(night, time => format.time(time, offsetAt));
-  const cautions = cautionsBesideReason(night);
+  const sentences = [
+    describeReason(night, time => format.time(time, offsetAt)),
+    night.hasGaps && 'Some hours have no data.',
+    night.window && format.clockChange(night.window, offsetAt),
+  ];
+  const cautions = describeCautions(night);
   const goodHours = describeGoodHours(night);
   const window = night.window && format.timeRange(night.window, offsetAt);
   // Any night with one clear hour can score 100, so the lead is how long it is good.
@@ -121,10 +120,10 @@ export function NightVerdict({ view, night, onChoose }: NightVerdictProps) {
             {'  '}
           </>
         )}
-        {night.hasGaps ? `${reason} Some hours have no data.` : reason}
-        {cautions.length > 0 && (
+        {sentences.filter(Boolean).join(' ')}
+        {cautions && (
           <Text tone="fair" style={styles.reason}>
-            {cautions.map(caution => ` ${CAUTION_WORDS[caution]}.`).join('')}
+            {` ${cautions}`}
           </Text>
         )}
       </Text>
