@@ -41,7 +41,7 @@ function StationLine({ view }: { view: SiteView }) {
   );
 }
 
-/** The first screenful: the answer, and what limits it. */
+/** The answer and the hour's figures. Drawn at once, so that a screen reader finds them all. */
 export function HourAnswer({ view, open }: Omit<HourDetailProps, 'onStep'>) {
   const { hour } = open;
   const { isObserver, isPhotographer } = useDetailLevel();
@@ -59,10 +59,12 @@ export function HourAnswer({ view, open }: Omit<HourDetailProps, 'onStep'>) {
             title="Sky"
             metrics={[...skyMetrics(view, hour, isPhotographer), ...lightMetrics(view, hour)]}
           />
+          <MetricRows title="Weather" metrics={weatherMetrics(view, hour, isPhotographer)} />
         </>
       ) : (
         <WeatherCard view={view} hour={hour} title="Weather" />
       )}
+      {!open.isCurrent && <StationLine view={view} />}
     </>
   );
 }
@@ -80,10 +82,6 @@ export function HourDetail({ view, open, onStep }: HourDetailProps) {
 
   return (
     <>
-      {isObserver && (
-        <MetricRows title="Weather" metrics={weatherMetrics(view, hour, isPhotographer)} />
-      )}
-      {!open.isCurrent && <StationLine view={view} />}
       {isPhotographer && night ? (
         <>
           {!open.isCurrent && chart}
