@@ -62,6 +62,7 @@ describe.runIf(onPostgres)('two backends on one PostgreSQL', () => {
       const frames = sockets.flatMap(socket => socket.frames);
       expect(frames.filter(({ code }) => code === 'rate_limited')).toHaveLength(19);
       expect(await sentBy(ana)).toHaveLength(round);
+      await Promise.all(sockets.map(socket => socket.close()));
     }
   });
 
