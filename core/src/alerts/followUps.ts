@@ -61,7 +61,7 @@ export const isAsAnnounced = (
   { siteOffsetAt }: RuleContext
 ): boolean => runsMeeting(criteria, forecast, siteOffsetAt).some(run => overlapOf(run, announced));
 
-function announcedWindowOf({ start, end, night, peakScore, exact }: AlertRecord): AlertWindow {
+function windowOfRecord({ start, end, night, peakScore, exact }: AlertRecord): AlertWindow {
   const details = {
     cautions: [],
     dew: null,
@@ -90,7 +90,7 @@ function spoiledWindowOf(
 ): AlertWindow | null {
   const { now } = context;
   const expected =
-    record.end > now ? announcedWindowOf(record) : (record.latestWindow ?? record.spoiledWindow);
+    record.end > now ? windowOfRecord(record) : (record.latestWindow ?? record.spoiledWindow);
   if (!expected || toMs(expected.end) <= now) {
     return null;
   }

@@ -28,7 +28,7 @@ export interface Conditions {
   /** From sunset to sunrise at most. */
   slots: Slot[];
   /** The best that the weather offers in the dark. */
-  outlook: Cover;
+  bestCover: Cover;
   /** When that is first worth going out for. */
   outingStart: number;
 }
@@ -90,10 +90,11 @@ function withSlots(night: Pick<Conditions, 'site' | 'sky' | 'weather'>, slots: S
   const { site, sky, weather } = night;
   const { nautical } = sky.stages;
   const dark = slots.filter(slot => nautical && overlapOf(slot, nautical));
-  const telling = dark.length > 0 ? dark : slots;
-  const outlook = BEST_FIRST.find(cover => telling.some(slot => slot.cover === cover)) ?? 'unknown';
-  const first = telling.find(slot => slot.cover === outlook || slot.cover === 'broken');
-  return { site, sky, weather, slots, outlook, outingStart: first?.start ?? sky.span.start };
+  const counted = dark.length > 0 ? dark : slots;
+  const bestCover =
+    BEST_FIRST.find(cover => counted.some(slot => slot.cover === cover)) ?? 'unknown';
+  const first = counted.find(slot => slot.cover === bestCover || slot.cover === 'broken');
+  return { site, sky, weather, slots, bestCover, outingStart: first?.start ?? sky.span.start };
 }
 
 export function conditionsOf(circumstances: Circumstances): Conditions {
@@ -110,8 +111,8 @@ export const narrowedTo = (conditions: Conditions, span: Span): Conditions =>
   );
 
 /** A night with no opening is planned as if it cleared, and must be shown as such. */
-export const isPlannedAsClear = ({ outlook }: Conditions, purpose: Purpose): boolean =>
-  purpose === 'camera' ? outlook !== 'clear' : outlook === 'closed' || outlook === 'unknown';
+export const isPlannedAsClear = ({ bestCover }: Conditions, purpose: Purpose): boolean =>
+  purpose === 'camera' ? bestCover !== 'clear' : bestCover === 'closed' || bestCover === 'unknown';
 
 /** Hours that people gladly stay out, and further hours that halve a sight's worth. */
 const PATIENCE: Record<Purpose, { glad: number; halving: number }> = {

@@ -6,14 +6,14 @@ import type { Prospect } from './prospect';
 import type { Absence } from './season';
 import { isFixed, type FixedTarget } from './target';
 import {
-  describeHours,
+  describeUsableHours,
   describeKind,
   describeObstacle,
   describePeak,
   describeUsable,
   GEAR_WORDS,
   titleOf,
-  type Telling,
+  type WordingContext,
 } from './wording';
 
 /** A target as the list of all targets shows it. */
@@ -52,7 +52,7 @@ function describePartOfMonth(date: string): string {
 
 export function describeAbsence(
   absence: Absence,
-  { conditions, format, offsetAt }: Telling
+  { conditions, format, offsetAt }: WordingContext
 ): string {
   const date = nightDateAt(conditions.sky.span.start, offsetAt);
   if (absence.kind === 'never-rises') {
@@ -75,28 +75,28 @@ function describeLooks({ magnitude, length, otherNames }: FixedTarget): string {
   return [...otherNames, ...parts].filter(Boolean).join(' · ');
 }
 
-function factsOf(prospect: Prospect, telling: Telling): string[] {
+function factsOf(prospect: Prospect, context: WordingContext): string[] {
   const { target, peak } = prospect;
-  const { conditions, format } = telling;
+  const { conditions, format } = context;
   const moon = `, ${format.angle(moonDistanceOf(prospect, conditions.site))} from the Moon`;
   const facts = [
-    peak.altitude > 0 && describePeak(prospect, telling) + (target.kind === 'moon' ? '' : moon),
+    peak.altitude > 0 && describePeak(prospect, context) + (target.kind === 'moon' ? '' : moon),
     isFixed(target) && describeLooks(target),
     target.hint,
   ];
   return facts.flatMap(fact => fact || []);
 }
 
-function describeChance(prospect: Prospect, telling: Telling): string {
+function describeChance(prospect: Prospect, context: WordingContext): string {
   const { purpose, bestTime, hours, isMoonlit } = prospect;
   if (bestTime === null) {
-    return describeObstacle(prospect, telling);
+    return describeObstacle(prospect, context);
   }
   const best =
     purpose === 'camera'
-      ? describeHours(hours)
-      : `best ${telling.format.time(bestTime, telling.offsetAt)}`;
-  return [describeUsable(prospect, telling), best, isMoonlit && 'moonlit']
+      ? describeUsableHours(hours)
+      : `best ${context.format.time(bestTime, context.offsetAt)}`;
+  return [describeUsable(prospect, context), best, isMoonlit && 'moonlit']
     .filter(Boolean)
     .join(' · ');
 }
@@ -104,14 +104,14 @@ function describeChance(prospect: Prospect, telling: Telling): string {
 export function describeEntry(
   prospect: Prospect,
   absence: Absence | null,
-  telling: Telling
+  context: WordingContext
 ): Entry {
   const { target, purpose } = prospect;
   const gear = purpose !== 'camera' && isFixed(target) && GEAR_WORDS[target.gear];
   return {
     title: titleOf(target, purpose),
-    kind: [describeKind(target, telling.conditions), gear].filter(Boolean).join(' · '),
-    status: absence ? describeAbsence(absence, telling) : describeChance(prospect, telling),
-    facts: () => factsOf(prospect, telling),
+    kind: [describeKind(target, context.conditions), gear].filter(Boolean).join(' · '),
+    status: absence ? describeAbsence(absence, context) : describeChance(prospect, context),
+    facts: () => factsOf(prospect, context),
   };
 }

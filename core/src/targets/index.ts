@@ -7,4 +7,4 @@ export * from './search';
 export * from './season';
 export * from './sights';
 export * from './target';
-export { describeBestNight, type Telling } from './wording';
+export { describeBestNight, type WordingContext } from './wording';

@@ -42,13 +42,13 @@ function variedBest(prospects: Prospect[], count: number): Prospect[] {
 }
 
 /** Whether moonlight or a veil of cloud leaves little else worth the effort. */
-export function favoursBrightBodies({ slots, sky, outlook }: Conditions): boolean {
-  const open = slots.filter(slot => slot.cover === outlook);
+export function favoursBrightBodies({ slots, sky, bestCover }: Conditions): boolean {
+  const open = slots.filter(slot => slot.cover === bestCover);
   const moonlit = open.filter(slot => slot.moon);
   const isMoonlit =
     sky.moon.illumination >= BRIGHT_MOON_PERCENT && moonlit.length >= open.length * MOONLIT_SHARE;
   const veiled = slots.filter(slot => slot.cover === 'veiled');
-  return isMoonlit || outlook === 'veiled' || veiled.length > slots.length / 2;
+  return isMoonlit || bestCover === 'veiled' || veiled.length > slots.length / 2;
 }
 
 /** Events take their places first. */

@@ -9,14 +9,14 @@ import { shortlistOf } from './shortlist';
 import type { ShowerProspect, ShowerRate } from './showers';
 import type { Purpose, TargetKind } from './target';
 import {
-  describeHours,
+  describeUsableHours,
   describePosition,
   describeProspect,
   titleOf,
   type Description,
-  type Telling,
+  type WordingContext,
   describeNothing,
-  describeOutlook,
+  listHeadingOf,
 } from './wording';
 
 /** One row of what to look at. */
@@ -30,27 +30,27 @@ export interface Sight extends Description {
   figure: string | null;
 }
 
-function figureOf({ purpose, bestTime, hours }: Prospect, { format, offsetAt }: Telling) {
+function figureOf({ purpose, bestTime, hours }: Prospect, { format, offsetAt }: WordingContext) {
   if (bestTime === null) {
     return null;
   }
   const time = format.time(bestTime, offsetAt);
-  return { eye: time, instrument: `Best ${time}`, camera: describeHours(hours) }[purpose];
+  return { eye: time, instrument: `Best ${time}`, camera: describeUsableHours(hours) }[purpose];
 }
 
-function targetSight(prospect: Prospect, telling: Telling): Sight {
+function targetSight(prospect: Prospect, context: WordingContext): Sight {
   const { target, purpose, bestTime } = prospect;
-  const { site, sky } = telling.conditions;
+  const { site, sky } = context.conditions;
   const absence = absenceFinder(site, sky)(prospect);
   return {
     kind: target.kind,
     targetId: target.id,
     title: titleOf(target, purpose),
     time: bestTime,
-    figure: figureOf(prospect, telling),
+    figure: figureOf(prospect, context),
     ...(absence
-      ? { detail: describeAbsence(absence, telling), note: null }
-      : describeProspect(prospect, telling)),
+      ? { detail: describeAbsence(absence, context), note: null }
+      : describeProspect(prospect, context)),
   };
 }
 
@@ -64,9 +64,9 @@ const roundedRate = (perHour: number) =>
 
 const roundTime = ({ time }: ShowerRate) => Math.ceil(time / (5 * MINUTE_MS)) * 5 * MINUTE_MS;
 
-function showerSight(shower: ShowerProspect, purpose: Purpose, telling: Telling): Sight {
+function showerSight(shower: ShowerProspect, purpose: Purpose, context: WordingContext): Sight {
   const { name, isPeakNight, best, early } = shower;
-  const timeOf = (rate: ShowerRate) => telling.format.time(roundTime(rate), telling.offsetAt);
+  const timeOf = (rate: ShowerRate) => context.format.time(roundTime(rate), context.offsetAt);
   const shown = purpose === 'eye' ? early : best;
   const [count, most] = [roundedRate(shown.perHour), roundedRate(best.perHour)];
   const when = purpose === 'eye' ? '' : ` at best, around ${timeOf(best)}`;
@@ -90,7 +90,10 @@ function showerSight(shower: ShowerProspect, purpose: Purpose, telling: Telling)
   };
 }
 
-function eclipseSight(eclipse: LunarEclipse, { conditions, format, offsetAt }: Telling): Sight {
+function eclipseSight(
+  eclipse: LunarEclipse,
+  { conditions, format, offsetAt }: WordingContext
+): Sight {
   const { kind, seen, totality, deepest } = eclipse;
   const range = format.timeRange(seen, offsetAt);
   const looks = {
@@ -116,13 +119,13 @@ function eclipseSight(eclipse: LunarEclipse, { conditions, format, offsetAt }: T
 }
 
 /** By eye, everything runs earliest first. Otherwise events lead, and targets keep their rank. */
-function sightsOf(plan: Plan, starred: readonly string[], telling: Telling): Sight[] {
+function sightsOf(plan: Plan, starred: readonly string[], context: WordingContext): Sight[] {
   const { purpose, showers, eclipse } = plan;
   const events = [
-    ...(eclipse ? [eclipseSight(eclipse, telling)] : []),
-    ...showers.slice(0, purpose === 'eye' ? 1 : 2).map(one => showerSight(one, purpose, telling)),
+    ...(eclipse ? [eclipseSight(eclipse, context)] : []),
+    ...showers.slice(0, purpose === 'eye' ? 1 : 2).map(one => showerSight(one, purpose, context)),
   ];
-  const sights = [...events, ...shortlistOf(plan, starred).map(one => targetSight(one, telling))];
+  const sights = [...events, ...shortlistOf(plan, starred).map(one => targetSight(one, context))];
   return purpose === 'eye' ? sights.sort((a, b) => (a.time ?? 0) - (b.time ?? 0)) : sights;
 }
 
@@ -136,11 +139,11 @@ export interface SightList {
 export function sightListOf(
   plan: Plan,
   starred: readonly string[],
-  { format, offsetAt }: Pick<Telling, 'format' | 'offsetAt'>
+  { format, offsetAt }: Pick<WordingContext, 'format' | 'offsetAt'>
 ): SightList {
   const { conditions, purpose } = plan;
   return {
-    title: describeOutlook(conditions, purpose),
+    title: listHeadingOf(conditions, purpose),
     sights: sightsOf(plan, starred, { conditions, format, offsetAt }),
     whyEmpty: describeNothing(conditions, purpose),
   };

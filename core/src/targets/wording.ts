@@ -10,7 +10,7 @@ import { lowestUsefulAltitude, suitsNarrowband } from './quality';
 import { isFixed, type Purpose, type Target, type TargetKind } from './target';
 
 /** What it takes to put a plan into words. */
-export interface Telling {
+export interface WordingContext {
   conditions: Conditions;
   format: Formatter;
   offsetAt: OffsetAt;
@@ -69,17 +69,17 @@ export function describePosition({ altitude, azimuth }: SkyPosition, format: For
 }
 
 /** "4.2 h", "40 min". */
-export const describeHours = (hours: number): string =>
+export const describeUsableHours = (hours: number): string =>
   hours < 0.95 ? `${Math.round(hours * 12) * 5}\u00a0min` : `${figure(hours, 1)}\u00a0h`;
 
 /** The list's heading, which must not promise more than the verdict above it. */
-export function describeOutlook(conditions: Conditions, purpose: Purpose): string {
-  const { slots, outlook, weather } = conditions;
+export function listHeadingOf(conditions: Conditions, purpose: Purpose): string {
+  const { slots, bestCover, weather } = conditions;
   const usual = purpose === 'camera' ? 'What to photograph' : 'What to look at';
-  if (slots.length === 0 || outlook === 'clear') {
+  if (slots.length === 0 || bestCover === 'clear') {
     return usual;
   }
-  if (outlook === 'unknown') {
+  if (bestCover === 'unknown') {
     return 'Up there, if it is clear';
   }
   if (isPlannedAsClear(conditions, purpose)) {
@@ -88,14 +88,14 @@ export function describeOutlook(conditions: Conditions, purpose: Purpose): strin
       (weather.hourAt(slot.middle)?.cloudTotal ?? 100) > CLEAR_MAX_CLOUD;
     return slots.some(isCloudy) ? 'Up there, should it clear' : 'Up there, weather allowing';
   }
-  if (outlook === 'veiled') {
+  if (bestCover === 'veiled') {
     return 'Through high cloud';
   }
   return weather.isPromising ? usual : 'Should you get a gap';
 }
 
 /** Why there is nothing to list. */
-export function describeNothing({ slots, sky, outlook }: Conditions, purpose: Purpose): string {
+export function describeNothing({ slots, sky, bestCover }: Conditions, purpose: Purpose): string {
   if (!sky.stages.nautical) {
     return 'The sky stays too light for stars.';
   }
@@ -105,7 +105,7 @@ export function describeNothing({ slots, sky, outlook }: Conditions, purpose: Pu
   if (purpose === 'camera' && !sky.stages.astro) {
     return 'The sky stays too light for long exposures.';
   }
-  return outlook === 'veiled' && purpose !== 'camera'
+  return bestCover === 'veiled' && purpose !== 'camera'
     ? 'Neither the Moon nor a bright planet is up to shine through it.'
     : 'Nothing stands high enough while the sky is dark and clear.';
 }
@@ -118,17 +118,21 @@ export interface Description {
 
 const joined = (...parts: (string | false)[]) => parts.filter(Boolean).join(' · ');
 
-function forTheEye({ target, course }: Prospect, time: number, telling: Telling): Description {
-  const { conditions, format } = telling;
+function forTheEye(
+  { target, course }: Prospect,
+  time: number,
+  context: WordingContext
+): Description {
+  const { conditions, format } = context;
   return {
     detail: capitalised(describePosition(course.positionAt(time), format)),
     note: target.kind === 'moon' ? `${describeKind(target, conditions)}.` : target.hint,
   };
 }
 
-function forAnObserver(prospect: Prospect, time: number, telling: Telling): Description {
+function forAnObserver(prospect: Prospect, time: number, context: WordingContext): Description {
   const { target, course, isMoonlit } = prospect;
-  const { conditions, format } = telling;
+  const { conditions, format } = context;
   const { altitude, azimuth } = course.positionAt(time);
   const way = altitude < OVERHEAD ? ` in the ${format.compassWord(azimuth)}` : ', almost overhead';
   const hour = conditions.weather.hourAt(time);
@@ -145,23 +149,25 @@ function forAnObserver(prospect: Prospect, time: number, telling: Telling): Desc
   };
 }
 
-export const describeUsable = ({ usable }: Prospect, { format, offsetAt }: Telling): string =>
-  usable.map(span => format.timeRange(span, offsetAt)).join(', ');
+export const describeUsable = (
+  { usable }: Prospect,
+  { format, offsetAt }: WordingContext
+): string => usable.map(span => format.timeRange(span, offsetAt)).join(', ');
 
-export const describePeak = ({ peak }: Prospect, { format, offsetAt }: Telling): string =>
+export const describePeak = ({ peak }: Prospect, { format, offsetAt }: WordingContext): string =>
   `Highest ${format.angle(peak.altitude)} at ${format.time(peak.time, offsetAt)}`;
 
-function forACamera(prospect: Prospect, _time: number, telling: Telling): Description {
+function forACamera(prospect: Prospect, _time: number, context: WordingContext): Description {
   const { target, isMoonlit } = prospect;
-  const { conditions, format } = telling;
+  const { conditions, format } = context;
   const lowest = lowestUsefulAltitude(prospect, 'camera');
   return {
     detail: joined(
-      `${describeUsable(prospect, telling)}, above ${lowest}°`,
+      `${describeUsable(prospect, context)}, above ${lowest}°`,
       isMoonlit && (suitsNarrowband(target) ? 'moonlit: use narrowband' : 'moonlit')
     ),
     note: joined(
-      describePeak(prospect, telling),
+      describePeak(prospect, context),
       target.kind === 'moon'
         ? describeKind(target, conditions)
         : `${format.angle(moonDistanceOf(prospect, conditions.site))} from the Moon`
@@ -171,7 +177,7 @@ function forACamera(prospect: Prospect, _time: number, telling: Telling): Descri
 
 const TOO_LIGHT = 'The night is too light for it';
 
-export function describeObstacle(prospect: Prospect, { conditions }: Telling): string {
+export function describeObstacle(prospect: Prospect, { conditions }: WordingContext): string {
   const { target, peak, purpose, obstacle } = prospect;
   const lowest = lowestUsefulAltitude(prospect, purpose);
   const low = peak.altitude < lowest ? `Stays under ${lowest}°` : `Hardly reaches ${lowest}°`;
@@ -188,12 +194,12 @@ export function describeObstacle(prospect: Prospect, { conditions }: Telling): s
 }
 
 /** When and where a target is, or why it is not to be had. */
-export function describeProspect(prospect: Prospect, telling: Telling): Description {
+export function describeProspect(prospect: Prospect, context: WordingContext): Description {
   const { bestTime, purpose } = prospect;
   const describe = { eye: forTheEye, instrument: forAnObserver, camera: forACamera }[purpose];
   return bestTime === null
-    ? { detail: describeObstacle(prospect, telling), note: null }
-    : describe(prospect, bestTime, telling);
+    ? { detail: describeObstacle(prospect, context), note: null }
+    : describe(prospect, bestTime, context);
 }
 
 /** `dates` are the nights that were compared, from tonight on. */
@@ -202,5 +208,5 @@ export function describeBestNight(best: BestNight | undefined, dates: string[], 
     return 'No usable hours in this forecast';
   }
   const night = best.date === dates[0] ? 'tonight' : format.weekdayInFull(best.date);
-  return `Best ${dates.length >= 7 ? 'this week' : 'in this forecast'}: ${night}, ${describeHours(best.hours)}${best.escapesMoon ? ' out of moonlight' : ''}`;
+  return `Best ${dates.length >= 7 ? 'this week' : 'in this forecast'}: ${night}, ${describeUsableHours(best.hours)}${best.escapesMoon ? ' out of moonlight' : ''}`;
 }

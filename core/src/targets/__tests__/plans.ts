@@ -49,8 +49,8 @@ export function nightAt(site, date, { tier = 'premium', weather = () => ({}), at
       list(purpose, starred).sights.map(sight => sight.targetId ?? sight.kind),
     entry(id, purpose = 'instrument') {
       const found = prospect(id, purpose);
-      const telling = { conditions: plan(purpose).conditions, format, offsetAt };
-      return describeEntry(found, absenceFinder(site, ahead.sky)(found), telling);
+      const context = { conditions: plan(purpose).conditions, format, offsetAt };
+      return describeEntry(found, absenceFinder(site, ahead.sky)(found), context);
     },
   };
 }

@@ -19,10 +19,14 @@ interface TargetRowProps {
 export const TargetRow = memo(function TargetRowView(props: TargetRowProps) {
   const { prospect, planned, isStarred, onStar } = props;
   const { target, hours, peak } = prospect;
-  const { telling, absenceOf } = planned;
+  const { wordingContext, absenceOf } = planned;
   const { colors } = useTheme();
   const [isOpen, setOpen] = useState(false);
-  const { title, kind, status, facts } = describeEntry(prospect, absenceOf(prospect), telling);
+  const { title, kind, status, facts } = describeEntry(
+    prospect,
+    absenceOf(prospect),
+    wordingContext
+  );
   const degrees = Math.round(peak.altitude) || 0;
   const shownFacts = isOpen ? facts() : [];
 
@@ -35,14 +39,14 @@ export const TargetRow = memo(function TargetRowView(props: TargetRowProps) {
         aria-expanded={isOpen}
         onPress={() => setOpen(!isOpen)}
         style={styles.button}>
-        <TargetSymbol kind={target.kind} moon={telling.conditions.sky.moon} />
+        <TargetSymbol kind={target.kind} moon={wordingContext.conditions.sky.moon} />
         <View style={styles.words}>
           <View style={styles.heading}>
             <Text variant="bodyStrong" tone="strong" style={styles.words}>
               {title}
             </Text>
             <Text variant="figure" tone={hours > 0 ? 'strong' : 'faint'}>
-              {degrees > 0 ? telling.format.angle(degrees) : ''}
+              {degrees > 0 ? wordingContext.format.angle(degrees) : ''}
             </Text>
           </View>
           <Text variant="caption" tone="faint">

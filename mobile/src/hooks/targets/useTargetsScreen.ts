@@ -51,7 +51,7 @@ export function useTargetsScreen({ locationId, night: linkedDate }: SiteRoutes['
       nightName: format.nightName(date, tonight),
       prospects: plan.prospects,
       assumesClearSky: isPlannedAsClear(plan.conditions, purpose),
-      telling: { conditions: plan.conditions, format, offsetAt },
+      wordingContext: { conditions: plan.conditions, format, offsetAt },
       absenceOf: absenceFinder(site, sky),
     };
   }, [site, view, isSettled, catalogue.data, linkedDate, now, purpose, format]);

@@ -31,10 +31,10 @@ const headerRight = () => <RedLightButton />;
 type ListProps = TargetsScreenState & { planned: PlannedNight };
 
 function ListHeading({ planned, siteState, purpose, setPurpose, now }: ListProps) {
-  const { nightName, assumesClearSky, telling } = planned;
-  const { conditions, offsetAt, format } = telling;
+  const { nightName, assumesClearSky, wordingContext } = planned;
+  const { conditions, offsetAt, format } = wordingContext;
   const weather =
-    conditions.outlook === 'unknown' ? 'There is no cloud forecast' : 'No clear time is forecast';
+    conditions.bestCover === 'unknown' ? 'There is no cloud forecast' : 'No clear time is forecast';
   const subject = [`${nightName} at ${siteState.site?.name}`, siteTimeNote(offsetAt, now, format)];
   return (
     <View style={styles.heading}>
