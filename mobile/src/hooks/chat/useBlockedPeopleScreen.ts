@@ -21,5 +21,3 @@ export function useBlockedPeopleScreen() {
     unblockButton: (id: string) => change.buttonFor({ key: id, request: () => unblock(id) }),
   };
 }
-
-export type BlockedPeopleScreenModel = ReturnType<typeof useBlockedPeopleScreen>;

@@ -11,5 +11,3 @@ export function useChatRoomsScreen() {
     openBlockedPeople: () => navigation.navigate('BlockedPeople'),
   };
 }
-
-export type ChatRoomsScreenModel = ReturnType<typeof useChatRoomsScreen>;

@@ -70,5 +70,3 @@ export function useRoomScreen(roomId: RoomId) {
     },
   };
 }
-
-export type RoomScreenModel = ReturnType<typeof useRoomScreen>;

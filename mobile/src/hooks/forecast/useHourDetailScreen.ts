@@ -54,5 +54,3 @@ export function useHourDetailScreen({ locationId, start }: SiteRoutes['HourDetai
     backToForecast: () => navigation.popTo('Forecast', { locationId }),
   };
 }
-
-export type HourDetailScreenState = ReturnType<typeof useHourDetailScreen>;

@@ -37,7 +37,6 @@ export function useShareNight(view: SiteView, night: Night) {
   );
 
   const sharing = useMutation({
-    networkMode: 'always',
     async mutationFn(form: 'text' | 'calendar') {
       if (form === 'text' || !event) {
         return shareText(text);
