@@ -1,5 +1,13 @@
 import { judgeNightOf, type ForecastSource } from '../forecast';
-import { DAY_MS, HOUR_MS, offsetLookup, shiftDate, toMs, toWallClock } from '../time';
+import {
+  DAY_MS,
+  durationOf,
+  hoursOfSpan,
+  offsetLookup,
+  shiftDate,
+  toMs,
+  toWallClock,
+} from '../time';
 import { describeReason, VERDICT_WORDS } from '../verdict';
 import { describeHours } from './ruleWording';
 import type { SiteAlert } from './schemas';
@@ -33,9 +41,9 @@ function sectionOf(
   const { window } = alert;
   const siteOffsetAt = offsetLookup(alert.utcOffsets);
   const span = shownSpanOf(window);
-  const hours = Math.floor((span.end - span.start) / HOUR_MS);
+  const hours = Math.floor(hoursOfSpan(span));
   const times =
-    span.end - span.start >= DAY_MS
+    durationOf(span) >= DAY_MS
       ? `${describeHours(hours)} from ${format.time(span.start, siteOffsetAt)}`
       : format.timeRange(span, siteOffsetAt);
   const when = `${times} site time (${format.zone(siteOffsetAt(span.start))})`;

@@ -5,6 +5,7 @@ import { scoreOf } from '../scoring';
 import {
   floorToHour,
   HOUR_MS,
+  hoursOfSpan,
   nightDateAt,
   overlapOf,
   runsOf,
@@ -46,10 +47,7 @@ export const lookahead = (now: number): Span => ({
   end: floorToHour(now) + LOOKAHEAD_HOURS * HOUR_MS,
 });
 
-export function hoursWithin(run: Span, span: Span): number {
-  const overlap = overlapOf(run, span);
-  return overlap ? (overlap.end - overlap.start) / HOUR_MS : 0;
-}
+export const hoursWithin = (run: Span, span: Span): number => hoursOfSpan(overlapOf(run, span));
 
 /** The hours as a rule scores them. */
 export function hoursScoredBy({ ignoreMoon }: RuleCriteria, { hours }: SiteHours): ScoredHour[] {

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ClockStyle, IsoSpan } from '../schemas';
-import { MINUTE_MS, minuteOfDay, toMs, type OffsetAt, type Span } from '../time';
+import { MINUTE_MS, minuteOfDay, roundToMinute, toMs, type OffsetAt, type Span } from '../time';
 
 type Instant = number | string;
 
@@ -74,7 +74,7 @@ export function timeFormats(clock: ClockStyle) {
   }
 
   const time = (instant: Instant, offsetAt: OffsetAt): string =>
-    clockTime(minuteOfDay(Math.round(asMs(instant) / MINUTE_MS) * MINUTE_MS, offsetAt));
+    clockTime(minuteOfDay(roundToMinute(asMs(instant)), offsetAt));
 
   return {
     clockTime,

@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Span } from '../time';
+import { durationOf, MINUTE_MS, type Span } from '../time';
 import { crossingBetween } from './crossing';
 
 const SAMPLE_STEP_MS = 10 * MINUTE_MS;
@@ -10,8 +10,8 @@ export interface AltitudeTrack {
 }
 
 export function trackAltitude(altitudeAt: (time: number) => number, within: Span): AltitudeTrack {
-  const steps = Math.max(1, Math.ceil((within.end - within.start) / SAMPLE_STEP_MS));
-  const timeOf = (step: number) => within.start + ((within.end - within.start) * step) / steps;
+  const steps = Math.max(1, Math.ceil(durationOf(within) / SAMPLE_STEP_MS));
+  const timeOf = (step: number) => within.start + (durationOf(within) * step) / steps;
   const samples = Array.from({ length: steps + 1 }, (_, step) => altitudeAt(timeOf(step)));
 
   function spansWhere(degrees: number, passes: (altitude: number) => boolean): Span[] {
@@ -40,7 +40,6 @@ export function trackAltitude(altitudeAt: (time: number) => number, within: Span
 
 export const longestOf = (spans: Span[]): Span | null =>
   spans.reduce<Span | null>(
-    (longest, span) =>
-      !longest || span.end - span.start > longest.end - longest.start ? span : longest,
+    (longest, span) => (!longest || durationOf(span) > durationOf(longest) ? span : longest),
     null
   );

@@ -1,7 +1,7 @@
 import { MakeTime, RotateVector, Rotation_EQJ_EQD, Vector as TimedVector } from 'astronomy-engine';
 import { RADIANS } from '../geo';
 import type { Coordinates } from '../schemas';
-import { overlapOf, type Span } from '../time';
+import { middleOf, overlapOf, type Span } from '../time';
 import { trackAltitude } from './altitudeTrack';
 import { EARTH_SPIN_PER_MS, earthAngleAt, vectorOf, type Vector } from './ephemeris';
 import { viewFrom, type SkyPosition } from './positions';
@@ -69,7 +69,6 @@ function transitOf({ lon }: Coordinates, direction: Vector, near: number): numbe
   return near - (sinceTransit - Math.round(sinceTransit / TURN_MS) * TURN_MS);
 }
 
-const middleOf = ({ start, end }: Span) => (start + end) / 2;
 const clampedTo = ({ start, end }: Span, time: number) => Math.max(start, Math.min(end, time));
 
 /** Of anything that stays put among the stars. Spans are a day long at most. */

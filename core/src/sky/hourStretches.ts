@@ -1,5 +1,5 @@
 import type { Coordinates, ScoredHour } from '../schemas';
-import { HOUR_MS, MINUTE_MS, toMs, type Span } from '../time';
+import { HOUR_MS, MINUTE_MS, roundToMinute, toMs, type Span } from '../time';
 import { crossingBetween } from './crossing';
 import { vectorOf } from './ephemeris';
 import { upperEdgeOf } from './horizon';
@@ -69,7 +69,7 @@ export function hourStretches(site: Coordinates, hours: readonly HourSky[]): Sky
       return whole;
     }
 
-    const minutes = crossings.map(time => Math.round(time / MINUTE_MS) * MINUTE_MS);
+    const minutes = crossings.map(roundToMinute);
     const starts = [...new Set([start, ...minutes])].filter(time => time < end);
     return starts
       .sort((a, b) => a - b)

@@ -1,6 +1,6 @@
 import { SearchMoonPhase } from 'astronomy-engine';
 import type { Coordinates } from '../schemas';
-import { DAY_MS, HOUR_MS, nightDateAt, nightSpan, shiftDate } from '../time';
+import { DAY_MS, hoursOfSpan, nightDateAt, nightSpan, shiftDate } from '../time';
 import type { OffsetAt, Span } from '../time';
 import { milkyWayCoreSpan } from './milkyWay';
 import { SUN_ALTITUDES } from './nightSky';
@@ -19,8 +19,6 @@ export interface NewMoonSpell {
   coreHours: number;
 }
 
-const hoursOf = (span: Span | null) => (span ? (span.end - span.start) / HOUR_MS : 0);
-
 /** The next twelve, beginning with the one that holds `tonight` if there is one. */
 export function newMoonSpells(site: Coordinates, tonight: string, offsetAt: OffsetAt) {
   const spells: NewMoonSpell[] = [];
@@ -32,8 +30,8 @@ export function newMoonSpells(site: Coordinates, tonight: string, offsetAt: Offs
     spells.push({
       firstNight: shiftDate(date, -SPELL_REACH_NIGHTS),
       lastNight: shiftDate(date, SPELL_REACH_NIGHTS),
-      darkHours: hoursOf(darkness),
-      coreHours: hoursOf(milkyWayCoreSpan(site, darkness)),
+      darkHours: hoursOfSpan(darkness),
+      coreHours: hoursOfSpan(milkyWayCoreSpan(site, darkness)),
     });
     from = newMoon + DAY_MS;
   }

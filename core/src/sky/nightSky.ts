@@ -1,5 +1,5 @@
 import type { Coordinates } from '../schemas';
-import type { Span } from '../time';
+import { middleOf, type Span } from '../time';
 import { longestOf, trackAltitude } from './altitudeTrack';
 import { vectorOf } from './ephemeris';
 import { trackUpperEdge } from './horizon';
@@ -34,7 +34,7 @@ export function nightSky(site: Coordinates, span: Span): NightSky {
     night: longestOf(sun.spansBelow(SUN_ALTITUDES.night)),
   };
   const moonUp = trackUpperEdge('moon', site, span).spansAbove(0);
-  const middle = (span.start + span.end) / 2;
+  const middle = middleOf(span);
 
   // Far north the Moon can rise twice between two noons; the one nearer midnight matters.
   const eventOf = (...times: (number | undefined)[]) =>

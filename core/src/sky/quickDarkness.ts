@@ -1,6 +1,6 @@
 import { Body } from 'astronomy-engine';
 import type { Coordinates } from '../schemas';
-import type { Span } from '../time';
+import { middleOf, type Span } from '../time';
 import { longestOf } from './altitudeTrack';
 import { fixedCourse, unitVector } from './course';
 import { apparentVector } from './ephemeris';
@@ -10,7 +10,7 @@ import { apparentVector } from './ephemeris';
  * good to a minute or two, and quick enough to ask of a whole year.
  */
 export function quickDarkness(site: Coordinates, night: Span, sunAltitude: number): Span | null {
-  const { x, y, z } = unitVector(apparentVector(Body.Sun, (night.start + night.end) / 2));
+  const { x, y, z } = unitVector(apparentVector(Body.Sun, middleOf(night)));
   const oppositeTheSun = fixedCourse(site, { x: -x, y: -y, z: -z });
   return longestOf(oppositeTheSun.spansAbove(-sunAltitude, night));
 }

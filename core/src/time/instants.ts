@@ -23,6 +23,13 @@ export const toIsoSpan = (span: Span): IsoSpan => ({
 
 export const floorToHour = (time: number): number => Math.floor(time / HOUR_MS) * HOUR_MS;
 export const ceilToHour = (time: number): number => Math.ceil(time / HOUR_MS) * HOUR_MS;
+export const roundToMinute = (time: number): number => Math.round(time / MINUTE_MS) * MINUTE_MS;
+
+export const durationOf = ({ start, end }: Span): number => end - start;
+export const middleOf = ({ start, end }: Span): number => (start + end) / 2;
+
+/** A span that is missing lasts no time. */
+export const hoursOfSpan = (span: Span | null): number => (span ? durationOf(span) / HOUR_MS : 0);
 
 export const spanHolds = (span: Span, time: number): boolean =>
   time >= span.start && time < span.end;

@@ -1,6 +1,6 @@
 import type { Hour, Judgement } from '../schemas';
 import type { NightSky } from '../sky';
-import { HOUR_MS, MINUTE_MS, toIso, toMs } from '../time';
+import { HOUR_MS, roundToMinute, toIso, toMs } from '../time';
 import { misleadingBlindSpot } from './causes';
 import { countsForGo, countsForMaybe, type JudgedHour } from './judgedHour';
 import { flawOfFairHours, flawOfGoodHours, reasonForNo } from './reason';
@@ -63,9 +63,7 @@ export function describeSkyChanges(
   const start = toMs(hour.time);
   const sentences = events
     .flatMap(([time, words]) =>
-      time && time > span.start && time < span.end
-        ? { minute: Math.round(time / MINUTE_MS) * MINUTE_MS, words }
-        : []
+      time && time > span.start && time < span.end ? { minute: roundToMinute(time), words } : []
     )
     .filter(({ minute }) => minute >= start && minute < start + HOUR_MS)
     .sort((a, b) => a.minute - b.minute)

@@ -2,7 +2,16 @@ import type { Coordinates, IsoSpan } from '../schemas';
 import { darknessOf, isDark, maxBy, scoreOf } from '../scoring';
 import { hourStretches, type SkyStretch } from '../sky';
 import type { BlendedHour } from '../stations';
-import { MINUTE_MS, overlapOf, runsOf, spanOfRun, toIsoSpan, toSpan, type Span } from '../time';
+import {
+  hoursOfSpan,
+  MINUTE_MS,
+  overlapOf,
+  runsOf,
+  spanOfRun,
+  toIsoSpan,
+  toSpan,
+  type Span,
+} from '../time';
 import { isMoonUp, judgeHour, judgeWith, type JudgedHour } from './judgedHour';
 import { judgeAboveCloud } from './summit';
 
@@ -90,10 +99,7 @@ export const spanOf = (run: readonly [Span, ...Span[]]): Span => ({
 
 /** Of some runs of parts, the one that shares most time with a run of whole hours. */
 export function closestRun<T extends [Span, ...Span[]]>(runs: readonly T[], hours: Span) {
-  const shared = (run: T) => {
-    const overlap = overlapOf(spanOf(run), hours);
-    return overlap ? overlap.end - overlap.start : 0;
-  };
+  const shared = (run: T) => hoursOfSpan(overlapOf(spanOf(run), hours));
   const closest = maxBy(runs, shared);
   return closest && shared(closest) > 0 ? closest : undefined;
 }

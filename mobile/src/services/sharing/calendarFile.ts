@@ -1,16 +1,13 @@
 // Imported on demand, to keep the calendar library out of the launch script.
 import type { CalendarEvent } from '@stargazing/core/sharing';
-import { MINUTE_MS, toIso } from '@stargazing/core/time';
+import { roundToMinute, toIso } from '@stargazing/core/time';
 import ICAL from 'ical.js';
-
-// As the times are shown in the app.
-const toNearestMinute = (time: number) => Math.round(time / MINUTE_MS) * MINUTE_MS;
 
 const moment = (name: string, time: number) => [
   name,
   {},
   'date-time',
-  `${toIso(toNearestMinute(time)).slice(0, 19)}Z`,
+  `${toIso(roundToMinute(time)).slice(0, 19)}Z`,
 ];
 const text = (name: string, value: string) => [name, {}, 'text', value];
 
