@@ -1,4 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { joinWithDots } from '@stargazing/core/format';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { StatusBar } from 'react-native';
@@ -39,7 +40,7 @@ function WhileSignedIn() {
 
 const documentTitle = {
   formatter: (options?: { title?: string }, route?: { name: string }) =>
-    [options?.title ?? route?.name, APP_NAME].filter(Boolean).join(' · '),
+    joinWithDots(options?.title ?? route?.name, APP_NAME),
 };
 
 function Screens() {

@@ -1,21 +1,20 @@
-import type { Formatter } from '../format';
+import { countOf, joinWithDots, type Formatter } from '../format';
 import { minutesOf } from './quietHours';
 import type { Obstacle, RuleSettings } from './schemas';
 import { SLEEPING_HOURS } from './timing';
 
-export const describeHours = (count: number): string => `${count} hour${count === 1 ? '' : 's'}`;
+export const describeHours = (count: number): string => countOf(count, 'hour');
 
 /** "75 or more for 2 hours · Quiet 23:00–07:00". */
 export function describeRule(rule: RuleSettings, format: Formatter): string {
   const { minScore, minRunHours, quietStart, quietEnd } = rule;
   const clockTime = (time: string) => format.clockTime(minutesOf(time));
-  const parts = [
+  return joinWithDots(
     `${minScore} or more for ${describeHours(minRunHours)}`,
     rule.ignoreMoon && 'Moon ignored',
     rule.remind && 'Reminder',
-    quietStart && quietEnd && `Quiet ${clockTime(quietStart)}–${clockTime(quietEnd)}`,
-  ];
-  return parts.filter(Boolean).join(' · ');
+    quietStart && quietEnd && `Quiet ${clockTime(quietStart)}–${clockTime(quietEnd)}`
+  );
 }
 
 /** When this rule keeps its alerts back. */

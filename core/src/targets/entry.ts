@@ -1,4 +1,4 @@
-import { figure } from '../format';
+import { figure, joinWithDots } from '../format';
 import type { NewMoonSpell } from '../sky';
 import { nightDateAt, shiftDate } from '../time';
 import { moonDistanceOf } from './placement';
@@ -70,9 +70,9 @@ function describeLooks({ magnitude, length, otherNames }: FixedTarget): string {
   const size = length && (length >= 60 ? `${figure(length / 60, 1)}°` : `${length}′`);
   const parts = [
     magnitude !== null && `magnitude ${figure(magnitude, 1)}`,
-    size && `${size} across`,
+    size ? `${size} across` : null,
   ];
-  return [...otherNames, ...parts].filter(Boolean).join(' · ');
+  return joinWithDots(...otherNames, ...parts);
 }
 
 function factsOf(prospect: Prospect, context: WordingContext): string[] {
@@ -96,9 +96,7 @@ function describeChance(prospect: Prospect, context: WordingContext): string {
     purpose === 'camera'
       ? describeUsableHours(hours)
       : `best ${context.format.time(bestTime, context.offsetAt)}`;
-  return [describeUsable(prospect, context), best, isMoonlit && 'moonlit']
-    .filter(Boolean)
-    .join(' · ');
+  return joinWithDots(describeUsable(prospect, context), best, isMoonlit && 'moonlit');
 }
 
 export function describeEntry(
@@ -110,7 +108,7 @@ export function describeEntry(
   const gear = purpose !== 'camera' && isFixed(target) && GEAR_WORDS[target.gear];
   return {
     title: titleOf(target, purpose),
-    kind: [describeKind(target, context.conditions), gear].filter(Boolean).join(' · '),
+    kind: joinWithDots(describeKind(target, context.conditions), gear),
     status: absence ? describeAbsence(absence, context) : describeChance(prospect, context),
     facts: () => factsOf(prospect, context),
   };

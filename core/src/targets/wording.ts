@@ -1,5 +1,5 @@
 import { CLEAR_MAX_CLOUD, seeingOf } from '../estimates';
-import { capitalised, figure, type Formatter } from '../format';
+import { capitalised, figure, joinWithDots, type Formatter } from '../format';
 import type { SkyPosition } from '../sky';
 import type { OffsetAt } from '../time';
 import { isPlannedAsClear, type Conditions, type Slot } from './conditions';
@@ -116,8 +116,6 @@ export interface Description {
   note: string | null;
 }
 
-const joined = (...parts: (string | false)[]) => parts.filter(Boolean).join(' · ');
-
 function forTheEye(
   { target, course }: Prospect,
   time: number,
@@ -140,8 +138,8 @@ function forAnObserver(prospect: Prospect, time: number, context: WordingContext
   return {
     detail: `${format.angle(altitude)} high${way}`,
     note: isFixed(target)
-      ? joined(KIND_WORDS[target.kind], GEAR_WORDS[target.gear], isMoonlit && 'moonlit')
-      : joined(
+      ? joinWithDots(KIND_WORDS[target.kind], GEAR_WORDS[target.gear], isMoonlit && 'moonlit')
+      : joinWithDots(
           target.kind === 'moon' && `${conditions.sky.moon.illumination}% lit`,
           seeing ? `Seeing ${seeing} (estimate)` : 'Seeing unknown',
           target.appeal.eye === 0 && GEAR_WORDS[target.gear]
@@ -162,11 +160,11 @@ function forACamera(prospect: Prospect, _time: number, context: WordingContext):
   const { conditions, format } = context;
   const lowest = lowestUsefulAltitude(prospect, 'camera');
   return {
-    detail: joined(
+    detail: joinWithDots(
       `${describeUsable(prospect, context)}, above ${lowest}°`,
       isMoonlit && (suitsNarrowband(target) ? 'moonlit: use narrowband' : 'moonlit')
     ),
-    note: joined(
+    note: joinWithDots(
       describePeak(prospect, context),
       target.kind === 'moon'
         ? describeKind(target, conditions)

@@ -1,5 +1,5 @@
 import { describeSiteSky, siteSkyBand } from '@stargazing/core/darkness';
-import { countHours, MISSING } from '@stargazing/core/format';
+import { countHours, countOf, MISSING } from '@stargazing/core/format';
 import type { Location } from '@stargazing/core/schemas';
 import Star from 'lucide-react-native/icons/star';
 import { View } from 'react-native';
@@ -39,7 +39,7 @@ function Cell({ outing, isBest, onOpen }: CellProps) {
     `${site.name}, ${useFormatter().date(date)}: ${verdictWord(verdict)}`,
     bestScore !== null && `best score ${bestScore}`,
     isBest && 'the best site that night',
-    hours?.count && `${hours.count} good ${hours.count === 1 ? 'hour' : 'hours'}`,
+    hours?.count && countOf(hours.count, 'good hour'),
   ];
   return (
     <Touchable

@@ -1,3 +1,4 @@
+import { joinWithDots } from '@stargazing/core/format';
 import { isStale } from '@stargazing/core/forecast';
 import { REFRESH_PROBLEM_WORDS } from '@stargazing/core/refresh';
 import { describeError } from '@services/requestError';
@@ -10,9 +11,7 @@ const describeAge = ({ forecast, format, now }: SiteView) =>
 
 /** The forecast's age, and whose clock its times are on. */
 export const ageAndClock = (view: SiteView): string =>
-  [describeAge(view), siteTimeNote(view.offsetAt, view.now, view.format)]
-    .filter(Boolean)
-    .join(' · ');
+  joinWithDots(describeAge(view), siteTimeNote(view.offsetAt, view.now, view.format));
 
 interface AgeBannerProps {
   view: SiteView;
@@ -33,7 +32,7 @@ export function AgeBanner({ view, error, onRetry, retrying }: AgeBannerProps) {
     <Banner
       kind={stale ? 'warning' : 'info'}
       title={stale ? 'Stale' : undefined}
-      message={[describeAge(view), problem].filter(Boolean).join(' · ')}
+      message={joinWithDots(describeAge(view), problem)}
       action={{ label: 'Retry', onPress: onRetry, busy: retrying }}
     />
   ) : null;

@@ -1,3 +1,4 @@
+import { joinWithDots } from '@stargazing/core/format';
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -28,7 +29,7 @@ export function SiteCard({ summary, list, caption, onPress, onLongPress, onMenu 
   const { site, tonight } = summary;
   const words = wordRow(summary, list, format);
   const status = scoreStatus(tonight?.bestScore);
-  const notes = [caption ?? words.caption, words.zone].filter(Boolean).join(' · ');
+  const notes = joinWithDots(caption ?? words.caption, words.zone);
   // In a browser, voice control needs a button's name to be the text that it shows.
   const spoken = Platform.OS === 'web' ? undefined : words.spoken;
 

@@ -1,3 +1,4 @@
+import { joinWithDots } from '@stargazing/core/format';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Text } from '@components/content/Text';
@@ -49,7 +50,7 @@ function ListHeading({ planned, siteState, purpose, setPurpose, now }: ListProps
       )}
       <View style={styles.columns}>
         <Text variant="caption" tone="soft" style={styles.subject}>
-          {subject.filter(Boolean).join(' · ')}
+          {joinWithDots(...subject)}
         </Text>
         <Text aria-hidden variant="caption" tone="soft">
           Highest

@@ -1,3 +1,4 @@
+import { joinWithDots } from '@stargazing/core/format';
 import { describeBlockHour } from '@stargazing/core/forecast';
 import { isDark, scoreBand } from '@stargazing/core/scoring';
 import { HOUR_MS, toMs } from '@stargazing/core/time';
@@ -50,7 +51,7 @@ export function HourSummaryCard({ view, open }: { view: SiteView; open: OpenHour
   return (
     <Card testID="hour-summary" style={styles.card}>
       <HeadlineWithScore
-        overline={notes.filter(Boolean).join(' · ')}
+        overline={joinWithDots(...notes)}
         sentence={[describeHour(judged), changes, format.clockChange(span, offsetAt)]
           .filter(Boolean)
           .join(' ')}
