@@ -1,7 +1,7 @@
 import { SearchMoonPhase } from 'astronomy-engine';
 import type { Coordinates } from '../schemas';
 import { DAY_MS, hoursOfSpan, nightDateAt, nightSpan, shiftDate } from '../time';
-import type { OffsetAt, Span } from '../time';
+import type { OffsetAt } from '../time';
 import { milkyWayCoreSpan } from './milkyWay';
 import { SUN_ALTITUDES } from './nightSky';
 import { quickDarkness } from './quickDarkness';
