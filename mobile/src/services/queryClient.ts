@@ -97,6 +97,16 @@ export function forgetQuery(queryKey: QueryKey): void {
   AsyncStorage.removeItem(`${QUERY_KEY_PREFIX}-${hashKey(queryKey)}`).catch(ignoreFailure);
 }
 
+/** Forgets every reply whose key begins with these parts, in memory and on the device. */
+export async function forgetQueriesUnder(queryKey: QueryKey): Promise<void> {
+  queryClient.removeQueries({ queryKey });
+  // A saved key ends in the query's key as a JSON list, which here is left open.
+  const start = `${QUERY_KEY_PREFIX}-${hashKey(queryKey).slice(0, -1)},`;
+  await savedQueryKeys()
+    .then(keys => AsyncStorage.multiRemove(keys.filter(key => key.startsWith(start))))
+    .catch(ignoreFailure);
+}
+
 /** Goes by age alone: checking every entry against its schema would hold up the screen. */
 export const pruneSavedQueries = (): Promise<void> =>
   experimental_createQueryPersister(savedQueries).persisterGc().catch(ignoreFailure);

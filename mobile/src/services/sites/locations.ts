@@ -7,6 +7,7 @@ import {
 } from '@stargazing/core/schemas';
 import { queryOptions } from '@tanstack/react-query';
 import { forgetForecast } from '../forecast/forecast';
+import { forgetTrackRecords } from '../forecast/trackRecord';
 import { api, onRefusal } from '../http';
 import { queryClient } from '../queryClient';
 import { hasStatus } from '../requestError';
@@ -60,6 +61,7 @@ export async function deleteSite({ id, isCurrent }: Location): Promise<void> {
   });
   await changeList(sites => sites.filter(site => site.id !== id));
   forgetForecast(id);
+  void forgetTrackRecords(id);
 }
 
 export async function moveCurrentSite(position: Coordinates): Promise<void> {

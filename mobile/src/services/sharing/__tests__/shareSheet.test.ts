@@ -1,5 +1,6 @@
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+import { endSession } from '@services/account/session';
 import { shareCalendarFile, shareText } from '../shareSheet';
 
 const mockFiles = new Map();
@@ -9,7 +10,12 @@ jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
   File: function (folder, name) {
     const uri = `${folder}/${name}`;
-    return { uri, write: contents => mockFiles.set(uri, contents) };
+    return {
+      uri,
+      exists: mockFiles.has(uri),
+      write: contents => mockFiles.set(uri, contents),
+      delete: () => mockFiles.delete(uri),
+    };
   },
 }));
 
@@ -31,4 +37,10 @@ test('a calendar file is written before the sheet opens, over the last one', asy
     ['text/calendar', 'second'],
   ]);
   expect([...mockFiles.keys()]).toEqual(['file:///cache/stargazing.ics']);
+});
+
+test('the last calendar file, which names a site, goes when the session ends', async () => {
+  await shareCalendarFile('LOCATION:Home');
+  await endSession('deleted');
+  expect(mockFiles.size).toBe(0);
 });
