@@ -1,5 +1,4 @@
 import type { WeatherHour } from '../schemas';
-import { highestOf, lowestOf } from '../scoring';
 
 const CLOSE_SPREAD = 20;
 const WIDE_SPREAD = 50;
@@ -13,12 +12,11 @@ export interface ModelAgreement {
 export function agreementOf({
   modelCloud,
 }: Pick<WeatherHour, 'modelCloud'>): ModelAgreement | null {
-  const totals = modelCloud.map(([total]) => total).filter(total => total !== null);
-  const [highest, lowest] = [highestOf(totals), lowestOf(totals)];
-  if (totals.length < 2 || highest === null || lowest === null) {
+  const totals = modelCloud.map(model => model[0]).filter(total => total !== null);
+  if (totals.length < 2) {
     return null;
   }
-  const spread = highest - lowest;
+  const spread = Math.max(...totals) - Math.min(...totals);
   if (spread > WIDE_SPREAD) {
     return { level: 'disagree', spread };
   }

@@ -69,13 +69,14 @@ class Matches {
   addSpelled(query: Query): void {
     const { name } = query;
     for (const [{ keys, rowAt }, points] of this.listsFor(name)) {
+      for (let at = keys.indexOf(name); at >= 0; at = keys.indexOf(name, at + 1)) {
+        const whole = this.gazetteer.kind(rowAt(at)) ? points.wholeStargazing : points.whole;
+        this.hasWholeName = this.add(rowAt(at), whole, query) || this.hasWholeName;
+      }
       let partialsLeft = query.wholeNameOnly ? 0 : MAX_PARTIAL_MATCHES;
-      for (let at = 0; at < keys.length; at++) {
+      for (let at = 0; partialsLeft > 0 && at < keys.length; at++) {
         const key = keys[at] as string;
-        if (key === name) {
-          const whole = this.gazetteer.kind(rowAt(at)) ? points.wholeStargazing : points.whole;
-          this.hasWholeName = this.add(rowAt(at), whole, query) || this.hasWholeName;
-        } else if (partialsLeft > 0 && key.startsWith(name)) {
+        if (key.startsWith(name) && key !== name) {
           partialsLeft -= this.add(rowAt(at), points.start, query) ? 1 : 0;
         }
       }

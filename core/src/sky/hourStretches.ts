@@ -23,6 +23,9 @@ const SURE_MARGIN = 0.05;
 const GRAZING_MARGIN = 1.5;
 const GRAZING_STEP_MS = 10 * MINUTE_MS;
 
+const staysClearOf = (line: number, first: number, last: number) =>
+  Math.min(first, last) > line + GRAZING_MARGIN || Math.max(first, last) < line - GRAZING_MARGIN;
+
 /** `first` and `last` are the curve's rough heights at the hour's ends, which spare most searches. */
 function crossingsIn(start: number, first: number, last: number, heightAt: Curve): number[] {
   const grazes = Math.max(Math.abs(first), Math.abs(last)) < GRAZING_MARGIN;
@@ -58,6 +61,12 @@ export function hourStretches(site: Coordinates, hours: readonly HourSky[]): Sky
     }
 
     const moonAfter = next ? next.moonAlt - MOONRISE_ALTITUDE : moonEdgeAt(end);
+    if (
+      staysClearOf(0, moonBefore, moonAfter) &&
+      DARK_STAGES.every(stage => staysClearOf(stage, hour.sunAlt, sunAfter))
+    ) {
+      return whole;
+    }
     const crossings = crossingsIn(start, moonBefore, moonAfter, moonEdgeAt);
     for (const stage of DARK_STAGES) {
       const overStage: Curve = time => sunAt(time) - stage;
