@@ -7,7 +7,6 @@ export function WeatherCredit() {
   return (
     <Touchable
       role="link"
-      testID="weather-credit"
       onPress={() => void Linking.openURL('https://open-meteo.com/')}
       style={styles.link}>
       <Text variant="caption" tone="soft" align="center" style={styles.words}>
