@@ -24,7 +24,7 @@ const SUMMARISED = [
 export const changesSummary = (revision: Night['revisions'][number]): boolean =>
   SUMMARISED.some(field => field in revision);
 
-const glanceAt = ({ date, verdict, bestScore, goodHours, darkHours }: JudgedNight) => ({
+const summariseNight = ({ date, verdict, bestScore, goodHours, darkHours }: JudgedNight) => ({
   date,
   verdict,
   bestScore,
@@ -47,14 +47,14 @@ export function summariseTonight(
   );
   const over = nightOverAt(site, night.date, offsetLookup(forecast.utcOffsets));
   return {
-    ...glanceAt(night),
+    ...summariseNight(night),
     bestHour: night.bestHour,
     bestHourCatch: night.bestHourCatch,
     window: night.window,
     reason: night.reason,
     fetchedAt: forecast.fetchedAt,
     validUntil: toIso(Math.min(over, change ? toMs(change.from) : over)),
-    nights: forecast.nights.map(glanceAt),
+    nights: forecast.nights.map(summariseNight),
   };
 }
 

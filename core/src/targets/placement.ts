@@ -9,7 +9,7 @@ import {
   type Peak,
 } from '../sky';
 import type { Coordinates } from '../schemas';
-import type { Span } from '../time';
+import { middleOf, type Span } from '../time';
 import { isBrightBody, isFixed, type Target } from './target';
 
 /** Where a target is during one night, whatever the weather and the hour. */
@@ -36,7 +36,7 @@ function darknessFor(target: Target, { stages }: NightSky): Span | null {
 }
 
 export function placeTargets(targets: readonly Target[], site: Coordinates, sky: NightSky) {
-  const midnight = (sky.span.start + sky.span.end) / 2;
+  const midnight = middleOf(sky.span);
   const directionOf = precessionTo(midnight);
 
   function courseOf(target: Target, span: Span): Course {

@@ -1,5 +1,5 @@
 import { planetMagnitude } from '../sky';
-import { HOUR_MS, MINUTE_MS, type Span } from '../time';
+import { HOUR_MS, MINUTE_MS, totalDurationOf, type Span } from '../time';
 import { chancesOf, type Chance, type Hindrance } from './chances';
 import type { Conditions } from './conditions';
 import type { Placement } from './placement';
@@ -59,8 +59,7 @@ function darknessToUse({ target, darkness }: Placement, { sky }: Conditions, pur
   return purpose === 'camera' ? (sky.stages.night ?? sky.stages.astro) : sky.stages.nautical;
 }
 
-const hoursIn = (spans: Span[]) =>
-  spans.reduce((sum, { start, end }) => sum + (end - start), 0) / HOUR_MS;
+const hoursIn = (spans: Span[]) => totalDurationOf(spans) / HOUR_MS;
 
 /** Unbroken time, with the chances that make it up. */
 interface Stretch extends Span {

@@ -26,6 +26,8 @@ export const ceilToHour = (time: number): number => Math.ceil(time / HOUR_MS) * 
 export const roundToMinute = (time: number): number => Math.round(time / MINUTE_MS) * MINUTE_MS;
 
 export const durationOf = ({ start, end }: Span): number => end - start;
+export const totalDurationOf = (spans: readonly Span[]): number =>
+  spans.reduce((sum, span) => sum + durationOf(span), 0);
 export const middleOf = ({ start, end }: Span): number => (start + end) / 2;
 
 /** A span that is missing lasts no time. */

@@ -1,7 +1,7 @@
 import { dewOnset, feelsLike } from '../estimates';
 import type { Judgement, Reason } from '../schemas';
 import { bestOf, maxBy } from '../scoring';
-import { ceilToHour, floorToHour, HOUR_MS, toIso, toIsoSpan, toMs } from '../time';
+import { ceilToHour, floorToHour, HOUR_MS, toIso, toIsoSpan, toMs, totalDurationOf } from '../time';
 import { misleadingBlindSpot, type Surroundings } from './causes';
 import { mergeCautions } from './cautions';
 import {
@@ -28,8 +28,6 @@ interface Decision extends Pick<Judgement, 'verdict' | 'reason'> {
 }
 
 const totalScore = (run: Run) => run.reduce((sum, hour) => sum + (hour.score ?? 0), 0);
-const lengthOf = (parts: readonly JudgedHour[]) =>
-  parts.reduce((sum, part) => sum + part.end - part.start, 0);
 
 function hoursAhead({ hours, parts, aboveCloud }: NightHours, hourStart: number): NightHours {
   return {
@@ -75,7 +73,7 @@ function windowAround(candidates: readonly JudgedHour[], ahead: NightHours, coun
   return run && { ...windowOf(run, ahead, comesClose), minScore };
 }
 
-const isWorthGoingOut = ({ parts }: { parts: Run }) => lengthOf(parts) >= SHORTEST_OUTING_MS;
+const isWorthGoingOut = ({ parts }: { parts: Run }) => totalDurationOf(parts) >= SHORTEST_OUTING_MS;
 
 /** A few minutes before moonrise or dawn give way to the next best hours. */
 function maybeWindow(ahead: NightHours, counts: Test) {
@@ -147,7 +145,8 @@ function coldestOf(hours: readonly JudgedHour[]): Judgement['coldest'] {
 }
 
 /** To a tenth of an hour. */
-const hoursOf = (parts: readonly JudgedHour[]) => Math.round((lengthOf(parts) / HOUR_MS) * 10) / 10;
+const hoursOf = (parts: readonly JudgedHour[]) =>
+  Math.round((totalDurationOf(parts) / HOUR_MS) * 10) / 10;
 
 const isDarkAndMoonless: Test = part => isFullyDark(part) && !isMoonUp(part);
 

@@ -12,7 +12,7 @@ import {
   transparencyOf,
 } from '@stargazing/core/estimates';
 import { describeSiteSky } from '@stargazing/core/darkness';
-import { capitalised, figure, MISSING } from '@stargazing/core/format';
+import { capitalised, figure, joinWithDots, MISSING } from '@stargazing/core/format';
 import type { Darkness, Hour } from '@stargazing/core/schemas';
 import { GUST_CAUTION } from '@stargazing/core/verdict';
 import type { Term } from '@config/glossary';
@@ -50,9 +50,6 @@ const DARKNESS_WORDS: Record<Darkness, [value: string, stage: string]> = {
 const known = <T>(value: T | null, write: (present: T) => string) =>
   value === null ? null : write(value);
 
-const noteOf = (...parts: (string | false | null | undefined)[]) =>
-  parts.filter(Boolean).join(' · ');
-
 const twoPlaces = (value: number | null) => known(value, present => figure(present, 2)) ?? MISSING;
 
 /** `inDepth` adds the figures that each estimate is made from. */
@@ -68,7 +65,7 @@ export function skyMetrics(view: SiteView, hour: Hour, inDepth: boolean): Metric
       label: 'Transparency',
       value: known(transparency, ({ rating }) => capitalised(rating)),
       tone: transparency ? RATING_TONES[transparency.rating] : undefined,
-      note: noteOf(
+      note: joinWithDots(
         extinction === null ? 'Estimate; haze not included' : 'Estimate',
         inDepth && extinction !== null && `aerosol depth ${twoPlaces(hour.aerosolDepth)}`,
         inDepth && extinction !== null && `extinction ${twoPlaces(extinction)} mag`
@@ -79,7 +76,7 @@ export function skyMetrics(view: SiteView, hour: Hour, inDepth: boolean): Metric
       label: 'Seeing',
       value: known(seeing, capitalised),
       tone: seeing ? RATING_TONES[seeing] : undefined,
-      note: noteOf('Estimate', inDepth && `jet stream ${format.wind(hour.jetWind)}`),
+      note: joinWithDots('Estimate', inDepth && `jet stream ${format.wind(hour.jetWind)}`),
     },
     {
       terms: inDepth ? ['faintestStar', 'skyBrightness'] : ['faintestStar'],
@@ -88,7 +85,7 @@ export function skyMetrics(view: SiteView, hour: Hour, inDepth: boolean): Metric
       note:
         brightness === null
           ? 'Needs full darkness'
-          : noteOf(
+          : joinWithDots(
               conditionOf(hour) !== 'clear' && 'If it is clear',
               describeSiteSky(site),
               inDepth && `${figure(brightness, 1)} mag/arcsec²`
@@ -110,7 +107,7 @@ export function lightMetrics({ format }: SiteView, hour: Hour): Metric[] {
       terms: ['darkness'],
       label: 'Darkness',
       value: darkness,
-      note: noteOf(stage, `sun at ${format.angle(hour.sunAlt)}`),
+      note: joinWithDots(stage, `sun at ${format.angle(hour.sunAlt)}`),
     },
   ];
 }
@@ -122,7 +119,7 @@ export function dewMetric({ format }: SiteView, hour: Hour, inDepth: boolean): M
     label: dew?.frost ? 'Frost risk' : 'Dew risk',
     value: known(dew, ({ level }) => capitalised(level)),
     tone: dew ? RISK_TONES[dew.level] : undefined,
-    note: noteOf(
+    note: joinWithDots(
       `Humidity ${format.percent(hour.humidity)}`,
       `dew point ${format.temp(hour.dewPoint)}`,
       inDepth && dew && `margin ${format.tempGap(dew.margin)}`
@@ -139,7 +136,7 @@ export function weatherMetrics(view: SiteView, hour: Hour, inDepth: boolean): Me
       terms: ['temperature'],
       label: 'Temperature',
       value: known(hour.temp, format.tempWithUnit),
-      note: noteOf(known(feelsLike(hour), felt => `Feels like ${format.temp(felt)}`)),
+      note: joinWithDots(known(feelsLike(hour), felt => `Feels like ${format.temp(felt)}`)),
     },
     {
       terms: ['wind', 'gusts'],
@@ -147,7 +144,7 @@ export function weatherMetrics(view: SiteView, hour: Hour, inDepth: boolean): Me
       value: known(hour.windSpeed, format.wind),
       tone: isGusty ? 'fair' : undefined,
       note: capitalised(
-        noteOf(
+        joinWithDots(
           known(hour.windDirection, degrees => `from the ${format.compassWord(degrees)}`),
           known(hour.windGust, gust => `gusts ${format.wind(gust)}`)
         )
@@ -160,7 +157,7 @@ export function weatherMetrics(view: SiteView, hour: Hour, inDepth: boolean): Me
       value: known(hour.precipProb, format.percent),
       note: isReportedFalling(hour)
         ? `A station nearby already reports ${precipitationKindOf(hour)}`
-        : noteOf(condition && CONDITION_WORDS[condition]),
+        : joinWithDots(condition && CONDITION_WORDS[condition]),
     },
   ];
 }
