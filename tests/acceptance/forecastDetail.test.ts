@@ -33,6 +33,15 @@ test('each level adds to the last, and the choice is remembered', async () => {
   expect(await present()).toEqual([1, 0, 0]);
 });
 
+test('the lower part of an hour is drawn when a shorter level brings it into view', async () => {
+  const { cellAt, chooseLevel, text, button } = await openForecast(stage, { premium: true });
+  await cellAt(TONIGHT_AT_23).click();
+  await button('Show more').waitFor();
+  await chooseLevel('Casual');
+  await text('Weather data by').waitFor();
+  expect(await button('Show more').count()).toBe(0);
+});
+
 test('the breakdown on screen adds up, and each term explains itself', async () => {
   stage.providers.setWeather({ cloudTotal: 20, cloudHigh: 20, windSpeed: 9, dewPoint: 9 });
   const { cellAt, showing, text, button } = await openForecast(stage, { premium: true });

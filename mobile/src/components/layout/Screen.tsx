@@ -33,6 +33,7 @@ interface ScreenProps {
   /** The child that stays at the top once it has scrolled there. */
   stickyIndex?: number;
   onScroll?: () => void;
+  onContentSizeChange?: () => void;
 }
 
 export function Screen({
@@ -49,6 +50,7 @@ export function Screen({
   scrollRef,
   stickyIndex,
   onScroll,
+  onContentSizeChange,
 }: ScreenProps) {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -80,6 +82,7 @@ export function Screen({
             <ScrollView
               ref={scrollRef}
               onScroll={onScroll}
+              onContentSizeChange={onContentSizeChange}
               scrollEventThrottle={100}
               tabIndex={0}
               stickyHeaderIndices={stickyIndex === undefined ? undefined : [stickyIndex]}

@@ -11,7 +11,7 @@ const BOTTOM_ALLOWANCE = touch.row + 16;
 
 /**
  * Leaves the lower part of a page undrawn until it can be seen, as most visits end on the first
- * screenful. Give `draw` to the page's `onScroll`, and show `UndrawnPart` until `isDrawn`.
+ * screenful. Give `scrollEvents` to the page's `Screen`, and show `UndrawnPart` until `isDrawn`.
  */
 export function useOutOfView() {
   const { height } = useWindowDimensions();
@@ -32,6 +32,8 @@ export function useOutOfView() {
   return {
     isDrawn,
     draw,
-    standIn: { ref, onLayout: drawIfInView, style: { height } },
+    // The part also comes into view when what lies above it shrinks.
+    scrollEvents: { onScroll: draw, onContentSizeChange: drawIfInView },
+    standIn: { ref, style: { height } },
   };
 }

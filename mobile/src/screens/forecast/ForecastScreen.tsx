@@ -63,7 +63,7 @@ function LoadedForecast(state: LoadedState) {
     <Screen
       onRefresh={refresh}
       refreshing={refreshing}
-      onScroll={rest.draw}
+      {...rest.scrollEvents}
       contentStyle={styles.page}>
       <AgeBanner view={view} error={error} onRetry={refresh} retrying={refreshing} />
       <PremiumPausedBanner />

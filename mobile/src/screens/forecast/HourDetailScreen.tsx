@@ -42,7 +42,7 @@ export function HourDetailScreen({ route }: ScreenProps<'HourDetail'>) {
       <Screen
         onRefresh={refresh}
         refreshing={refreshing}
-        onScroll={rest.draw}
+        {...rest.scrollEvents}
         contentStyle={styles.page}
         footer={<HourStepper view={view} open={open} onStep={stepTo} />}>
         <AgeBanner view={view} error={error} onRetry={refresh} retrying={refreshing} />
