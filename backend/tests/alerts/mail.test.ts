@@ -25,7 +25,7 @@ async function subscriber({ site: details = {}, rule = {}, hasDevice = false } =
 describe('an alert is mailed', () => {
   it('at once to someone with no device, in one mail that reads on its own', async () => {
     const sky = clearFrom(TONIGHT, TOMORROW_NIGHT);
-    world.providers.setWeather(query => ({ ...sky(query), visibility: 600 }));
+    world.providers.setWeather(query => ({ ...sky(query), visibility: 600, weatherCode: 45 }));
     const { user, site } = await subscriber();
     await world.after(HOUR_MS);
     const [mail, ...others] = world.mailbox.to(user);
