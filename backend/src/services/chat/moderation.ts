@@ -5,7 +5,8 @@ import {
   type ReviewItem,
 } from '@stargazing/core/chat';
 import type { Profile } from '@stargazing/core/schemas';
-import { HOUR_MS, MINUTE_MS, toIso, toMs } from '@stargazing/core/time';
+import { HOUR_MS, toIso, toMs } from '@stargazing/core/time';
+import { CLOCK_SKEW_MS } from '../../clock';
 import { findProfile, lockProfile } from '../../db/accounts/accounts';
 import type { Db } from '../../db/database';
 import {
@@ -33,12 +34,11 @@ async function lockExistingMessage(tx: Db, id: string) {
 }
 
 async function checkReportLimit(tx: Db, reporterId: string, now: number): Promise<void> {
-  // Another backend's clock may be a little ahead. Later reports are from a clock since corrected.
   const recent = await listReportsBetween(
     tx,
     reporterId,
     toIso(now - HOUR_MS),
-    toIso(now + MINUTE_MS)
+    toIso(now + CLOCK_SKEW_MS)
   );
   const oldestCounted = recent.at(-MAX_REPORTS_PER_HOUR);
   if (oldestCounted) {
