@@ -1,21 +1,38 @@
 const shipsUncompiled =
   'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@notifee|@shopify|lucide-react-native|d3-|internmap|nanoid|p-limit|yocto-queue';
 
-// Babel is left with the app, React Native's Flow, Expo's settings and the swipe's worklets.
-const needsNoBabel =
-  '/(core/src|node_modules/(react-native-(reanimated|svg|screens)|@react-navigation|lucide-react-native|d3-[a-z]+))/.+\\.m?[jt]sx?$';
+// SWC is many times quicker, so Babel is left with what needs its plugins: the swipe's worklets.
+const needsBabel = '(ReanimatedSwipeable|SwipeToDelete)\\.tsx$';
+
+const swc = (platform, parser) => [
+  '@swc/jest',
+  {
+    jsc: {
+      parser,
+      transform: {
+        react: { runtime: 'automatic' },
+        // As in the phones' bundles, a field that is only declared does not hide an inherited one.
+        useDefineForClassFields: false,
+        optimizer: { simplify: false, globals: { envs: { EXPO_OS: JSON.stringify(platform) } } },
+      },
+    },
+  },
+];
 
 function project(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const { '\\.[jt]sx?$': babel, ...assets } = preset.transform;
   return {
     ...preset,
     roots: ['<rootDir>/src', '<rootDir>/testing'],
     testMatch: [`**/__tests__/**/*.test?(.${platform}).ts?(x)`],
     resolver: 'react-native-worklets/jest/resolver',
     transform: {
-      [needsNoBabel]: '<rootDir>/testing/transformWithEsbuild.js',
-      ...preset.transform,
-      '\\.mjs$': preset.transform['\\.[jt]sx?$'],
+      [needsBabel]: babel,
+      '\\.ts$': swc(platform, { syntax: 'typescript' }),
+      '\\.tsx$': swc(platform, { syntax: 'typescript', tsx: true }),
+      '\\.m?js$': swc(platform, { syntax: 'flow', jsx: true, enums: true, components: true }),
+      ...assets,
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${shipsUncompiled})`,

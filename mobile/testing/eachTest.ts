@@ -4,6 +4,9 @@ import { resetPhonePosition } from './fakeGeolocation';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// In development React takes a stack trace for each element, and Jest asks for 100 frames.
+Error.stackTraceLimit = 10;
+
 function leaveOut(level: 'error' | 'warn', noise: string) {
   const report = console[level];
   console[level] = (message, ...rest) => {

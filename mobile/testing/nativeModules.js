@@ -46,3 +46,12 @@ jest.mock('@shopify/react-native-skia', () => {
   const helpers = { __esModule: true, vec: (x, y) => ({ x, y }), useFont: () => null };
   return new Proxy(helpers, { get: (known, name) => known[name] ?? `Skia${String(name)}` });
 });
+
+// React Native looks up each of its exports at every use, which is slow through Jest's `require`.
+const reactNative = require('react-native');
+for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
+  if (get) {
+    let found;
+    Reflect.defineProperty(reactNative, name, { get: () => (found ??= get()) });
+  }
+}

@@ -41,36 +41,40 @@ async function precompress(folder) {
   );
 }
 
-const TARGETS = [
-  {
-    name: 'server',
-    sources: ['backend'],
-    output: 'backend/dist',
-    build: () => npm('run --silent build --workspace backend'),
+const SERVER = {
+  name: 'server',
+  sources: ['backend'],
+  output: 'backend/dist',
+  build: () => npm('run --silent build --workspace backend'),
+};
+
+const APP = {
+  name: 'app',
+  sources: ['mobile'],
+  output: 'mobile/dist/web',
+  async build(output) {
+    npm('run --silent build:web --workspace mobile');
+    await precompress(output);
   },
-  {
-    name: 'app',
-    sources: ['mobile'],
-    output: 'mobile/dist/web',
-    async build(output) {
-      npm('run --silent build:web --workspace mobile');
-      await precompress(output);
-    },
-  },
-];
+};
+
+async function buildTarget(target, { force = false } = {}) {
+  const output = join(ROOT, target.output);
+  const stamp = join(output, '.built-from');
+  const fingerprint = fingerprintOf(target.sources);
+  if (force || !existsSync(stamp) || readFileSync(stamp, 'utf8') !== fingerprint) {
+    console.error(`Building the ${target.name}`);
+    rmSync(stamp, { force: true });
+    await target.build(output);
+    writeFileSync(stamp, fingerprint);
+  }
+}
+
+export const buildServer = () => buildTarget(SERVER);
 
 /** Installs what is missing, and builds what has changed since it was last built. */
-export async function build({ force = false } = {}) {
+export async function build(options) {
   installMissing();
-  for (const target of TARGETS) {
-    const output = join(ROOT, target.output);
-    const stamp = join(output, '.built-from');
-    const fingerprint = fingerprintOf(target.sources);
-    if (force || !existsSync(stamp) || readFileSync(stamp, 'utf8') !== fingerprint) {
-      console.error(`Building the ${target.name}`);
-      rmSync(stamp, { force: true });
-      await target.build(output);
-      writeFileSync(stamp, fingerprint);
-    }
-  }
+  await buildTarget(SERVER, options);
+  await buildTarget(APP, options);
 }

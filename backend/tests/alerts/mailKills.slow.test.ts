@@ -1,9 +1,9 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { MINUTE_MS } from '@stargazing/core/time';
 import { bodyOf, onPostgres, startSecondServer } from '../support';
-import { alertWorldForFile, clearFrom, commandAt, putRule, register } from '../support/alerts';
+import { alertWorldForFile, clearFrom, putRule, register } from '../support/alerts';
 import { TOMORROW_NIGHT, TONIGHT } from '../support/alerts';
-import { spawnBackend } from '../support/process';
+import { commandAt, spawnBackend } from '../support/process';
 
 describe.runIf(onPostgres)('alert mail goes once', () => {
   const world = alertWorldForFile({ recorded: false, mailed: true });

@@ -2,15 +2,8 @@ import pg from 'pg';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '@stargazing/core/time';
 import { onPostgres } from '../support';
-import {
-  alertWorldForFile,
-  clearFrom,
-  commandAt,
-  historyOf,
-  putRule,
-  TONIGHT,
-} from '../support/alerts';
-import { spawnBackend } from '../support/process';
+import { alertWorldForFile, clearFrom, historyOf, putRule, TONIGHT } from '../support/alerts';
+import { commandAt, spawnBackend } from '../support/process';
 
 const PEOPLE = 8;
 const SITES_EACH = 10;

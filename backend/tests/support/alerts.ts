@@ -114,10 +114,3 @@ export function alertWorldForFile(options: WorldOptions) {
   });
   return world;
 }
-
-/** The real command, with its clock starting at `time`. */
-export function commandAt(time: number) {
-  const shift = `const real = Date.now, gap = ${time} - real(); Date.now = () => real() + gap;`;
-  const preload = `data:text/javascript,${encodeURIComponent(shift)}`;
-  return [process.execPath, '--import', 'tsx', '--import', preload, 'src/main.ts'];
-}

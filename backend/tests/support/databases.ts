@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { cp, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
+import { cpSync, existsSync } from 'node:fs';
+import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -20,6 +20,8 @@ export interface TestDatabase {
 
 const CACHE = fileURLToPath(new URL('../../../node_modules/.cache', import.meta.url));
 const TEMPLATE = join(CACHE, `empty-pglite-${dependencies['@electric-sql/pglite']}`);
+// PostgreSQL's two template databases, which are two thirds of a new folder's files.
+const NEVER_OPENED = /base[\\/][14]$/;
 const remove = (folder: string) => rm(folder, { recursive: true, force: true });
 
 /** Copying an empty database is several times quicker than making one. */
@@ -36,7 +38,7 @@ async function ensureTemplate() {
 export async function createEmbeddedDatabase(): Promise<TestDatabase> {
   await ensureTemplate();
   const folder = await mkdtemp(join(tmpdir(), 'stargazing-test-'));
-  await cp(TEMPLATE, folder, { recursive: true });
+  cpSync(TEMPLATE, folder, { recursive: true, filter: path => !NEVER_OPENED.test(path) });
   return { env: { DATA_DIR: folder }, drop: () => remove(folder) };
 }
 

@@ -6,7 +6,21 @@ import { httpClient, printedCode, signIn, type SignInOptions } from './client';
 import { TEST_ENV } from './server';
 
 const BACKEND = fileURLToPath(new URL('../..', import.meta.url));
-const FROM_SOURCE = [process.execPath, '--import', 'tsx', 'src/main.ts'];
+// Tests run the database unoptimised, and so do their servers. Benchmarks do not.
+const WASM_FLAGS = process.execArgv.filter(flag => flag === '--liftoff-only');
+
+const builtServer = (...flags: string[]) => [
+  process.execPath,
+  ...WASM_FLAGS,
+  ...flags,
+  'dist/main.mjs',
+];
+
+/** The server's command, with its clock starting at `time`. */
+export function commandAt(time: number) {
+  const shift = `const real = Date.now, gap = ${time} - real(); Date.now = () => real() + gap;`;
+  return builtServer('--import', `data:text/javascript,${encodeURIComponent(shift)}`);
+}
 
 interface LaunchOptions {
   command?: string[];
@@ -14,9 +28,9 @@ interface LaunchOptions {
   cwd?: string;
 }
 
-/** Runs the server's command on the real clock, with only the given settings. */
+/** Runs the built server on the real clock, with only the given settings. */
 export function launchBackend(env: Environment, options: LaunchOptions = {}) {
-  const { command: [program = '', ...rest] = FROM_SOURCE, args = [], cwd = BACKEND } = options;
+  const { command: [program = '', ...rest] = builtServer(), args = [], cwd = BACKEND } = options;
   const child = spawn(program, [...rest, ...args], {
     cwd,
     env: { PATH: process.env.PATH, ...TEST_ENV, ...env },

@@ -95,7 +95,7 @@ describe('Alerts', () => {
 
     phone.permission = AuthorizationStatus.AUTHORIZED;
     await returnToForeground();
-    await waitFor(() => expect(screen.queryByText('Notifications off')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Notifications off')).not.toBeOnTheScreen());
   });
 
   it('puts the switch back and says so when a save fails', async () => {

@@ -14,7 +14,7 @@ beforeEach(() => {
 
 const openRoom = () => renderApp({ server, path: 'chat/general' });
 const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
-const gone = text => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+const gone = text => waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 const type = async text => fireEvent.changeText(await screen.findByLabelText('Message'), text);
 const joined = () =>
   waitFor(() => expect(server.frames).toContainEqual({ type: 'join', roomId: 'general' }));

@@ -84,5 +84,5 @@ test('after 72 hours out of reach, Forecast says why nights are missing', async 
   await setOnline(server, false);
   server.entitlement = anEntitlement('premium');
   await setOnline(server, true);
-  await waitFor(() => expect(screen.queryByText('Premium is paused')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Premium is paused')).not.toBeOnTheScreen());
 });

@@ -30,7 +30,8 @@ async function launchWithAccess() {
   return server;
 }
 
-const rowGoes = () => waitFor(() => expect(screen.queryByText('Current location')).toBeNull());
+const rowGoes = () =>
+  waitFor(() => expect(screen.queryByText('Current location')).not.toBeOnTheScreen());
 
 test("the Current row is hidden and shown by the system's settings, and never deleted", async () => {
   const server = await launchWithAccess();
@@ -63,7 +64,7 @@ test('a forgotten position stays forgotten until the person asks for it again', 
   await act(async () => openInTabs({ screen: 'SettingsTab' }));
   await press(/Forget my position/);
   await press('Forget position');
-  await waitFor(() => expect(screen.queryByText('Forget my position')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Forget my position')).not.toBeOnTheScreen());
   await closeApp();
 
   await renderApp({ server });

@@ -136,7 +136,7 @@ describe('an open app', () => {
       await renderApp({ server });
       fireEvent.press(await screen.findByText(BANNER));
       await showsTheNight();
-      await waitFor(() => expect(screen.queryByLabelText('Dismiss alert')).toBeNull());
+      await waitFor(() => expect(screen.queryByLabelText('Dismiss alert')).not.toBeOnTheScreen());
     });
 
     it('sums up several sites, drops a deleted one, and opens the list', async () => {
