@@ -1,11 +1,14 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { cpSync, existsSync } from 'node:fs';
 import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import pg from 'pg';
+import { pino } from 'pino';
+import { MIGRATIONS } from '../../migrations';
 import { dependencies } from '../../package.json';
+import { openDatabase } from '../../src/db/database';
 import { startEmbeddedDatabase } from '../../src/db/embedded/embedded';
 
 const { TEST_DATABASE_URL } = process.env;
@@ -19,26 +22,38 @@ export interface TestDatabase {
 }
 
 const CACHE = fileURLToPath(new URL('../../../node_modules/.cache', import.meta.url));
-const TEMPLATE = join(CACHE, `empty-pglite-${dependencies['@electric-sql/pglite']}`);
-// PostgreSQL's two template databases, which are two thirds of a new folder's files.
+const VERSION = hash('sha1', JSON.stringify([dependencies['@electric-sql/pglite'], MIGRATIONS]));
+// PostgreSQL's two template databases, which are most of a new folder's files.
 const NEVER_OPENED = /base[\\/][14]$/;
 const remove = (folder: string) => rm(folder, { recursive: true, force: true });
 
-/** Copying an empty database is several times quicker than making one. */
-async function ensureTemplate() {
-  if (!existsSync(TEMPLATE)) {
+const TEMPLATE_MAKERS = {
+  empty: async (dataDir: string) => (await startEmbeddedDatabase(dataDir)).stop(),
+  migrated: async (dataDir: string) =>
+    (await openDatabase({ dataDir, databaseUrl: undefined }, pino())).close(),
+};
+
+type Template = keyof typeof TEMPLATE_MAKERS;
+
+/** Copying a database is several times quicker than making one. */
+async function templateFolder(template: Template) {
+  const folder = join(CACHE, `${template}-pglite-${VERSION}`);
+  if (!existsSync(folder)) {
     await mkdir(CACHE, { recursive: true });
-    const draft = await mkdtemp(`${TEMPLATE}-`);
-    await (await startEmbeddedDatabase(draft)).stop();
+    const draft = await mkdtemp(`${folder}-`);
+    await TEMPLATE_MAKERS[template](draft);
     // Fails when another test process got there first.
-    await rename(draft, TEMPLATE).catch(() => remove(draft));
+    await rename(draft, folder).catch(() => remove(draft));
   }
+  return folder;
 }
 
-export async function createEmbeddedDatabase(): Promise<TestDatabase> {
-  await ensureTemplate();
+export async function createEmbeddedDatabase(
+  template: Template = 'migrated'
+): Promise<TestDatabase> {
   const folder = await mkdtemp(join(tmpdir(), 'stargazing-test-'));
-  cpSync(TEMPLATE, folder, { recursive: true, filter: path => !NEVER_OPENED.test(path) });
+  const filter = (path: string) => !NEVER_OPENED.test(path);
+  cpSync(await templateFolder(template), folder, { recursive: true, filter });
   return { env: { DATA_DIR: folder }, drop: () => remove(folder) };
 }
 
@@ -56,5 +71,6 @@ export async function createPostgresDatabase(serverUrl: string): Promise<TestDat
   };
 }
 
-export const createTestDatabase = (): Promise<TestDatabase> =>
-  TEST_DATABASE_URL ? createPostgresDatabase(TEST_DATABASE_URL) : createEmbeddedDatabase();
+/** On PostgreSQL it always starts empty. */
+export const createTestDatabase = (template?: Template): Promise<TestDatabase> =>
+  TEST_DATABASE_URL ? createPostgresDatabase(TEST_DATABASE_URL) : createEmbeddedDatabase(template);

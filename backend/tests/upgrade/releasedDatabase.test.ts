@@ -21,7 +21,7 @@ import released from './released/replies.json';
 const dump = await readFile(new URL('released/database.sql', import.meta.url), 'utf8');
 
 async function restoredDatabase() {
-  const database = await createTestDatabase();
+  const database = await createTestDatabase('empty');
   const { DATA_DIR, DATABASE_URL } = database.env;
   const embedded = DATA_DIR && (await startEmbeddedDatabase(DATA_DIR));
   const client = new pg.Client(embedded ? embedded.poolConfig : DATABASE_URL);
