@@ -12,11 +12,19 @@ export interface ModelAgreement {
 export function agreementOf({
   modelCloud,
 }: Pick<WeatherHour, 'modelCloud'>): ModelAgreement | null {
-  const totals = modelCloud.map(model => model[0]).filter(total => total !== null);
-  if (totals.length < 2) {
+  let [count, least, most] = [0, Infinity, -Infinity];
+  for (const model of modelCloud) {
+    const total = model[0];
+    if (total !== null) {
+      count++;
+      least = Math.min(least, total);
+      most = Math.max(most, total);
+    }
+  }
+  if (count < 2) {
     return null;
   }
-  const spread = Math.max(...totals) - Math.min(...totals);
+  const spread = most - least;
   if (spread > WIDE_SPREAD) {
     return { level: 'disagree', spread };
   }

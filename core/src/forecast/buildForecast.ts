@@ -1,5 +1,4 @@
 import type { Cell, Forecast, Hour, Judgement, Night, Tier } from '../schemas';
-import { blankHour } from '../scoring';
 import { tonightDate } from '../sky';
 import type { BlendedHour } from '../stations';
 import {
@@ -20,10 +19,13 @@ export const WINDOW_NIGHTS: Record<Tier, number> = { free: 3, premium: 7 };
 /** Cloud forecasts for later nights are only an outlook. */
 export const TRUSTED_NIGHTS = 5;
 
-const BLANK_HOUR: Hour = { utcOffsetMinutes: 0, ...blankHour('') };
-
-const hoursFrom = <T>(start: number, count: number, hourAt: (time: number) => T): T[] =>
-  Array.from({ length: count }, (_, index) => hourAt(start + index * HOUR_MS));
+function hoursFrom<T>(start: number, count: number, hourAt: (time: number) => T): T[] {
+  const hours: T[] = [];
+  for (let index = 0; index < count; index++) {
+    hours.push(hourAt(start + index * HOUR_MS));
+  }
+  return hours;
+}
 
 /** One night's judgement, as the forecast gives it. */
 export function judgeNightOf(source: ForecastSource, date: string, now: number): Judgement {
@@ -34,11 +36,11 @@ export function judgeNightOf(source: ForecastSource, date: string, now: number):
 }
 
 /** A tier's window as nights: each with its judgement, and its place among the window's hours. */
-function judgeWindow<T extends BlendedHour>(
+function judgeWindow(
   source: ForecastSource,
   tier: Tier,
   now: number,
-  hourAt: (time: number) => T,
+  hourAt: (time: number) => BlendedHour,
   revisions: { nights: number; until?: (revision: Revision) => boolean }
 ) {
   const { site, elevation } = source;
@@ -65,7 +67,7 @@ function judgeWindow<T extends BlendedHour>(
         : { ...judgementAt(night, now), revisions: [] };
     return { from, to, judged: { date, ...judgement } };
   });
-  return { station, windowStart, hours, nights };
+  return { station, windowStart, nights };
 }
 
 /** Enough for a Locations row: no cells, and revisions only until the row would change. */
@@ -88,24 +90,22 @@ export function buildForecast(source: ForecastSource, tier: Tier, now: number): 
   const { elevation, fetchedAt, utcOffsets } = source;
   const offsetAt = offsetLookup(utcOffsets);
   const siteHourAt = hourLookup(source, now);
-  const hourAt = (time: number): Hour =>
-    Object.assign({ ...BLANK_HOUR }, siteHourAt(time), { utcOffsetMinutes: offsetAt(time) });
+  const hourAt = (time: number): Hour => ({ ...siteHourAt(time), utcOffsetMinutes: offsetAt(time) });
   // A phone that has the hours judges later nights again by itself.
   const revisedNights = tier === 'free' ? WINDOW_NIGHTS.free : 1;
-  const window = judgeWindow(source, tier, now, hourAt, { nights: revisedNights });
-  const { station, windowStart, hours } = window;
+  const window = judgeWindow(source, tier, now, siteHourAt, { nights: revisedNights });
+  const { station, windowStart } = window;
+  const hours = hoursFrom(windowStart, WINDOW_NIGHTS[tier] * 24, hourAt);
 
   const size = CELL_HOURS[tier];
   function cellsOf(all: readonly Hour[], from: number, to: number, bestHour: string | null) {
     const cells: Cell[] = [];
     for (let index = Math.ceil(from / size) * size; index < to; index += size) {
-      const [first, ...rest] = all.slice(index, index + size);
-      if (first) {
-        const cell = cellOf([first, ...rest], elevation, floorToHour(now));
-        // The night's best is a later hour when dawn or moonrise has cut the current one short.
-        const best = rest.find(hour => hour.time === bestHour);
-        cells.push(best ? { ...cell, hour: best } : cell);
-      }
+      const own = all.slice(index, index + size) as [Hour, ...Hour[]];
+      const cell = cellOf(own, elevation, floorToHour(now));
+      // The night's best is a later hour when dawn or moonrise has cut the current one short.
+      const best = own.find((hour, position) => position > 0 && hour.time === bestHour);
+      cells.push(best ? { ...cell, hour: best } : cell);
     }
     return cells;
   }

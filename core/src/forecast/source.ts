@@ -1,6 +1,6 @@
 import { bearing, distanceKm } from '../geo';
 import type { Coordinates, ScoredHour, Station, UtcOffsets } from '../schemas';
-import { missingWeather, scoreHour } from '../scoring';
+import { hourWith, missingWeather, scoreHour } from '../scoring';
 import {
   blendEndOf,
   blendHour,
@@ -43,11 +43,11 @@ export function currentHourOf(source: ForecastSource, now: number): BlendedHour 
 function observationAt(source: ForecastSource, now: number) {
   const models = modelHourAt(source, floorToHour(now));
   const [chosen] = source.reports;
-  return [chosen?.witness, chosen]
-    .flatMap(report => report ?? [])
-    .filter(report => isFreshAndNear(report, distanceKm(source.site, report), now))
-    .map(report => observationOf(report, models, source.elevation))
-    .find(observation => observation !== undefined);
+  const seenBy = (report: ChosenReport | undefined) =>
+    report && isFreshAndNear(report, distanceKm(source.site, report), now)
+      ? observationOf(report, models, source.elevation)
+      : undefined;
+  return seenBy(chosen?.witness) ?? seenBy(chosen);
 }
 
 /** Any hour as it is read: a station is blended into the current one, and warns of the next too. */
@@ -58,7 +58,7 @@ export function hourLookup(source: ForecastSource, now: number): (time: number) 
   return time => {
     const hour = time === hourStart ? current : modelHourAt(source, time);
     const isSoon = time === hourStart || time === hourStart + HOUR_MS;
-    return observed && isSoon ? { ...hour, observed } : hour;
+    return observed && isSoon ? hourWith<BlendedHour>(hour, { observed }) : hour;
   };
 }
 

@@ -25,10 +25,24 @@ const BLANK_HOUR: ScoredHour = {
   score: null,
 };
 
+export const HOUR_FIELDS = Object.keys(BLANK_HOUR) as (keyof ScoredHour)[];
+
+/** With room for what is added when a forecast is read, so that every hour has one shape. */
+const WIDEST_HOUR = {
+  ...BLANK_HOUR,
+  utcOffsetMinutes: undefined,
+  blend: undefined,
+  observed: undefined,
+};
+
 export const missingWeather = (time: string): WeatherHour => ({ ...MISSING_WEATHER, time });
 
 /** Has every field, to be filled in: adding fields to so wide an object is ten times slower. */
-export const blankHour = (time: string): ScoredHour => ({ ...BLANK_HOUR, time });
+export const blankHour = (time: string): ScoredHour => ({ ...WIDEST_HOUR, time });
+
+/** A changed copy. A spread would give each copy its own shape, which slows all that read hours. */
+export const hourWith = <Hour extends ScoredHour>(hour: Hour, changes: Partial<NoInfer<Hour>>): Hour =>
+  Object.assign(blankHour(hour.time), hour, changes);
 
 export function scoreHour(weather: WeatherHour, place: Coordinates): ScoredHour {
   const { sunAlt, moonAlt, moonIllum } = skyAt(place, toMs(weather.time));

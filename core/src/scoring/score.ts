@@ -19,18 +19,17 @@ export const SCORE_FACTORS: readonly ScoreFactor[] = ['cloud', 'moon', 'wind', '
 export const dewMarginOf = ({ temp, dewPoint }: Pick<ScoredHour, 'temp' | 'dewPoint'>) =>
   temp === null || dewPoint === null ? null : Math.round((temp - dewPoint) * 100) / 100;
 
-/** The multiplier of each factor in a dark hour; null where its input is missing. */
-export function factorsOf(hour: ScoreInputs): Record<ScoreFactor, number | null> {
+/** A dark hour's multipliers, in the order of `SCORE_FACTORS`; null where the input is missing. */
+function multipliersOf(hour: ScoreInputs): (number | null)[] {
   const { cloudTotal, windSpeed } = hour;
   const dewMargin = dewMarginOf(hour);
   const excessWind = Math.min(Math.max(windSpeed ?? 0, CALM_WIND), GALE_WIND) - CALM_WIND;
-  return {
-    cloud: cloudTotal === null ? null : (1 - cloudTotal / 100) ** 1.5,
-    moon: 1 - 0.6 * (hour.moonAlt > 0 ? hour.moonIllum / 100 : 0),
-    wind: windSpeed === null ? null : 1 - (0.5 * excessWind) / (GALE_WIND - CALM_WIND),
-    dew: dewMargin === null ? null : dewMargin < DEW_MARGIN ? 0.8 : 1,
-    twilight: hour.darkness === 'nautical' ? 0.7 : 1,
-  };
+  const cloud = cloudTotal === null ? null : (1 - cloudTotal / 100) ** 1.5;
+  const moon = 1 - 0.6 * (hour.moonAlt > 0 ? hour.moonIllum / 100 : 0);
+  const wind = windSpeed === null ? null : 1 - (0.5 * excessWind) / (GALE_WIND - CALM_WIND);
+  const dew = dewMargin === null ? null : dewMargin < DEW_MARGIN ? 0.8 : 1;
+  const twilight = hour.darkness === 'nautical' ? 0.7 : 1;
+  return [cloud, moon, wind, dew, twilight];
 }
 
 /** 0 in daylight, and null for a dark hour whose cloud is unknown. */
@@ -41,8 +40,7 @@ export function scoreOf(hour: ScoreInputs): number | null {
   if (hour.cloudTotal === null) {
     return null;
   }
-  const factors = factorsOf(hour);
-  return Math.round(SCORE_FACTORS.reduce((left, factor) => left * (factors[factor] ?? 1), 100));
+  return Math.round(multipliersOf(hour).reduce<number>((left, share) => left * (share ?? 1), 100));
 }
 
 export interface ScoreStep {
@@ -60,13 +58,13 @@ export function scoreSteps(hour: ScoreInputs): ScoreStep[] {
   if (hour.cloudTotal === null) {
     return [];
   }
-  const factors = factorsOf(hour);
+  const multipliers = multipliersOf(hour);
   let exact = 100;
-  return SCORE_FACTORS.map(factor => {
+  return SCORE_FACTORS.map((factor, index) => {
     const before = Math.round(exact);
-    exact *= factors[factor] ?? 1;
+    exact *= multipliers[index] ?? 1;
     const left = Math.round(exact);
-    return { factor, cost: before - left, left, inputMissing: factors[factor] === null };
+    return { factor, cost: before - left, left, inputMissing: multipliers[index] === null };
   });
 }
 

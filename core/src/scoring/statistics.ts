@@ -13,15 +13,18 @@ export function meanOf(values: Values, decimals = 0): number | null {
   return Math.round(mean * 10 ** decimals) / 10 ** decimals || 0;
 }
 
-export function highestOf(values: Values): number | null {
-  const numbers = known(values);
-  return numbers.length > 0 ? Math.max(...numbers) : null;
+function extremeOf(values: Values, pick: (a: number, b: number) => number): number | null {
+  let extreme: number | null = null;
+  for (const value of values) {
+    if (typeof value === 'number') {
+      extreme = pick(extreme ?? value, value);
+    }
+  }
+  return extreme;
 }
 
-export function lowestOf(values: Values): number | null {
-  const numbers = known(values);
-  return numbers.length > 0 ? Math.min(...numbers) : null;
-}
+export const highestOf = (values: Values): number | null => extremeOf(values, Math.max);
+export const lowestOf = (values: Values): number | null => extremeOf(values, Math.min);
 
 /** The item that ranks highest; the earliest of equals. */
 export function maxBy<T>(items: readonly T[], rank: (item: T) => number): T | undefined {

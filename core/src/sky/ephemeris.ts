@@ -8,7 +8,7 @@ import {
   SiderealTime,
 } from 'astronomy-engine';
 import { RADIANS } from '../geo';
-import { DAY_MS, HOUR_MS } from '../time';
+import { DAY_MS, HOUR_MS, remembered } from '../time';
 
 /** From the Earth's centre, in AU, on the equator and equinox of the date. */
 export interface Vector {
@@ -28,7 +28,6 @@ interface Knot {
 const KNOT_STEP_MS = 12 * HOUR_MS;
 const MAX_KNOTS = 512;
 export const EARTH_SPIN_PER_MS = (360.98564736629 * RADIANS) / DAY_MS;
-const knots = new Map<number, Knot>();
 
 export function apparentVector(body: Body, time: number): Vector {
   const moment = MakeTime(new Date(time));
@@ -36,30 +35,39 @@ export function apparentVector(body: Body, time: number): Vector {
   return RotateVector(Rotation_EQJ_EQD(moment), vector);
 }
 
-function knotAt(index: number): Knot {
-  let knot = knots.get(index);
-  if (!knot) {
-    const time = index * KNOT_STEP_MS;
-    knot = {
-      sun: apparentVector(Body.Sun, time),
-      moon: apparentVector(Body.Moon, time),
-      earthAngle: SiderealTime(new Date(time)) * 15 * RADIANS,
-    };
-    if (knots.size >= MAX_KNOTS) {
-      knots.clear();
-    }
-    knots.set(index, knot);
+const knotAt = remembered((index: number): Knot => {
+  const time = index * KNOT_STEP_MS;
+  return {
+    sun: apparentVector(Body.Sun, time),
+    moon: apparentVector(Body.Moon, time),
+    earthAngle: SiderealTime(new Date(time)) * 15 * RADIANS,
+  };
+}, MAX_KNOTS);
+
+const knotsAround = (index: number) => ({
+  index,
+  knots: [knotAt(index - 1), knotAt(index), knotAt(index + 1), knotAt(index + 2)] as const,
+});
+
+// A search for an event asks about the same half day many times running.
+let latest: ReturnType<typeof knotsAround> | undefined;
+
+function knotsAt(time: number) {
+  const index = Math.floor(time / KNOT_STEP_MS);
+  if (latest?.index !== index) {
+    latest = knotsAround(index);
   }
-  return knot;
+  return latest;
 }
 
 export function vectorOf(body: 'sun' | 'moon', time: number): Vector {
-  const index = Math.floor(time / KNOT_STEP_MS);
+  const { index, knots } = knotsAt(time);
   const t = time / KNOT_STEP_MS - index;
-  const a = knotAt(index - 1)[body];
-  const b = knotAt(index)[body];
-  const c = knotAt(index + 1)[body];
-  const d = knotAt(index + 2)[body];
+  const vectorAt = (knot: Knot) => (body === 'sun' ? knot.sun : knot.moon);
+  const a = vectorAt(knots[0]);
+  const b = vectorAt(knots[1]);
+  const c = vectorAt(knots[2]);
+  const d = vectorAt(knots[3]);
   const weightA = (-t * (t - 1) * (t - 2)) / 6;
   const weightB = ((t + 1) * (t - 1) * (t - 2)) / 2;
   const weightC = (-(t + 1) * t * (t - 2)) / 2;
@@ -73,6 +81,6 @@ export function vectorOf(body: 'sun' | 'moon', time: number): Vector {
 
 /** Greenwich sidereal time, in radians. */
 export function earthAngleAt(time: number): number {
-  const index = Math.floor(time / KNOT_STEP_MS);
-  return knotAt(index).earthAngle + (time - index * KNOT_STEP_MS) * EARTH_SPIN_PER_MS;
+  const { index, knots } = knotsAt(time);
+  return knots[1].earthAngle + (time - index * KNOT_STEP_MS) * EARTH_SPIN_PER_MS;
 }

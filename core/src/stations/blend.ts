@@ -9,7 +9,7 @@ import type {
   ScoredHour,
   StationReport,
 } from '../schemas';
-import { maxBy, scoreOf } from '../scoring';
+import { hourWith, maxBy, scoreOf } from '../scoring';
 import { floorToHour, HOUR_MS, MINUTE_MS, toMs } from '../time';
 import { isFalling, isFog } from './presentWeather';
 
@@ -102,10 +102,9 @@ export function blendHour(
     return hour;
   }
   const cloudTotal = Math.round((hour.cloudTotal + report.cloudCover) / 2);
-  return {
-    ...hour,
+  return hourWith<BlendedHour>(hour, {
     cloudTotal,
-    score: scoreOf({ ...hour, cloudTotal }),
+    score: scoreOf(hourWith(hour, { cloudTotal })),
     blend: {
       modelCloud: hour.cloudTotal,
       modelScore: hour.score,
@@ -115,14 +114,13 @@ export function blendHour(
       fog: report.weather.some(isFog),
       precipitation: report.weather.some(isFalling),
     },
-  };
+  });
 }
 
 export function withoutBlend<T extends BlendedHour>(hour: T): T {
   if (!hour.blend) {
     return hour;
   }
-  const unblended = { ...hour, cloudTotal: hour.blend.modelCloud, score: hour.blend.modelScore };
-  delete unblended.blend;
-  return unblended;
+  const { modelCloud: cloudTotal, modelScore: score } = hour.blend;
+  return hourWith<BlendedHour>(hour, { cloudTotal, score, blend: undefined }) as T;
 }

@@ -1,5 +1,5 @@
 import type { CloudLevel, Reason, ScoreFactor } from '../schemas';
-import { GOOD_SCORE, maxBy, SCORE_FACTORS, scoreBand, scoreOf } from '../scoring';
+import { GOOD_SCORE, hourWith, maxBy, SCORE_FACTORS, scoreBand, scoreOf } from '../scoring';
 import { mergeCautions } from './cautions';
 import { isFullyDark, isMoonUp, type JudgedHour } from './judgedHour';
 
@@ -76,7 +76,7 @@ function causeBeyond(edge: JudgedHour, beyond: Hours, minScore: number): Reason 
     return undefined;
   }
   const breaksIt = (change: Partial<JudgedHour['trusted']>) =>
-    (scoreOf({ ...edge.trusted, ...change }) ?? 0) < minScore;
+    (scoreOf(hourWith(edge.trusted, change)) ?? 0) < minScore;
   const { cloudTotal, windSpeed, moonAlt, moonIllum } = next.trusted;
 
   if (isMoonUp(next) && !isMoonUp(edge) && breaksIt({ moonAlt, moonIllum })) {

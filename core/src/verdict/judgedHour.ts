@@ -1,6 +1,6 @@
 import { CLEAR_MAX_CLOUD } from '../estimates';
 import type { Caution, ScoreFactor } from '../schemas';
-import { FAIR_SCORE, GOOD_SCORE, isDark, scoreOf, scoreSteps } from '../scoring';
+import { FAIR_SCORE, GOOD_SCORE, hourWith, isDark, scoreOf, scoreSteps } from '../scoring';
 import { withoutBlend, type BlendedHour } from '../stations';
 import { HOUR_MS, toMs, type Span } from '../time';
 import { cautionsOf, forecastRulesOut, stationRulesOut, type RulingWeather } from './cautions';
@@ -24,13 +24,9 @@ export interface JudgedHour extends Span {
 }
 
 function costsOf(hour: BlendedHour): Costs {
-  const costs = { cloud: 0, moon: 0, wind: 0, dew: 0, twilight: 0 };
-  for (const { factor, cost } of isDark(hour) ? scoreSteps(hour) : []) {
-    if (factor !== 'daylight') {
-      costs[factor] = cost;
-    }
-  }
-  return costs;
+  const steps = isDark(hour) ? scoreSteps(hour) : [];
+  const [cloud = 0, moon = 0, wind = 0, dew = 0, twilight = 0] = steps.map(step => step.cost);
+  return { cloud, moon, wind, dew, twilight };
 }
 
 function judge(
@@ -72,7 +68,7 @@ export function judgeWith(
   changes: Partial<BlendedHour>,
   span: Span = hour
 ): JudgedHour {
-  const trusted = { ...hour.trusted, ...changes };
+  const trusted = hourWith(hour.trusted, changes);
   trusted.score = scoreOf(trusted);
   return judge(hour.shown, trusted, hour.elevation, span);
 }

@@ -3,6 +3,7 @@ import { HOUR_MS, MINUTE_MS, toIso } from '@stargazing/core/time';
 import { CLOCK_SKEW_MS } from '../../clock';
 import { AEROSOL_EVERY_MS } from '../../providers/openMeteo/costs';
 import type { Db } from '../database';
+import { rowsOf } from '../rowsOf';
 import type { Tables } from '../tables';
 
 type Changes = Updateable<Tables['forecasts']>;
@@ -30,14 +31,18 @@ export const findLeaseEnd = (db: Db, placeKey: number) =>
     .where('placeKey', '=', placeKey)
     .executeTakeFirst();
 
+type StoredForecast = Pick<Tables['forecasts'], 'placeKey' | 'elevation' | 'modelGround'> & {
+  fetchedAt: string;
+  hours: string;
+};
+
 export const listStoredForecasts = (db: Db, placeKeys: readonly number[]) =>
-  db
-    .selectFrom('forecasts')
-    .select(['placeKey', 'fetchedAt', 'elevation', 'modelGround', 'hours'])
-    .where(sql<boolean>`place_key = any(${placeKeys})`)
-    .where('hours', 'is not', null)
-    .$narrowType<{ fetchedAt: string; hours: string }>()
-    .execute();
+  rowsOf<StoredForecast>(
+    db,
+    `select place_key, fetched_at, elevation, model_ground, hours from forecasts
+     where place_key = any($1) and hours is not null`,
+    [placeKeys]
+  );
 
 /** Every site with an enabled alert rule, the longest unfetched first. */
 export const listWatchedSites = (db: Db, now: number) =>

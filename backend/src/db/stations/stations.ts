@@ -3,6 +3,7 @@ import type { StationReport } from '@stargazing/core/schemas';
 import { toIso, type Span } from '@stargazing/core/time';
 import type { Observation, ObservationBatch } from '../../providers/types';
 import type { Db } from '../database';
+import { rowsOf } from '../rowsOf';
 import type { Tables } from '../tables';
 import type { StationFeed } from './stationTables';
 
@@ -91,14 +92,12 @@ export async function listLatestReports(db: Db): Promise<StationReport[]> {
 
 /** The station's reports from `since` up to this one, newest first. */
 export async function listReportsBefore(db: Db, latest: StationReport, since: number) {
-  const rows = await db
-    .selectFrom('stationObs')
-    .selectAll()
-    .where('stationId', '=', latest.stationId)
-    .where('observedAt', '>=', toIso(since))
-    .where('observedAt', '<', latest.observedAt)
-    .orderBy('observedAt', 'desc')
-    .execute();
+  const rows = await rowsOf<ObservationRow>(
+    db,
+    `select * from station_obs where station_id = $1 and observed_at >= $2 and observed_at < $3
+     order by observed_at desc`,
+    [latest.stationId, toIso(since), latest.observedAt]
+  );
   return rows.map(row => toReport(row, latest.name));
 }
 

@@ -1,6 +1,5 @@
-import { createHash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
+import { hash } from 'node:crypto';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import Negotiator from 'negotiator';
 
 export type Encoding = 'br' | 'gzip' | 'identity';
@@ -10,14 +9,14 @@ export interface EncodedReply {
   etag: string;
 }
 
-const [brotli, gzipped] = [promisify(brotliCompress), promisify(gzip)];
-
 // Higher settings take two to three times as long, to save 1 or 2 KB of 13.
-const BROTLI_PARAMS = { [constants.BROTLI_PARAM_QUALITY]: 2, [constants.BROTLI_PARAM_LGWIN]: 18 };
-const ENCODERS: Record<Encoding, (json: Buffer) => Promise<Buffer>> = {
-  br: json => brotli(json, { params: BROTLI_PARAMS }),
-  gzip: json => gzipped(json, { level: 6 }),
-  identity: async json => json,
+const BROTLI_PARAMS = { [constants.BROTLI_PARAM_QUALITY]: 2, [constants.BROTLI_PARAM_LGWIN]: 16 };
+
+// On this thread, as handing so small a job to another takes about as long as doing it.
+const ENCODERS: Record<Encoding, (json: Buffer) => Buffer> = {
+  br: json => brotliCompressSync(json, { params: BROTLI_PARAMS }),
+  gzip: json => gzipSync(json, { level: 5 }),
+  identity: json => json,
 };
 
 /** The smallest encoding that an Accept-Encoding header offers. */
@@ -29,10 +28,8 @@ export function encodingFor(accepted = ''): Encoding {
   return (['br', 'gzip'] as const).find(encoding => offered.includes(encoding)) ?? 'identity';
 }
 
-export async function encodeReply(value: unknown, encoding: Encoding): Promise<EncodedReply> {
-  const json = Buffer.from(JSON.stringify(value));
-  const encoded = ENCODERS[encoding](json);
-  const etag = `W/"${createHash('sha1').update(json).digest('base64url')}"`;
+export function encodeReply(value: unknown, encoding: Encoding): EncodedReply {
   // Copied, because zlib's result is a view that keeps a larger buffer alive.
-  return { body: Buffer.from(await encoded), etag };
+  const body = Buffer.from(ENCODERS[encoding](Buffer.from(JSON.stringify(value))));
+  return { body, etag: `W/"${hash('sha1', body, 'base64url')}"` };
 }

@@ -78,7 +78,7 @@ export function createForecastViews(
     source.reports = reports;
     const { modelGround } = source;
     const forecast = { ...buildForecast(source, tier, now), modelGround, refreshProblem };
-    const reply = await encodeReply(forecast, encoding);
+    const reply = encodeReply(forecast, encoding);
     replies.set(key, builtFrom(source, forecast, now, reply));
     return reply;
   }

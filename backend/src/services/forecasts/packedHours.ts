@@ -1,10 +1,10 @@
 import type { ScoredHour } from '@stargazing/core/schemas';
-import { blankHour } from '@stargazing/core/scoring';
-import { HOUR_MS, toIso, toMs } from '@stargazing/core/time';
+import { blankHour, HOUR_FIELDS } from '@stargazing/core/scoring';
+import { HOUR_MS, remembered, toIso, toMs } from '@stargazing/core/time';
 
 type Field = Exclude<keyof ScoredHour, 'time'>;
 
-const FIELDS = Object.keys(blankHour('')).filter(field => field !== 'time') as Field[];
+const FIELDS = HOUR_FIELDS.filter(field => field !== 'time');
 
 /**
  * Consecutive hours as one list per field, a quarter of the size of a list of hours. A row lacks
@@ -32,11 +32,16 @@ function fillColumn<Name extends Field>(
   }
 }
 
+// Every place that was fetched on one day has the same hours.
+const hourTimesFrom = remembered((_start: string): string[] => []);
+
 /** A field that the row lacks reads as missing. */
 export function unpackHours(text: string): ScoredHour[] {
   const packed = JSON.parse(text) as PackedHours;
-  const start = toMs(packed.start);
-  const hours = packed.darkness.map((_, row) => blankHour(toIso(start + row * HOUR_MS)));
+  const times = hourTimesFrom(packed.start);
+  const hours = packed.darkness.map((_, row) =>
+    blankHour((times[row] ??= toIso(toMs(packed.start) + row * HOUR_MS)))
+  );
   for (const field of FIELDS) {
     const values = packed[field];
     if (values) {
