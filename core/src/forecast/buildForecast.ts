@@ -1,6 +1,5 @@
 import type { Cell, Forecast, Hour, Judgement, Night, Tier } from '../schemas';
 import { tonightDate } from '../sky';
-import type { BlendedHour } from '../stations';
 import {
   ceilToHour,
   floorToHour,
@@ -11,7 +10,7 @@ import {
   toMs,
 } from '../time';
 import { CELL_HOURS, cellOf, dayWeatherOf } from './cells';
-import { judgementAt, judgementWithRevisions, type Revision } from './revisions';
+import { judgementAt, judgementWithRevisions, ratingAt } from './revisions';
 import { hourLookup, stationOf, type ForecastSource } from './source';
 import { changesSummary, type ForecastVerdicts } from './tonight';
 
@@ -35,16 +34,11 @@ export function judgeNightOf(source: ForecastSource, date: string, now: number):
   return judgementAt({ site: source.site, elevation: source.elevation, hours }, now);
 }
 
-/** A tier's window as nights: each with its judgement, and its place among the window's hours. */
-function judgeWindow(
-  source: ForecastSource,
-  tier: Tier,
-  now: number,
-  hourAt: (time: number) => BlendedHour,
-  revisions: { nights: number; until?: (revision: Revision) => boolean }
-) {
+/** A tier's window as nights: each with its hours, and their place among the window's. */
+function windowOf(source: ForecastSource, tier: Tier, now: number) {
   const { site, elevation } = source;
   const offsetAt = offsetLookup(source.utcOffsets);
+  const hourAt = hourLookup(source, now);
   const station = stationOf(source, now);
   const blendEndsAt = station?.blendEndsAt ? toMs(station.blendEndsAt) : null;
 
@@ -54,47 +48,41 @@ function judgeWindow(
   );
   const starts = dates.map(date => ceilToHour(nightSpan(date, offsetAt).start));
   const windowStart = starts[0]!;
-  const hours = hoursFrom(windowStart, dates.length * 24, hourAt);
   const edges = starts.map(start => (start - windowStart) / HOUR_MS);
 
   const nights = dates.map((date, index) => {
     // The last night absorbs the hour that a clock change adds or takes.
-    const [from, to] = [edges[index]!, edges[index + 1] ?? hours.length];
-    const night = { site, elevation, hours: hours.slice(from, to) };
-    const judgement =
-      index < revisions.nights
-        ? judgementWithRevisions(night, now, blendEndsAt, revisions.until)
-        : { ...judgementAt(night, now), revisions: [] };
-    return { from, to, judged: { date, ...judgement } };
+    const [from, to] = [edges[index]!, edges[index + 1] ?? dates.length * 24];
+    return { date, from, to, site, elevation, hours: hoursFrom(starts[index]!, to - from, hourAt) };
   });
-  return { station, windowStart, nights };
+  return { hourAt, station, blendEndsAt, windowStart, nights };
 }
 
 /** Enough for a Locations row: no cells, and revisions only until the row would change. */
 export function buildVerdicts(source: ForecastSource, tier: Tier, now: number): ForecastVerdicts {
-  const hourAt = hourLookup(source, now);
-  const { station, nights } = judgeWindow(source, tier, now, hourAt, {
-    nights: 1,
-    until: changesSummary,
-  });
+  const { hourAt, station, blendEndsAt, nights } = windowOf(source, tier, now);
+  const tonight = nights[0]!;
   return {
     fetchedAt: source.fetchedAt,
     utcOffsets: source.utcOffsets,
     now: hourAt(floorToHour(now)),
     station,
-    nights: nights.map(night => night.judged),
+    nights: [
+      { date: tonight.date, ...judgementWithRevisions(tonight, now, blendEndsAt, changesSummary) },
+      ...nights.slice(1).map(night => ({ date: night.date, ...ratingAt(night, now) })),
+    ],
   };
 }
 
 export function buildForecast(source: ForecastSource, tier: Tier, now: number): Forecast {
   const { elevation, fetchedAt, utcOffsets } = source;
   const offsetAt = offsetLookup(utcOffsets);
-  const siteHourAt = hourLookup(source, now);
-  const hourAt = (time: number): Hour => ({ ...siteHourAt(time), utcOffsetMinutes: offsetAt(time) });
-  // A phone that has the hours judges later nights again by itself.
-  const revisedNights = tier === 'free' ? WINDOW_NIGHTS.free : 1;
-  const window = judgeWindow(source, tier, now, siteHourAt, { nights: revisedNights });
-  const { station, windowStart } = window;
+  const window = windowOf(source, tier, now);
+  const { station, blendEndsAt, windowStart } = window;
+  const hourAt = (time: number): Hour => ({
+    ...window.hourAt(time),
+    utcOffsetMinutes: offsetAt(time),
+  });
   const hours = hoursFrom(windowStart, WINDOW_NIGHTS[tier] * 24, hourAt);
 
   const size = CELL_HOURS[tier];
@@ -110,11 +98,20 @@ export function buildForecast(source: ForecastSource, tier: Tier, now: number): 
     return cells;
   }
 
-  const nights = window.nights.map(({ from, to, judged }): Night => ({
-    ...judged,
-    weather: dayWeatherOf(hours.slice(from, to)),
-    cells: cellsOf(hours, from, to, judged.bestHour),
-  }));
+  const nights = window.nights.map((night, index): Night => {
+    // A phone that has the hours judges later nights again by itself.
+    const judgement =
+      tier === 'free' || index === 0
+        ? judgementWithRevisions(night, now, blendEndsAt)
+        : judgementAt(night, now);
+    return {
+      date: night.date,
+      revisions: [],
+      ...judgement,
+      weather: dayWeatherOf(hours.slice(night.from, night.to)),
+      cells: cellsOf(hours, night.from, night.to, judgement.bestHour),
+    };
+  });
 
   const hoursToNoon = Math.max(0, (windowStart - floorToHour(now)) / HOUR_MS - 1);
   const morningLength = Math.ceil(hoursToNoon / size) * size;

@@ -2,7 +2,7 @@ import type { Coordinates, Judgement, Night } from '../schemas';
 import { hourStretches } from '../sky';
 import { withoutBlend, withoutOldObservation, type BlendedHour } from '../stations';
 import { floorToHour, HOUR_MS, toIso, toMs } from '../time';
-import { judgeNight, nightHoursOf, type NightHours } from '../verdict';
+import { judgeNight, nightHoursOf, rateNight, type NightHours, type Rating } from '../verdict';
 
 export type Revision = Night['revisions'][number];
 
@@ -13,8 +13,14 @@ export interface NightSource {
   hours: readonly BlendedHour[];
 }
 
-export const judgementAt = ({ site, elevation, hours }: NightSource, now: number): Judgement =>
-  judgeNight(nightHoursOf(hours, hourStretches(site, hours), elevation), now);
+const judgedHoursOf = ({ site, elevation, hours }: NightSource) =>
+  nightHoursOf(hours, hourStretches(site, hours), elevation);
+
+export const judgementAt = (night: NightSource, now: number): Judgement =>
+  judgeNight(judgedHoursOf(night), now);
+
+export const ratingAt = (night: NightSource, now: number): Rating =>
+  rateNight(judgedHoursOf(night), now);
 
 /** Whether two JSON values are equal. */
 function isSame(a: unknown, b: unknown): boolean {

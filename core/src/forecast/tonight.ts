@@ -1,13 +1,15 @@
 import type { Coordinates, Forecast, Hour, Night, Tonight } from '../schemas';
 import { nightOverAt } from '../sky';
 import { offsetLookup, toIso, toMs } from '../time';
+import type { Rating } from '../verdict';
 
+type RatedNight = Rating & Pick<Night, 'date'>;
 type JudgedNight = Omit<Night, 'cells' | 'weather'>;
 
 /** The part of a forecast that says what its nights are worth, and for how long that holds. */
 export interface ForecastVerdicts extends Pick<Forecast, 'fetchedAt' | 'utcOffsets' | 'station'> {
   now: Pick<Hour, 'observed'> | null;
-  nights: readonly JudgedNight[];
+  nights: readonly JudgedNight[] | readonly [JudgedNight, ...RatedNight[]];
 }
 
 const SUMMARISED = [
@@ -24,7 +26,7 @@ const SUMMARISED = [
 export const changesSummary = (revision: Night['revisions'][number]): boolean =>
   SUMMARISED.some(field => field in revision);
 
-const summariseNight = ({ date, verdict, bestScore, goodHours, darkHours }: JudgedNight) => ({
+const summariseNight = ({ date, verdict, bestScore, goodHours, darkHours }: RatedNight) => ({
   date,
   verdict,
   bestScore,

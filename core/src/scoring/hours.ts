@@ -41,8 +41,10 @@ export const missingWeather = (time: string): WeatherHour => ({ ...MISSING_WEATH
 export const blankHour = (time: string): ScoredHour => ({ ...WIDEST_HOUR, time });
 
 /** A changed copy. A spread would give each copy its own shape, which slows all that read hours. */
-export const hourWith = <Hour extends ScoredHour>(hour: Hour, changes: Partial<NoInfer<Hour>>): Hour =>
-  Object.assign(blankHour(hour.time), hour, changes);
+export const hourWith = <Hour extends ScoredHour>(
+  hour: Hour,
+  changes: Partial<NoInfer<Hour>>
+): Hour => Object.assign(blankHour(hour.time), hour, changes);
 
 export function scoreHour(weather: WeatherHour, place: Coordinates): ScoredHour {
   const { sunAlt, moonAlt, moonIllum } = skyAt(place, toMs(weather.time));

@@ -79,13 +79,18 @@ export function hourStretches(site: Coordinates, hours: readonly HourSky[]): Sky
     }
 
     const minutes = crossings.map(roundToMinute);
-    const starts = [...new Set([start, ...minutes])].filter(time => time < end);
-    return starts
-      .sort((a, b) => a - b)
-      .map((from, position) => {
-        const to = starts[position + 1] ?? end;
-        const middle = (from + to) / 2;
-        return { start: from, end: to, sunAlt: sunAt(middle), isMoonUp: moonEdgeAt(middle) > 0 };
+    const stretches: SkyStretch[] = [];
+    for (let from = start; from < end;) {
+      const to = Math.min(end, ...minutes.filter(minute => minute > from));
+      const middle = (from + to) / 2;
+      stretches.push({
+        start: from,
+        end: to,
+        sunAlt: sunAt(middle),
+        isMoonUp: moonEdgeAt(middle) > 0,
       });
+      from = to;
+    }
+    return stretches;
   });
 }

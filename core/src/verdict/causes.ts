@@ -1,7 +1,7 @@
 import type { CloudLevel, Reason, ScoreFactor } from '../schemas';
 import { GOOD_SCORE, hourWith, maxBy, SCORE_FACTORS, scoreBand, scoreOf } from '../scoring';
 import { mergeCautions } from './cautions';
-import { isFullyDark, isMoonUp, type JudgedHour } from './judgedHour';
+import { costsOf, isFullyDark, isMoonUp, type JudgedHour } from './judgedHour';
 
 type Hours = readonly JudgedHour[];
 
@@ -57,7 +57,7 @@ export function factorsByCost(hours: Hours): { factor: ScoreFactor; cost: number
   // Every night begins and ends in twilight, so that is no fault of one that gets fully dark.
   const getsDark = hours.some(isFullyDark);
   return SCORE_FACTORS.filter(factor => factor !== 'twilight' || !getsDark)
-    .map(factor => ({ factor, cost: meanOver(hours, hour => hour.costs[factor]) }))
+    .map(factor => ({ factor, cost: meanOver(hours, hour => costsOf(hour)[factor]) }))
     .filter(({ cost }) => cost > 0)
     .sort((a, b) => b.cost - a.cost);
 }

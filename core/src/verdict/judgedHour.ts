@@ -14,8 +14,8 @@ export interface JudgedHour extends Span {
   /** The same hour, on the models alone where the station could not see the site's sky. */
   trusted: BlendedHour;
   score: number | null;
-  /** The points that each factor takes from `score`. */
-  costs: Costs;
+  /** Read through `costsOf`. */
+  costs: Costs | undefined;
   darkness: BlendedHour['darkness'];
   cautions: Caution[];
   ruledOutBy: RulingWeather | null;
@@ -23,11 +23,14 @@ export interface JudgedHour extends Span {
   elevation: number | null;
 }
 
-function costsOf(hour: BlendedHour): Costs {
+function pointsLostBy(hour: BlendedHour): Costs {
   const steps = isDark(hour) ? scoreSteps(hour) : [];
   const [cloud = 0, moon = 0, wind = 0, dew = 0, twilight = 0] = steps.map(step => step.cost);
   return { cloud, moon, wind, dew, twilight };
 }
+
+/** The points that each factor takes from `score`. Only a reason needs them. */
+export const costsOf = (hour: JudgedHour): Costs => (hour.costs ??= pointsLostBy(hour.trusted));
 
 function judge(
   shown: BlendedHour,
@@ -36,7 +39,6 @@ function judge(
   { start, end }: Span
 ): JudgedHour {
   const { score, darkness } = trusted;
-  const costs = costsOf(trusted);
   const { cloudTotal, windSpeed, temp, dewPoint } = trusted;
   const moonless = { cloudTotal, windSpeed, temp, dewPoint, darkness, moonAlt: 0, moonIllum: 0 };
   return {
@@ -46,12 +48,15 @@ function judge(
     shown,
     trusted,
     score,
-    costs,
+    costs: undefined,
     darkness,
     cautions: isDark(trusted) ? cautionsOf(trusted, elevation) : [],
     ruledOutBy: forecastRulesOut(trusted) ?? stationRulesOut(trusted),
     isGoodButForMoon:
-      costs.moon > 0 && (score ?? 0) < GOOD_SCORE && (scoreOf(moonless) ?? 0) >= GOOD_SCORE,
+      trusted.moonAlt > 0 &&
+      (score ?? 0) < GOOD_SCORE &&
+      (scoreOf(moonless) ?? 0) >= GOOD_SCORE &&
+      pointsLostBy(trusted).moon > 0,
     elevation,
   };
 }

@@ -60,7 +60,9 @@ export function nightHoursOf(
     if (isDark(hour)) {
       night.hours.push(judged);
     }
-    night.parts.push(...darkStretches.map(stretch => partOf(judged, stretch)));
+    for (const stretch of darkStretches) {
+      night.parts.push(partOf(judged, stretch));
+    }
     if (darkStretches.length === 0) {
       // Its few dark seconds were lost in rounding to the minute.
       night.parts.push({ ...judged, end: judged.start + MINUTE_MS });

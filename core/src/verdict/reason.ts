@@ -12,7 +12,7 @@ import {
   type Surroundings,
 } from './causes';
 import { forecastRulesOut, mergeCautions } from './cautions';
-import { isFullyDark, isPromising, scoresWell, type JudgedHour } from './judgedHour';
+import { costsOf, isFullyDark, isPromising, scoresWell, type JudgedHour } from './judgedHour';
 import { spanOf } from './nightHours';
 
 type Hours = readonly JudgedHour[];
@@ -39,7 +39,7 @@ export function flawOfGoodHours(hours: Hours, isNeverFullyDark = false): Reason 
   if (costliest && costliest.cost >= COST_WORTH_NAMING) {
     return causeOf(costliest.factor, hours, isNeverFullyDark);
   }
-  if (hours.some(hour => hour.costs.moon >= COST_WORTH_NAMING)) {
+  if (hours.some(hour => costsOf(hour).moon >= COST_WORTH_NAMING)) {
     return { cause: 'moon' };
   }
   return hours.some(isFullyDark)
