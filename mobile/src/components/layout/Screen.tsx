@@ -13,7 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, makeStyles, spacing, useTheme } from '@theme';
 import { Backdrop, type Sky } from './Backdrop';
 
-interface ScreenProps {
+export interface ScreenProps {
   children: ReactNode;
   sky?: Sky;
   /** False for a screen that brings its own list. */

@@ -15,8 +15,11 @@ export function loadedOnDemand<T>(load: () => Promise<T>): () => BundledData<T> 
     data: null,
     hasFailed: false,
     retry() {
+      if (attempt) {
+        return;
+      }
       set({ hasFailed: false });
-      attempt ??= load().then(
+      attempt = load().then(
         data => set({ data }),
         () => {
           attempt = null;

@@ -2,7 +2,7 @@ import { datesBeyond } from '@stargazing/core/forecast';
 import type { Night } from '@stargazing/core/schemas';
 import Bell from 'lucide-react-native/icons/bell';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useMemo, type ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@components/controls/IconButton';
 import { Banner } from '@components/feedback/Banner';
@@ -17,11 +17,9 @@ import { NightDetail } from '@components/forecast/night/NightDetail';
 import { SkyTimeline } from '@components/forecast/night/SkyTimeline';
 import { NightVerdict } from '@components/forecast/night/NightVerdict';
 import { Card } from '@components/layout/Card';
-import { Screen } from '@components/layout/Screen';
-import { UndrawnPart } from '@components/layout/UndrawnPart';
+import { LongScreen } from '@components/layout/LongScreen';
 import { PremiumPausedBanner } from '@components/premium/PremiumPausedBanner';
 import { RedLightButton } from '@components/redLight/RedLightButton';
-import { useOutOfView } from '@hooks/common/useOutOfView';
 import { useForecastScreen, type ForecastScreenState } from '@hooks/forecast/useForecastScreen';
 import { useNightSky } from '@hooks/forecast/useNightSky';
 import { useIsAllowanceUsedUp } from '@hooks/premium/usePersonalFit';
@@ -50,20 +48,26 @@ function AllowanceBanner({ view }: { view: SiteView }) {
   return useIsAllowanceUsedUp(view) ? <Banner message={FIT_RESUMES} /> : null;
 }
 
+// It follows the grid, so that picking a night answers at once.
+function DeferredNightDetail({ night, ...props }: ComponentProps<typeof NightDetail>) {
+  return (
+    <View style={styles.rest}>
+      <NightDetail {...props} night={useDeferredValue(night)} />
+    </View>
+  );
+}
+
 function LoadedForecast(state: LoadedState) {
   const { view, night, error, chooseNight, openHour, refresh, refreshing } = state;
   const sky = useNightSky(view, night.date);
   const isShort = useWindowDimensions().height < SHORT_BELOW;
-  const rest = useOutOfView();
-  // What lies under the grid follows it, so that a tap or a scroll answers at once.
-  const detailNight = useDeferredValue(rest.isDrawn ? night : null);
   const timeline = <SkyTimeline view={view} night={night} sky={sky} />;
 
   return (
-    <Screen
+    <LongScreen
       onRefresh={refresh}
       refreshing={refreshing}
-      {...rest.scrollEvents}
+      lowerPart={<DeferredNightDetail view={view} night={night} onOpenHour={openHour} />}
       contentStyle={styles.page}>
       <AgeBanner view={view} error={error} onRetry={refresh} retrying={refreshing} />
       <PremiumPausedBanner />
@@ -77,19 +81,11 @@ function LoadedForecast(state: LoadedState) {
         view={view}
         chosen={night}
         closedDates={closedDatesOf(state)}
-        showsFoot={rest.isDrawn}
         onChoose={chooseNight}
         onOpenHour={openHour}
       />
       {isShort && <Card style={styles.answer}>{timeline}</Card>}
-      {detailNight ? (
-        <View style={styles.rest}>
-          <NightDetail view={view} night={detailNight} onOpenHour={openHour} />
-        </View>
-      ) : (
-        <UndrawnPart {...rest} />
-      )}
-    </Screen>
+    </LongScreen>
   );
 }
 

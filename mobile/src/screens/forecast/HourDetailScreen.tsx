@@ -5,11 +5,10 @@ import { Explainer } from '@components/forecast/Explainer';
 import { ForecastUnavailable } from '@components/forecast/ForecastUnavailable';
 import { HourAnswer, HourDetail } from '@components/forecast/hour/HourDetail';
 import { HourStepper } from '@components/forecast/hour/HourStepper';
+import { LongScreen } from '@components/layout/LongScreen';
 import { Screen } from '@components/layout/Screen';
-import { UndrawnPart } from '@components/layout/UndrawnPart';
 import { EmptyState } from '@components/feedback/StateViews';
 import { PremiumPausedBanner } from '@components/premium/PremiumPausedBanner';
-import { useOutOfView } from '@hooks/common/useOutOfView';
 import { useHourDetailScreen } from '@hooks/forecast/useHourDetailScreen';
 import type { ScreenProps } from '@navigation/routes';
 import { useTitleChanges } from '@navigation/useHeader';
@@ -18,7 +17,6 @@ import { spacing } from '@theme';
 export function HourDetailScreen({ route }: ScreenProps<'HourDetail'>) {
   const state = useHourDetailScreen(route.params);
   const { site, view, open, stepTo, error, refresh, refreshing } = state;
-  const rest = useOutOfView();
   useTitleChanges(site?.name);
 
   if (!view) {
@@ -39,20 +37,15 @@ export function HourDetailScreen({ route }: ScreenProps<'HourDetail'>) {
   }
   return (
     <Explainer>
-      <Screen
+      <LongScreen
         onRefresh={refresh}
         refreshing={refreshing}
-        {...rest.scrollEvents}
+        lowerPart={<HourDetail view={view} open={open} onStep={stepTo} />}
         contentStyle={styles.page}
         footer={<HourStepper view={view} open={open} onStep={stepTo} />}>
         <AgeBanner view={view} error={error} onRetry={refresh} retrying={refreshing} />
         <HourAnswer view={view} open={open} />
-        {rest.isDrawn ? (
-          <HourDetail view={view} open={open} onStep={stepTo} />
-        ) : (
-          <UndrawnPart {...rest} />
-        )}
-      </Screen>
+      </LongScreen>
     </Explainer>
   );
 }

@@ -4,6 +4,7 @@ import { useStripView } from '@hooks/forecast/useStripView';
 import { useWeekGrid } from '@hooks/forecast/useWeekGrid';
 import { spacing } from '@theme';
 import type { SiteView } from '@utils/forecast/siteView';
+import { WithLowerPart } from '@components/layout/LongScreen';
 import { StripHead } from '../strip/StripHead';
 import { stripColumnsOf } from '../strip/stripColumns';
 import { WeatherStrip } from '../strip/WeatherStrip';
@@ -22,15 +23,13 @@ export interface ForecastGridProps {
   chosen: Night;
   closedDates: ClosedDate[];
   width: number;
-  /** Whether to draw what lies under the rows. */
-  showsFoot: boolean;
   onChoose: (date: string) => void;
   onOpenHour: (start: string) => void;
 }
 
 /** The week's nights side by side from dusk to dawn, with the chosen night's strip beside them. */
 export function ForecastGrid(props: ForecastGridProps) {
-  const { view, chosen, closedDates, width, showsFoot, onChoose, onOpenHour } = props;
+  const { view, chosen, closedDates, width, onChoose, onOpenHour } = props;
   const { nights, tier } = view.forecast;
   const { grid, showsDaylight, toggleDaylight } = useWeekGrid(view, width, closedDates.length);
   const { columns } = grid;
@@ -98,12 +97,10 @@ export function ForecastGrid(props: ForecastGridProps) {
           ))}
         </View>
       </View>
-      {showsFoot && (
-        <>
-          <WeekWeather view={view} columns={columns} />
-          <GridLegend tier={tier} stripColumns={stripColumns} />
-        </>
-      )}
+      <WithLowerPart>
+        <WeekWeather view={view} columns={columns} />
+        <GridLegend tier={tier} stripColumns={stripColumns} />
+      </WithLowerPart>
     </View>
   );
 }
