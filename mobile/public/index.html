@@ -27,6 +27,47 @@
         outline: 2px solid #a5b4fc;
         outline-offset: -2px;
       }
+      /* React Native's defaults, for the twins in components/primitives. Any style outranks them. */
+      :where(.box, .text) {
+        position: relative;
+        box-sizing: border-box;
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
+        background: none;
+      }
+      :where(.box) {
+        z-index: 0;
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        min-width: 0;
+        min-height: 0;
+      }
+      :where(.text) {
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where(.one-line, .few-lines) {
+        max-width: 100%;
+        overflow: hidden;
+        text-overflow: ellipsis;
+      }
+      :where(.one-line) {
+        white-space: nowrap;
+      }
+      :where(.few-lines) {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+      }
+      button.text {
+        cursor: pointer;
+      }
+      button.text:active {
+        opacity: 0.6;
+      }
       /* The slider: a thumb cannot be styled inline. Its colours come from the theme. */
       input[type='range'] {
         appearance: none;

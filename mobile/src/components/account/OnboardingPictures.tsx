@@ -1,12 +1,12 @@
 import Bell from 'lucide-react-native/icons/bell';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { View } from 'react-native';
 import { makeStyles, radii, spacing, tint, useTheme } from '@theme';
 import { scoreStatus } from '@utils/scoreStatus';
 import { Badge } from '@components/content/Badge';
 import { Card } from '@components/layout/Card';
 import { Emblem } from '@components/content/Emblem';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 
 const NIGHTS = [
   { name: 'Tonight', verdict: 'Go', status: 'good', scores: [74, 92, 86] },
@@ -20,12 +20,12 @@ export function ScorePicture() {
   return (
     <Card style={styles.row}>
       {NIGHTS.map(({ name, verdict, status, scores }) => (
-        <View key={name} style={styles.night}>
+        <Box key={name} style={styles.night}>
           <Text variant="captionStrong" tone="strong" align="center">
             {name}
           </Text>
           {scores.map(score => (
-            <View
+            <Box
               key={score}
               style={[styles.cell, { backgroundColor: scoreColors[scoreStatus(score)].fill }]}>
               <Text
@@ -34,10 +34,10 @@ export function ScorePicture() {
                 style={{ color: scoreColors[scoreStatus(score)].ink }}>
                 {score}
               </Text>
-            </View>
+            </Box>
           ))}
           <Badge label={verdict} status={status} style={styles.centred} />
-        </View>
+        </Box>
       ))}
     </Card>
   );
@@ -49,34 +49,34 @@ const ALERT_LEVEL = 75;
 export function AlertPicture() {
   const styles = useStyles();
   return (
-    <View style={styles.stack}>
+    <Box style={styles.stack}>
       <Card style={[styles.row, styles.notice]}>
         <Emblem icon={Bell} status="good" size={40} />
-        <View style={styles.fill}>
+        <Box style={styles.fill}>
           <Text variant="bodyStrong" tone="strong">
             Clear tonight at Ridge
           </Text>
           <Text variant="caption" tone="soft">
             4 good hours, peaking at 94
           </Text>
-        </View>
+        </Box>
       </Card>
       <Card>
-        <View style={styles.bars}>
+        <Box style={styles.bars}>
           {EVENING.map(score => (
-            <View
+            <Box
               key={score}
               style={[styles.bar, { height: score }, score >= ALERT_LEVEL && styles.goodBar]}
             />
           ))}
-          <View style={styles.level}>
+          <Box style={styles.level}>
             <Text variant="caption" tone="accent">
               Your level
             </Text>
-          </View>
-        </View>
+          </Box>
+        </Box>
       </Card>
-    </View>
+    </Box>
   );
 }
 
@@ -92,9 +92,9 @@ export function ChatPicture() {
     <Card>
       <Badge label="Beginners" status="accent" />
       {TALK.map(({ own, text }) => (
-        <View key={text} style={[styles.bubble, own && styles.ownBubble]}>
+        <Box key={text} style={[styles.bubble, own && styles.ownBubble]}>
           <Text tone="strong">{text}</Text>
-        </View>
+        </Box>
       ))}
     </Card>
   );
@@ -103,11 +103,11 @@ export function ChatPicture() {
 export function PositionPicture() {
   const styles = useStyles();
   return (
-    <View style={[styles.ring, styles.centred]}>
-      <View style={styles.ring}>
+    <Box style={[styles.ring, styles.centred]}>
+      <Box style={styles.ring}>
         <Emblem icon={LocateFixed} size={88} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -2,12 +2,12 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
 import { IconButton } from '@components/controls/IconButton';
 import { Touchable } from '@components/controls/Touchable';
+import { Box } from '@components/primitives/Box';
 import { useAlertDelivery } from '@hooks/alerts/useAlertDelivery';
 import { useAlertBanner } from '@hooks/alerts/useUnopenedAlerts';
 import { useAnnouncement } from '@hooks/common/useAnnouncement';
@@ -28,19 +28,19 @@ export function AlertDelivery() {
   }
   const color = colors[banner.status];
   return (
-    <View style={[styles.strip, { paddingTop: insets.top + spacing.sm }]}>
-      <View
+    <Box style={[styles.strip, { paddingTop: insets.top + spacing.sm }]}>
+      <Box
         role="alert"
         aria-live="assertive"
         style={[styles.banner, { borderColor: tint(color, 0.4) }]}>
         <Touchable accessibilityHint={banner.hint} onPress={banner.open} style={styles.message}>
           <Icon icon={ICONS[banner.status]} color={color} />
-          <View style={styles.words}>
+          <Box style={styles.words}>
             <Text variant="heading" tone="strong" numberOfLines={2}>
               {banner.title}
             </Text>
             <Text numberOfLines={3}>{banner.summary}</Text>
-          </View>
+          </Box>
         </Touchable>
         <IconButton
           icon={X}
@@ -48,8 +48,8 @@ export function AlertDelivery() {
           color={colors.textSoft}
           onPress={banner.dismiss}
         />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { announcedWindowOf, describeDelivery, describeWatchOuts } from '@stargazing/core/alerts';
 import { isAhead, UNSENT_WORDS, type AlertEvent } from '@stargazing/core/alerts';
 import type { Formatter } from '@stargazing/core/format';
@@ -7,6 +7,7 @@ import { offsetLookup } from '@stargazing/core/time';
 import { Button } from '@components/controls/Button';
 import { Touchable } from '@components/controls/Touchable';
 import { SettingsGroup } from '@components/layout/SettingsGroup';
+import { Box } from '@components/primitives/Box';
 import { useNow } from '@hooks/common/useNow';
 import { useFormatter } from '@hooks/settings/useFormatter';
 import { useLocation } from '@hooks/sites/useLocations';
@@ -95,9 +96,9 @@ function AlertRow({ event, onOpen }: { event: AlertEvent; onOpen: () => void }) 
       {summary}
     </Touchable>
   ) : (
-    <View accessible style={styles.row}>
+    <Box accessible style={styles.row}>
       {summary}
-    </View>
+    </Box>
   );
 }
 

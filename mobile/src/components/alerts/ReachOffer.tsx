@@ -1,11 +1,12 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Mail from 'lucide-react-native/icons/mail';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Text } from '@components/content/Text';
 import { Button, type ButtonProps } from '@components/controls/Button';
 import { Banner } from '@components/feedback/Banner';
 import { Card } from '@components/layout/Card';
 import { Icon } from '@components/content/Icon';
+import { Box } from '@components/primitives/Box';
 import { useAlertMail } from '@hooks/alerts/useAlertMail';
 import { useNotificationPermission } from '@hooks/alerts/useNotificationPermission';
 import { spacing, useTheme } from '@theme';
@@ -41,24 +42,24 @@ export function ReachOffer() {
   ];
   return (
     <Card>
-      <View style={styles.row}>
+      <Box style={styles.row}>
         <Icon icon={areOff ? BellOff : Mail} color={areOff ? colors.fair : colors.accentText} />
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <Text variant="heading" tone="strong">
             {offersMail ? 'Get alerts by email too?' : 'Notifications are off'}
           </Text>
           <Text tone="soft">{areOff ? whenNotificationsOff(turnOn !== null) : WHEN_CLOSED}</Text>
-        </View>
-      </View>
+        </Box>
+      </Box>
       {offersMail && mail.mode === 'terminal' && (
         <Text variant="caption" tone="faint">
           This server has no SMTP_URL, so it would print them in its terminal.
         </Text>
       )}
       {mail.error && <Banner kind="error" title="Not saved" message={mail.error} />}
-      <View style={styles.actions}>
+      <Box style={styles.actions}>
         {actions.map(action => action && <Button key={action.label} compact {...action} />)}
-      </View>
+      </Box>
     </Card>
   );
 }

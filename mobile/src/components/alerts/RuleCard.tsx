@@ -3,7 +3,6 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { View } from 'react-native';
 import {
   describeCaution,
   describeObstacle,
@@ -17,6 +16,7 @@ import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
 import { Toggle } from '@components/controls/Toggle';
 import { Touchable } from '@components/controls/Touchable';
+import { Box } from '@components/primitives/Box';
 import { settingsOf, useSaveRule } from '@hooks/alerts/useAlertRules';
 import { useFormatter } from '@hooks/settings/useFormatter';
 import { useNow } from '@hooks/common/useNow';
@@ -79,7 +79,7 @@ export function RuleCard({ site, rule, onEdit }: RuleCardProps) {
 
   return (
     <Card flush>
-      <View style={styles.top}>
+      <Box style={styles.top}>
         <Text variant="heading" tone="strong" numberOfLines={2} style={styles.fill}>
           {site.name}
         </Text>
@@ -88,7 +88,7 @@ export function RuleCard({ site, rule, onEdit }: RuleCardProps) {
           value={isOn}
           onChange={enabled => saving.mutate({ ...settingsOf(rule), enabled })}
         />
-      </View>
+      </Box>
       {rule?.enabled && <RuleWarnings rule={rule} style={styles.inset} />}
       {saving.isError && (
         <Banner
@@ -103,17 +103,17 @@ export function RuleCard({ site, rule, onEdit }: RuleCardProps) {
         aria-label={spoken.filter(Boolean).join('. ')}
         onPress={onEdit}
         style={styles.edit}>
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <Text tone={isOn ? 'normal' : 'faint'}>{summary}</Text>
           {line && (
-            <View style={styles.line}>
+            <Box style={styles.line}>
               <Icon icon={line.icon} color={line.color} size={16} />
               <Text tone="soft" style={styles.fill}>
                 {line.text}
               </Text>
-            </View>
+            </Box>
           )}
-        </View>
+        </Box>
         <Icon icon={ChevronRight} size={18} color={colors.textFaint} />
       </Touchable>
     </Card>

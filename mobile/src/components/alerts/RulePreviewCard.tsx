@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Cloudy from 'lucide-react-native/icons/cloudy';
 import Moon from 'lucide-react-native/icons/moon';
 import Sunset from 'lucide-react-native/icons/sunset';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { describeObstacle, describeWatchOuts } from '@stargazing/core/alerts';
 import type { RulePreview, RuleSettings } from '@stargazing/core/alerts';
 import type { Location } from '@stargazing/core/schemas';
@@ -10,6 +10,7 @@ import { offsetLookup } from '@stargazing/core/time';
 import { Card } from '@components/layout/Card';
 import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 import { useFormatter } from '@hooks/settings/useFormatter';
 import { useNow } from '@hooks/common/useNow';
 import { makeThemed, spacing } from '@theme';
@@ -51,15 +52,15 @@ export function RulePreviewCard({ site, preview }: RulePreviewCardProps) {
         />
       ))}
       {obstacle && words && (
-        <View style={styles.obstacle}>
+        <Box style={styles.obstacle}>
           <Icon {...obstacleLooks[obstacle.cause]} size={22} />
-          <View style={styles.words}>
+          <Box style={styles.words}>
             <Text variant="heading" tone="strong">
               {words.title}
             </Text>
             <Text tone="soft">{words.message}</Text>
-          </View>
-        </View>
+          </Box>
+        </Box>
       )}
     </Card>
   );

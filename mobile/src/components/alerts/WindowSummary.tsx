@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Badge } from '@components/content/Badge';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 import { radii, spacing, touch, useTheme, type Status } from '@theme';
 import { scoreStatus } from '@utils/scoreStatus';
 
@@ -29,36 +30,36 @@ export function WindowSummary({
     ? { fill: colors.muted, ink: colors.textSoft }
     : scoreColors[scoreStatus(peakScore)];
   return (
-    <View style={styles.row}>
-      <View style={[styles.peak, { backgroundColor: fill }]}>
+    <Box style={styles.row}>
+      <Box style={[styles.peak, { backgroundColor: fill }]}>
         <Text variant="micro" style={{ color: ink }}>
           Peak
         </Text>
         <Text variant="metric" style={{ color: ink }}>
           {peakScore}
         </Text>
-      </View>
-      <View style={styles.words}>
+      </Box>
+      <Box style={styles.words}>
         <Text variant="heading" tone="strong">
           {title}
         </Text>
-        <View style={styles.when}>
+        <Box style={styles.when}>
           {when.map(part => (
             <Text key={part}>{part}</Text>
           ))}
-        </View>
+        </Box>
         {details.filter(Boolean).map(detail => (
           <Text key={detail} tone="soft">
             {detail}
           </Text>
         ))}
-        <View style={styles.badges}>
+        <Box style={styles.badges}>
           {badges.map(
             badge => badge && <Badge key={badge.label} {...badge} style={styles.badge} />
           )}
-        </View>
-      </View>
-    </View>
+        </Box>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import { SEND_INTERVAL_RULE, type RoomId } from '@stargazing/core/chat';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { TextInputKeyPressEvent, TextStyle } from 'react-native';
 import { useComposer } from '@hooks/chat/useComposer';
 import { useAnnouncement } from '@hooks/common/useAnnouncement';
@@ -9,6 +9,7 @@ import { Banner } from '@components/feedback/Banner';
 import { IconButton } from '@components/controls/IconButton';
 import { Text } from '@components/content/Text';
 import { Input } from '@components/controls/TextField';
+import { Box } from '@components/primitives/Box';
 
 const IN_LINE = `${SEND_INTERVAL_RULE}. Yours is in line.`;
 
@@ -46,8 +47,8 @@ export function Composer({ roomId, onSent }: { roomId: RoomId; onSent: () => voi
           {composer.counter}
         </Text>
       )}
-      <View style={styles.line}>
-        <View style={styles.field}>
+      <Box style={styles.line}>
+        <Box style={styles.field}>
           <Input
             label="Message"
             hideLabel
@@ -59,7 +60,7 @@ export function Composer({ roomId, onSent }: { roomId: RoomId; onSent: () => voi
             onKeyPress={inBrowser ? sendOnEnter : undefined}
             style={[styles.input, growing]}
           />
-        </View>
+        </Box>
         <IconButton
           icon={SendHorizontal}
           label="Send"
@@ -68,7 +69,7 @@ export function Composer({ roomId, onSent }: { roomId: RoomId; onSent: () => voi
           onPress={send}
           style={styles.send}
         />
-      </View>
+      </Box>
     </>
   );
 }

@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { useProfile } from '@hooks/account/useProfile';
 import { useLongPress } from '@hooks/common/useLongPress';
 import { removeUnsent, returnToDraft, setRefusal, useOutbox, type Unsent } from '@store/outbox';
@@ -14,6 +14,7 @@ import { Button } from '@components/controls/Button';
 import { Card } from '@components/layout/Card';
 import { IconButton } from '@components/controls/IconButton';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 
 interface MessageRowProps {
   message: Message;
@@ -37,17 +38,17 @@ export const MessageRow = memo(function SentMessage({
   const longPress = useLongPress(openMenu);
   const nameTone = isOwn ? 'accent' : message.senderId ? 'strong' : 'faint';
   return (
-    <View style={[styles.row, isOwn && styles.ownRow]}>
+    <Box style={[styles.row, isOwn && styles.ownRow]}>
       <Pressable {...longPress} tabIndex={-1} style={styles.holder}>
         <Card style={[styles.bubble, isOwn && styles.ownBubble]}>
-          <View style={styles.byline}>
+          <Box style={styles.byline}>
             <Text variant="bodyStrong" tone={nameTone} numberOfLines={1} style={styles.name}>
               {message.senderName}
             </Text>
             <Text variant="caption" tone="faint">
               {tag ? `${tag} · ${time}` : time}
             </Text>
-          </View>
+          </Box>
           <Text variant="large">{message.text}</Text>
           {message.state === 'hidden' && <Badge label="Hidden" status="poor" icon={EyeOff} />}
         </Card>
@@ -60,9 +61,9 @@ export const MessageRow = memo(function SentMessage({
           onPress={openMenu}
         />
       ) : (
-        <View style={styles.gap} />
+        <Box style={styles.gap} />
       )}
-    </View>
+    </Box>
   );
 });
 
@@ -71,14 +72,14 @@ export function UnsentRow({ entry }: { entry: Unsent }) {
   const { clientId, text, refusal } = entry;
   const isOnItsWay = useOutbox(outbox => outbox.awaited === clientId);
   return (
-    <View style={[styles.row, styles.ownRow]}>
+    <Box style={[styles.row, styles.ownRow]}>
       <Card style={[styles.holder, styles.bubble, styles.ownBubble]}>
         <Text variant="large">{text}</Text>
         {refusal === null ? (
-          <View style={styles.pending}>
-            <View>
+          <Box style={styles.pending}>
+            <Box>
               <Badge label="pending" icon={Clock} />
-            </View>
+            </Box>
             {!isOnItsWay && (
               <Button
                 compact
@@ -89,13 +90,13 @@ export function UnsentRow({ entry }: { entry: Unsent }) {
                 onPress={() => returnToDraft(entry)}
               />
             )}
-          </View>
+          </Box>
         ) : (
           <>
             <Text role="alert" variant="label" tone="poor">
               Not sent. {refusal}.
             </Text>
-            <View style={styles.choices}>
+            <Box style={styles.choices}>
               <Button
                 compact
                 variant="plain"
@@ -109,12 +110,12 @@ export function UnsentRow({ entry }: { entry: Unsent }) {
                 label="Delete"
                 onPress={() => removeUnsent(clientId)}
               />
-            </View>
+            </Box>
           </>
         )}
       </Card>
-      <View style={styles.gap} />
-    </View>
+      <Box style={styles.gap} />
+    </Box>
   );
 }
 

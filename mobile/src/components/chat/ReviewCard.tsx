@@ -1,5 +1,5 @@
 import { isMuted, ROOM_TITLES, type ReviewItem } from '@stargazing/core/chat';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormatter } from '@hooks/settings/useFormatter';
 import type { ReportsScreenModel } from '@hooks/chat/useReportsScreen';
 import { spacing } from '@theme';
@@ -9,6 +9,7 @@ import { Banner } from '@components/feedback/Banner';
 import { Button } from '@components/controls/Button';
 import { Card } from '@components/layout/Card';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 
 interface ReviewCardProps {
   item: ReviewItem;
@@ -24,17 +25,17 @@ export function ReviewCard({ item, model, now }: ReviewCardProps) {
   const error = model.errorFor(message);
   return (
     <Card>
-      <View style={styles.top}>
-        <View style={styles.grow}>
+      <Box style={styles.top}>
+        <Box style={styles.grow}>
           <Text variant="heading" tone="strong">
             {name}
           </Text>
           <Text variant="caption" tone="faint">
             {ROOM_TITLES[message.roomId]} · {chatTime(format, message.createdAt, now)}
           </Text>
-        </View>
+        </Box>
         <Badge label={isHidden ? 'Hidden' : 'Visible'} status={isHidden ? 'poor' : 'fair'} />
-      </View>
+      </Box>
       <Text variant="large">{message.text}</Text>
       <Text variant="label" tone="soft">
         {reports.length > 0
@@ -45,7 +46,7 @@ export function ReviewCard({ item, model, now }: ReviewCardProps) {
         <Badge label={`Muted until ${chatTime(format, senderMutedUntil, now)}`} />
       )}
       {error && <Banner kind="error" message={error} />}
-      <View style={styles.actions}>
+      <Box style={styles.actions}>
         <Button
           compact
           variant="secondary"
@@ -70,7 +71,7 @@ export function ReviewCard({ item, model, now }: ReviewCardProps) {
             onPress={() => model.menu.open(message, 'mute')}
           />
         )}
-      </View>
+      </Box>
     </Card>
   );
 }

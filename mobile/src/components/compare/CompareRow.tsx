@@ -2,11 +2,11 @@ import { describeSiteSky, siteSkyBand } from '@stargazing/core/darkness';
 import { countHours, countOf, MISSING } from '@stargazing/core/format';
 import type { Location } from '@stargazing/core/schemas';
 import Star from 'lucide-react-native/icons/star';
-import { View } from 'react-native';
 import { Text } from '@components/content/Text';
 import { Touchable } from '@components/controls/Touchable';
 import { BandMeter } from '@components/darkness/BandMeter';
 import { Card } from '@components/layout/Card';
+import { Box } from '@components/primitives/Box';
 import { useFormatter } from '@hooks/settings/useFormatter';
 import { makeStyles, radii, spacing, useTheme } from '@theme';
 import { buttonName } from '@utils/buttonName';
@@ -52,9 +52,9 @@ function Cell({ outing, isBest, onOpen }: CellProps) {
         </Text>
       ))}
       {isBest && (
-        <View aria-hidden style={styles.star}>
+        <Box aria-hidden style={styles.star}>
           <Star size={8} color={ink} fill={ink} />
-        </View>
+        </Box>
       )}
     </Touchable>
   );
@@ -73,28 +73,28 @@ export function CompareRow({ site, row, nights, onOpen }: CompareRowProps) {
   const styles = useStyles();
   return (
     <Card style={styles.card}>
-      <View accessible style={styles.site}>
+      <Box accessible style={styles.site}>
         <BandMeter band={siteSkyBand(site)} />
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <Text variant="heading" tone="strong">
             {site.name}
           </Text>
           <Text variant="caption" tone="faint">
             {describeSiteSky(site)}
           </Text>
-        </View>
-      </View>
-      <View style={styles.cells}>
+        </Box>
+      </Box>
+      <Box style={styles.cells}>
         {nights.map(({ date, outings: { [row]: outing }, best }) =>
           outing ? (
             <Cell key={date} outing={outing} isBest={outing === best} onOpen={onOpen} />
           ) : (
-            <View key={date} aria-hidden style={[styles.cell, styles.missing]}>
+            <Box key={date} aria-hidden style={[styles.cell, styles.missing]}>
               <Text tone="faint">{MISSING}</Text>
-            </View>
+            </Box>
           )
         )}
-      </View>
+      </Box>
     </Card>
   );
 }

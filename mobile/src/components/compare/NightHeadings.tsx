@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 import { useFormatter } from '@hooks/settings/useFormatter';
 import { makeStyles, radii, spacing } from '@theme';
 import type { ComparedNight } from '@utils/sites/comparison';
@@ -9,18 +9,18 @@ export function NightHeadings({ nights }: { nights: ComparedNight[] }) {
   const styles = useStyles();
   const format = useFormatter();
   return (
-    <View testID="compare-nights" style={styles.headings}>
+    <Box testID="compare-nights" style={styles.headings}>
       {nights.map(({ date }) => (
-        <View key={date} accessible style={styles.heading}>
+        <Box key={date} accessible style={styles.heading}>
           <Text variant="bodyStrong" tone="strong">
             {format.weekday(date)}
           </Text>
           <Text variant="caption" tone="soft">
             {format.dayOfMonth(date)}
           </Text>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,10 +1,11 @@
 import { describeSiteSky } from '@stargazing/core/darkness';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@components/controls/Button';
 import { SwitchRow } from '@components/controls/SwitchRow';
 import { Dialog } from '@components/feedback/Dialog';
+import { Box } from '@components/primitives/Box';
 import type { CompareScreenState } from '@hooks/sites/useCompareScreen';
 import { spacing } from '@theme';
 import { FEWEST_COMPARED } from '@utils/sites/comparison';
@@ -30,7 +31,7 @@ export function SiteChooser({ screen }: { screen: CompareScreenState }) {
         message="Keep two or more."
         closeLabel="Done"
         onClose={() => setIsOpen(false)}>
-        <View style={styles.rows}>
+        <Box style={styles.rows}>
           {choices.map(({ site, isChosen }) => (
             <SwitchRow
               key={site.id}
@@ -41,7 +42,7 @@ export function SiteChooser({ screen }: { screen: CompareScreenState }) {
               onChange={value => choose(site.id, value)}
             />
           ))}
-        </View>
+        </Box>
       </Dialog>
     </>
   );

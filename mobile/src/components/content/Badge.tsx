@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Box } from '@components/primitives/Box';
 import { radii, spacing, useTheme, type Status } from '@theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -14,12 +15,12 @@ interface BadgeProps {
 export function Badge({ label, status = 'neutral', icon, style }: BadgeProps) {
   const { statusColors, statusTint } = useTheme();
   return (
-    <View style={[styles.badge, { backgroundColor: statusTint(status) }, style]}>
+    <Box style={[styles.badge, { backgroundColor: statusTint(status) }, style]}>
       {icon && <Icon icon={icon} size={13} color={statusColors[status]} />}
       <Text variant="captionStrong" tone={status} style={styles.label}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@components/primitives/Box';
 import { radii, useTheme, type Status } from '@theme';
 import { Icon } from './Icon';
 
@@ -13,9 +14,9 @@ interface EmblemProps {
 export function Emblem({ icon, status = 'accent', size = 56 }: EmblemProps) {
   const { statusColors, statusTint } = useTheme();
   return (
-    <View style={[styles.disc, { width: size, height: size, backgroundColor: statusTint(status) }]}>
+    <Box style={[styles.disc, { width: size, height: size, backgroundColor: statusTint(status) }]}>
       <Icon icon={icon} size={size / 2} color={statusColors[status]} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Box } from '@components/primitives/Box';
 import { useTheme } from '@theme';
 
 interface IconProps {
@@ -13,8 +13,8 @@ interface IconProps {
 export const Icon = memo(function IconView({ icon: Glyph, size = 20, color }: IconProps) {
   const { colors } = useTheme();
   return (
-    <View aria-hidden>
+    <Box aria-hidden>
       <Glyph size={size} color={color ?? colors.textSoft} />
-    </View>
+    </Box>
   );
 });

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Box } from '@components/primitives/Box';
 import Svg, { Path } from 'react-native-svg';
 
 export const circlePath = (x: number, y: number, radius: number) =>
@@ -17,7 +17,7 @@ interface LineDrawingProps {
 export const LineDrawing = memo(function LineDrawingView(props: LineDrawingProps) {
   const { path, size, color, strokeWidth } = props;
   return (
-    <View aria-hidden>
+    <Box aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 24 24">
         <Path
           d={path}
@@ -28,6 +28,6 @@ export const LineDrawing = memo(function LineDrawingView(props: LineDrawingProps
           strokeLinejoin="round"
         />
       </Svg>
-    </View>
+    </Box>
   );
 });

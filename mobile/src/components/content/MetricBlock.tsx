@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Box } from '@components/primitives/Box';
 import { spacing, useTheme } from '@theme';
 import { Icon } from './Icon';
 import { Text, type Tone } from './Text';
@@ -27,13 +28,13 @@ export function MetricBlock({
 }: MetricBlockProps) {
   const { colors } = useTheme();
   return (
-    <View accessible style={[large ? styles.large : styles.inline, style]}>
-      <View style={styles.heading}>
+    <Box accessible style={[large ? styles.large : styles.inline, style]}>
+      <Box style={styles.heading}>
         {icon && <Icon icon={icon} size={14} color={colors.textFaint} />}
         <Text variant={large ? 'label' : 'caption'} tone="faint" style={styles.label}>
           {label}
         </Text>
-      </View>
+      </Box>
       <Text variant={large ? 'value' : 'metric'} tone={tone}>
         {value}
       </Text>
@@ -42,7 +43,7 @@ export function MetricBlock({
           {note}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { PlainText, type PlainTextProps } from '@components/primitives/PlainText';
 import { makeStyles, typography, type TextVariant, type Theme } from '@theme';
 
 export type Tone = keyof Theme['textColors'];
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends PlainTextProps {
   variant?: TextVariant;
   tone?: Tone;
   align?: 'left' | 'center' | 'right';
@@ -12,7 +13,7 @@ export interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', tone = 'normal', align, style, ...props }: TextProps) {
   const tones = useTones();
   return (
-    <NativeText
+    <PlainText
       maxFontSizeMultiplier={2}
       {...props}
       style={[variants[variant], tones[tone], align && alignments[align], style]}

@@ -1,7 +1,8 @@
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 import { haptics } from '@services/haptics';
 import { makeStyles, radii, spacing, touch } from '@theme';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
@@ -24,7 +25,7 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <Box role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map(option => {
         const chosen = option.value === value;
         return (
@@ -49,7 +50,7 @@ export function SegmentedControl<Value extends string | number>({
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

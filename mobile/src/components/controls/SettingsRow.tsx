@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing, touch, useTheme } from '@theme';
 import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface SettingsRowProps extends Omit<TouchableProps, 'children' | 'onPress'> {
@@ -37,7 +38,7 @@ export function SettingsRow({
   const content = (
     <>
       {icon && <Icon icon={icon} color={danger ? colors.poor : colors.accentText} />}
-      <View style={[styles.words, needsRoom && styles.wideWords]}>
+      <Box style={[styles.words, needsRoom && styles.wideWords]}>
         <Text variant="large" tone={danger ? 'poor' : 'strong'}>
           {label}
         </Text>
@@ -46,17 +47,17 @@ export function SettingsRow({
             {description}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {value ? (
         <Text tone="faint" align="right" numberOfLines={2} style={styles.value}>
           {value}
         </Text>
       ) : null}
-      {children ? <View style={styles.control}>{children}</View> : null}
+      {children ? <Box style={styles.control}>{children}</Box> : null}
     </>
   );
   if (!onPress) {
-    return <View style={[styles.row, styles.wrapping]}>{content}</View>;
+    return <Box style={[styles.row, styles.wrapping]}>{content}</Box>;
   }
   return (
     <Touchable {...props} onPress={() => void onPress()} style={styles.row}>

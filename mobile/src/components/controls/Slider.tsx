@@ -1,7 +1,8 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing } from '@theme';
 import { SliderTrack, type SliderTrackProps } from './SliderTrack';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 
 interface SliderProps extends SliderTrackProps {
   hint?: string;
@@ -11,22 +12,22 @@ interface SliderProps extends SliderTrackProps {
 /** A labelled slider with its value, for use on a card. */
 export function Slider({ hint, style, step = 1, ...track }: SliderProps) {
   return (
-    <View style={style}>
-      <View aria-hidden style={styles.heading}>
+    <Box style={style}>
+      <Box aria-hidden style={styles.heading}>
         <Text variant="large" tone="strong" style={styles.label}>
           {track.label}
         </Text>
         <Text variant="metric" tone="strong">
           {track.valueText}
         </Text>
-      </View>
+      </Box>
       {hint ? (
         <Text variant="caption" tone="faint">
           {hint}
         </Text>
       ) : null}
       <SliderTrack {...track} step={step} />
-    </View>
+    </Box>
   );
 }
 

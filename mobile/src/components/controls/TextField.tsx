@@ -1,9 +1,10 @@
 import { useState, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '@hooks/common/useAnnouncement';
 import { makeStyles, radii, spacing, touch, typography, useTheme } from '@theme';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 
 export interface InputProps extends TextInputProps {
   label: string;
@@ -26,7 +27,7 @@ export function Input({ label, hideLabel, hint, error, style, ...props }: InputP
     </Text>
   ) : null;
   return (
-    <View style={styles.field}>
+    <Box style={styles.field}>
       {!hideLabel && (
         <Text variant="label" tone="soft" aria-hidden>
           {label}
@@ -63,7 +64,7 @@ export function Input({ label, hideLabel, hint, error, style, ...props }: InputP
           {hint}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

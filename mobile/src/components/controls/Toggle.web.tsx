@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from '@components/primitives/Box';
 import { makeStyles, radii, touch } from '@theme';
 import type { ToggleProps } from './Toggle';
 import { Touchable } from './Touchable';
@@ -14,9 +14,9 @@ export function Toggle({ label, value, onChange, disabled }: ToggleProps) {
       disabled={disabled}
       onPress={() => onChange(!value)}
       style={styles.target}>
-      <View style={[styles.track, value && styles.on]}>
-        <View style={styles.thumb} />
-      </View>
+      <Box style={[styles.track, value && styles.on]}>
+        <Box style={styles.thumb} />
+      </Box>
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { haptics } from '@services/haptics';
 import { makeStyles, radii, spacing, touch, useTheme } from '@theme';
 import { BORTLE_CHOICES, type BortleChoice } from '@utils/sites/bortle';
@@ -8,18 +8,19 @@ import { Dialog } from '@components/feedback/Dialog';
 import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
 import { Touchable } from '@components/controls/Touchable';
+import { Box } from '@components/primitives/Box';
 
 export function BortleWords({ choice }: { choice: BortleChoice }) {
   const styles = useStyles();
   return (
-    <View style={styles.words}>
+    <Box style={styles.words}>
       <Text variant="large" tone="strong">
         {choice.title}
       </Text>
       <Text variant="caption" tone="soft">
         {choice.sign}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -42,12 +43,12 @@ export function BortleDialog({ visible, value, attempt, onChoose, onClose }: Bor
       title="How dark is it there?"
       message="Think of a clear night with no Moon."
       onClose={onClose}>
-      <View role="radiogroup" aria-label="Bortle class" style={styles.choices}>
+      <Box role="radiogroup" aria-label="Bortle class" style={styles.choices}>
         {BORTLE_CHOICES.map(choice => {
           const isChosen = choice.value === value;
           const isAttempted = choice.value === attempt?.value;
           return (
-            <View key={choice.title}>
+            <Box key={choice.title}>
               <Touchable
                 role="radio"
                 aria-checked={isChosen}
@@ -67,10 +68,10 @@ export function BortleDialog({ visible, value, attempt, onChoose, onClose }: Bor
               {isAttempted && attempt?.error ? (
                 <Banner kind="error" title="Not saved" message={attempt.error} />
               ) : null}
-            </View>
+            </Box>
           );
         })}
-      </View>
+      </Box>
     </Dialog>
   );
 }

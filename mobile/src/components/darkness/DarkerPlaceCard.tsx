@@ -3,11 +3,12 @@ import { STARGAZING_KINDS } from '@stargazing/core/places';
 import type { DarkerPlace } from '@stargazing/core/skyglow';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from '@components/content/Text';
 import { Button } from '@components/controls/Button';
 import { Banner } from '@components/feedback/Banner';
 import { Card } from '@components/layout/Card';
+import { Box } from '@components/primitives/Box';
 import { usePlaceAsSite } from '@hooks/darkness/usePlaceAsSite';
 import { useFormatter } from '@hooks/settings/useFormatter';
 import { spacing } from '@theme';
@@ -19,9 +20,9 @@ export function DarkerPlaceCard({ place, sqm, distanceKm, bearing }: DarkerPlace
   const band = skyBandOf(sqm);
   return (
     <Card testID="darker-place" style={styles.card}>
-      <View style={styles.row}>
+      <Box style={styles.row}>
         <BandMeter band={band} />
-        <View accessible style={styles.words}>
+        <Box accessible style={styles.words}>
           <Text variant="heading" tone="strong">
             {place.name}
           </Text>
@@ -31,7 +32,7 @@ export function DarkerPlaceCard({ place, sqm, distanceKm, bearing }: DarkerPlace
           <Text variant="caption" tone={place.kind ? 'accent' : 'faint'}>
             {place.kind ? STARGAZING_KINDS[place.kind] : place.area}
           </Text>
-        </View>
+        </Box>
         {open ? (
           <Button
             label="Open"
@@ -52,7 +53,7 @@ export function DarkerPlaceCard({ place, sqm, distanceKm, bearing }: DarkerPlace
             onPress={add}
           />
         )}
-      </View>
+      </Box>
       {error && <Banner kind="error" title="Not added" message={error} />}
     </Card>
   );

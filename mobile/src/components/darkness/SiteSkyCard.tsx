@@ -1,8 +1,8 @@
 import type { Location } from '@stargazing/core/schemas';
 import Compass from 'lucide-react-native/icons/compass';
-import { View } from 'react-native';
 import { SettingsRow } from '@components/controls/SettingsRow';
 import { Card } from '@components/layout/Card';
+import { Box } from '@components/primitives/Box';
 import { useAppNavigation } from '@navigation/routes';
 import { makeStyles } from '@theme';
 import { SiteSkyRow } from './SiteSkyRow';
@@ -13,7 +13,7 @@ export function SiteSkyCard({ site }: { site: Location }) {
   return (
     <Card flush>
       <SiteSkyRow site={site} />
-      <View style={styles.divider} />
+      <Box style={styles.divider} />
       <SettingsRow
         icon={Compass}
         label="Darker nearby"

@@ -1,8 +1,9 @@
 import { describeSiteSky, siteSkyBand } from '@stargazing/core/darkness';
 import type { Location } from '@stargazing/core/schemas';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from '@components/content/Text';
 import { Touchable } from '@components/controls/Touchable';
+import { Box } from '@components/primitives/Box';
 import { useSkyCorrection } from '@hooks/darkness/useSkyCorrection';
 import { spacing, touch } from '@theme';
 import { BandMeter } from './BandMeter';
@@ -16,21 +17,21 @@ export function SiteSkyRow({ site }: { site: Location }) {
     <>
       <Touchable onPress={open} style={styles.row}>
         <BandMeter band={band} />
-        <View style={styles.words}>
-          <View style={styles.title}>
+        <Box style={styles.words}>
+          <Box style={styles.title}>
             <Text variant="heading" tone="strong" style={styles.name}>
               {describeSiteSky(site) ?? 'Darkness not known yet'}
             </Text>
             <Text variant="bodyStrong" tone="link">
               Change
             </Text>
-          </View>
+          </Box>
           {band && (
             <Text variant="caption" tone="faint">
               {band.sign}
             </Text>
           )}
-        </View>
+        </Box>
       </Touchable>
       <BortleDialog {...dialog} />
     </>

@@ -3,12 +3,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 import { useAnnouncement } from '@hooks/common/useAnnouncement';
 import { makeStyles, radii, spacing, tint, useTheme } from '@theme';
 import { Button } from '@components/controls/Button';
 import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 
 const kinds = {
   info: { status: 'info', icon: Info },
@@ -39,8 +40,8 @@ export function Banner({ kind = 'info', title, message, icon, action, style }: B
   const colour = statusColors[status];
   useAnnouncement(kind === 'info' ? null : [title, message].filter(Boolean).join('. '));
   return (
-    <View style={[styles.backing, style]}>
-      <View
+    <Box style={[styles.backing, style]}>
+      <Box
         role={kind === 'error' ? 'alert' : 'status'}
         aria-live={kind === 'error' ? 'assertive' : 'polite'}
         style={[
@@ -48,17 +49,17 @@ export function Banner({ kind = 'info', title, message, icon, action, style }: B
           { backgroundColor: statusTint(status), borderColor: tint(colour, 0.3) },
         ]}>
         <Icon icon={icon ?? usualIcon} size={18} color={colour} />
-        <View style={styles.words}>
+        <Box style={styles.words}>
           {title ? (
             <Text variant="bodyStrong" tone={status}>
               {title}
             </Text>
           ) : null}
           {message ? <Text>{message}</Text> : null}
-        </View>
+        </Box>
         {action && <Button variant="plain" compact {...action} style={styles.action} />}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { layout, makeStyles, radii, spacing, useTheme } from '@theme';
 import { Banner } from './Banner';
@@ -7,6 +7,7 @@ import { Button, type ButtonProps } from '@components/controls/Button';
 import { DoubleTapShield } from '@components/controls/DoubleTapShield';
 import { RedVeil } from '@components/redLight/RedVeil';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 
 interface DialogProps {
   visible: boolean;
@@ -59,7 +60,7 @@ export function Dialog({
       style={styles.modal}>
       {/* The library's own `avoidKeyboard` does nothing on Android. */}
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-        <View style={styles.panel}>
+        <Box style={styles.panel}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Text role="heading" aria-level={2} variant="section" tone="strong">
               {title}
@@ -67,16 +68,16 @@ export function Dialog({
             {message ? <Text tone="soft">{message}</Text> : null}
             {children}
             {error ? <Banner kind="error" message={error} /> : null}
-            <View style={styles.actions}>
+            <Box style={styles.actions}>
               {actions.map(action => (
                 <Button key={action.label} {...action} />
               ))}
               <Button label={closeLabel} variant="plain" disabled={isBusy} onPress={onClose} />
-            </View>
+            </Box>
           </ScrollView>
           {/* A dialog is a window of its own, over the app's veil. */}
           <RedVeil />
-        </View>
+        </Box>
       </KeyboardAvoidingView>
       <DoubleTapShield />
     </Modal>

@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
-import { Animated, Platform, View } from 'react-native';
+import { Animated, Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { layout, makeStyles, radii, spacing } from '@theme';
 import { Card } from '@components/layout/Card';
+import { Box } from '@components/primitives/Box';
 
 const PULSE_MS = 3000;
 
@@ -43,7 +44,7 @@ export function Skeleton({ cards = 3, lines = 3, label = 'Loading' }: SkeletonPr
       {Array.from({ length: cards }, (_card, card) => (
         <Card key={card}>
           {Array.from({ length: lines }, (_line, line) => (
-            <View
+            <Box
               key={line}
               style={[styles.bar, line === lines - 1 && styles.last, line === 0 && styles.first]}
             />

@@ -1,13 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { describeError, isUnreachable } from '@services/requestError';
 import { layout, spacing, type Status } from '@theme';
 import type { Action } from './Banner';
 import { Button } from '@components/controls/Button';
 import { Emblem } from '@components/content/Emblem';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -19,9 +20,9 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action, status = 'accent' }: EmptyStateProps) {
   return (
-    <View style={styles.state}>
+    <Box style={styles.state}>
       <Emblem icon={icon} status={status} size={72} />
-      <View role={status === 'poor' ? 'alert' : undefined} style={styles.words}>
+      <Box role={status === 'poor' ? 'alert' : undefined} style={styles.words}>
         <Text role="heading" aria-level={2} variant="section" tone="strong" align="center">
           {title}
         </Text>
@@ -30,9 +31,9 @@ export function EmptyState({ icon, title, message, action, status = 'accent' }: 
             {message}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {action && <Button {...action} style={styles.action} />}
-    </View>
+    </Box>
   );
 }
 

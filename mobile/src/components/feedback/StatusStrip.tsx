@@ -1,6 +1,5 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '@hooks/common/useAnnouncement';
 import { useIsOnline } from '@hooks/common/useIsOnline';
@@ -8,6 +7,7 @@ import { useServerInfo } from '@hooks/common/useServerInfo';
 import { layout, makeStyles, spacing, useTheme } from '@theme';
 import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 
 const OFFLINE = { icon: WifiOff, title: 'Offline', line: 'Showing what is saved' };
 const SAMPLE = { icon: FlaskConical, title: 'Sample weather', line: 'Not a real forecast' };
@@ -25,7 +25,7 @@ export function StatusStrip() {
   }
   const { icon, title, line } = online ? SAMPLE : OFFLINE;
   return (
-    <View role="status" aria-live="polite" style={[styles.strip, { paddingTop: top + PADDING }]}>
+    <Box role="status" aria-live="polite" style={[styles.strip, { paddingTop: top + PADDING }]}>
       <Icon icon={icon} size={14} color={colors.fair} />
       <Text variant="captionStrong" tone="strong">
         {title}
@@ -33,7 +33,7 @@ export function StatusStrip() {
       <Text variant="caption" tone="soft" style={styles.line}>
         {!online && sampleWeather ? 'Showing saved sample weather' : line}
       </Text>
-    </View>
+    </Box>
   );
 }
 

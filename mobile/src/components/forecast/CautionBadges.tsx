@@ -8,9 +8,10 @@ import Haze from 'lucide-react-native/icons/haze';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Split from 'lucide-react-native/icons/split';
 import Wind from 'lucide-react-native/icons/wind';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '@theme';
 import { Badge } from '@components/content/Badge';
+import { Box } from '@components/primitives/Box';
 
 const ICONS: Record<Caution, LucideIcon> = {
   rain: CloudRain,
@@ -27,11 +28,11 @@ const ICONS: Record<Caution, LucideIcon> = {
 
 export function CautionBadges({ cautions }: { cautions: readonly Caution[] }) {
   return cautions.length === 0 ? null : (
-    <View style={styles.badges}>
+    <Box style={styles.badges}>
       {cautions.map(caution => (
         <Badge key={caution} status="fair" icon={ICONS[caution]} label={CAUTION_WORDS[caution]} />
       ))}
-    </View>
+    </Box>
   );
 }
 

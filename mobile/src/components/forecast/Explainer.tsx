@@ -1,11 +1,12 @@
 import Info from 'lucide-react-native/icons/info';
 import { createContext, use, useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GLOSSARY, type Term } from '@config/glossary';
 import { spacing, useTheme } from '@theme';
 import { Dialog } from '@components/feedback/Dialog';
 import { IconButton } from '@components/controls/IconButton';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 
 const ExplainContext = createContext<(...terms: Term[]) => void>(() => {});
 
@@ -45,7 +46,7 @@ export function CardTitle({ title, term }: { title: string; term?: Term }) {
   const { colors } = useTheme();
   const explain = useExplain();
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       <Text role="heading" aria-level={2} variant="heading" tone="strong" style={styles.title}>
         {title}
       </Text>
@@ -58,7 +59,7 @@ export function CardTitle({ title, term }: { title: string; term?: Term }) {
           style={styles.button}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

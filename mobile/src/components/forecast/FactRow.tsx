@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '@theme';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 
 interface FactRowProps {
   picture: ReactNode;
@@ -12,15 +13,15 @@ interface FactRowProps {
 /** A small picture beside a title and a line about it. */
 export function FactRow({ picture, title, detail }: FactRowProps) {
   return (
-    <View accessible style={styles.row}>
-      <View style={styles.picture}>{picture}</View>
-      <View style={styles.words}>
+    <Box accessible style={styles.row}>
+      <Box style={styles.picture}>{picture}</Box>
+      <Box style={styles.words}>
         <Text variant="bodyStrong" tone="strong">
           {title}
         </Text>
         <Text tone="soft">{detail}</Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

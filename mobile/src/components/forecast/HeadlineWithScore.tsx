@@ -1,7 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '@theme';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 import { ScoreBox } from './ScoreBox';
 
 const NARROW_BELOW = 360;
@@ -22,21 +23,21 @@ export function HeadlineWithScore({
 }: HeadlineWithScoreProps) {
   const isNarrow = useWindowDimensions().width < NARROW_BELOW;
   return (
-    <View style={styles.block}>
-      <View style={styles.row}>
-        <View style={styles.words}>
+    <Box style={styles.block}>
+      <Box style={styles.row}>
+        <Box style={styles.words}>
           <Text variant="caption" tone="faint">
             {overline}
           </Text>
-          <View accessible role="heading" aria-level={2} style={styles.headline}>
+          <Box accessible role="heading" aria-level={2} style={styles.headline}>
             {children}
-          </View>
+          </Box>
           {!isNarrow && <Text>{sentence}</Text>}
-        </View>
+        </Box>
         <ScoreBox {...score} />
-      </View>
+      </Box>
       {isNarrow && <Text>{sentence}</Text>}
-    </View>
+    </Box>
   );
 }
 

@@ -1,21 +1,22 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '@theme';
 import { Text } from '@components/content/Text';
+import { Box, type BoxProps } from '@components/primitives/Box';
 
 /** A legend. Screen readers skip it, as each cell and chart is spoken in full. */
-export function Legend({ style, ...props }: ViewProps) {
-  return <View aria-hidden {...props} style={[styles.legend, style]} />;
+export function Legend({ style, ...props }: BoxProps) {
+  return <Box aria-hidden {...props} style={[styles.legend, style]} />;
 }
 
 export function LegendEntry({ mark, label }: { mark?: ReactNode; label: string }) {
   return (
-    <View style={styles.entry}>
+    <Box style={styles.entry}>
       {mark}
       <Text variant="caption" tone="faint">
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 

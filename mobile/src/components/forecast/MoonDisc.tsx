@@ -1,5 +1,5 @@
 import type { MoonLook } from '@stargazing/core/sky';
-import { View } from 'react-native';
+import { Box } from '@components/primitives/Box';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from '@theme';
 
@@ -16,7 +16,7 @@ function litShape({ illumination, litSide }: MoonLook): string {
 export function MoonDisc({ moon, size }: { moon: MoonLook; size: number }) {
   const { colors, chartColors } = useTheme();
   return (
-    <View aria-hidden testID={`moon-lit-${moon.litSide}`}>
+    <Box aria-hidden testID={`moon-lit-${moon.litSide}`}>
       <Svg width={size} height={size} viewBox="-10.5 -10.5 21 21">
         <Circle
           r={RADIUS}
@@ -26,6 +26,6 @@ export function MoonDisc({ moon, size }: { moon: MoonLook; size: number }) {
         />
         <Path d={litShape(moon)} fill={chartColors.moon} />
       </Svg>
-    </View>
+    </Box>
   );
 }

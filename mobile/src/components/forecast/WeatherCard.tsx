@@ -9,7 +9,7 @@ import { describeBlockHour, type AgedHour } from '@stargazing/core/forecast';
 import { capitalised } from '@stargazing/core/format';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { SiteView } from '@utils/forecast/siteView';
 import { spacing, useTheme } from '@theme';
 import { Badge } from '@components/content/Badge';
@@ -17,6 +17,7 @@ import { Card } from '@components/layout/Card';
 import { Icon } from '@components/content/Icon';
 import { MetricBlock } from '@components/content/MetricBlock';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 import { ConditionIcon } from './ConditionIcon';
 
 interface WeatherCardProps {
@@ -38,27 +39,27 @@ export function WeatherCard({ view, hour, title, onPress }: WeatherCardProps) {
   ];
   return (
     <Card testID="weather-card" onPress={onPress}>
-      <View style={styles.lead}>
+      <Box style={styles.lead}>
         <ConditionIcon condition={condition} isDay={hour.darkness === 'day'} size={36} />
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <Text variant="heading" tone="strong">
             {title}
           </Text>
           <Text tone="soft">{capitalised(summary.filter(Boolean).join(', ')) || 'No data'}</Text>
-        </View>
+        </Box>
         <Text variant="title" tone="strong">
           {format.temp(hour.temp)}
         </Text>
         {onPress && <Icon icon={ChevronRight} size={18} color={colors.textFaint} />}
-      </View>
-      <View style={styles.metrics}>
+      </Box>
+      <Box style={styles.metrics}>
         <MetricBlock label="Wind" value={format.wind(hour.windSpeed)} style={styles.wind} />
         <MetricBlock label="Humidity" value={format.percent(hour.humidity)} />
         <MetricBlock
           label={capitalised(precipitationKindOf(hour))}
           value={isReportedFalling(hour) ? 'Nearby' : format.percent(hour.precipProb)}
         />
-      </View>
+      </Box>
       {hour.average && (
         <Text variant="caption" tone="faint">
           {describeBlockHour(format, offsetAt, undefined, hour, now)}

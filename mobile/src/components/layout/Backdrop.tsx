@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { View } from 'react-native';
+import { Box } from '@components/primitives/Box';
 import { usePreferences } from '@store/preferences';
 import { makeStyles } from '@theme';
 
@@ -19,10 +19,10 @@ export function Backdrop({ sky }: { sky: Sky }) {
     return null;
   }
   return (
-    <View aria-hidden testID="background-image" style={styles.backdrop}>
+    <Box aria-hidden testID="background-image" style={styles.backdrop}>
       <Image source={skies[sky]} accessibilityLabel="" contentFit="cover" style={styles.backdrop} />
-      <View style={[styles.backdrop, styles.veil]} />
-    </View>
+      <Box style={[styles.backdrop, styles.veil]} />
+    </Box>
   );
 }
 

@@ -1,9 +1,9 @@
-import { View, type ViewProps } from 'react-native';
 import { usePreferences } from '@store/preferences';
 import { makeStyles, radii, spacing } from '@theme';
 import { Touchable } from '@components/controls/Touchable';
+import { Box, type BoxProps } from '@components/primitives/Box';
 
-export interface CardProps extends ViewProps {
+export interface CardProps extends BoxProps {
   /** Makes the whole card one button, which must then hold no other. */
   onPress?: () => void;
   onLongPress?: () => void;
@@ -18,7 +18,7 @@ export function Card({ onPress, onLongPress, flush = false, style, ...props }: C
   return onPress ? (
     <Touchable {...props} onPress={onPress} onLongPress={onLongPress} style={look} />
   ) : (
-    <View {...props} style={look} />
+    <Box {...props} style={look} />
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '@theme';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 
 interface SectionHeadingProps {
   title: string;
@@ -13,7 +14,7 @@ interface SectionHeadingProps {
 
 export function SectionHeading({ title, small = false, children }: SectionHeadingProps) {
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       <Text
         role="heading"
         aria-level={2}
@@ -23,7 +24,7 @@ export function SectionHeading({ title, small = false, children }: SectionHeadin
         {title}
       </Text>
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,9 @@
 import { Children, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { makeStyles, spacing } from '@theme';
 import { Card } from './Card';
 import { SectionHeading } from './SectionHeading';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 
 interface SettingsGroupProps {
   title?: string;
@@ -15,15 +15,15 @@ interface SettingsGroupProps {
 export function SettingsGroup({ title, footer, children }: SettingsGroupProps) {
   const styles = useStyles();
   return (
-    <View style={styles.group}>
+    <Box style={styles.group}>
       {title ? <SectionHeading title={title} small /> : null}
       <Card flush>
         {Children.toArray(children).map((row, index) => (
-          <View
+          <Box
             key={typeof row === 'object' && 'key' in row ? row.key : index}
             style={index > 0 && styles.divided}>
             {row}
-          </View>
+          </Box>
         ))}
       </Card>
       {footer ? (
@@ -31,7 +31,7 @@ export function SettingsGroup({ title, footer, children }: SettingsGroupProps) {
           {footer}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import { SKY_BANDS } from '@stargazing/core/darkness';
-import { View } from 'react-native';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 import { makeStyles, radii, spacing, tint, useTheme } from '@theme';
 import { GLOW_LAYER_OPACITY } from './Glow';
 import { GLOW_FROM_ZOOM } from './glowTiles';
@@ -10,15 +10,15 @@ export function GlowLegend({ zoom }: { zoom: number }) {
   const { colors } = useTheme();
   if (zoom < GLOW_FROM_ZOOM) {
     return (
-      <View style={styles.backing}>
+      <Box style={styles.backing}>
         <Text variant="caption" tone="soft">
           Zoom in to see dark skies
         </Text>
-      </View>
+      </Box>
     );
   }
   return (
-    <View
+    <Box
       accessible
       role="img"
       aria-label="The map is lighter where the sky is brighter, by our estimate"
@@ -26,9 +26,9 @@ export function GlowLegend({ zoom }: { zoom: number }) {
       <Text variant="caption" tone="soft">
         Dark sky
       </Text>
-      <View style={styles.ramp}>
+      <Box style={styles.ramp}>
         {SKY_BANDS.map((_band, layers) => (
-          <View
+          <Box
             key={layers}
             style={[
               styles.step,
@@ -36,11 +36,11 @@ export function GlowLegend({ zoom }: { zoom: number }) {
             ]}
           />
         ))}
-      </View>
+      </Box>
       <Text variant="caption" tone="soft">
         City
       </Text>
-    </View>
+    </Box>
   );
 }
 

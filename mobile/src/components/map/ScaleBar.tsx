@@ -1,6 +1,6 @@
 import { KM_PER_MILE } from '@stargazing/core/format';
-import { View } from 'react-native';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 import { useFormatter } from '@hooks/settings/useFormatter';
 import { useProfile } from '@hooks/account/useProfile';
 import { makeStyles, radii, spacing } from '@theme';
@@ -15,12 +15,12 @@ export function ScaleBar({ view }: { view: Viewport }) {
   const longestKm = MAX_LENGTH * kmPerPoint(view);
   const km = roundNumberBelow(longestKm / kmPerUnit) * kmPerUnit;
   return (
-    <View style={styles.backing}>
+    <Box style={styles.backing}>
       <Text testID="map-scale" variant="captionStrong" tone="soft">
         {format.distance(km)}
       </Text>
-      <View style={[styles.bar, { width: km / kmPerPoint(view) }]} />
-    </View>
+      <Box style={[styles.bar, { width: km / kmPerPoint(view) }]} />
+    </Box>
   );
 }
 

@@ -1,4 +1,5 @@
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { Box } from '@components/primitives/Box';
 import { useRedLight } from '@hooks/settings/useRedLight';
 import { redLightPalette } from '@theme';
 
@@ -14,7 +15,7 @@ export const canVeil = (): boolean =>
  */
 export function RedVeil() {
   return useRedLight() && canVeil() ? (
-    <View aria-hidden testID="red-veil" style={styles.veil} />
+    <Box aria-hidden testID="red-veil" style={styles.veil} />
   ) : null;
 }
 

@@ -2,12 +2,12 @@ import type { Night } from '@stargazing/core/schemas';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Text } from '@components/content/Text';
 import { Button, type ButtonProps } from '@components/controls/Button';
 import { Toggle } from '@components/controls/Toggle';
 import { Banner } from '@components/feedback/Banner';
 import { Dialog } from '@components/feedback/Dialog';
+import { Box } from '@components/primitives/Box';
 import { useShareNight } from '@hooks/targets/useShareNight';
 import { makeStyles, radii, spacing } from '@theme';
 import type { SiteView } from '@utils/forecast/siteView';
@@ -56,7 +56,7 @@ function ShareDialog({ view, night, ...dialog }: ShareDialogProps) {
       <Text selectable testID="shared-text" style={styles.preview}>
         {sharing.text}
       </Text>
-      <View style={styles.choice}>
+      <Box style={styles.choice}>
         <Text aria-hidden tone="strong" style={styles.label}>
           {POSITION_LABEL}
         </Text>
@@ -65,7 +65,7 @@ function ShareDialog({ view, night, ...dialog }: ShareDialogProps) {
           value={sharing.includesPosition}
           onChange={sharing.setIncludesPosition}
         />
-      </View>
+      </Box>
       {sharing.notice && <Banner message={sharing.notice} />}
     </Dialog>
   );

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { makeStyles, radii, spacing, touch } from '@theme';
 import { buttonName } from '@utils/buttonName';
 import { bortleChoiceOf } from '@utils/sites/bortle';
@@ -8,6 +8,7 @@ import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
 import { Touchable } from '@components/controls/Touchable';
 import { BortleDialog, BortleWords } from '@components/darkness/BortleDialog';
+import { Box } from '@components/primitives/Box';
 
 interface BortleFieldProps {
   value: number | null | undefined;
@@ -19,7 +20,7 @@ export function BortleField({ value = null, onChange }: BortleFieldProps) {
   const [isOpen, setIsOpen] = useState(false);
   const chosen = bortleChoiceOf(value);
   return (
-    <View style={styles.field}>
+    <Box style={styles.field}>
       <Text variant="label" tone="soft" aria-hidden>
         Bortle class
       </Text>
@@ -46,7 +47,7 @@ export function BortleField({ value = null, onChange }: BortleFieldProps) {
         }}
         onClose={() => setIsOpen(false)}
       />
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import { joinWithDots } from '@stargazing/core/format';
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import Navigation from 'lucide-react-native/icons/navigation';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useFormatter } from '@hooks/settings/useFormatter';
 import { radii, spacing, touch, unbroken, useTheme } from '@theme';
 import { scoreStatus, verdictStatus } from '@utils/scoreStatus';
@@ -11,6 +11,7 @@ import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
 import { IconButton } from '@components/controls/IconButton';
 import { Card } from '@components/layout/Card';
+import { Box } from '@components/primitives/Box';
 import { WeekStrip } from './WeekStrip';
 
 interface SiteCardProps {
@@ -34,16 +35,16 @@ export function SiteCard({ summary, list, caption, onPress, onLongPress, onMenu 
   const spoken = Platform.OS === 'web' ? undefined : words.spoken;
 
   return (
-    <View testID={`site-${site.id}`}>
+    <Box testID={`site-${site.id}`}>
       <Card aria-label={spoken} onPress={onPress} onLongPress={onLongPress} style={styles.card}>
-        <View style={[styles.top, onMenu && styles.besideMenu]}>
-          <View style={styles.words}>
-            <View style={styles.name}>
+        <Box style={[styles.top, onMenu && styles.besideMenu]}>
+          <Box style={styles.words}>
+            <Box style={styles.name}>
               {site.isCurrent && <Icon icon={Navigation} size={14} color={colors.accentText} />}
               <Text variant="heading" tone="strong" numberOfLines={2} style={styles.shrinks}>
                 {site.name}
               </Text>
-            </View>
+            </Box>
             <Text tone="soft">
               {tonight && (
                 <Text variant="bodyStrong" tone={verdictStatus(tonight.verdict)}>
@@ -52,18 +53,18 @@ export function SiteCard({ summary, list, caption, onPress, onLongPress, onMenu 
               )}
               {words.lead}
             </Text>
-          </View>
+          </Box>
           {tonight && (
-            <View style={[styles.best, { backgroundColor: statusTint(status) }]}>
+            <Box style={[styles.best, { backgroundColor: statusTint(status) }]}>
               <Text testID="best-score" variant="metric" tone={status} style={unbroken}>
                 {words.score}
               </Text>
               <Text variant="caption" tone="soft" style={unbroken}>
                 {words.hour ? `best ${words.hour}` : 'best'}
               </Text>
-            </View>
+            </Box>
           )}
-        </View>
+        </Box>
         {words.bestHourCatch && (
           <Text variant="caption" tone="fair">
             {words.bestHourCatch}
@@ -80,12 +81,12 @@ export function SiteCard({ summary, list, caption, onPress, onLongPress, onMenu 
           </Text>
         )}
         {tonight && (
-          <View style={styles.week}>
+          <Box style={styles.week}>
             <WeekStrip nights={tonight.nights} format={format} />
             <Text variant="captionStrong" tone={words.nextGo.isKnown ? 'good' : 'faint'}>
               {words.nextGo.text}
             </Text>
-          </View>
+          </Box>
         )}
       </Card>
       {onMenu && (
@@ -97,7 +98,7 @@ export function SiteCard({ summary, list, caption, onPress, onLongPress, onMenu 
           style={styles.menu}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '@hooks/common/useAnnouncement';
 import { spacing, useTheme } from '@theme';
 import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 
 interface SpotLineProps {
   title: string;
@@ -20,9 +21,9 @@ export function SpotLine({ title, detail, note, icon = MapPin, children }: SpotL
   const { colors } = useTheme();
   useAnnouncement(title);
   return (
-    <View style={styles.line}>
+    <Box style={styles.line}>
       <Icon icon={icon} color={colors.accentText} />
-      <View accessible aria-live="polite" style={styles.words}>
+      <Box accessible aria-live="polite" style={styles.words}>
         <Text variant="heading" tone="strong" numberOfLines={2}>
           {title}
         </Text>
@@ -34,9 +35,9 @@ export function SpotLine({ title, detail, note, icon = MapPin, children }: SpotL
             {note}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -5,10 +5,10 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { Text } from '@components/content/Text';
 import { SettingsRow } from '@components/controls/SettingsRow';
 import { Card } from '@components/layout/Card';
+import { Box } from '@components/primitives/Box';
 import { makeStyles, spacing } from '@theme';
 import type { SiteView } from '@utils/forecast/siteView';
 
@@ -20,8 +20,8 @@ function SpellTable({ view: { site, tonight, offsetAt } }: { view: SiteView }) {
   const styles = useStyles();
   const spells = useMemo(() => newMoonSpells(site, tonight, offsetAt), [site, tonight, offsetAt]);
   return (
-    <View style={styles.table}>
-      <View aria-hidden style={styles.row}>
+    <Box style={styles.table}>
+      <Box aria-hidden style={styles.row}>
         <Text variant="caption" tone="faint" style={styles.dates}>
           Nights
         </Text>
@@ -31,11 +31,11 @@ function SpellTable({ view: { site, tonight, offsetAt } }: { view: SiteView }) {
         <Text variant="caption" tone="faint" align="right" style={styles.hours}>
           Milky Way core
         </Text>
-      </View>
+      </Box>
       {spells.map(spell => {
         const dates = describeSpell(spell);
         return (
-          <View
+          <Box
             key={spell.firstNight}
             accessible
             role="group"
@@ -53,13 +53,13 @@ function SpellTable({ view: { site, tonight, offsetAt } }: { view: SiteView }) {
                 {shown(hours)}
               </Text>
             ))}
-          </View>
+          </Box>
         );
       })}
       <Text variant="caption" tone="faint" style={styles.footnote}>
         Hours are for one night. The core counts while it is 10° up in full darkness.
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
 import type { MoonLook } from '@stargazing/core/sky';
 import type { Sight } from '@stargazing/core/targets';
 import Star from 'lucide-react-native/icons/star';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 import { spacing, useTheme } from '@theme';
 import { TargetSymbol } from './TargetSymbol';
 
@@ -21,10 +22,10 @@ export function SightRow({
 }: SightRowProps) {
   const { colors } = useTheme();
   return (
-    <View accessible testID="sight" style={styles.row}>
+    <Box accessible testID="sight" style={styles.row}>
       <TargetSymbol kind={kind} moon={moon} />
-      <View style={styles.words}>
-        <View style={styles.heading}>
+      <Box style={styles.words}>
+        <Box style={styles.heading}>
           <Text variant="bodyStrong" tone="strong" style={styles.title}>
             {title}
           </Text>
@@ -33,7 +34,7 @@ export function SightRow({
               {figure}
             </Text>
           ) : null}
-        </View>
+        </Box>
         <Text tone="soft">{detail}</Text>
         {note ? (
           <Text variant="caption" tone="faint">
@@ -41,15 +42,15 @@ export function SightRow({
           </Text>
         ) : null}
         {bestNight ? (
-          <View style={styles.starred}>
+          <Box style={styles.starred}>
             <Icon icon={Star} size={12} color={colors.fair} />
             <Text variant="captionStrong" tone="fair" style={styles.title}>
               {bestNight}
             </Text>
-          </View>
+          </Box>
         ) : null}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

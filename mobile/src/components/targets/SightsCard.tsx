@@ -2,12 +2,13 @@ import type { Hour, Night } from '@stargazing/core/schemas';
 import type { Sight } from '@stargazing/core/targets';
 import { toMs } from '@stargazing/core/time';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from '@components/content/Text';
 import { Button } from '@components/controls/Button';
 import { Banner } from '@components/feedback/Banner';
 import { CardTitle } from '@components/forecast/Explainer';
 import { Card } from '@components/layout/Card';
+import { Box } from '@components/primitives/Box';
 import { useHourSights, useNightSights } from '@hooks/targets/useSights';
 import { useAppNavigation } from '@navigation/routes';
 import { spacing } from '@theme';
@@ -26,10 +27,10 @@ export const SightsCard = memo(function SightsCardView(props: { view: SiteView; 
 
   return (
     <Card testID="sights">
-      <View style={styles.heading}>
-        <View style={styles.title}>
+      <Box style={styles.heading}>
+        <Box style={styles.title}>
           <CardTitle title={list?.title ?? 'What to look at'} />
-        </View>
+        </Box>
         <Button
           compact
           variant="plain"
@@ -37,7 +38,7 @@ export const SightsCard = memo(function SightsCardView(props: { view: SiteView; 
           onPress={openTargets}
           style={styles.link}
         />
-      </View>
+      </Box>
       {hasFailed && (
         <Banner
           kind="error"

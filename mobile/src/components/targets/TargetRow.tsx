@@ -1,10 +1,11 @@
 import { describeEntry, type Prospect } from '@stargazing/core/targets';
 import Star from 'lucide-react-native/icons/star';
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from '@components/content/Text';
 import { Touchable } from '@components/controls/Touchable';
 import { Card } from '@components/layout/Card';
+import { Box } from '@components/primitives/Box';
 import type { PlannedNight } from '@hooks/targets/useTargetsScreen';
 import { spacing, touch, useTheme } from '@theme';
 import { TargetSymbol } from './TargetSymbol';
@@ -40,15 +41,15 @@ export const TargetRow = memo(function TargetRowView(props: TargetRowProps) {
         onPress={() => setOpen(!isOpen)}
         style={styles.button}>
         <TargetSymbol kind={target.kind} moon={wordingContext.conditions.sky.moon} />
-        <View style={styles.words}>
-          <View style={styles.heading}>
+        <Box style={styles.words}>
+          <Box style={styles.heading}>
             <Text variant="bodyStrong" tone="strong" style={styles.words}>
               {title}
             </Text>
             <Text variant="figure" tone={hours > 0 ? 'strong' : 'faint'}>
               {degrees > 0 ? wordingContext.format.angle(degrees) : ''}
             </Text>
-          </View>
+          </Box>
           <Text variant="caption" tone="faint">
             {kind}
           </Text>
@@ -58,7 +59,7 @@ export const TargetRow = memo(function TargetRowView(props: TargetRowProps) {
               {fact}
             </Text>
           ))}
-        </View>
+        </Box>
       </Touchable>
       <Touchable
         role="checkbox"

@@ -2,13 +2,14 @@ import { Image } from 'expo-image';
 import type { LucideIcon } from 'lucide-react-native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Banner } from '@components/feedback/Banner';
 import { Button } from '@components/controls/Button';
 import { Emblem } from '@components/content/Emblem';
 import { Screen } from '@components/layout/Screen';
 import { Text } from '@components/content/Text';
 import { TextField } from '@components/controls/TextField';
+import { Box } from '@components/primitives/Box';
 import { APP_NAME } from '@config/release';
 import {
   useCodeStep,
@@ -24,18 +25,18 @@ const mark = require('../../../assets/icons/mark.png');
 
 function AppName() {
   return (
-    <View style={styles.appName}>
+    <Box style={styles.appName}>
       <Image source={mark} accessibilityLabel="" aria-hidden style={styles.mark} />
       <Text variant="overline" tone="soft">
         {APP_NAME}
       </Text>
-    </View>
+    </Box>
   );
 }
 
 function Intro({ icon, title, message }: { icon?: LucideIcon; title: string; message: string }) {
   return (
-    <View style={styles.intro}>
+    <Box style={styles.intro}>
       {icon ? <Emblem icon={icon} /> : <AppName />}
       <Text role="heading" aria-level={1} variant="display" tone="strong">
         {title}
@@ -43,7 +44,7 @@ function Intro({ icon, title, message }: { icon?: LucideIcon; title: string; mes
       <Text variant="large" tone="soft">
         {message}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -95,7 +96,7 @@ function CodeStep({ awaited, onBack }: { awaited: AwaitedCode; onBack: () => voi
       {step.resendFailure && <Banner kind="error" message={step.resendFailure} />}
       {step.resent && <Banner kind="success" message="A new code is on its way. Use that one." />}
       <Button label="Sign in" onPress={step.submit} busy={step.busy} />
-      <View style={styles.links}>
+      <Box style={styles.links}>
         <Button
           label="Send a new code"
           variant="plain"
@@ -104,7 +105,7 @@ function CodeStep({ awaited, onBack }: { awaited: AwaitedCode; onBack: () => voi
           busy={step.resending}
         />
         <Button label="Change email" variant="plain" compact onPress={onBack} />
-      </View>
+      </Box>
     </>
   );
 }

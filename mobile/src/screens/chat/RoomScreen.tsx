@@ -2,7 +2,7 @@ import { ROOM_TITLES, roomIdSchema, unreadLabel, type RoomId } from '@stargazing
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useRef } from 'react';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '@components/feedback/Banner';
 import { Button } from '@components/controls/Button';
 import { Composer } from '@components/chat/Composer';
@@ -12,6 +12,7 @@ import { QueryStates, SavedCopyBanner } from '@components/chat/QueryStates';
 import { Dialog } from '@components/feedback/Dialog';
 import { Screen } from '@components/layout/Screen';
 import { EmptyState } from '@components/feedback/StateViews';
+import { Box } from '@components/primitives/Box';
 import { useFormatter } from '@hooks/settings/useFormatter';
 import { useNow } from '@hooks/common/useNow';
 import { useRoomScreen, type RoomRow } from '@hooks/chat/useRoomScreen';
@@ -96,9 +97,9 @@ function Conversation({ roomId }: { roomId: RoomId }) {
       ) : (
         <>
           {history.error && (
-            <View style={styles.banner}>
+            <Box style={styles.banner}>
               <SavedCopyBanner query={history} />
-            </View>
+            </Box>
           )}
           <FlatList
             ref={list}

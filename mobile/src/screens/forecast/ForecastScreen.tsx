@@ -3,7 +3,7 @@ import type { Night } from '@stargazing/core/schemas';
 import Bell from 'lucide-react-native/icons/bell';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useDeferredValue, useMemo, type ComponentProps } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { IconButton } from '@components/controls/IconButton';
 import { Banner } from '@components/feedback/Banner';
 import { AgeBanner } from '@components/forecast/AgeBanner';
@@ -19,6 +19,7 @@ import { NightVerdict } from '@components/forecast/night/NightVerdict';
 import { Card } from '@components/layout/Card';
 import { LongScreen } from '@components/layout/LongScreen';
 import { PremiumPausedBanner } from '@components/premium/PremiumPausedBanner';
+import { Box } from '@components/primitives/Box';
 import { RedLightButton } from '@components/redLight/RedLightButton';
 import { useForecastScreen, type ForecastScreenState } from '@hooks/forecast/useForecastScreen';
 import { useNightSky } from '@hooks/forecast/useNightSky';
@@ -51,9 +52,9 @@ function AllowanceBanner({ view }: { view: SiteView }) {
 // It follows the grid, so that picking a night answers at once.
 function DeferredNightDetail({ night, ...props }: ComponentProps<typeof NightDetail>) {
   return (
-    <View style={styles.rest}>
+    <Box style={styles.rest}>
       <NightDetail {...props} night={useDeferredValue(night)} />
-    </View>
+    </Box>
   );
 }
 
@@ -95,11 +96,11 @@ export function ForecastScreen({ route }: ScreenProps<'Forecast'>) {
   // The same element each time, so that the header can be drawn again without its buttons.
   const headerRight = useMemo(() => {
     const buttons = (
-      <View style={styles.buttons}>
+      <Box style={styles.buttons}>
         <RedLightButton />
         <IconButton icon={Bell} label="Alert rule" onPress={openAlertRule} />
         <IconButton icon={RefreshCw} label="Refresh" onPress={refresh} busy={refreshing} />
-      </View>
+      </Box>
     );
     return () => buttons;
   }, [openAlertRule, refresh, refreshing]);

@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Telescope from 'lucide-react-native/icons/telescope';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Banner } from '@components/feedback/Banner';
 import { Button } from '@components/controls/Button';
 import { Emblem } from '@components/content/Emblem';
@@ -13,6 +13,7 @@ import { SettingsGroup } from '@components/layout/SettingsGroup';
 import { PremiumPausedBanner } from '@components/premium/PremiumPausedBanner';
 import { SettingsRow } from '@components/controls/SettingsRow';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 import { usePaywallScreen } from '@hooks/premium/usePaywallScreen';
 import { layout, spacing } from '@theme';
 
@@ -69,7 +70,7 @@ export function PaywallScreen() {
       maxWidth={layout.formWidth}
       contentStyle={styles.page}
       footer={isPaused ? <PremiumPausedBanner /> : footer}>
-      <View style={styles.intro}>
+      <Box style={styles.intro}>
         {height >= ROOMY_HEIGHT && <Emblem icon={Telescope} />}
         <Text role="heading" aria-level={2} variant="title" tone="strong" align="center">
           Plan the whole week
@@ -77,7 +78,7 @@ export function PaywallScreen() {
         <Text tone="soft" align="center">
           Alerts, chat and your saved sites stay free.
         </Text>
-      </View>
+      </Box>
       <SettingsGroup>
         {BENEFITS.map(benefit => (
           <SettingsRow key={benefit.label} {...benefit} />

@@ -1,5 +1,5 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Badge } from '@components/content/Badge';
 import { Banner } from '@components/feedback/Banner';
 import { Button } from '@components/controls/Button';
@@ -13,6 +13,7 @@ import { SettingsRow } from '@components/controls/SettingsRow';
 import { Skeleton } from '@components/feedback/Skeleton';
 import { ErrorState } from '@components/feedback/StateViews';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 import { useSubscriptionScreen } from '@hooks/premium/useSubscriptionScreen';
 import type { ScreenProps } from '@navigation/routes';
 import { spacing } from '@theme';
@@ -43,7 +44,7 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>) 
       )}
       <Card style={styles.plan}>
         <Emblem icon={Sparkles} status={plan.isPremium ? 'good' : 'neutral'} />
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <Text role="heading" aria-level={2} variant="section" tone="strong">
             {plan.isPremium ? 'Premium' : 'Free plan'}
           </Text>
@@ -51,7 +52,7 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>) 
             {plan.isPremium ? '7 days, hour by hour' : '3 days, in 3-hour blocks'}
           </Text>
           {plan.isPremium && plan.isTest && <Badge label="Test purchase" status="info" />}
-        </View>
+        </Box>
       </Card>
 
       {plan.isPremium ? (

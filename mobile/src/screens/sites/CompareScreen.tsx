@@ -5,7 +5,7 @@ import Columns from 'lucide-react-native/icons/columns-3';
 import Lock from 'lucide-react-native/icons/lock';
 import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useNightsAcross } from '@components/compare/columns';
 import { CompareRow } from '@components/compare/CompareRow';
 import { NightHeadings } from '@components/compare/NightHeadings';
@@ -19,6 +19,7 @@ import { EmptyState } from '@components/feedback/StateViews';
 import { WeatherCredit } from '@components/forecast/WeatherCredit';
 import { Card } from '@components/layout/Card';
 import { Screen } from '@components/layout/Screen';
+import { Box } from '@components/primitives/Box';
 import { ListNotices } from '@components/sites/ListNotices';
 import { SpotLine } from '@components/sites/SpotLine';
 import { useFormatter } from '@hooks/settings/useFormatter';
@@ -59,7 +60,7 @@ function Comparison({ screen }: { screen: CompareScreenState }) {
 
   return (
     <Screen sky="trails" onRefresh={list.refresh} refreshing={list.refreshing} stickyIndex={1}>
-      <View style={styles.group}>
+      <Box style={styles.group}>
         <ListNotices list={list} />
         {age && <Banner kind={age.stale ? 'warning' : 'info'} message={age.text} />}
         <BestBet screen={screen} />
@@ -72,9 +73,9 @@ function Comparison({ screen }: { screen: CompareScreenState }) {
             onChange={setPage}
           />
         )}
-      </View>
+      </Box>
       <NightHeadings nights={nights} />
-      <View style={styles.group}>
+      <Box style={styles.group}>
         {summaries.map(({ site }, row) => (
           <CompareRow key={site.id} site={site} row={row} nights={nights} onOpen={screen.open} />
         ))}
@@ -92,7 +93,7 @@ function Comparison({ screen }: { screen: CompareScreenState }) {
           />
         )}
         <WeatherCredit />
-      </View>
+      </Box>
     </Screen>
   );
 }

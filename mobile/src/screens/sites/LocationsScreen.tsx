@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Telescope from 'lucide-react-native/icons/telescope';
 import { memo, useCallback, useDeferredValue } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Banner } from '@components/feedback/Banner';
 import { Button } from '@components/controls/Button';
 import { WeatherCredit } from '@components/forecast/WeatherCredit';
@@ -19,6 +19,7 @@ import { SwipeToDelete } from '@components/sites/SwipeToDelete';
 import { Skeleton } from '@components/feedback/Skeleton';
 import { EmptyState } from '@components/feedback/StateViews';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 import { useLocationsScreen, type LocationsScreenState } from '@hooks/sites/useLocationsScreen';
 import { useHeader } from '@navigation/useHeader';
 import { haptics } from '@services/haptics';
@@ -77,14 +78,14 @@ export function LocationsScreen() {
       <ListNotices list={screen} />
       {rows.length > 0 && (
         <SectionHeading title="Tonight">
-          <View style={styles.tools}>
+          <Box style={styles.tools}>
             {rows.length > 1 && (
               <Button label="Compare" icon={Columns} variant="plain" compact onPress={compare} />
             )}
             {Platform.OS === 'web' && (
               <IconButton icon={RefreshCw} label="Refresh" busy={refreshing} onPress={refresh} />
             )}
-          </View>
+          </Box>
         </SectionHeading>
       )}
       {currentRow.isLocating && <Skeleton cards={1} label="Finding your position" />}

@@ -1,6 +1,6 @@
 import { joinWithDots } from '@stargazing/core/format';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { Text } from '@components/content/Text';
 import { SegmentedControl } from '@components/controls/SegmentedControl';
 import { Input } from '@components/controls/TextField';
@@ -9,6 +9,7 @@ import { Skeleton } from '@components/feedback/Skeleton';
 import { EmptyState, OfflineState } from '@components/feedback/StateViews';
 import { ForecastUnavailable } from '@components/forecast/ForecastUnavailable';
 import { Screen } from '@components/layout/Screen';
+import { Box } from '@components/primitives/Box';
 import { RedLightButton } from '@components/redLight/RedLightButton';
 import { TargetRow } from '@components/targets/TargetRow';
 import {
@@ -38,7 +39,7 @@ function ListHeading({ planned, siteState, purpose, setPurpose, now }: ListProps
     conditions.bestCover === 'unknown' ? 'There is no cloud forecast' : 'No clear time is forecast';
   const subject = [`${nightName} at ${siteState.site?.name}`, siteTimeNote(offsetAt, now, format)];
   return (
-    <View style={styles.heading}>
+    <Box style={styles.heading}>
       <SegmentedControl
         label="Rank targets"
         options={PURPOSES}
@@ -48,15 +49,15 @@ function ListHeading({ planned, siteState, purpose, setPurpose, now }: ListProps
       {assumesClearSky && conditions.slots.length > 0 && (
         <Banner message={`${weather}, so these times are for a clear sky.`} />
       )}
-      <View style={styles.columns}>
+      <Box style={styles.columns}>
         <Text variant="caption" tone="soft" style={styles.subject}>
           {joinWithDots(...subject)}
         </Text>
         <Text aria-hidden variant="caption" tone="soft">
           Highest
         </Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -102,7 +103,7 @@ export function TargetsScreen({ route }: ScreenProps<'Targets'>) {
   }
   return (
     <Screen scroll={false} padded={false}>
-      <View style={styles.search}>
+      <Box style={styles.search}>
         <Input
           hideLabel
           label="Search targets"
@@ -114,15 +115,15 @@ export function TargetsScreen({ route }: ScreenProps<'Targets'>) {
           autoCorrect={false}
           returnKeyType="search"
         />
-      </View>
+      </Box>
       {planned ? (
         <TargetList {...state} planned={planned} />
       ) : catalogue.hasFailed ? (
         <OfflineState title="The list of targets did not load" onRetry={catalogue.retry} />
       ) : (
-        <View style={styles.list}>
+        <Box style={styles.list}>
           <Skeleton label="Loading the targets" cards={4} lines={2} />
-        </View>
+        </Box>
       )}
     </Screen>
   );

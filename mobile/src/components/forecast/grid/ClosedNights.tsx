@@ -1,11 +1,11 @@
 import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { View } from 'react-native';
 import { makeStyles, radii, useTheme } from '@theme';
 import { CELL_GAP } from '@utils/forecast/gridLayout';
 import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
 import { Touchable } from '@components/controls/Touchable';
+import { Box } from '@components/primitives/Box';
 
 const NIGHTS_WIDE_ENOUGH_FOR_WORDS = 3;
 
@@ -27,8 +27,8 @@ export function ClosedNights({ dates, width }: { dates: ClosedDate[]; width: num
   const { colors } = useTheme();
   const isLocked = dates[0]?.isLocked;
   return dates.length === 0 ? null : (
-    <View style={[styles.panel, { width: dates.length * width - CELL_GAP }]}>
-      <View aria-hidden style={styles.words}>
+    <Box style={[styles.panel, { width: dates.length * width - CELL_GAP }]}>
+      <Box aria-hidden style={styles.words}>
         <Icon icon={isLocked ? Lock : WifiOff} size={isLocked ? 20 : 14} color={colors.textFaint} />
         {dates.length >= NIGHTS_WIDE_ENOUGH_FOR_WORDS && (
           <>
@@ -40,7 +40,7 @@ export function ClosedNights({ dates, width }: { dates: ClosedDate[]; width: num
             </Text>
           </>
         )}
-      </View>
+      </Box>
       {dates.map(closed => (
         <Touchable
           key={closed.date}
@@ -50,7 +50,7 @@ export function ClosedNights({ dates, width }: { dates: ClosedDate[]; width: num
           style={styles.night}
         />
       ))}
-    </View>
+    </Box>
   );
 }
 

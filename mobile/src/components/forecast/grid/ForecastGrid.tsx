@@ -1,10 +1,11 @@
 import type { Night } from '@stargazing/core/schemas';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStripView } from '@hooks/forecast/useStripView';
 import { useWeekGrid } from '@hooks/forecast/useWeekGrid';
 import { spacing } from '@theme';
 import type { SiteView } from '@utils/forecast/siteView';
 import { WithLowerPart } from '@components/layout/LongScreen';
+import { Box } from '@components/primitives/Box';
 import { StripHead } from '../strip/StripHead';
 import { stripColumnsOf } from '../strip/stripColumns';
 import { WeatherStrip } from '../strip/WeatherStrip';
@@ -38,9 +39,9 @@ export function ForecastGrid(props: ForecastGridProps) {
   const chosenIndex = nights.findIndex(night => night.date === chosen.date);
 
   return (
-    <View style={[styles.panel, { width }]}>
-      <View testID="grid">
-        <View style={styles.row}>
+    <Box style={[styles.panel, { width }]}>
+      <Box testID="grid">
+        <Box style={styles.row}>
           <GridText tone="faint" style={[styles.corner, { width: columns.time }]}>
             {tier === 'free' && '3 h\navg'}
           </GridText>
@@ -58,8 +59,8 @@ export function ForecastGrid(props: ForecastGridProps) {
             weekday={view.format.weekday(chosen.date)}
             format={view.format}
           />
-        </View>
-        <View style={[styles.row, { height: grid.height }]}>
+        </Box>
+        <Box style={[styles.row, { height: grid.height }]}>
           <TimeLabels view={view} grid={grid} />
           {nights.map((night, index) => (
             <ScoreColumn
@@ -95,13 +96,13 @@ export function ForecastGrid(props: ForecastGridProps) {
               onPress={toggleDaylight}
             />
           ))}
-        </View>
-      </View>
+        </Box>
+      </Box>
       <WithLowerPart>
         <WeekWeather view={view} columns={columns} />
         <GridLegend tier={tier} stripColumns={stripColumns} />
       </WithLowerPart>
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,11 @@
 import type { Tier } from '@stargazing/core/schemas';
 import { FAIR_SCORE, GOOD_SCORE } from '@stargazing/core/scoring';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { makeStyles, spacing, useTheme } from '@theme';
 import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 import { Legend, LegendEntry } from '../Legend';
 import type { StripColumn } from '../strip/stripColumns';
 import { cautionMark, moonMark } from './GridMarks';
@@ -27,10 +27,10 @@ export function GridLegend({ tier, stripColumns }: { tier: Tier; stripColumns: S
   const styles = useStyles();
   const looks = useCellLooks();
   const { colors } = useTheme();
-  const swatch = (look: object) => <View style={[styles.swatch, look]} />;
+  const swatch = (look: object) => <Box style={[styles.swatch, look]} />;
   const notes = [tier === 'free' && BLOCK_NOTE, ...stripColumns.map(column => column.note)];
   return (
-    <View testID="grid-legend" style={styles.legend}>
+    <Box testID="grid-legend" style={styles.legend}>
       <Legend>
         <LegendEntry mark={swatch(looks.good)} label={`Good ${GOOD_SCORE}+`} />
         <LegendEntry mark={swatch([looks.fair, styles.fair])} label={`Fair ${FAIR_SCORE}+`} />
@@ -44,7 +44,7 @@ export function GridLegend({ tier, stripColumns }: { tier: Tier; stripColumns: S
       <Text variant="caption" tone="faint">
         {notes.filter(Boolean).join(' ')}
       </Text>
-    </View>
+    </Box>
   );
 }
 

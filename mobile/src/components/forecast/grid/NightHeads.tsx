@@ -1,12 +1,12 @@
 import { MISSING } from '@stargazing/core/format';
 import { describeGoodHours } from '@stargazing/core/verdict';
-import { View } from 'react-native';
 import { makeStyles, tint } from '@theme';
 import { buttonName } from '@utils/buttonName';
 import { CELL_GAP, type GridColumns } from '@utils/forecast/gridLayout';
 import type { SiteView } from '@utils/forecast/siteView';
 import { verdictWord } from '@utils/forecast/verdictWord';
 import { Touchable } from '@components/controls/Touchable';
+import { Box } from '@components/primitives/Box';
 import { VerdictMark } from '../VerdictMark';
 import { whyClosed, type ClosedDate } from './ClosedNights';
 import { GridText } from './GridText';
@@ -43,7 +43,7 @@ export function NightHeads({ view, chosenDate, closedDates, columns, onChoose }:
   };
 
   return (
-    <View style={styles.heads}>
+    <Box style={styles.heads}>
       {forecast.nights.map(night => {
         const { date, verdict } = night;
         const spoken = [
@@ -61,14 +61,14 @@ export function NightHeads({ view, chosenDate, closedDates, columns, onChoose }:
             repeatable
             onPress={() => onChoose(date)}
             style={[styles.head, { width: columns.night }]}>
-            <View style={[styles.chip, date === chosenDate && styles.chosen]}>
+            <Box style={[styles.chip, date === chosenDate && styles.chosen]}>
               <GridText tone={date === chosenDate ? 'strong' : 'soft'}>{shown[0]}</GridText>
               {verdict === 'maybe' ? (
                 <Maybe width={columns.night} />
               ) : (
                 <VerdictMark verdict={verdict} text={shown[1]} />
               )}
-            </View>
+            </Box>
           </Touchable>
         );
       })}
@@ -82,9 +82,9 @@ export function NightHeads({ view, chosenDate, closedDates, columns, onChoose }:
           )}
           onPress={closed.onPress}
           style={[styles.head, { width: columns.closedNight }]}>
-          <View style={styles.chip}>
+          <Box style={styles.chip}>
             <GridText tone="faint">{format.weekday(closed.date)}</GridText>
-          </View>
+          </Box>
         </Touchable>
       ))}
       {outlookCount > 1 && (
@@ -92,7 +92,7 @@ export function NightHeads({ view, chosenDate, closedDates, columns, onChoose }:
           Outlook
         </GridText>
       )}
-    </View>
+    </Box>
   );
 }
 

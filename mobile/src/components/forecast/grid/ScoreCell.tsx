@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { Platform, StyleSheet, Text } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { makeStyles, opacity, tint, typography } from '@theme';
 import type { CellLook } from '@utils/forecast/cellState';
 import { CELL_GAP } from '@utils/forecast/gridLayout';
 import { shieldTappedSpot } from '@components/controls/DoubleTapShield';
+import { PlainText } from '@components/primitives/PlainText';
 import { MAX_GRID_TEXT_SCALE } from './GridText';
 
 const LINE_HEIGHT = 14;
@@ -28,7 +29,7 @@ export function ScoreCell({ start, lines, label, look, top, height, onOpen }: Sc
     paddingTop: lines.length > 0 ? Math.floor((height - lines.length * LINE_HEIGHT) / 2) : 0,
   };
   return (
-    <Text
+    <PlainText
       role="button"
       testID={`cell-${start}`}
       aria-label={label}
@@ -39,9 +40,9 @@ export function ScoreCell({ start, lines, label, look, top, height, onOpen }: Sc
       }}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
-      style={[styles.cell, looks[look], isPressed && styles.pressed, box]}>
+      style={[box, styles.cell, looks[look], isPressed && styles.pressed]}>
       {lines.join('\n')}
-    </Text>
+    </PlainText>
   );
 }
 

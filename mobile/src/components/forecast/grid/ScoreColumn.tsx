@@ -3,7 +3,7 @@ import { MISSING } from '@stargazing/core/format';
 import type { Night } from '@stargazing/core/schemas';
 import { isDark } from '@stargazing/core/scoring';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Box } from '@components/primitives/Box';
 import type { PlacedCell } from '@hooks/forecast/useWeekGrid';
 import { buttonName } from '@utils/buttonName';
 import { CELL_GAP } from '@utils/forecast/gridLayout';
@@ -27,7 +27,7 @@ export const ScoreColumn = memo(function ScoreColumnView(props: ScoreColumnProps
   const box = { width: width - CELL_GAP, marginRight: CELL_GAP };
 
   return (
-    <View style={box}>
+    <Box style={box}>
       {cells.map(({ cell, row, ...state }) => {
         const span = cellSpan(cell, tier);
         const when = cell.block
@@ -56,6 +56,6 @@ export const ScoreColumn = memo(function ScoreColumnView(props: ScoreColumnProps
           />
         );
       })}
-    </View>
+    </Box>
   );
 });

@@ -1,6 +1,6 @@
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Box } from '@components/primitives/Box';
 import type { WeekGrid } from '@hooks/forecast/useWeekGrid';
 import { makeStyles, useTheme } from '@theme';
 import type { SiteView } from '@utils/forecast/siteView';
@@ -22,26 +22,26 @@ export const TimeLabels = memo(function TimeLabelsView(props: { view: SiteView; 
       .map(row => ({ ...row, text: format.shortTime(row.start, offsetAt), id: row.start })),
   ];
   return (
-    <View aria-hidden style={{ width: columns.time }}>
+    <Box aria-hidden style={{ width: columns.time }}>
       {labels.map(({ top, height, text, id }) => {
         const place = { top: top + (height - LABEL_HEIGHT) / 2 };
         const testID = id && `time-${id}`;
         return current && current.row.top >= top && current.row.top < top + height ? (
-          <View key={top} testID={testID} style={[styles.label, styles.now, place]}>
+          <Box key={top} testID={testID} style={[styles.label, styles.now, place]}>
             <GridText tone="strong">Now</GridText>
             {current.cell.withoutStation && (
-              <View testID="station-mark">
+              <Box testID="station-mark">
                 <RadioTower size={9} color={colors.textStrong} />
-              </View>
+              </Box>
             )}
-          </View>
+          </Box>
         ) : (
           <GridText key={top} testID={testID} tone="faint" style={[styles.label, place]}>
             {text}
           </GridText>
         );
       })}
-    </View>
+    </Box>
   );
 });
 

@@ -1,6 +1,7 @@
 import { conditionOf } from '@stargazing/core/estimates';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@components/primitives/Box';
 import { spacing } from '@theme';
 import { CELL_GAP, type GridColumns } from '@utils/forecast/gridLayout';
 import type { SiteView } from '@utils/forecast/siteView';
@@ -17,16 +18,16 @@ interface WeekWeatherProps {
 export const WeekWeather = memo(function WeekWeatherView({ view, columns }: WeekWeatherProps) {
   const { forecast, format } = view;
   return (
-    <View style={styles.week}>
-      <View aria-hidden style={[styles.day, { width: columns.time - CELL_GAP }]}>
+    <Box style={styles.week}>
+      <Box aria-hidden style={[styles.day, { width: columns.time - CELL_GAP }]}>
         <GridText tone="faint" style={styles.lines}>
           {'High\nLow\nRain%'}
         </GridText>
-      </View>
+      </Box>
       {forecast.nights.map(night => {
         const { high, low, precipProb } = night.weather;
         return (
-          <View
+          <Box
             key={night.date}
             accessible
             role="img"
@@ -37,10 +38,10 @@ export const WeekWeather = memo(function WeekWeatherView({ view, columns }: Week
             <GridText tone="soft" style={styles.lines}>
               {[format.temp(high), format.temp(low), format.whole(precipProb)].join('\n')}
             </GridText>
-          </View>
+          </Box>
         );
       })}
-    </View>
+    </Box>
   );
 });
 

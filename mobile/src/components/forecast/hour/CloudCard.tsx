@@ -1,10 +1,10 @@
 import type { Formatter } from '@stargazing/core/format';
 import type { CloudLevel, Hour } from '@stargazing/core/schemas';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { makeStyles, radii, spacing, useTheme } from '@theme';
 import { Card } from '@components/layout/Card';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 import { CardTitle } from '../Explainer';
 import { ModelTable } from './ModelTable';
 
@@ -37,7 +37,7 @@ function Level({ level, name, cover, format }: LevelProps) {
   const filled = Math.round(((cover ?? 0) / 100) * SLOTS);
   const clouds = FILL_ORDER.slice(0, filled).map(slot => `M${slot * SLOT_WIDTH} 0${SHAPES[level]}`);
   return (
-    <View
+    <Box
       accessible
       role="img"
       aria-label={`${name} cloud ${format.spokenPercent(cover)}`}
@@ -45,17 +45,17 @@ function Level({ level, name, cover, format }: LevelProps) {
       <Text variant="label" tone="soft" style={styles.name}>
         {name}
       </Text>
-      <View style={styles.sky}>
+      <Box style={styles.sky}>
         {filled > 0 && (
           <Svg width="100%" height={ROW_HEIGHT} viewBox={`0 0 ${SLOTS * SLOT_WIDTH} 14`}>
             <Path d={clouds.join('')} fill={chartColors.cloud[level]} />
           </Svg>
         )}
-      </View>
+      </Box>
       <Text variant="figure" tone="strong" align="right" style={styles.cover}>
         {format.percent(cover)}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -75,11 +75,11 @@ export function CloudCard({ hour, format, byModel }: CloudCardProps) {
       {byModel ? (
         <ModelTable hour={hour} format={format} />
       ) : (
-        <View style={styles.levels}>
+        <Box style={styles.levels}>
           <Level level="high" name="High" cover={hour.cloudHigh} format={format} />
           <Level level="mid" name="Mid" cover={hour.cloudMid} format={format} />
           <Level level="low" name="Low" cover={hour.cloudLow} format={format} />
-        </View>
+        </Box>
       )}
       {hour.blend && (
         <Text variant="caption" tone="faint">

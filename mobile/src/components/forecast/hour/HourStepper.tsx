@@ -1,7 +1,7 @@
 import type { Cell } from '@stargazing/core/schemas';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '@hooks/common/useAnnouncement';
 import type { OpenHour } from '@hooks/forecast/useHourDetailScreen';
 import type { SiteView } from '@utils/forecast/siteView';
@@ -9,6 +9,7 @@ import { spacing } from '@theme';
 import { scoreStatus } from '@utils/scoreStatus';
 import { IconButton } from '@components/controls/IconButton';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 
 interface HourStepperProps {
   view: SiteView;
@@ -29,7 +30,7 @@ export function HourStepper({ view, open, onStep }: HourStepperProps) {
     style: styles.button,
   });
   return (
-    <View style={styles.stepper}>
+    <Box style={styles.stepper}>
       <IconButton
         repeatable
         icon={ChevronLeft}
@@ -45,7 +46,7 @@ export function HourStepper({ view, open, onStep }: HourStepperProps) {
         )}
       </Text>
       <IconButton repeatable icon={ChevronRight} label={`Next ${unit}`} {...stepping(next)} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import { makeStyles, spacing, touch, unbroken } from '@theme';
 import type { Metric } from '@utils/forecast/metrics';
 import { Text } from '@components/content/Text';
 import { Touchable } from '@components/controls/Touchable';
 import { Card } from '@components/layout/Card';
+import { Box } from '@components/primitives/Box';
 import { useExplain } from '../Explainer';
 
 /** A card of rows, each of which explains its terms when tapped. */
@@ -24,7 +24,7 @@ export function MetricRows({ title, metrics }: { title?: string; metrics: Metric
           accessibilityHint="Explains the term"
           onPress={() => explain(...terms)}
           style={[styles.row, index > 0 && styles.divided]}>
-          <View style={styles.line}>
+          <Box style={styles.line}>
             <Text tone="soft">{label}</Text>
             <Text
               variant="figure"
@@ -32,7 +32,7 @@ export function MetricRows({ title, metrics }: { title?: string; metrics: Metric
               style={unbroken}>
               {value ?? 'Unknown'}
             </Text>
-          </View>
+          </Box>
           {note ? (
             <Text variant="caption" tone="faint">
               {note}

@@ -1,10 +1,11 @@
 import { agreementOf, type ModelAgreement } from '@stargazing/core/estimates';
 import type { Formatter } from '@stargazing/core/format';
 import { CLOUD_MODELS, type Hour } from '@stargazing/core/schemas';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radii, spacing, tint, unbroken, useTheme, type Status } from '@theme';
 import { Badge } from '@components/content/Badge';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 
 /** Top down, as in the sky. `at` is the position in a model's cloud values. */
 const ROWS = [
@@ -31,9 +32,9 @@ export function ModelTable({ hour, format }: { hour: Hour; format: Formatter }) 
   const [words, status] = agreement ? AGREEMENT[agreement.level] : [];
   const means = { ...hour, cloudTotal: hour.blend?.modelCloud ?? hour.cloudTotal };
   return (
-    <View testID="models" style={styles.table}>
-      <View aria-hidden style={styles.row}>
-        <View style={styles.name} />
+    <Box testID="models" style={styles.table}>
+      <Box aria-hidden style={styles.row}>
+        <Box style={styles.name} />
         {HEADS.map(head => (
           <Text
             key={head}
@@ -45,7 +46,7 @@ export function ModelTable({ hour, format }: { hour: Hour; format: Formatter }) 
             {head}
           </Text>
         ))}
-      </View>
+      </Box>
       {ROWS.map(({ name, field, at, colour }) => {
         const byModel = CLOUD_MODELS.map((_, model) => hour.modelCloud[model]?.[at] ?? null);
         const covers = [means[field], ...byModel];
@@ -53,7 +54,7 @@ export function ModelTable({ hour, format }: { hour: Hour; format: Formatter }) 
           (cover, index) => `${HEADS[index]} ${format.spokenPercent(cover)}`
         );
         return (
-          <View
+          <Box
             key={name}
             accessible
             role="img"
@@ -82,7 +83,7 @@ export function ModelTable({ hour, format }: { hour: Hour; format: Formatter }) 
                 {format.percent(cover)}
               </Text>
             ))}
-          </View>
+          </Box>
         );
       })}
       <Badge
@@ -92,7 +93,7 @@ export function ModelTable({ hour, format }: { hour: Hour; format: Formatter }) 
         }
         style={styles.agreement}
       />
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,11 @@
 import type { Formatter } from '@stargazing/core/format';
 import { WEEKLY_FIT_ALLOWANCE, type Fit, type Hour } from '@stargazing/core/schemas';
-import { View } from 'react-native';
 import { usePersonalFit } from '@hooks/premium/usePersonalFit';
 import type { SiteView } from '@utils/forecast/siteView';
 import { describeError, isUnreachable } from '@services/requestError';
 import { makeStyles, spacing } from '@theme';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 
 export const FIT_RESUMES = 'Personal fit resumes Monday';
 
@@ -52,7 +52,7 @@ export function PersonalFitLine({ view, hour }: { view: SiteView; hour: Hour }) 
       : 'checking…';
   const fits = fit?.fits;
   return (
-    <View testID="personal-fit" aria-live="polite" style={styles.line}>
+    <Box testID="personal-fit" aria-live="polite" style={styles.line}>
       {isRefused ? (
         <Text tone="soft">{FIT_RESUMES}</Text>
       ) : (
@@ -68,7 +68,7 @@ export function PersonalFitLine({ view, hour }: { view: SiteView; hour: Hour }) 
           {used} of {WEEKLY_FIT_ALLOWANCE} used this week
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 

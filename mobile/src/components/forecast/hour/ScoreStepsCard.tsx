@@ -2,11 +2,11 @@ import type { Formatter } from '@stargazing/core/format';
 import type { Hour } from '@stargazing/core/schemas';
 import { dewMarginOf, scoreSteps, type ScoreStep } from '@stargazing/core/scoring';
 import { describeUnscored, judgeHour } from '@stargazing/core/verdict';
-import { View } from 'react-native';
 import { makeStyles, radii, spacing } from '@theme';
 import type { SiteView } from '@utils/forecast/siteView';
 import { Text } from '@components/content/Text';
 import { Card } from '@components/layout/Card';
+import { Box } from '@components/primitives/Box';
 import { CardTitle } from '../Explainer';
 
 function describeStep({ factor }: ScoreStep, hour: Hour, format: Formatter) {
@@ -56,17 +56,17 @@ export function ScoreStepsCard({ view, hour }: { view: SiteView; hour: Hour }) {
       {costly.map(step => {
         const [name, cause] = describeStep(step, hour, format);
         return (
-          <View key={step.factor} accessible style={styles.step}>
-            <View style={styles.line}>
+          <Box key={step.factor} accessible style={styles.step}>
+            <Box style={styles.line}>
               <Text tone="faint" style={styles.words}>
                 <Text variant="bodyStrong">{name}</Text> {cause}
               </Text>
               <Text variant="figure" tone="poor">
                 {`−${step.cost}`}
               </Text>
-            </View>
-            <View testID="cost-bar" style={[styles.cost, { width: `${step.cost}%` }]} />
-          </View>
+            </Box>
+            <Box testID="cost-bar" style={[styles.cost, { width: `${step.cost}%` }]} />
+          </Box>
         );
       })}
       <Text variant="caption" tone="faint">

@@ -4,7 +4,7 @@ import { describeCautions, describeGoodHours, describeReason } from '@stargazing
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing, touch, unbroken, useTheme } from '@theme';
 import type { SiteView } from '@utils/forecast/siteView';
 import { verdictWord } from '@utils/forecast/verdictWord';
@@ -12,6 +12,7 @@ import { verdictStatus } from '@utils/scoreStatus';
 import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
 import { Touchable } from '@components/controls/Touchable';
+import { Box } from '@components/primitives/Box';
 import { ageAndClock } from '../AgeBanner';
 import { useExplain } from '../Explainer';
 
@@ -79,8 +80,8 @@ export function NightVerdict({ view, night, onChoose }: NightVerdictProps) {
   const lead = goodHours ?? window;
 
   return (
-    <View testID="verdict">
-      <View style={styles.line}>
+    <Box testID="verdict">
+      <Box style={styles.line}>
         <Text variant="captionStrong" tone="soft">
           {format.nightName(night.date, tonight)}
         </Text>
@@ -95,9 +96,9 @@ export function NightVerdict({ view, night, onChoose }: NightVerdictProps) {
         <Text variant="caption" tone="faint" style={styles.age}>
           {ageAndClock(view)}
         </Text>
-      </View>
-      <View style={styles.line}>
-        <View accessible role="heading" aria-level={2} style={[styles.line, styles.headline]}>
+      </Box>
+      <Box style={styles.line}>
+        <Box accessible role="heading" aria-level={2} style={[styles.line, styles.headline]}>
           <Text variant="section" tone={verdictStatus(night.verdict)}>
             {verdictWord(night.verdict)}
           </Text>
@@ -106,11 +107,11 @@ export function NightVerdict({ view, night, onChoose }: NightVerdictProps) {
               {lead}
             </Text>
           )}
-        </View>
+        </Box>
         {night.date === tonight && night.verdict === 'no' && (
           <BetterNight view={view} onChoose={onChoose} />
         )}
-      </View>
+      </Box>
       <Text style={styles.reason}>
         {goodHours && window && (
           <>
@@ -127,7 +128,7 @@ export function NightVerdict({ view, night, onChoose }: NightVerdictProps) {
           </Text>
         )}
       </Text>
-    </View>
+    </Box>
   );
 }
 

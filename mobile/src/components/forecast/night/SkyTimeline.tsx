@@ -1,7 +1,7 @@
 import type { Night } from '@stargazing/core/schemas';
 import type { NightSky } from '@stargazing/core/sky';
 import { HOUR_MS, overlapOf, spanHolds, toSpan, type Span } from '@stargazing/core/time';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useProfile } from '@hooks/account/useProfile';
 import { spacing, unbroken, useTheme } from '@theme';
@@ -10,6 +10,7 @@ import { skyEventsOf, type SkyEvent } from '@utils/forecast/skyEvents';
 import { verdictStatus } from '@utils/scoreStatus';
 import { Text } from '@components/content/Text';
 import { Touchable } from '@components/controls/Touchable';
+import { Box } from '@components/primitives/Box';
 import { useExplain } from '../Explainer';
 import { MoonDisc } from '../MoonDisc';
 
@@ -34,7 +35,7 @@ function Bar({ view: { now }, night, sky: { stages, span, moonUp } }: SkyTimelin
   }
   const { twilight } = chartColors;
   return (
-    <View aria-hidden>
+    <Box aria-hidden>
       <Svg
         width="100%"
         height={BAR.height}
@@ -54,7 +55,7 @@ function Bar({ view: { now }, night, sky: { stages, span, moonUp } }: SkyTimelin
           <Path d={`M${xOf(now) - 3} 0h6v8h-6z`} fill={colors.textStrong} />
         )}
       </Svg>
-    </View>
+    </Box>
   );
 }
 
@@ -83,21 +84,21 @@ export function SkyTimeline(props: SkyTimelineProps) {
       accessibilityHint="Explains the stages of darkness"
       onPress={() => explain('darkness', 'timeline')}
       style={styles.timeline}>
-      <View style={styles.line}>
+      <Box style={styles.line}>
         {sun.map(event => (
           <Event key={event.label} {...event} />
         ))}
-      </View>
+      </Box>
       <Bar {...props} />
-      <View style={styles.line}>
-        <View style={styles.phase}>
+      <Box style={styles.line}>
+        <Box style={styles.phase}>
           <MoonDisc moon={sky.moon} size={14} />
           <Event label={`${sky.moon.name} ${sky.moon.illumination}%`} />
-        </View>
+        </Box>
         {moon.map(event => (
           <Event key={event.label} {...event} />
         ))}
-      </View>
+      </Box>
     </Touchable>
   );
 }

@@ -3,12 +3,12 @@ import {
   describePresentWeather,
   describeWhereabouts,
 } from '@stargazing/core/stations';
-import { View } from 'react-native';
 import { useDetailLevel } from '@hooks/forecast/useDetailLevel';
 import type { SiteView } from '@utils/forecast/siteView';
 import { makeStyles, radii, spacing } from '@theme';
 import { Card } from '@components/layout/Card';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 import { CardTitle } from '../Explainer';
 import { BlendNote } from './BlendNote';
 import { StationReadings } from './StationReadings';
@@ -42,7 +42,7 @@ export function StationCard({ view, isCurrentHour }: StationCardProps) {
         title={isCurrentHour ? 'Nearest station' : 'Nearest station, now'}
         term="station"
       />
-      <View accessible style={styles.identity}>
+      <Box accessible style={styles.identity}>
         <Text variant="bodyStrong" tone="strong">
           {station.name}
         </Text>
@@ -52,16 +52,16 @@ export function StationCard({ view, isCurrentHour }: StationCardProps) {
         <Text variant="caption" tone="faint">
           Reported {format.age(station.observedAt, now)}
         </Text>
-      </View>
+      </Box>
       <Text>{sky.filter(Boolean).join('. ')}.</Text>
       {isObserver && <StationReadings station={station} format={format} />}
       <BlendNote view={view} station={station} isCurrentHour={isCurrentHour} />
       {isPhotographer && (
-        <View style={styles.raw}>
+        <Box style={styles.raw}>
           <Text selectable variant="caption" tone="soft">
             {station.raw}
           </Text>
-        </View>
+        </Box>
       )}
       {station.blendStatus !== 'too-far' && <TrackRecordSection site={view.site} />}
       <Text variant="caption" tone="faint">

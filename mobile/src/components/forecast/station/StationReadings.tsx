@@ -1,8 +1,9 @@
 import type { Formatter } from '@stargazing/core/format';
 import type { Station } from '@stargazing/core/schemas';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '@theme';
 import { MetricBlock } from '@components/content/MetricBlock';
+import { Box } from '@components/primitives/Box';
 
 export function StationReadings({ station, format }: { station: Station; format: Formatter }) {
   const { windSpeed, windGust, windDirection, visibility } = station;
@@ -27,11 +28,11 @@ export function StationReadings({ station, format }: { station: Station; format:
     },
   ];
   return (
-    <View style={styles.readings}>
+    <Box style={styles.readings}>
       {readings.map(reading => (
         <MetricBlock key={reading.label} {...reading} style={styles.reading} />
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -3,13 +3,13 @@ import { describeTrackRecord, isEnoughToTell } from '@stargazing/core/trackRecor
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useDetailLevel } from '@hooks/forecast/useDetailLevel';
 import { useTrackRecord } from '@hooks/forecast/useTrackRecord';
 import { makeStyles, spacing, touch } from '@theme';
 import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
 import { Touchable } from '@components/controls/Touchable';
+import { Box } from '@components/primitives/Box';
 import { TrackRecordTable } from './TrackRecordTable';
 
 /** How this site's past forecasts compared with what the station then reported. */
@@ -24,33 +24,33 @@ export function TrackRecordSection({ site }: { site: Location }) {
     ? 'The record could not be loaded just now.'
     : 'Loading the record…';
   const summary = (
-    <View style={styles.words}>
+    <Box style={styles.words}>
       <Text variant="bodyStrong" tone="strong">
         Track record
       </Text>
       <Text tone={record ? undefined : 'faint'}>
         {record ? describeTrackRecord(record) : placeholder}
       </Text>
-    </View>
+    </Box>
   );
   const hasTable = isObserver && record?.leads.some(({ forecast }) => isEnoughToTell(forecast));
 
   return (
-    <View testID="track-record" style={styles.section}>
+    <Box testID="track-record" style={styles.section}>
       {hasTable ? (
         <Touchable aria-expanded={isOpen} onPress={() => setChoice(!isOpen)} style={styles.row}>
           {summary}
           <Icon icon={isOpen ? ChevronUp : ChevronDown} />
         </Touchable>
       ) : (
-        <View accessible style={styles.row}>
+        <Box accessible style={styles.row}>
           {summary}
-        </View>
+        </Box>
       )}
       {record && hasTable && isOpen && (
         <TrackRecordTable leads={record.leads} withModels={isPhotographer} />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -10,9 +10,10 @@ import {
   type LeadRecord,
   type Tally,
 } from '@stargazing/core/trackRecord';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '@theme';
 import { Text } from '@components/content/Text';
+import { Box } from '@components/primitives/Box';
 
 // Four columns must fit a small phone.
 const MAX_TEXT_SCALE = 1.2;
@@ -29,7 +30,7 @@ function TallyCell({
   const { value, note } = summariseClearCalls(tally);
   const spoken = isEnoughToTell(tally) ? describeClearCalls(tally) : 'too early to tell';
   return (
-    <View
+    <Box
       accessible
       role="img"
       aria-label={`${source}, ${LEAD_NAMES[leadHours]} ahead: ${spoken}`}
@@ -40,7 +41,7 @@ function TallyCell({
       <Text variant="caption" tone="faint" align="right" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
         {note}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -52,9 +53,9 @@ interface TrackRecordTableProps {
 export function TrackRecordTable({ leads, withModels }: TrackRecordTableProps) {
   const sources = withModels ? ['Ours', ...CLOUD_MODELS] : ['Ours'];
   return (
-    <View style={styles.table}>
+    <Box style={styles.table}>
       <Text tone="soft">How often a forecast of clear sky came true</Text>
-      <View aria-hidden style={styles.row}>
+      <Box aria-hidden style={styles.row}>
         <Text
           variant="caption"
           tone="faint"
@@ -73,9 +74,9 @@ export function TrackRecordTable({ leads, withModels }: TrackRecordTableProps) {
             {LEAD_NAMES[leadHours]}
           </Text>
         ))}
-      </View>
+      </Box>
       {sources.map((source, index) => (
-        <View key={source} style={styles.row}>
+        <Box key={source} style={styles.row}>
           <Text aria-hidden maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.source}>
             {source}
           </Text>
@@ -87,13 +88,13 @@ export function TrackRecordTable({ leads, withModels }: TrackRecordTableProps) {
               )
             );
           })}
-        </View>
+        </Box>
       ))}
       <Text variant="caption" tone="faint">
         Hours of day and night, over up to {TRACK_RECORD_DAYS} days. Clear is {CLEAR_UP_TO_PERCENT}%
         cloud or less. Hours when the station could not see this site's sky are left out.
       </Text>
-    </View>
+    </Box>
   );
 }
 

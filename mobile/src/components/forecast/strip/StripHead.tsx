@@ -1,10 +1,10 @@
 import { capitalised, type Formatter } from '@stargazing/core/format';
-import { View } from 'react-native';
 import type { StripView } from '@hooks/forecast/useStripView';
 import { makeStyles, radii, spacing } from '@theme';
 import { buttonName } from '@utils/buttonName';
 import type { GridColumns } from '@utils/forecast/gridLayout';
 import { Touchable } from '@components/controls/Touchable';
+import { Box } from '@components/primitives/Box';
 import { GridText } from '../grid/GridText';
 import type { StripColumn } from './stripColumns';
 
@@ -34,7 +34,7 @@ export function StripHead({ strip, columns, size, weekday, format }: StripHeadPr
   const spoken = strip.showsSky ? 'Show the weather' : 'Show the sky';
 
   const titles = (
-    <View aria-hidden style={styles.titles}>
+    <Box aria-hidden style={styles.titles}>
       {columns.map(({ title, unit, flex }, index) => (
         <GridText
           key={index}
@@ -43,11 +43,11 @@ export function StripHead({ strip, columns, size, weekday, format }: StripHeadPr
           {title && `${title}\n${unit?.(format) ?? ' '}`}
         </GridText>
       ))}
-    </View>
+    </Box>
   );
 
   return (
-    <View style={styles.head}>
+    <Box style={styles.head}>
       {size === 'double' ? (
         <GridText variant="gridFigure" tone="strong" style={styles.side}>
           {weekday} night
@@ -59,14 +59,14 @@ export function StripHead({ strip, columns, size, weekday, format }: StripHeadPr
           repeatable
           onPress={strip.turn}
           style={styles.button}>
-          <View style={styles.track}>
+          <Box style={styles.track}>
             {side(weather, !strip.showsSky)}
             {side(sky, strip.showsSky)}
-          </View>
+          </Box>
         </Touchable>
       )}
       {titles}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import { weatherOf } from '@stargazing/core/forecast';
-import { View } from 'react-native';
+import { Box } from '@components/primitives/Box';
 import type { PlacedCell } from '@hooks/forecast/useWeekGrid';
 import { makeStyles, spacing, tint, useTheme } from '@theme';
 import type { SiteView } from '@utils/forecast/siteView';
@@ -30,7 +30,7 @@ export function WeatherStrip({ view, cells, columns, isNarrow }: WeatherStripPro
     const hour = { view, weather: weatherOf(cell), hour: cell.hour, isNarrow };
     const spoken = columns.flatMap(column => column.speak?.(hour) ?? []);
     return (
-      <View
+      <Box
         key={row.top}
         accessible
         role="img"
@@ -41,9 +41,9 @@ export function WeatherStrip({ view, cells, columns, isNarrow }: WeatherStripPro
           const reading = read(hour);
           if ('picture' in reading) {
             return (
-              <View key={index} style={[styles.picture, { flex }]}>
+              <Box key={index} style={[styles.picture, { flex }]}>
                 {reading.picture}
-              </View>
+              </Box>
             );
           }
           const { text, tone, shade } = reading;
@@ -60,11 +60,11 @@ export function WeatherStrip({ view, cells, columns, isNarrow }: WeatherStripPro
             </GridText>
           );
         })}
-      </View>
+      </Box>
     );
   }
 
-  return <View style={styles.strip}>{cells.filter(({ row }) => !row.isFolded).map(drawRow)}</View>;
+  return <Box style={styles.strip}>{cells.filter(({ row }) => !row.isFolded).map(drawRow)}</Box>;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

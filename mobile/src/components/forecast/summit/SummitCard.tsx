@@ -1,8 +1,9 @@
 import type { Hour } from '@stargazing/core/schemas';
 import { describeSummit, scoreAboveCloud } from '@stargazing/core/verdict';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from '@components/content/Text';
 import { Card } from '@components/layout/Card';
+import { Box } from '@components/primitives/Box';
 import { spacing } from '@theme';
 import type { SiteView } from '@utils/forecast/siteView';
 import { CardTitle } from '../Explainer';
@@ -10,12 +11,12 @@ import { SummitPicture } from './SummitPicture';
 
 function Row({ label, value }: { label: string; value: string }) {
   return (
-    <View accessible style={styles.row}>
+    <Box accessible style={styles.row}>
       <Text tone="soft">{label}</Text>
       <Text variant="bodyStrong" tone="strong">
         {value}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -32,19 +33,19 @@ export function SummitCard({ view: { forecast, format }, hour }: { view: SiteVie
   return (
     <Card testID="summit">
       <CardTitle title="Your height and the cloud" />
-      <View style={styles.beside}>
+      <Box style={styles.beside}>
         <SummitPicture
           cloudAbove={cloudAbove}
           cloudBelow={cloudBelow ?? 0}
           deckHeight={Math.min(1, Math.max(0, share))}
         />
-        <View style={styles.rows}>
+        <Box style={styles.rows}>
           <Row label="Cloud above" value={format.percent(cloudAbove)} />
           <Row label="You" value={format.height(elevation)} />
           {cloudTop !== null && <Row label="Cloud top" value={format.height(cloudTop)} />}
           <Row label="Cloud below" value={format.percent(cloudBelow)} />
-        </View>
-      </View>
+        </Box>
+      </Box>
       <Text>{describeSummit(hour, elevation, format)}</Text>
       {score !== null && score > (hour.score ?? 0) && (
         <Text variant="caption" tone="faint">
