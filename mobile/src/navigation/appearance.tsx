@@ -1,12 +1,13 @@
 import { DarkTheme, type Theme } from '@react-navigation/native';
-import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { memo, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import type {
+  NativeStackHeaderProps,
+  NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { ErrorBoundary } from '@components/feedback/ErrorBoundary';
-import { IconButton } from '@components/controls/IconButton';
-import { fonts, makeThemed, spacing, typography } from '@theme';
-import { useAppNavigation } from './routes';
+import { fonts, makeThemed, typography } from '@theme';
+import { BrowserHeader } from './BrowserHeader';
 
 // Each weight is its own family, so asking for a bolder one would thicken it twice.
 const face = (fontFamily: string) => ({ fontFamily, fontWeight: 'normal' as const });
@@ -29,25 +30,16 @@ export const useNavigationTheme = makeThemed(({ colors }): Theme => ({
   },
 }));
 
-// Phones draw their own Back button. The one that browsers get is too small for a thumb.
-const BrowserBackButton = memo(function BrowserBackButtonView() {
-  const navigation = useAppNavigation();
-  return (
-    <IconButton icon={ArrowLeft} label="Go back" onPress={navigation.goBack} style={styles.back} />
-  );
-});
-
-const styles = StyleSheet.create({ back: { marginLeft: spacing.xs, marginRight: spacing.xs } });
-
-const browserHeader = {
-  headerLeft: ({ canGoBack }: { canGoBack?: boolean }) => canGoBack && <BrowserBackButton />,
-  // Left alone, a long title makes room for only one button.
-  headerTitleContainerStyle: { flex: 1 },
-  headerRightContainerStyle: { flexGrow: 0, flexBasis: 'auto', paddingRight: spacing.xs },
-};
+const browserHeader = ({ options, route, back }: NativeStackHeaderProps) => (
+  <BrowserHeader
+    title={options.title ?? route.name}
+    canGoBack={back !== undefined}
+    headerRight={options.headerRight}
+  />
+);
 
 const screenOptions = ({ theme }: { theme: Theme }): NativeStackNavigationOptions => ({
-  ...(Platform.OS === 'web' && browserHeader),
+  ...(Platform.OS === 'web' && { header: browserHeader }),
   headerBackButtonDisplayMode: 'minimal',
   headerTintColor: theme.colors.text,
   headerTitleStyle: { ...face(fonts.bold), fontSize: typography.metric.fontSize },
