@@ -62,11 +62,12 @@
         display: -webkit-box;
         -webkit-box-orient: vertical;
       }
-      button.text {
+      button:not([aria-disabled='true']) {
         cursor: pointer;
+        touch-action: manipulation;
       }
-      button.text:active {
-        opacity: 0.6;
+      button:not([aria-disabled='true']):active {
+        opacity: 0.75;
       }
       /* The slider: a thumb cannot be styled inline. Its colours come from the theme. */
       input[type='range'] {

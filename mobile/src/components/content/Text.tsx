@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { PlainText, type PlainTextProps } from '@components/primitives/PlainText';
+import { PlainText } from '@components/primitives/PlainText';
+import type { PlainTextProps } from '@components/primitives/props';
 import { makeStyles, typography, type TextVariant, type Theme } from '@theme';
 
 export type Tone = keyof Theme['textColors'];

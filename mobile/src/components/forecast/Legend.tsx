@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '@theme';
 import { Text } from '@components/content/Text';
-import { Box, type BoxProps } from '@components/primitives/Box';
+import { Box } from '@components/primitives/Box';
+import type { BoxProps } from '@components/primitives/props';
 
 /** A legend. Screen readers skip it, as each cell and chart is spoken in full. */
 export function Legend({ style, ...props }: BoxProps) {

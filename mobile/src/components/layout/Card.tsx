@@ -1,7 +1,8 @@
 import { usePreferences } from '@store/preferences';
 import { makeStyles, radii, spacing } from '@theme';
 import { Touchable } from '@components/controls/Touchable';
-import { Box, type BoxProps } from '@components/primitives/Box';
+import { Box } from '@components/primitives/Box';
+import type { BoxProps } from '@components/primitives/props';
 
 export interface CardProps extends BoxProps {
   /** Makes the whole card one button, which must then hold no other. */

@@ -1,6 +1,6 @@
-import type { ViewProps } from 'react-native';
 import { elementProps } from './elementProps';
+import type { BoxProps } from './props';
 
-export function Box(props: ViewProps) {
+export function Box(props: BoxProps) {
   return <div {...elementProps('box', props)} />;
 }

@@ -1,17 +1,6 @@
 import type { ComponentType } from 'react';
-import { Text, type TextProps } from 'react-native';
-import type { SharedProp } from './elementProps';
+import { Text } from 'react-native';
+import type { PlainTextProps } from './props';
 
-// A browser scales text, lets it be selected and shows a press without being asked.
-type PhoneProp =
-  | 'adjustsFontSizeToFit'
-  | 'allowFontScaling'
-  | 'maxFontSizeMultiplier'
-  | 'selectable'
-  | 'onPressIn'
-  | 'onPressOut';
-
-export type PlainTextProps = Pick<TextProps, SharedProp | PhoneProp | 'numberOfLines' | 'onPress'>;
-
-/** React Native's `Text`, with only the props that its light browser twin can stand in for. */
+/** Text with no look of its own. */
 export const PlainText: ComponentType<PlainTextProps> = Text;

@@ -1,17 +1,18 @@
 import { createContext, use, type MouseEventHandler } from 'react';
-import type { TextProps, TextStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
 import { elementProps } from './elementProps';
+import type { PlainTextProps } from './props';
 
 const IsInTextContext = createContext(false);
 
-function cutToLines({ numberOfLines, style, ...props }: TextProps) {
-  const lineCount = { WebkitLineClamp: numberOfLines } as TextStyle;
-  return numberOfLines === 1
-    ? elementProps('text one-line', { ...props, style })
-    : elementProps('text few-lines', { ...props, style: [lineCount, style] });
+function cutToLines(props: PlainTextProps) {
+  const lineCount = { WebkitLineClamp: props.numberOfLines } as TextStyle;
+  return props.numberOfLines === 1
+    ? elementProps('text one-line', props)
+    : elementProps('text few-lines', { ...props, style: [lineCount, props.style] });
 }
 
-export function PlainText(props: TextProps & { onPress?: MouseEventHandler }) {
+export function PlainText(props: PlainTextProps & { onPress?: MouseEventHandler }) {
   if (use(IsInTextContext)) {
     return <span {...elementProps('', props)} />;
   }

@@ -1,8 +1,6 @@
 import type { CSSProperties } from 'react';
 import { StyleSheet, type TextProps } from 'react-native';
-
-type AriaProp = Extract<keyof TextProps, `aria-${string}`>;
-export type SharedProp = 'children' | 'style' | 'testID' | 'role' | AriaProp;
+import type { AriaProp, SharedProp } from './props';
 
 // react-native-web's StyleSheet is also the function that its own components resolve styles with.
 const resolveStyle = StyleSheet as unknown as (
