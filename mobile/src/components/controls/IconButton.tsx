@@ -1,17 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { radii, touch, useTheme } from '@theme';
+import { ActivityIndicator } from 'react-native';
+import { makeStyles, radii, touch, useTheme } from '@theme';
 import { Icon } from '@components/content/Icon';
 import { Touchable, type TouchableProps } from './Touchable';
-
-const fills = { plain: 'transparent', secondary: 'muted', primary: 'button' } as const;
 
 export interface IconButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   icon: LucideIcon;
   /** What a screen reader says. */
   label: string;
   onPress: () => unknown;
-  variant?: keyof typeof fills;
+  variant?: 'plain' | 'secondary' | 'primary';
   color?: string;
 }
 
@@ -25,6 +23,7 @@ export function IconButton({
   style,
   ...props
 }: IconButtonProps) {
+  const styles = useStyles();
   const { colors } = useTheme();
   const ink = color ?? colors.textStrong;
   return (
@@ -33,7 +32,7 @@ export function IconButton({
       busy={busy}
       onPress={() => void onPress()}
       {...props}
-      style={[styles.button, { backgroundColor: colors[fills[variant]] }, style]}>
+      style={[styles.button, variant !== 'plain' && styles[variant], style]}>
       {busy ? (
         <ActivityIndicator aria-hidden size="small" color={ink} />
       ) : (
@@ -43,7 +42,7 @@ export function IconButton({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   button: {
     width: touch.target,
     height: touch.target,
@@ -51,4 +50,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.control,
   },
-});
+  secondary: { backgroundColor: colors.muted },
+  primary: { backgroundColor: colors.button },
+}));

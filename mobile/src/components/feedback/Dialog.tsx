@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { layout, makeStyles, radii, spacing, useTheme } from '@theme';
@@ -24,7 +24,16 @@ interface DialogProps {
   children?: ReactNode;
 }
 
-export function Dialog({
+/** Costs a screen nothing until it is first shown. From then on it stays, so that it can fade. */
+export function Dialog(props: DialogProps) {
+  const [wasShown, setWasShown] = useState(false);
+  if (props.visible && !wasShown) {
+    setWasShown(true);
+  }
+  return wasShown && <DialogWindow {...props} />;
+}
+
+function DialogWindow({
   visible,
   title,
   message,

@@ -30,7 +30,7 @@ export function LongScreen({
   const standIn = useRef<View>(null);
   const draw = () => startTransition(() => setIsDrawn(true));
 
-  // The part also comes into view when what lies above it shrinks.
+  // The part also comes into view when what lies above it shrinks, or a banner goes.
   function drawIfInView() {
     standIn.current?.measureInWindow((_x, top, width) => {
       // A screen that another has covered measures nothing.
@@ -42,7 +42,7 @@ export function LongScreen({
 
   return (
     <IsLowerPartDrawnContext value={isDrawn}>
-      <Screen {...props} {...(!isDrawn && { onScroll: draw, onContentSizeChange: drawIfInView })}>
+      <Screen {...props} {...(!isDrawn && { onScroll: draw, onResize: drawIfInView })}>
         {children}
         {isDrawn ? (
           lowerPart

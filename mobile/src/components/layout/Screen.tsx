@@ -33,7 +33,8 @@ export interface ScreenProps {
   /** The child that stays at the top once it has scrolled there. */
   stickyIndex?: number;
   onScroll?: () => void;
-  onContentSizeChange?: () => void;
+  /** The page, or the room that it scrolls in, has changed size. */
+  onResize?: () => void;
 }
 
 export function Screen({
@@ -50,7 +51,7 @@ export function Screen({
   scrollRef,
   stickyIndex,
   onScroll,
-  onContentSizeChange,
+  onResize,
 }: ScreenProps) {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -82,7 +83,8 @@ export function Screen({
             <ScrollView
               ref={scrollRef}
               onScroll={onScroll}
-              onContentSizeChange={onContentSizeChange}
+              onContentSizeChange={onResize}
+              onLayout={onResize}
               scrollEventThrottle={100}
               tabIndex={0}
               stickyHeaderIndices={stickyIndex === undefined ? undefined : [stickyIndex]}

@@ -18,7 +18,7 @@ export function PlainText(props: PlainTextProps & { onPress?: MouseEventHandler 
   }
   const attributes = props.numberOfLines ? cutToLines(props) : elementProps('text', props);
   const element = props.onPress ? (
-    <button type="button" onClick={props.onPress} {...attributes} />
+    <button dir="auto" type="button" onClick={props.onPress} {...attributes} />
   ) : (
     <div dir="auto" {...attributes} />
   );

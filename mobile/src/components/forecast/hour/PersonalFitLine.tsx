@@ -63,7 +63,8 @@ export function PersonalFitLine({ view, hour }: { view: SiteView; hour: Hour }) 
           {fit ? describeFit(fit, view.format) : waiting}
         </Text>
       )}
-      {fit && used !== null && (
+      {/* Shown while checking too, so that the page does not jump when the answer comes. */}
+      {!isRefused && used !== null && (
         <Text variant="caption" tone="faint">
           {used} of {WEEKLY_FIT_ALLOWANCE} used this week
         </Text>

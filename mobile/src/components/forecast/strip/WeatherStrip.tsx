@@ -36,12 +36,12 @@ export function WeatherStrip({ view, cells, columns, isNarrow }: WeatherStripPro
         role="img"
         testID={`strip-${cell.start}`}
         aria-label={`${view.format.time(cell.start, view.offsetAt)}, ${spoken.join(' ')}`}
-        style={[styles.row, { top: row.top, height: row.height }]}>
+        style={[{ top: row.top, height: row.height }, styles.row]}>
         {columns.map(({ read, flex }, index) => {
           const reading = read(hour);
           if ('picture' in reading) {
             return (
-              <Box key={index} style={[styles.picture, { flex }]}>
+              <Box key={index} style={[{ flexGrow: flex }, styles.picture]}>
                 {reading.picture}
               </Box>
             );
@@ -55,7 +55,11 @@ export function WeatherStrip({ view, cells, columns, isNarrow }: WeatherStripPro
               key={index}
               variant="gridFigure"
               tone={isPast ? 'faint' : tone}
-              style={[styles.figure, isCrowded && styles.small, { flex, backgroundColor: fill }]}>
+              style={[
+                { flexGrow: flex, backgroundColor: fill },
+                styles.figure,
+                isCrowded && styles.small,
+              ]}>
               {text}
             </GridText>
           );
@@ -80,6 +84,6 @@ const useStyles = makeStyles(({ colors }) => ({
     marginTop: -1,
   },
   small: { fontSize: 10, letterSpacing: -0.6 },
-  picture: { alignItems: 'center' },
-  figure: { minWidth: 0, paddingVertical: 4, borderRadius: 3 },
+  picture: { flexBasis: 0, alignItems: 'center' },
+  figure: { flexBasis: 0, minWidth: 0, paddingVertical: 4, borderRadius: 3 },
 }));
