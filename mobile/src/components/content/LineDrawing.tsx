@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { Box } from '@components/primitives/Box';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from '@components/primitives/Svg';
 
 export const circlePath = (x: number, y: number, radius: number) =>
   `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;

@@ -1,5 +1,5 @@
 import { SKY_BANDS, type SkyBand } from '@stargazing/core/darkness';
-import Svg, { Circle } from 'react-native-svg';
+import { Circle, Svg } from '@components/primitives/Svg';
 import { useTheme } from '@theme';
 
 const SIDE = 28;

@@ -1,6 +1,6 @@
 import type { MoonLook } from '@stargazing/core/sky';
 import { Box } from '@components/primitives/Box';
-import Svg, { Circle, Path } from 'react-native-svg';
+import { Circle, Path, Svg } from '@components/primitives/Svg';
 import { useTheme } from '@theme';
 
 const RADIUS = 10;

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { Box } from '@components/primitives/Box';
 import { usePreferences } from '@store/preferences';
 import { makeStyles } from '@theme';
@@ -12,7 +13,7 @@ const skies = {
 export type Sky = keyof typeof skies;
 
 /** The app's only background image. Dark mode and red light render none. */
-export function Backdrop({ sky }: { sky: Sky }) {
+export const Backdrop = memo(function BackdropView({ sky }: { sky: Sky }) {
   const styles = useStyles();
   const isPlain = usePreferences(({ darkMode, redLight }) => darkMode || redLight);
   if (isPlain) {
@@ -20,11 +21,17 @@ export function Backdrop({ sky }: { sky: Sky }) {
   }
   return (
     <Box aria-hidden testID="background-image" style={styles.backdrop}>
-      <Image source={skies[sky]} accessibilityLabel="" contentFit="cover" style={styles.backdrop} />
+      <Image
+        source={skies[sky]}
+        accessibilityLabel=""
+        contentFit="cover"
+        loading="eager"
+        style={styles.backdrop}
+      />
       <Box style={[styles.backdrop, styles.veil]} />
     </Box>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   backdrop: { position: 'absolute', inset: 0, pointerEvents: 'none' },

@@ -1,7 +1,8 @@
-import { createContext, startTransition, use, useRef, useState, type ReactNode } from 'react';
+import { createContext, startTransition, use, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@components/controls/Button';
+import { useComingIntoView } from '@hooks/common/useComingIntoView';
 import { touch } from '@theme';
 import { Screen, type ScreenProps } from './Screen';
 
@@ -27,27 +28,18 @@ export function LongScreen({
   const { height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const [isDrawn, setIsDrawn] = useState(height >= TALL_WINDOW);
-  const standIn = useRef<View>(null);
   const draw = () => startTransition(() => setIsDrawn(true));
-
   // The part also comes into view when what lies above it shrinks, or a banner goes.
-  function drawIfInView() {
-    standIn.current?.measureInWindow((_x, top, width) => {
-      // A screen that another has covered measures nothing.
-      if (width > 0 && top < height - bottom - BOTTOM_ALLOWANCE) {
-        draw();
-      }
-    });
-  }
+  const { ref, onResize } = useComingIntoView(bottom + BOTTOM_ALLOWANCE, draw);
 
   return (
     <IsLowerPartDrawnContext value={isDrawn}>
-      <Screen {...props} {...(!isDrawn && { onScroll: draw, onResize: drawIfInView })}>
+      <Screen {...props} {...(!isDrawn && { onScroll: draw, onResize })}>
         {children}
         {isDrawn ? (
           lowerPart
         ) : (
-          <View ref={standIn} style={{ height }}>
+          <View ref={ref} style={{ height }}>
             {/* For those who read without scrolling. */}
             <Button compact variant="plain" label="Show more" onPress={draw} />
           </View>

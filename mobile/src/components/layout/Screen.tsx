@@ -1,17 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useRef, useState, type ReactNode, type Ref } from 'react';
-import {
-  KeyboardAvoidingView,
-  Platform,
-  RefreshControl,
-  ScrollView,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { use, type ReactNode, type Ref } from 'react';
+import { RefreshControl, ScrollView, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '@components/primitives/Box';
 import { layout, makeStyles, spacing, useTheme } from '@theme';
 import { Backdrop, type Sky } from './Backdrop';
+import { KeyboardRoom } from './KeyboardRoom';
 
 export interface ScreenProps {
   children: ReactNode;
@@ -57,11 +51,6 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const overTabBar = use(BottomTabBarHeightContext) !== undefined;
-  const page = useRef<View>(null);
-  const [distanceFromTop, setDistanceFromTop] = useState(0);
-
-  // For the keyboard, which a browser makes room for by itself.
-  const measure = () => page.current?.measureInWindow((_x, y) => setDistanceFromTop(y));
 
   const safeArea = {
     paddingTop: headerless ? insets.top : 0,
@@ -72,13 +61,10 @@ export function Screen({
   const column = [styles.column, padded && styles.padded, { maxWidth }, contentStyle];
 
   return (
-    <View ref={page} onLayout={Platform.OS === 'web' ? undefined : measure} style={styles.page}>
+    <Box style={styles.page}>
       <Backdrop sky={sky} />
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={distanceFromTop}
-        style={styles.fill}>
-        <View style={[styles.fill, safeArea]}>
+      <KeyboardRoom>
+        <Box style={[safeArea, styles.fill]}>
           {scroll ? (
             <ScrollView
               ref={scrollRef}
@@ -105,12 +91,12 @@ export function Screen({
               {children}
             </ScrollView>
           ) : (
-            <View style={[styles.fill, column]}>{children}</View>
+            <Box style={[styles.fill, column]}>{children}</Box>
           )}
-          {footer ? <View style={[styles.footer, { maxWidth }]}>{footer}</View> : null}
-        </View>
-      </KeyboardAvoidingView>
-    </View>
+          {footer ? <Box style={[styles.footer, { maxWidth }]}>{footer}</Box> : null}
+        </Box>
+      </KeyboardRoom>
+    </Box>
   );
 }
 

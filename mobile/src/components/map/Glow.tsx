@@ -1,6 +1,6 @@
 import type { Skyglow } from '@stargazing/core/skyglow';
 import { memo, useEffect, useState } from 'react';
-import { G, Path } from 'react-native-svg';
+import { G, Path } from '@components/primitives/Svg';
 import { useTheme } from '@theme';
 import { GLOW_EDGES, glowTilesIn, glowTransform, keyOfTile, traceGlow } from './glowTiles';
 import type { Viewport } from './viewport';

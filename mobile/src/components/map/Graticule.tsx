@@ -1,4 +1,4 @@
-import { Path } from 'react-native-svg';
+import { Path } from '@components/primitives/Svg';
 import { useTheme } from '@theme';
 import { boundsOf, roundNumberBelow, toScreen, worldSize, type Viewport } from './viewport';
 

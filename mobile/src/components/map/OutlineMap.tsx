@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import { Circle, G, Path, Svg } from '@components/primitives/Svg';
 import { Banner } from '@components/feedback/Banner';
 import { IconButton } from '@components/controls/IconButton';
 import { useGazetteer } from '@hooks/places/useGazetteer';

@@ -1,5 +1,5 @@
 import { memo, useMemo } from 'react';
-import { Circle, G, Text } from 'react-native-svg';
+import { Circle, G, Text } from '@components/primitives/Svg';
 import type { Gazetteer, Place } from '@stargazing/core/places';
 import { fonts, useTheme } from '@theme';
 import { chooseLabels, isCity, LABEL_OFFSET, labelFontSize, labellingView } from './labels';

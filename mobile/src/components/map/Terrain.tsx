@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { G, Path } from 'react-native-svg';
+import { G, Path } from '@components/primitives/Svg';
 import { useTheme, type Theme } from '@theme';
 import { tilesInView, withoutCutEdges, type OutlineLayer, type OutlineLevel } from './outlines';
 import type { Viewport } from './viewport';

@@ -4,7 +4,7 @@ import { moonCourse, type NightSky } from '@stargazing/core/sky';
 import { spanHolds, toMs } from '@stargazing/core/time';
 import { useState } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
+import { Line, Svg } from '@components/primitives/Svg';
 import { useStarredTracks } from '@hooks/targets/useStarredTracks';
 import type { SiteView } from '@utils/forecast/siteView';
 import { makeStyles, radii, spacing, tint, useTheme } from '@theme';

@@ -1,4 +1,4 @@
-import Svg, { Path, Rect } from 'react-native-svg';
+import { Path, Rect, Svg } from '@components/primitives/Svg';
 import { tint, useTheme } from '@theme';
 import { CHART_HEIGHT, type ChartShapes } from './chartShapes';
 

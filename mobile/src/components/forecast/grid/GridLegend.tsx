@@ -1,11 +1,11 @@
 import type { Tier } from '@stargazing/core/schemas';
 import { FAIR_SCORE, GOOD_SCORE } from '@stargazing/core/scoring';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
-import Svg, { Path } from 'react-native-svg';
 import { makeStyles, spacing, useTheme } from '@theme';
 import { Icon } from '@components/content/Icon';
 import { Text } from '@components/content/Text';
 import { Box } from '@components/primitives/Box';
+import { Path, Svg } from '@components/primitives/Svg';
 import { Legend, LegendEntry } from '../Legend';
 import type { StripColumn } from '../strip/stripColumns';
 import { cautionMark, moonMark } from './GridMarks';

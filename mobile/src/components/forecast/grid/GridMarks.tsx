@@ -3,7 +3,7 @@ import type { Night, Tier } from '@stargazing/core/schemas';
 import { overlapOf, toSpan } from '@stargazing/core/time';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import { Path, Rect, Svg } from '@components/primitives/Svg';
 import type { PlacedCell, WeekGrid } from '@hooks/forecast/useWeekGrid';
 import { useTheme } from '@theme';
 import { CELL_GAP } from '@utils/forecast/gridLayout';

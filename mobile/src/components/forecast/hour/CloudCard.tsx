@@ -1,10 +1,10 @@
 import type { Formatter } from '@stargazing/core/format';
 import type { CloudLevel, Hour } from '@stargazing/core/schemas';
-import Svg, { Path } from 'react-native-svg';
 import { makeStyles, radii, spacing, useTheme } from '@theme';
 import { Card } from '@components/layout/Card';
 import { Text } from '@components/content/Text';
 import { Box } from '@components/primitives/Box';
+import { Path, Svg } from '@components/primitives/Svg';
 import { CardTitle } from '../Explainer';
 import { ModelTable } from './ModelTable';
 

@@ -3,7 +3,6 @@ import type { Metric } from '@utils/forecast/metrics';
 import { Text } from '@components/content/Text';
 import { Touchable } from '@components/controls/Touchable';
 import { Card } from '@components/layout/Card';
-import { Box } from '@components/primitives/Box';
 import { useExplain } from '../Explainer';
 
 /** A card of rows, each of which explains its terms when tapped. */
@@ -24,17 +23,15 @@ export function MetricRows({ title, metrics }: { title?: string; metrics: Metric
           accessibilityHint="Explains the term"
           onPress={() => explain(...terms)}
           style={[styles.row, index > 0 && styles.divided]}>
-          <Box style={styles.line}>
-            <Text tone="soft">{label}</Text>
-            <Text
-              variant="figure"
-              tone={value === null ? 'faint' : (tone ?? 'strong')}
-              style={unbroken}>
-              {value ?? 'Unknown'}
-            </Text>
-          </Box>
+          <Text tone="soft">{label}</Text>
+          <Text
+            variant="figure"
+            tone={value === null ? 'faint' : (tone ?? 'strong')}
+            style={unbroken}>
+            {value ?? 'Unknown'}
+          </Text>
           {note ? (
-            <Text variant="caption" tone="faint">
+            <Text variant="caption" tone="faint" style={styles.note}>
               {note}
             </Text>
           ) : null}
@@ -47,9 +44,12 @@ export function MetricRows({ title, metrics }: { title?: string; metrics: Metric
 const useStyles = makeStyles(({ colors }) => ({
   card: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   title: { paddingTop: spacing.sm },
-  row: { minHeight: touch.target, justifyContent: 'center', paddingVertical: 5 },
   divided: { borderTopWidth: 1, borderTopColor: colors.divider },
-  line: {
+  note: { width: '100%' },
+  row: {
+    minHeight: touch.target,
+    paddingVertical: 5,
+    alignContent: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

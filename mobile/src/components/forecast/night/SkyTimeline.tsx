@@ -2,7 +2,6 @@ import type { Night } from '@stargazing/core/schemas';
 import type { NightSky } from '@stargazing/core/sky';
 import { HOUR_MS, overlapOf, spanHolds, toSpan, type Span } from '@stargazing/core/time';
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { useProfile } from '@hooks/account/useProfile';
 import { spacing, unbroken, useTheme } from '@theme';
 import type { SiteView } from '@utils/forecast/siteView';
@@ -11,6 +10,7 @@ import { verdictStatus } from '@utils/scoreStatus';
 import { Text } from '@components/content/Text';
 import { Touchable } from '@components/controls/Touchable';
 import { Box } from '@components/primitives/Box';
+import { Path, Svg } from '@components/primitives/Svg';
 import { useExplain } from '../Explainer';
 import { MoonDisc } from '../MoonDisc';
 

@@ -15,7 +15,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import Droplets from 'lucide-react-native/icons/droplets';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import type { ReactNode } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from '@components/primitives/Svg';
 import { useTheme, type ColorName } from '@theme';
 import type { SiteView } from '@utils/forecast/siteView';
 import { Icon } from '@components/content/Icon';

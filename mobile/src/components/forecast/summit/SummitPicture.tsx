@@ -1,4 +1,4 @@
-import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
+import { Circle, Ellipse, Path, Rect, Svg } from '@components/primitives/Svg';
 import { radii, useTheme } from '@theme';
 
 const WIDTH = 112;
