@@ -6,7 +6,7 @@ import { BadLinkScreen } from '@screens/links/BadLinkScreen';
 import { PaywallScreen } from '@screens/premium/PaywallScreen';
 import { usePreferences } from '@store/preferences';
 import { useSession } from '@store/session';
-import { stackDefaults } from './appearance';
+import { headerless, stackDefaults } from './appearance';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -18,11 +18,11 @@ export function TopStack() {
   const onboarded = usePreferences(preferences => preferences.onboarded);
   const redLight = useRedLight();
   // The home bar and Android's buttons are white, and an app cannot tint them.
-  const screenOptions = {
-    ...stackDefaults.screenOptions,
+  const screenOptions: typeof stackDefaults.screenOptions = props => ({
+    ...stackDefaults.screenOptions(props),
     autoHideHomeIndicator: redLight,
     navigationBarHidden: redLight,
-  };
+  });
   return (
     <Navigator
       {...stackDefaults}
@@ -30,12 +30,14 @@ export function TopStack() {
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
       {signedIn ? (
         <>
-          <Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+          <Group {...headerless}>
+            <Screen name="Tabs" component={Tabs} />
+          </Group>
           <Screen name="Paywall" component={PaywallScreen} options={{ title: 'Premium' }} />
           <Screen name="BadLink" component={BadLinkScreen} options={{ title: 'Link not found' }} />
         </>
       ) : (
-        <Group screenOptions={{ headerShown: false }}>
+        <Group {...headerless}>
           {onboarded ? (
             <Screen name="SignIn" component={SignInScreen} options={{ title: 'Sign in' }} />
           ) : (

@@ -1,8 +1,5 @@
-import { DarkTheme, type Theme } from '@react-navigation/native';
-import type {
-  NativeStackHeaderProps,
-  NativeStackNavigationOptions,
-} from '@react-navigation/native-stack';
+import { DarkTheme, type NavigationState, type Route, type Theme } from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { ErrorBoundary } from '@components/feedback/ErrorBoundary';
@@ -30,25 +27,43 @@ export const useNavigationTheme = makeThemed(({ colors }): Theme => ({
   },
 }));
 
-const browserHeader = ({ options, route, back }: NativeStackHeaderProps) => (
-  <BrowserHeader
-    title={options.title ?? route.name}
-    canGoBack={back !== undefined}
-    headerRight={options.headerRight}
-  />
-);
+const IS_BROWSER = Platform.OS === 'web';
 
 const screenOptions = ({ theme }: { theme: Theme }): NativeStackNavigationOptions => ({
-  ...(Platform.OS === 'web' && { header: browserHeader }),
+  headerShown: !IS_BROWSER,
   headerBackButtonDisplayMode: 'minimal',
   headerTintColor: theme.colors.text,
   headerTitleStyle: { ...face(fonts.bold), fontSize: typography.metric.fontSize },
 });
 
-/** The props that every stack shares. A screen that fails leaves its header and the tabs working. */
+interface LayoutProps {
+  options: NativeStackNavigationOptions;
+  route: Route<string>;
+  navigation: { getState(): NavigationState };
+  children: ReactElement;
+}
+
+// A screen that fails leaves its header and the tabs working.
+const guarded = ({ children }: { children: ReactElement }) => (
+  <ErrorBoundary>{children}</ErrorBoundary>
+);
+
+const underBrowserHeader = ({ options, route, navigation, children }: LayoutProps) => (
+  <>
+    <BrowserHeader
+      title={options.title ?? route.name}
+      canGoBack={navigation.getState().routes[0]?.key !== route.key}
+      headerRight={options.headerRight}
+    />
+    {guarded({ children })}
+  </>
+);
+
+/** The props that every stack shares. */
 export const stackDefaults = {
   screenOptions,
-  screenLayout: ({ children }: { children: ReactElement }) => (
-    <ErrorBoundary>{children}</ErrorBoundary>
-  ),
+  screenLayout: IS_BROWSER ? underBrowserHeader : guarded,
 };
+
+/** The props of a group of screens that have no header. */
+export const headerless = { screenOptions: { headerShown: false }, screenLayout: guarded };
