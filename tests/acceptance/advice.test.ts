@@ -33,7 +33,7 @@ test('a blizzard at the station is named, and the window waits for it', async ()
   );
 
   await view.goBack();
-  await view.scrollThrough();
+  await view.waitForLastCard();
   expect(await wordsOf(view.showing('weather-card'))).toMatch(/^Now Snow.* Snow Nearby/i);
 });
 
@@ -56,7 +56,7 @@ test('a summit over a sea of cloud is a Maybe, and its hours show the cloud belo
   stage.providers.setWeather(OVERCAST);
   const view = await openForecast(stage, { site: { lat: 47.42, lon: 10.99 } });
   expect(await wordsOf(view.showing('verdict'))).toMatch(/Maybe.*below this summit/);
-  await view.scrollThrough();
+  await view.waitForLastCard();
   expect(await wordsOf(view.showing('weather-card'))).toMatch(/^Now Cloud below/);
 
   await view.cellAt('2026-11-11T23:00Z').click();
@@ -78,7 +78,7 @@ test('offline, a free forecast keeps its Now and does not lock the third night',
   await stage.advance(3 * HOUR_MS);
   await view.returnToForeground();
   await expect.poll(() => wordsOf(view.showing('verdict'))).toContain('Low cloud hides the stars.');
-  await view.scrollThrough();
+  await view.waitForLastCard();
   expect(await wordsOf(view.showing('weather-card'))).toMatch(/^Now Overcast.*Estimated from/);
   await view.cellAt('2026-11-12T20:00Z').click();
   expect(await wordsOf(view.showing('hour-summary'))).toMatch(

@@ -22,13 +22,7 @@ export async function openForecast(
     forecast,
     cells,
     showing,
-    /** Scrolls down and back, as the lower part of a page is drawn only once it is needed. */
-    async scrollThrough() {
-      const scroller = page.locator('div[tabindex="0"]:not([role])').filter({ visible: true });
-      await scroller.first().evaluate(view => (view.scrollTop += 1));
-      await device.text('Weather data by').waitFor();
-      await scroller.first().evaluate(view => (view.scrollTop = 0));
-    },
+    waitForLastCard: () => device.text('Weather data by').waitFor(),
     cellAt: start => page.getByTestId(`cell-${new Date(start).toISOString()}`),
     chooseLevel: name => page.getByRole('radio', { name }).click(),
   };

@@ -42,7 +42,7 @@ test('a new report changes the current cell and its station card, with no new mo
 
   await view.chooseLevel('Astrophoto');
   await view.button('Next hour').click();
-  await view.scrollThrough();
+  await view.waitForLastCard();
   expect(await wordsOf(view.showing('station-line'))).toMatch(
     /^Test Field, 5 km away, now: cloud 19%/
   );
@@ -88,7 +88,7 @@ test('a deck under a summit lowers the score, is explained, and leaves the verdi
 test('a station too far to blend is still shown, with the reason', async () => {
   await report('0250 FZFG VV001');
   const view = await openForecast(stage, { site: { lat: 53.5, lon: 13.41 } });
-  await view.scrollThrough();
+  await view.waitForLastCard();
   await view.showing('weather-card').click();
   await view.showing('hour-summary').waitFor();
   const card = await wordsOf(view.showing('station'));

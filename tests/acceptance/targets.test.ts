@@ -17,7 +17,7 @@ const starOf = ({ page }, name) =>
 test('each level has its own list, and all of it works offline', async () => {
   const view = await openAlm({ viewport: PHONE });
   const { page, context, button, chooseLevel, showing } = view;
-  await view.scrollThrough();
+  await view.waitForLastCard();
   const sights = () => showing('sights').innerText();
   await expect.poll(sights).toMatch(/Jupiter[^]*Seeing good/);
   await context.setOffline(true);

@@ -101,7 +101,7 @@ test('a short Go among poor blocks is outlined, and a wet block carries a cautio
   );
   expect(await cellAt('2027-01-09T23:00Z').getAttribute('aria-label')).toMatch(/poor, rain/);
   expect((await page.getByTestId('caution-marks').getAttribute('d')).match(/M/g)).toHaveLength(3);
-  await view.scrollThrough();
+  await view.waitForLastCard();
   expect(await showing('grid-legend').innerText()).toContain('A block is the average');
 });
 

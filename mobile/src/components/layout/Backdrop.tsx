@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import { memo } from 'react';
+import { Platform } from 'react-native';
 import { Box } from '@components/primitives/Box';
 import { usePreferences } from '@store/preferences';
 import { makeStyles } from '@theme';
@@ -26,6 +27,9 @@ export const Backdrop = memo(function BackdropView({ sky }: { sky: Sky }) {
         accessibilityLabel=""
         contentFit="cover"
         loading="eager"
+        // A browser draws a placeholder with the first frame, and the source only after it.
+        placeholder={Platform.OS === 'web' ? skies[sky] : null}
+        placeholderContentFit="cover"
         style={styles.backdrop}
       />
       <Box style={[styles.backdrop, styles.veil]} />

@@ -26,9 +26,6 @@ export interface ScreenProps {
   scrollRef?: Ref<ScrollView>;
   /** The child that stays at the top once it has scrolled there. */
   stickyIndex?: number;
-  onScroll?: () => void;
-  /** The page, or the room that it scrolls in, has changed size. */
-  onResize?: () => void;
 }
 
 export function Screen({
@@ -44,8 +41,6 @@ export function Screen({
   contentStyle,
   scrollRef,
   stickyIndex,
-  onScroll,
-  onResize,
 }: ScreenProps) {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -68,10 +63,6 @@ export function Screen({
           {scroll ? (
             <ScrollView
               ref={scrollRef}
-              onScroll={onScroll}
-              onContentSizeChange={onResize}
-              onLayout={onResize}
-              scrollEventThrottle={100}
               tabIndex={0}
               stickyHeaderIndices={stickyIndex === undefined ? undefined : [stickyIndex]}
               indicatorStyle="white"

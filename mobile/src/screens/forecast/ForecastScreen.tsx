@@ -2,7 +2,7 @@ import { datesBeyond } from '@stargazing/core/forecast';
 import type { Night } from '@stargazing/core/schemas';
 import Bell from 'lucide-react-native/icons/bell';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useDeferredValue, useMemo, type ComponentProps } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { IconButton } from '@components/controls/IconButton';
 import { Banner } from '@components/feedback/Banner';
@@ -16,8 +16,9 @@ import { LevelPicker } from '@components/forecast/LevelPicker';
 import { NightDetail } from '@components/forecast/night/NightDetail';
 import { SkyTimeline } from '@components/forecast/night/SkyTimeline';
 import { NightVerdict } from '@components/forecast/night/NightVerdict';
+import { AfterFirstFrame } from '@components/layout/AfterFirstFrame';
 import { Card } from '@components/layout/Card';
-import { LongScreen } from '@components/layout/LongScreen';
+import { Screen } from '@components/layout/Screen';
 import { PremiumPausedBanner } from '@components/premium/PremiumPausedBanner';
 import { Box } from '@components/primitives/Box';
 import { RedLightButton } from '@components/redLight/RedLightButton';
@@ -49,15 +50,6 @@ function AllowanceBanner({ view }: { view: SiteView }) {
   return useIsAllowanceUsedUp(view) ? <Banner message={FIT_RESUMES} /> : null;
 }
 
-// It follows the grid, so that picking a night answers at once.
-function DeferredNightDetail({ night, ...props }: ComponentProps<typeof NightDetail>) {
-  return (
-    <Box style={styles.rest}>
-      <NightDetail {...props} night={useDeferredValue(night)} />
-    </Box>
-  );
-}
-
 function LoadedForecast(state: LoadedState) {
   const { view, night, error, chooseNight, openHour, refresh, refreshing } = state;
   const sky = useNightSky(view, night.date);
@@ -65,11 +57,7 @@ function LoadedForecast(state: LoadedState) {
   const timeline = <SkyTimeline view={view} night={night} sky={sky} />;
 
   return (
-    <LongScreen
-      onRefresh={refresh}
-      refreshing={refreshing}
-      lowerPart={<DeferredNightDetail view={view} night={night} onOpenHour={openHour} />}
-      contentStyle={styles.page}>
+    <Screen onRefresh={refresh} refreshing={refreshing} contentStyle={styles.page}>
       <AgeBanner view={view} error={error} onRetry={refresh} retrying={refreshing} />
       <PremiumPausedBanner />
       <AllowanceBanner view={view} />
@@ -86,7 +74,12 @@ function LoadedForecast(state: LoadedState) {
         onOpenHour={openHour}
       />
       {isShort && <Card style={styles.answer}>{timeline}</Card>}
-    </LongScreen>
+      <AfterFirstFrame>
+        <Box style={styles.rest}>
+          <NightDetail view={view} night={night} onOpenHour={openHour} />
+        </Box>
+      </AfterFirstFrame>
+    </Screen>
   );
 }
 

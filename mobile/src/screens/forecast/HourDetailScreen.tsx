@@ -3,9 +3,8 @@ import { StyleSheet } from 'react-native';
 import { AgeBanner } from '@components/forecast/AgeBanner';
 import { Explainer } from '@components/forecast/Explainer';
 import { ForecastUnavailable } from '@components/forecast/ForecastUnavailable';
-import { HourAnswer, HourDetail } from '@components/forecast/hour/HourDetail';
+import { HourDetail } from '@components/forecast/hour/HourDetail';
 import { HourStepper } from '@components/forecast/hour/HourStepper';
-import { LongScreen } from '@components/layout/LongScreen';
 import { Screen } from '@components/layout/Screen';
 import { EmptyState } from '@components/feedback/StateViews';
 import { PremiumPausedBanner } from '@components/premium/PremiumPausedBanner';
@@ -37,15 +36,15 @@ export function HourDetailScreen({ route }: ScreenProps<'HourDetail'>) {
   }
   return (
     <Explainer>
-      <LongScreen
+      <Screen
         onRefresh={refresh}
         refreshing={refreshing}
-        lowerPart={<HourDetail view={view} open={open} onStep={stepTo} />}
+
         contentStyle={styles.page}
         footer={<HourStepper view={view} open={open} onStep={stepTo} />}>
         <AgeBanner view={view} error={error} onRetry={refresh} retrying={refreshing} />
-        <HourAnswer view={view} open={open} />
-      </LongScreen>
+        <HourDetail view={view} open={open} onStep={stepTo} />
+      </Screen>
     </Explainer>
   );
 }

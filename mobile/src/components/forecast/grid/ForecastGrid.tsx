@@ -4,7 +4,7 @@ import { useStripView } from '@hooks/forecast/useStripView';
 import { useWeekGrid } from '@hooks/forecast/useWeekGrid';
 import { spacing } from '@theme';
 import type { SiteView } from '@utils/forecast/siteView';
-import { WithLowerPart } from '@components/layout/LongScreen';
+import { AfterFirstFrame } from '@components/layout/AfterFirstFrame';
 import { Box } from '@components/primitives/Box';
 import { StripHead } from '../strip/StripHead';
 import { stripColumnsOf } from '../strip/stripColumns';
@@ -98,10 +98,10 @@ export function ForecastGrid(props: ForecastGridProps) {
           ))}
         </Box>
       </Box>
-      <WithLowerPart>
+      <AfterFirstFrame>
         <WeekWeather view={view} columns={columns} />
         <GridLegend tier={tier} stripColumns={stripColumns} />
-      </WithLowerPart>
+      </AfterFirstFrame>
     </Box>
   );
 }

@@ -41,8 +41,7 @@ function StationLine({ view }: { view: SiteView }) {
   );
 }
 
-/** The answer and the hour's figures. Drawn at once, so that a screen reader finds them all. */
-export function HourAnswer({ view, open }: Omit<HourDetailProps, 'onStep'>) {
+function AnswerAndFigures({ view, open }: HourDetailProps) {
   const { hour } = open;
   const { isObserver, isPhotographer } = useDetailLevel();
   return (
@@ -69,8 +68,7 @@ export function HourAnswer({ view, open }: Omit<HourDetailProps, 'onStep'>) {
   );
 }
 
-/** Each level keeps what the one below shows and adds to it. */
-export function HourDetail({ view, open, onStep }: HourDetailProps) {
+function PlansAndSights({ view, open, onStep }: HourDetailProps) {
   const { hour, night } = open;
   const { isObserver, isPhotographer } = useDetailLevel();
   const sky = useNightSky(view, open.date);
@@ -100,6 +98,16 @@ export function HourDetail({ view, open, onStep }: HourDetailProps) {
       {isObserver && view.site.horizonNote ? (
         <HorizonNoteCard note={view.site.horizonNote} />
       ) : null}
+    </>
+  );
+}
+
+/** Each level keeps what the one below shows and adds to it. */
+export function HourDetail(props: HourDetailProps) {
+  return (
+    <>
+      <AnswerAndFigures {...props} />
+      <PlansAndSights {...props} />
       <WeatherCredit />
     </>
   );
