@@ -47,7 +47,7 @@ test('the breakdown on screen adds up, and each term explains itself', async () 
   await button('Got it').click();
 });
 
-test('the chart is drawn by Skia, and touching it picks the cell', async () => {
+test('the chart is drawn by Skia while it is in view, and touching it picks the cell', async () => {
   const view = await openForecast(stage, { premium: true });
   const { cellAt, showing, chooseLevel, text } = view;
   await cellAt(TONIGHT_AT_23).click();
@@ -55,10 +55,15 @@ test('the chart is drawn by Skia, and touching it picks the cell', async () => {
   await chooseLevel('Astrophoto');
   await view.waitForLastCard();
   const chart = showing('night-chart');
+  await chart.scrollIntoViewIfNeeded();
   await chart.locator('canvas').waitFor();
   await chart.click({ position: { x: 3, y: 60 } });
   await text('15:00–16:00').waitFor();
   expect(await showing('hour-summary').innerText()).toContain('The sun is up.');
+
+  await showing('hour-summary').scrollIntoViewIfNeeded();
+  await chart.getByTestId('plain-chart').waitFor();
+  expect(await view.page.locator('canvas').count()).toBe(0);
 });
 
 test('offline, the chart is there on its first use', async () => {
