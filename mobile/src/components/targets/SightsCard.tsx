@@ -46,9 +46,10 @@ export const SightsCard = memo(function SightsCardView(props: { view: SiteView; 
           action={{ label: 'Retry', onPress: retry }}
         />
       )}
-      {list?.sights.map(sight => (
+      {/* By place, so that another night's list reuses the rows. */}
+      {list?.sights.map((sight, place) => (
         <SightRow
-          key={sight.title}
+          key={place}
           sight={sight}
           moon={sky.moon}
           bestNight={bestNights?.get(sight.targetId ?? '')}

@@ -77,12 +77,30 @@ function BestHour({ view, night, onOpenHour }: NightDetailProps) {
   );
 }
 
+// These two stay as they are when another night is picked.
+const NowCard = memo(function NowCardView({ view, onOpenHour }: Omit<NightDetailProps, 'night'>) {
+  const { now } = view.forecast;
+  return (
+    now && (
+      <WeatherCard view={view} hour={now} title="Now" onPress={() => onOpenHour(CURRENT_HOUR)} />
+    )
+  );
+});
+
+const SiteCards = memo(function SiteCardsView({ view }: { view: SiteView }) {
+  return (
+    <>
+      <SiteSkyCard site={view.site} />
+      <NewMoonCard view={view} />
+    </>
+  );
+});
+
 /** What lies under the grid. Each level of detail adds to it. */
 export const NightDetail = memo(function NightDetailView(props: NightDetailProps) {
   const { view, night, onOpenHour } = props;
   const { isObserver, isPhotographer } = useDetailLevel();
   const sky = useNightSky(view, night.date);
-  const { now } = view.forecast;
 
   return (
     <>
@@ -95,12 +113,9 @@ export const NightDetail = memo(function NightDetailView(props: NightDetailProps
         </>
       )}
       <ComfortCard view={view} night={night} />
-      {now && (
-        <WeatherCard view={view} hour={now} title="Now" onPress={() => onOpenHour(CURRENT_HOUR)} />
-      )}
+      <NowCard view={view} onOpenHour={onOpenHour} />
       {isObserver && <BestHour {...props} />}
-      <SiteSkyCard site={view.site} />
-      <NewMoonCard view={view} />
+      <SiteCards view={view} />
       <ShareNightButton view={view} night={night} />
       <WeatherCredit />
     </>
