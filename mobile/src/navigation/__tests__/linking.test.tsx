@@ -33,6 +33,17 @@ test('a bad link says so and offers a way on', async () => {
   expect(currentRoute().name).toBe('Locations');
 });
 
+test.each(['settings', 'premium'])('the header of %s has the look of the app', async path => {
+  await renderApp({ path });
+  const header = screen
+    .UNSAFE_getAllByType('RNSScreenStackHeaderConfig')
+    .find(({ props }) => props.title.toLowerCase() === path);
+  expect(header.props).toMatchObject({
+    titleFontFamily: 'Inter-Bold',
+    titleFontSize: 18,
+  });
+});
+
 if (Platform.OS === 'ios') {
   test('a link is followed although a background wake had already started the script', async () => {
     const [[, hearLink]] = Linking.addEventListener.mock.calls;
