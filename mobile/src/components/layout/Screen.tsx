@@ -7,7 +7,7 @@ import { layout, makeStyles, spacing, useTheme } from '@theme';
 import { Backdrop, type Sky } from './Backdrop';
 import { KeyboardRoom } from './KeyboardRoom';
 
-export interface ScreenProps {
+interface ScreenProps {
   children: ReactNode;
   sky?: Sky;
   /** False for a screen that brings its own list. */

@@ -4,7 +4,7 @@ import type { PressAreaProps } from './props';
 
 /** Takes a press, and shows it. */
 export function PressArea({ style, ...props }: PressAreaProps) {
-  return <Pressable {...props} style={({ pressed }) => [pressed && styles.pressed, style]} />;
+  return <Pressable {...props} style={({ pressed }) => [style, pressed && styles.pressed]} />;
 }
 
 const styles = StyleSheet.create({
