@@ -4,8 +4,7 @@ import { ROOT } from './npm.mjs';
 // These tools make much short-lived garbage, and collect it less often with more room.
 const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
-// One process for each phone, as Jest's own workers would each compile the whole app twice.
-const screenTests = phone => `test --workspace mobile -- --runInBand --selectProjects ${phone}`;
+const screenTests = phone => `test:together --workspace mobile -- --selectProjects ${phone}`;
 
 /** Prints a script's output in one piece when it ends, and gives whether it passed. */
 function run(script) {

@@ -45,8 +45,10 @@ test.each(['settings', 'premium'])('the header of %s has the look of the app', a
 });
 
 if (Platform.OS === 'ios') {
+  // It listens from when it is imported.
+  const [[, hearLink]] = Linking.addEventListener.mock.calls;
+
   test('a link is followed although a background wake had already started the script', async () => {
-    const [[, hearLink]] = Linking.addEventListener.mock.calls;
     hearLink({ url: 'stargazing://settings' });
     await renderApp();
     expect(currentRoute().name).toBe('Settings');

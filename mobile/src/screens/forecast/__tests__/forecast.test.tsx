@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { RefreshControl } from 'react-native';
 import { openForecast } from '@navigation/navigationRef';
 import { setPreferences } from '@store/preferences';
+import { startClockAt } from '@testing/clock';
 import { RIDGE, serverWithForecast } from '@testing/fakeForecast';
 import { anEntitlement, refuse } from '@testing/fakeServer';
 import { closeApp, currentRoute, renderApp } from '@testing/renderApp';
@@ -12,17 +13,7 @@ const FORECAST = `sites/${RIDGE.id}`;
 const MIDNIGHT = `${FORECAST}/hours/2026-11-11T23:00:00.000Z`;
 const hidden = { includeHiddenElements: true };
 
-let clockStart = EVENING;
-
-beforeEach(() => {
-  clockStart = EVENING;
-  const began = performance.now();
-  jest
-    .spyOn(Date, 'now')
-    .mockImplementation(() => clockStart + Math.round(performance.now() - began));
-});
-
-afterEach(() => jest.mocked(Date.now).mockRestore());
+beforeEach(() => startClockAt(EVENING));
 
 test('a free forecast leads with the verdict, and a locked night opens the Paywall', async () => {
   await renderApp({ server: serverWithForecast(), path: FORECAST });
@@ -71,7 +62,7 @@ test('a saved forecast moves on to the next night, and is marked Stale', async (
   await screen.findByTestId('verdict');
   await closeApp();
 
-  clockStart += 14 * HOUR_MS;
+  startClockAt(Date.now() + 14 * HOUR_MS);
   server.reachable = false;
   await renderApp({ server, path: FORECAST });
   expect(await screen.findByText('Stale')).toBeOnTheScreen();

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { endSession } from '@services/account/session';
 import { NO_STARS, useStarredTargets } from '@store/starredTargets';
+import { startClockAt } from '@testing/clock';
 import { RIDGE, serverWithForecast } from '@testing/fakeForecast';
 import { refuse } from '@testing/fakeServer';
 import { renderApp } from '@testing/renderApp';
@@ -9,17 +10,8 @@ import { renderApp } from '@testing/renderApp';
 const AFTERNOON = Date.parse('2027-01-06T14:00:00Z');
 const TARGETS = `sites/${RIDGE.id}/targets`;
 
-beforeEach(() => {
-  const began = performance.now();
-  jest
-    .spyOn(Date, 'now')
-    .mockImplementation(() => AFTERNOON + Math.round(performance.now() - began));
-});
-
-afterEach(() => {
-  jest.mocked(Date.now).mockRestore();
-  useStarredTargets.setState(NO_STARS);
-});
+beforeEach(() => startClockAt(AFTERNOON));
+afterEach(() => useStarredTargets.setState(NO_STARS));
 
 const search = async text =>
   fireEvent.changeText(await screen.findByLabelText('Search targets'), text);
