@@ -30,8 +30,8 @@ export function statusRoutes(
       config: { rateLimit: false },
     },
     async () => {
-      await sql`select 1`.execute(db);
-      const reports = await reportsOfFeatures();
+      // Together, so that they wait only once for a busy database.
+      const [reports] = await Promise.all([reportsOfFeatures(), sql`select 1`.execute(db)]);
       const database = config.databaseUrl ? 'postgresql' : 'embedded';
       return Object.assign({ status: 'ok', database }, ...reports);
     }

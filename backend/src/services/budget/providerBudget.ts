@@ -129,10 +129,13 @@ export function createProviderBudget({ db, clock, log }: Foundation, limits: Hos
     watchProblem: async () => (await currentSurvey()).problem,
 
     async health() {
-      const { problem, watchedPlaces, staleWatchedPlaces } = await currentSurvey();
+      const [{ problem, watchedPlaces, staleWatchedPlaces }, calls] = await Promise.all([
+        currentSurvey(),
+        readDayCalls(db, clock.now()),
+      ]);
       return {
         warning: problem && OPERATOR_WARNINGS[problem],
-        callsToday: (await readDayCalls(db, clock.now())).day,
+        callsToday: calls.day,
         dailyCalls: limits.dailyCalls === Infinity ? null : limits.dailyCalls,
         watchedPlaces,
         staleWatchedPlaces,
