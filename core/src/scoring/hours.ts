@@ -1,6 +1,7 @@
 import {
   WEATHER_MEASURES,
   type Coordinates,
+  type Hour,
   type ScoredHour,
   type WeatherHour,
   type WeatherMeasures,
@@ -27,8 +28,19 @@ const BLANK_HOUR: ScoredHour = {
 
 export const HOUR_FIELDS = Object.keys(BLANK_HOUR) as (keyof ScoredHour)[];
 
+/**
+ * A reply compresses 1 KB smaller when the values that a cell repeats, and those that seldom
+ * change, stand together.
+ */
+const FIRST_IN_REPLY: (keyof Hour)[][] = [
+  ['time', 'score', 'moonIllum', 'weatherCode', 'cloudTotal', 'modelCloud'],
+  ['darkness', 'precipitation', 'utcOffsetMinutes', 'cloudAbove', 'cloudBelow', 'cloudTop'],
+  ['aerosolDepth', 'jetWind', 'temp', 'windSpeed', 'humidity', 'precipProb'],
+];
+
 /** With room for what is added when a forecast is read, so that every hour has one shape. */
 const WIDEST_HOUR = {
+  ...Object.fromEntries(FIRST_IN_REPLY.flat().map(field => [field, null])),
   ...BLANK_HOUR,
   utcOffsetMinutes: undefined,
   blend: undefined,
@@ -41,10 +53,10 @@ export const missingWeather = (time: string): WeatherHour => ({ ...MISSING_WEATH
 export const blankHour = (time: string): ScoredHour => ({ ...WIDEST_HOUR, time });
 
 /** A changed copy. A spread would give each copy its own shape, which slows all that read hours. */
-export const hourWith = <Hour extends ScoredHour>(
-  hour: Hour,
-  changes: Partial<NoInfer<Hour>>
-): Hour => Object.assign(blankHour(hour.time), hour, changes);
+export const hourWith = <Kind extends ScoredHour>(
+  hour: Kind,
+  changes: Partial<NoInfer<Kind>>
+): Kind => Object.assign(blankHour(hour.time), hour, changes);
 
 export function scoreHour(weather: WeatherHour, place: Coordinates): ScoredHour {
   const { sunAlt, moonAlt, moonIllum } = skyAt(place, toMs(weather.time));

@@ -4,7 +4,7 @@ import type { Coordinates } from '../schemas';
 import { middleOf, overlapOf, type Span } from '../time';
 import { trackAltitude } from './altitudeTrack';
 import { EARTH_SPIN_PER_MS, earthAngleAt, vectorOf, type Vector } from './ephemeris';
-import { viewFrom, type SkyPosition } from './positions';
+import { skyPositionOf, viewFrom, type SkyPosition } from './positions';
 
 export interface Peak {
   time: number;
@@ -79,7 +79,7 @@ export function fixedCourse(site: Coordinates, direction: Vector): Course {
 
   return {
     directionAt: () => direction,
-    positionAt: time => viewFrom(site)(scaled(direction, FAR_AWAY_AU), time),
+    positionAt: time => skyPositionOf(viewFrom(site)(scaled(direction, FAR_AWAY_AU), time)),
     spansAbove(degrees, within) {
       const needed = Math.sin(degrees * RADIANS) - mean;
       if (Math.abs(needed) >= swing) {
@@ -102,7 +102,7 @@ export function fixedCourse(site: Coordinates, direction: Vector): Course {
 
 export function moonCourse(site: Coordinates): Course {
   const view = viewFrom(site);
-  const positionAt = (time: number) => view(vectorOf('moon', time), time);
+  const positionAt = (time: number) => skyPositionOf(view(vectorOf('moon', time), time));
 
   function directionAt(time: number) {
     const moon = vectorOf('moon', time);

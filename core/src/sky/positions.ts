@@ -10,7 +10,19 @@ export interface SkyPosition {
   distanceKm: number;
 }
 
-export type Viewpoint = (vector: Vector, time: number) => SkyPosition;
+/** A position without its azimuth, which a search for dusk or moonrise would work out in vain. */
+interface Sighting extends Omit<SkyPosition, 'azimuth'> {
+  east: number;
+  north: number;
+}
+
+export type Viewpoint = (vector: Vector, time: number) => Sighting;
+
+export const skyPositionOf = ({ altitude, distanceKm, east, north }: Sighting): SkyPosition => ({
+  altitude,
+  azimuth: (Math.atan2(east, north) / RADIANS + 360) % 360,
+  distanceKm,
+});
 
 const EQUATOR_RADIUS_AU = 6378.137 / KM_PER_AU;
 const ECCENTRICITY_SQUARED = 0.00669438;
@@ -32,8 +44,9 @@ export function viewFrom({ lat, lon }: Coordinates): Viewpoint {
     const level = Math.sqrt(east * east + north * north);
     return {
       altitude: Math.atan2(up, level) / RADIANS,
-      azimuth: (Math.atan2(east, north) / RADIANS + 360) % 360,
       distanceKm: Math.sqrt(level * level + up * up) * KM_PER_AU,
+      east,
+      north,
     };
   };
 }

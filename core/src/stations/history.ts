@@ -12,13 +12,14 @@ export function cloudChecks(
   siteElevation: number | null,
   now: number
 ): CloudCheck[] {
-  const withCloud = reports.filter(report => report.cloudCover !== null);
-  const reportedHour = (report: StationReport) => floorToHour(toMs(report.observedAt));
+  const withCloud = reports
+    .filter(report => report.cloudCover !== null)
+    .map(report => ({ report, at: toMs(report.observedAt) }));
   const checks: CloudCheck[] = [];
   for (let hoursAgo = HOURS_CHECKED - 1; hoursAgo >= 0; hoursAgo--) {
     const time = floorToHour(now) - hoursAgo * HOUR_MS;
-    const inHour = withCloud.filter(report => reportedHour(report) === time);
-    const latest = maxBy(inHour, report => toMs(report.observedAt));
+    const inHour = withCloud.filter(({ at }) => floorToHour(at) === time);
+    const latest = maxBy(inHour, ({ at }) => at)?.report;
     const hour = hourAt(time);
     if (latest && latest.cloudCover !== null && hour.cloudTotal !== null) {
       checks.push({
