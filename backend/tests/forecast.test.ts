@@ -51,6 +51,38 @@ describe('the reply', () => {
     expect((await server.get(path)).status).toBe(401);
   });
 
+  it('is the same when many are built at once as when it is built alone', async () => {
+    const lon = (await newSite()).lon;
+    const sites = [];
+    for (let count = 0; count < 7; count++) {
+      sites.push(await ana.addSite({ lon: lon + count / 1e9 }));
+    }
+    const alone = await forecastOf(ana, sites.pop());
+    expect(await Promise.all(sites.map(site => forecastOf(ana, site)))).toEqual(
+      sites.map(() => alone)
+    );
+  });
+
+  it("shows within a minute another backend's fetch whose event was lost", async () => {
+    providers.setWeather({ cloudTotal: 100 });
+    const cloudy = await newSite();
+    await forecastOf(ana, cloudy);
+    providers.reset();
+    const site = await newSite();
+    expect(midnightCell(await forecastOf(ana, site)).score).toBe(100);
+
+    clock.advance(MINUTE_MS);
+    const forecastsTable = server.db.selectFrom('forecasts');
+    const hours = forecastsTable.select('hours').where('placeKey', '=', placeKeyOf(cloudy));
+    await server.db
+      .updateTable('forecasts')
+      .set({ hours, fetchedAt: toIso(clock.now()) })
+      .where('placeKey', '=', placeKeyOf(site))
+      .execute();
+    expect((await ana.get('/locations')).body[1].tonight.bestScore).toBe(0);
+    expect(midnightCell(await forecastOf(ana, site)).score).toBe(0);
+  });
+
   it('comes in the smallest encoding offered, and not again when unchanged', async () => {
     const site = await newSite();
     const expected = await forecastOf(ana, site);

@@ -148,6 +148,14 @@ describe('the blend', () => {
       }))
     );
   });
+
+  it('adds a report that comes late to those hours, once the forecast is next built', async () => {
+    await forecastWith({}, north(5, 'FEW030'));
+    await report(north(5, 'OVC020', minutesAgo(120)), north(5, 'FEW030'));
+    const nextDoor = await ana.addSite({ ...place, lat: place.lat + 0.001 });
+    const { station } = await forecastOf(ana, nextDoor);
+    expect(station.history.map(check => check.observed)).toEqual([100, 19]);
+  });
 });
 
 describe('the import', () => {

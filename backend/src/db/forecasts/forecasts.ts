@@ -31,7 +31,7 @@ export const findLeaseEnd = (db: Db, placeKey: number) =>
     .where('placeKey', '=', placeKey)
     .executeTakeFirst();
 
-type StoredForecast = Pick<Tables['forecasts'], 'placeKey' | 'elevation' | 'modelGround'> & {
+export type StoredForecast = Pick<Tables['forecasts'], 'placeKey' | 'elevation' | 'modelGround'> & {
   fetchedAt: string;
   hours: string;
 };

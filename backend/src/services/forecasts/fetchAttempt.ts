@@ -1,6 +1,11 @@
 import { REFETCH_AFTER_MS } from '@stargazing/core/forecast';
 import { MINUTE_MS, spanHolds, toIso, toMs } from '@stargazing/core/time';
-import { endLease, leasePlace, type Lease } from '../../db/forecasts/forecasts';
+import {
+  endLease,
+  leasePlace,
+  type Lease,
+  type StoredForecast,
+} from '../../db/forecasts/forecasts';
 import { defineTopic } from '../../events/bus';
 import { CALLS } from '../../providers/openMeteo/costs';
 import { ProviderError } from '../../providers/providerError';
@@ -40,7 +45,8 @@ const backoffMs = ({ firstMs, longestMs }: typeof BACKOFF.waiting, earlierFailur
 /** One try at a place: takes its lease, pays, fetches, and stores the hours or the failure. */
 export function createFetchAttempt(
   { db, bus, clock, log }: Foundation,
-  { provider, budget, signal }: AttemptParts
+  { provider, budget, signal }: AttemptParts,
+  onStored: (row: StoredForecast) => void
 ) {
   const pause = createOutagePause();
   let warned = { start: 0, end: 0 };
@@ -76,7 +82,11 @@ export function createFetchAttempt(
       const canSpend = async (calls: number) => !(await budget.spend(claim, calls, clock.now()));
       const row = await fetchPlace({ clock, provider, canSpend }, lease);
       pause.succeeded();
-      return (await endLease(db, lease, row)) ? 'refreshed' : 'skipped';
+      if (!(await endLease(db, lease, row))) {
+        return 'skipped';
+      }
+      onStored({ ...row, placeKey: lease.placeKey });
+      return 'refreshed';
     } catch (error) {
       if (!(error instanceof ProviderError)) {
         throw error;

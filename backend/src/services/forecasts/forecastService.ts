@@ -5,7 +5,12 @@ import { REFRESH_PROBLEM_WORDS } from '@stargazing/core/refresh';
 import type { RefreshProblem } from '@stargazing/core/schemas';
 import { isSummit } from '@stargazing/core/summits';
 import { DAY_MS, remembered, toMs } from '@stargazing/core/time';
-import { deleteForecasts, listFetchTimes, listStoredForecasts } from '../../db/forecasts/forecasts';
+import {
+  deleteForecasts,
+  listFetchTimes,
+  listStoredForecasts,
+  type StoredForecast,
+} from '../../db/forecasts/forecasts';
 import { ApiError } from '../../errors';
 import type { Foundation } from '../foundation';
 import { createMemoryCache } from '../memoryCache';
@@ -16,6 +21,7 @@ import { placeRefreshed } from './fetchAttempt';
 import { maxAgeOf, type FetchRequest } from './fetchRequest';
 import { unpackHours } from './packedHours';
 import { placeKeyOf, type ForecastSite, type OwnedSite, type PlaceKey } from './place';
+import { createRecentRows } from './recentRows';
 import { createRefresher, isRefusal, type RefreshSettings } from './refresher';
 
 /** How long a reply waits for the provider. The app gives up at 8 seconds. */
@@ -35,6 +41,8 @@ export interface FetchState {
   problem?: RefreshProblem;
 }
 
+const placeKeysOf = (sites: readonly ForecastSite[]) => [...new Set(sites.map(placeKeyOf))];
+
 export const forecastUnavailable = (problem: RefreshProblem = 'provider-failing') =>
   new ApiError(
     503,
@@ -50,7 +58,6 @@ export function createForecastService(
   settings: RefreshSettings
 ) {
   const { db, bus, clock } = foundation;
-  const refresher = createRefresher(foundation, settings);
 
   // One query for all the places of a list.
   const storedFetchTimes = new DataLoader(
@@ -66,10 +73,11 @@ export function createForecastService(
     return fetchedAt ? toMs(fetchedAt) : undefined;
   });
   bus.subscribe(placeRefreshed, ({ placeKey }) => fetchTimes.forget(String(placeKey)));
+  const recentRows = createRecentRows(db, key => fetchTimes.get(String(key)));
+  const refresher = createRefresher(foundation, settings, recentRows.keep);
 
-  /** Reads the sites' rows at once. Each is unpacked when asked for, which is most of the work. */
-  async function readSources(sites: readonly ForecastSite[]) {
-    const rows = await listStoredForecasts(db, [...new Set(sites.map(placeKeyOf))]);
+  /** Each site's row is unpacked when asked for, which is most of the work. */
+  function sourcesIn(rows: readonly StoredForecast[], sites: readonly ForecastSite[]) {
     const stored = new Map(rows.map(row => [row.placeKey, row]));
     // Hours that no other site needs are not kept, as collecting them later costs more.
     const hoursOf = sites.length > rows.length ? remembered(unpackHours) : unpackHours;
@@ -93,14 +101,21 @@ export function createForecastService(
     };
   }
 
+  /** From the database, since an alert cannot be taken back. */
+  const sourcesOf = async (sites: readonly ForecastSite[]) =>
+    sites.map(sourcesIn(await listStoredForecasts(db, placeKeysOf(sites)), sites));
+
   const isRecent = (request: FetchRequest, fetchedAt: number) =>
     isYoungerThan(maxAgeOf(request), fetchedAt, clock.now());
 
   return {
     /** What is stored, with the chosen station's latest report. Never fetches. */
-    sourcesOf: async (sites: readonly ForecastSite[]) => sites.map(await readSources(sites)),
-    sourceOf: async (site: ForecastSite) => (await readSources([site]))(site),
-    readSources,
+    sourcesOf,
+    sourceOf: async (site: ForecastSite) => (await sourcesOf([site]))[0] ?? null,
+
+    /** The same for showing, as of the fetch times that this backend knows. */
+    sourcesToShow: async (sites: readonly ForecastSite[]) =>
+      sourcesIn(await recentRows.list(placeKeysOf(sites)), sites),
 
     watchedSitesToRefresh: settings.budget.watchedSitesToRefresh,
 

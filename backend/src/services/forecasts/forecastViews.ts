@@ -51,12 +51,14 @@ export function createForecastViews(
 ) {
   const replies = createBuiltCache<EncodedReply>(64 * MEGABYTE, ({ body }) => body.length);
   const tonights = createBuiltCache<Tonight | null>(48 * MEGABYTE, () => TONIGHT_BYTES);
-  // One is read while another is built. More would only make every other request wait for them.
-  const fewListsAtOnce = pLimit(2);
+  // More would only make every other request wait longer between their turns.
+  const oneListAtOnce = pLimit(1);
   const building = new Map<string, Promise<EncodedReply>>();
 
+  const findSource = async (site: ForecastSite) => (await forecasts.sourcesToShow([site]))(site);
+
   async function storedSource(site: ForecastSite): Promise<StoredSource> {
-    const source = await forecasts.sourceOf(site);
+    const source = await findSource(site);
     if (!source) {
       throw forecastUnavailable();
     }
@@ -69,16 +71,18 @@ export function createForecastViews(
     { tier, encoding }: ReplyRequest,
     refreshProblem?: RefreshProblem
   ) {
+    // Cheap requests go first, and the other replies that are wanted join `building`.
+    await yieldToRequests();
     const now = clock.now();
     const latest = stations.chosenFor(site, now);
     const [source, reports] = await Promise.all([
       storedSource(site),
-      latest ? stations.withHistory(latest, now) : [],
+      latest ? stations.withHistory(latest) : [],
     ]);
     source.reports = reports;
     const { modelGround } = source;
     const forecast = { ...buildForecast(source, tier, now), modelGround, refreshProblem };
-    const reply = encodeReply(forecast, encoding);
+    const reply = await encodeReply(forecast, encoding, { othersAreWaiting: building.size > 1 });
     replies.set(key, builtFrom(source, forecast, now, reply));
     return reply;
   }
@@ -129,8 +133,8 @@ export function createForecastViews(
       }
 
       if (unbuilt.length > 0) {
-        await fewListsAtOnce(async () => {
-          const sourceOf = await forecasts.readSources(unbuilt);
+        await oneListAtOnce(async () => {
+          const sourceOf = await forecasts.sourcesToShow(unbuilt);
           for (const site of unbuilt) {
             const source = sourceOf(site);
             found.set(site, source ? buildTonight(site, source, tier) : null);
@@ -142,7 +146,7 @@ export function createForecastViews(
     },
 
     async hoursAt(site: OwnedSite) {
-      let source = await forecasts.sourceOf(site);
+      let source = await findSource(site);
       if (!source) {
         await forecasts.waitForRecentFetch(site);
         source = await storedSource(site);

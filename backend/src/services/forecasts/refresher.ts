@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
 import { MINUTE_MS, toMs } from '@stargazing/core/time';
-import { findLeaseEnd } from '../../db/forecasts/forecasts';
+import { findLeaseEnd, type StoredForecast } from '../../db/forecasts/forecasts';
 import type { Refusal } from '../budget/claims';
 import type { Foundation } from '../foundation';
 import { createFetchAttempt, type AttemptParts, type RefreshOutcome } from './fetchAttempt';
@@ -30,10 +30,14 @@ export const isRefusal = (outcome: RefreshOutcome | undefined): outcome is Refus
 const askerOf = ({ site, cause }: FetchRequest) => `${site.profileId} ${placeKeyOf(site)} ${cause}`;
 
 /** Fetches places: once however many ask, on however many backends, and people first. */
-export function createRefresher(foundation: Foundation, settings: RefreshSettings) {
+export function createRefresher(
+  foundation: Foundation,
+  settings: RefreshSettings,
+  onStored: (row: StoredForecast) => void
+) {
   const { db, clock, log } = foundation;
   const queue = new PQueue({ concurrency: settings.concurrency });
-  const attempt = createFetchAttempt(foundation, settings);
+  const attempt = createFetchAttempt(foundation, settings, onStored);
   const pendingFetches = new Map<string, PendingFetch & { maxAgeMs: number }>();
   const underWay = new Set<Promise<unknown>>();
   const refusals = new LRUCache<string, { refusal: Refusal; minute: number }>({ max: 20_000 });

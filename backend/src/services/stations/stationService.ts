@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
 import type { Coordinates, StationReport } from '@stargazing/core/schemas';
 import { HOUR_MS, toMs } from '@stargazing/core/time';
@@ -12,6 +13,7 @@ import { indexStations, isSameReport } from './stationIndex';
 const stationsImported = defineTopic<null>('stations-imported');
 
 const HISTORY_MS = 7 * HOUR_MS;
+const HISTORIES_KEPT = 1000;
 
 /** `isAffected` says whether a station within a site's blend range has a new report. */
 type ChangeListener = (isAffected: (site: Coordinates) => boolean) => unknown;
@@ -24,6 +26,13 @@ export async function createStationService(foundation: Foundation, provider: Sta
   let index = indexStations([]);
   let loadedVersion = 0;
   let hasStarted = false;
+  // All the sites around a station ask for the same, and only an import changes it.
+  const earlierReports = new LRUCache<string, StationReport[], StationReport>({
+    max: HISTORIES_KEPT,
+    fetchMethod: (_key, _stale, { context: latest }) =>
+      listReportsBefore(db, latest, toMs(latest.observedAt) - HISTORY_MS),
+    ignoreFetchAbort: true,
+  });
 
   /** Gives the reports that are new to this backend. */
   async function load(): Promise<StationReport[]> {
@@ -34,6 +43,7 @@ export async function createStationService(foundation: Foundation, provider: Sta
     const before = index.latest;
     const reports = await listLatestReports(db);
     index = indexStations(reports);
+    earlierReports.clear();
     loadedVersion = version;
     return reports.filter(report => !isSameReport(report, before.get(report.stationId)));
   }
@@ -67,8 +77,9 @@ export async function createStationService(foundation: Foundation, provider: Sta
     chosenFor: (site: Coordinates, now: number) => index.chosenFor(site, now),
 
     /** The report and its station's earlier ones, newest first. */
-    async withHistory(latest: StationReport, now: number): Promise<StationReport[]> {
-      return [latest, ...(await listReportsBefore(db, latest, now - HISTORY_MS))];
+    async withHistory(latest: StationReport): Promise<StationReport[]> {
+      const key = `${latest.stationId} ${latest.observedAt}`;
+      return [latest, ...(await earlierReports.forceFetch(key, { context: latest }))];
     },
 
     /** Imports at start, and after that when it is due and no other backend has. */

@@ -37,7 +37,7 @@ export function createRecorder(
     for (const source of await forecasts.sourcesOf(sites)) {
       const latest = source?.reports[0];
       if (latest) {
-        const reports = await stations.withHistory(latest, now);
+        const reports = await stations.withHistory(latest);
         byPlace.set(placeKeyOf(source.site), entriesAt({ ...source, reports }, now));
       }
     }
