@@ -36,8 +36,10 @@ export const enlargeText = (page, scale) =>
       return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
     });
     for (const { element, fontSize, lineHeight } of texts) {
-      // A phone holds the grid's text to the limit that the app sets for it.
-      const allowed = element.closest('[data-testid="grid"]') ? Math.min(factor, 1.15) : factor;
+      // A phone holds the tabs' and the grid's text to the limits that the app sets for them.
+      const limited = element.closest('[data-testid="grid"], [data-testid="week-strip"]');
+      const limit = element.closest('[role="tablist"]') ? 1 : limited ? 1.15 : Infinity;
+      const allowed = Math.min(factor, limit);
       element.style.fontSize = `${fontSize * allowed}px`;
       element.style.lineHeight = `${lineHeight * allowed}px`;
     }

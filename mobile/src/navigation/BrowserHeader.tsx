@@ -8,7 +8,7 @@ import { Box } from '@components/primitives/Box';
 import { makeStyles, spacing, typography } from '@theme';
 import { useAppNavigation } from './routes';
 
-const HEIGHT = 64;
+const HEIGHT = 48;
 
 interface BrowserHeaderProps extends Pick<NativeStackNavigationOptions, 'headerRight'> {
   title: string;
