@@ -52,6 +52,26 @@ test('a new report changes the current cell and its station card, with no new mo
     .toMatch(/^Nearest station, now.*FEW030/);
 });
 
+test.each([
+  ['a later hour', '2026-11-11T22:00:00Z'],
+  ['the current hour, with its station', '2026-11-11T20:00:00Z'],
+])('Hour Detail takes three screens or fewer at Astrophoto: %s', async (_which, start) => {
+  await stage.advance(2 * MINUTE_MS);
+  stage.providers.setWeather({ cloudTotal: 20, cloudHigh: 20, windSpeed: 9, dewPoint: 9 });
+  await report('9999 FEW030');
+  const view = await openForecast(stage, { premium: true });
+  await view.chooseLevel('Astrophoto');
+  await view.cellAt(start).click();
+  await view.showing('hour-summary').waitFor();
+  await view.waitForLastCard();
+  const screens = await view.showing('hour-summary').evaluate(card => {
+    const page = card.parentElement.parentElement;
+    return page.scrollHeight / page.clientHeight;
+  });
+  expect(screens).toBeGreaterThan(1);
+  expect(screens).toBeLessThanOrEqual(3);
+});
+
 test('the blend ends in a saved forecast when the report ages out', async () => {
   await stage.setTime('2026-11-12T20:10Z');
   stage.providers.setWeather({ cloudTotal: 60, cloudLow: 60 });

@@ -83,7 +83,7 @@ export function CloudCard({ hour, format, byModel }: CloudCardProps) {
       )}
       {hour.blend && (
         <Text variant="caption" tone="faint">
-          The heading includes a station's report; the rest is the models'.
+          Only the heading includes the station's report.
         </Text>
       )}
     </Card>

@@ -37,7 +37,7 @@ export function StationCard({ view, isCurrentHour }: StationCardProps) {
   const sky = [describeLayers(station, format), describePresentWeather(station)];
 
   return (
-    <Card testID="station">
+    <Card testID="station" style={styles.card}>
       <CardTitle
         title={isCurrentHour ? 'Nearest station' : 'Nearest station, now'}
         term="station"
@@ -72,6 +72,7 @@ export function StationCard({ view, isCurrentHour }: StationCardProps) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  card: { paddingVertical: spacing.md, gap: spacing.sm },
   identity: { gap: 2 },
-  raw: { padding: spacing.md, borderRadius: radii.control, backgroundColor: colors.page },
+  raw: { padding: spacing.sm, borderRadius: radii.control, backgroundColor: colors.page },
 }));

@@ -17,8 +17,7 @@ export function TrackRecordSection({ site }: { site: Location }) {
   const styles = useStyles();
   const { record, hasFailed } = useTrackRecord(site);
   const { isObserver, isPhotographer } = useDetailLevel();
-  const [choice, setChoice] = useState<boolean>();
-  const isOpen = choice ?? isPhotographer;
+  const [isOpen, setIsOpen] = useState(false);
 
   const placeholder = hasFailed
     ? 'The record could not be loaded just now.'
@@ -38,7 +37,7 @@ export function TrackRecordSection({ site }: { site: Location }) {
   return (
     <Box testID="track-record" style={styles.section}>
       {hasTable ? (
-        <Touchable aria-expanded={isOpen} onPress={() => setChoice(!isOpen)} style={styles.row}>
+        <Touchable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.row}>
           {summary}
           <Icon icon={isOpen ? ChevronUp : ChevronDown} />
         </Touchable>
@@ -57,7 +56,7 @@ export function TrackRecordSection({ site }: { site: Location }) {
 const useStyles = makeStyles(({ colors }) => ({
   section: {
     gap: spacing.md,
-    paddingTop: spacing.md,
+    paddingTop: spacing.sm,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
