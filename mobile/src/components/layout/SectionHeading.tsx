@@ -29,6 +29,12 @@ export function SectionHeading({ title, small = false, children }: SectionHeadin
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: spacing.sm },
-  title: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    marginTop: spacing.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -60,7 +60,7 @@ export function SiteCard({ summary, list, caption, onPress, onLongPress, onMenu 
                 {words.score}
               </Text>
               <Text variant="caption" tone="soft" style={unbroken}>
-                {words.hour ? `best ${words.hour}` : 'best'}
+                {words.hour ? `best ${words.hour}` : 'best score'}
               </Text>
             </Box>
           )}
@@ -104,9 +104,16 @@ export function SiteCard({ summary, list, caption, onPress, onLongPress, onMenu 
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, gap: 2 },
-  top: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
   besideMenu: { marginRight: touch.target - spacing.xl },
-  words: { flex: 1 },
+  // Large text widens the score, which then goes under the name and does not squeeze it.
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 145 },
   name: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrinks: { flexShrink: 1 },
   best: {
