@@ -75,6 +75,18 @@ test('a January week shows from dusk to dawn on opening, and the page is the onl
   await view.text('13:00–14:00').waitFor();
 });
 
+test('the shortest phone shows a January night past 03:00, and has its tabs again on Locations', async () => {
+  await stage.setTime('2027-01-08T14:20Z');
+  const viewport = { width: 320, height: 568 };
+  const view = await openForecast(stage, { premium: true, site: THURINGIA, viewport });
+  const [atThree] = await boxesOf(view.cellAt('2027-01-09T02:00Z'));
+  const statusBar = 20;
+  expect(atThree.bottom).toBeLessThanOrEqual(viewport.height - statusBar);
+  expect(await view.page.getByRole('tablist').count()).toBe(0);
+  await view.goBack();
+  await view.page.getByRole('tablist').waitFor();
+});
+
 test('a short Go among poor blocks is outlined, and a wet block carries a caution', async () => {
   await stage.setTime('2027-01-09T14:10Z');
   const hourOf = time => new Date(time).getUTCHours();
@@ -198,4 +210,14 @@ test('Locations fits five sites, each with its week and its next Go', async () =
     .getByText(/^best \d/)
     .evaluate(time => time.offsetHeight / parseFloat(getComputedStyle(time).lineHeight));
   expect(lines).toBe(1);
+  const [refresh] = await boxesOf(button('Refresh'));
+  expect(refresh.right).toBeLessThanOrEqual(SMALL_PHONE.width);
+});
+
+test('a night that never gets dark says on its first screen when one will', async () => {
+  await stage.setTime('2027-06-21T15:10Z');
+  const view = await openForecast(stage, { site: { lat: 69.65, lon: 18.96 } });
+  expect(await view.showing('verdict').innerText()).toContain(
+    'The sky never gets dark. Dark hours return on Sat 14 Aug.'
+  );
 });

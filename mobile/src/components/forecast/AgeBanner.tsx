@@ -9,9 +9,12 @@ import { Banner } from '@components/feedback/Banner';
 const describeAge = ({ forecast, format, now }: SiteView) =>
   `Updated ${format.age(forecast.fetchedAt, now)}`;
 
-/** The forecast's age, and whose clock its times are on. */
+/** The forecast's age, unless the Stale banner gives it, and whose clock its times are on. */
 export const ageAndClock = (view: SiteView): string =>
-  joinWithDots(describeAge(view), siteTimeNote(view.offsetAt, view.now, view.format));
+  joinWithDots(
+    !isStale(view.forecast.fetchedAt, view.now) && describeAge(view),
+    siteTimeNote(view.offsetAt, view.now, view.format)
+  );
 
 interface AgeBannerProps {
   view: SiteView;
@@ -30,6 +33,7 @@ export function AgeBanner({ view, error, onRetry, retrying }: AgeBannerProps) {
     : refreshProblem && REFRESH_PROBLEM_WORDS[refreshProblem];
   return stale || problem ? (
     <Banner
+      dense
       kind={stale ? 'warning' : 'info'}
       title={stale ? 'Stale' : undefined}
       message={joinWithDots(describeAge(view), problem)}

@@ -9,6 +9,7 @@ export function PremiumPausedBanner() {
   }
   return (
     <Banner
+      dense
       kind="warning"
       title="Premium is paused"
       message="Not checked for 72 hours, so nights 4–7 are locked."

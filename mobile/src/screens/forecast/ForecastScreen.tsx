@@ -47,7 +47,7 @@ function closedDatesOf({ view, allowedTier, openPaywall, refresh }: LoadedState)
 
 // A part of its own, as each hour that is opened changes the count that it watches.
 function AllowanceBanner({ view }: { view: SiteView }) {
-  return useIsAllowanceUsedUp(view) ? <Banner message={FIT_RESUMES} /> : null;
+  return useIsAllowanceUsedUp(view) ? <Banner dense message={FIT_RESUMES} /> : null;
 }
 
 function LoadedForecast(state: LoadedState) {

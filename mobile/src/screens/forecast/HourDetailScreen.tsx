@@ -39,7 +39,6 @@ export function HourDetailScreen({ route }: ScreenProps<'HourDetail'>) {
       <Screen
         onRefresh={refresh}
         refreshing={refreshing}
-
         contentStyle={styles.page}
         footer={<HourStepper view={view} open={open} onStep={stepTo} />}>
         <AgeBanner view={view} error={error} onRetry={refresh} retrying={refreshing} />

@@ -56,7 +56,7 @@ export function ForecastGrid(props: ForecastGridProps) {
             strip={strip}
             columns={stripColumns}
             size={columns.stripSize}
-            weekday={view.format.weekday(chosen.date)}
+            date={chosen.date}
             format={view.format}
           />
         </Box>

@@ -25,7 +25,6 @@ import { FactRow } from '../FactRow';
 import { MetricRows } from '../hour/MetricRows';
 import { WeatherCard } from '../WeatherCard';
 import { WeatherCredit } from '../WeatherCredit';
-import { LightSeasonCard } from './LightSeasonCard';
 import { SessionPlanCard } from './SessionPlanCard';
 
 interface NightDetailProps {
@@ -104,7 +103,6 @@ export const NightDetail = memo(function NightDetailView(props: NightDetailProps
 
   return (
     <>
-      {night.reason.cause === 'daylight' && <LightSeasonCard view={view} from={sky.span.end} />}
       <SightsCard view={view} night={night} />
       {isPhotographer && (
         <>

@@ -5,6 +5,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet } from 'react-native';
+import { useDarknessReturn } from '@hooks/forecast/useDarknessReturn';
 import { spacing, touch, unbroken, useTheme } from '@theme';
 import type { SiteView } from '@utils/forecast/siteView';
 import { verdictWord } from '@utils/forecast/verdictWord';
@@ -68,8 +69,10 @@ function BetterNight({ view, onChoose }: Pick<NightVerdictProps, 'view' | 'onCho
 export function NightVerdict({ view, night, onChoose }: NightVerdictProps) {
   const { format, offsetAt, tonight, outlookFrom } = view;
   const explain = useExplain();
+  const darknessReturn = useDarknessReturn(view, night);
   const sentences = [
     describeReason(night, time => format.time(time, offsetAt)),
+    darknessReturn,
     night.hasGaps && 'Some hours have no data.',
     night.window && format.clockChange(night.window, offsetAt),
   ];

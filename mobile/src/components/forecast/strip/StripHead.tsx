@@ -12,16 +12,18 @@ interface StripHeadProps {
   strip: StripView;
   columns: StripColumn[];
   size: GridColumns['stripSize'];
-  weekday: string;
+  date: string;
   format: Formatter;
 }
 
 /** The strip's column titles, under the switch that turns it between the weather and the sky. */
-export function StripHead({ strip, columns, size, weekday, format }: StripHeadProps) {
+export function StripHead({ strip, columns, size, date, format }: StripHeadProps) {
   const styles = useStyles();
+  // With its date, or Sunday's would read "Sun sky".
+  const night = `${format.weekday(date)} ${format.dayOfMonth(date)}`;
   // Where there is room, the side that is showing names its night.
   const nameOf = (subject: string, isShown: boolean) =>
-    isShown && size === 'full' ? `${weekday} ${subject}` : capitalised(subject);
+    isShown && size === 'full' ? `${night} ${subject}` : capitalised(subject);
   const [weather, sky] = [nameOf('weather', !strip.showsSky), nameOf('sky', strip.showsSky)];
   const side = (text: string, isShown: boolean) => (
     <GridText
@@ -50,7 +52,7 @@ export function StripHead({ strip, columns, size, weekday, format }: StripHeadPr
     <Box style={styles.head}>
       {size === 'double' ? (
         <GridText variant="gridFigure" tone="strong" style={styles.side}>
-          {weekday} night
+          {format.weekday(date)} night
         </GridText>
       ) : (
         <Touchable
