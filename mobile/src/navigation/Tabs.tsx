@@ -38,6 +38,8 @@ export function Tabs() {
   const unreadAlerts = useUnreadAlertCount();
   const { top, bottom } = useSafeAreaInsets();
   const isShort = useWindowDimensions().height - top - bottom < SHORT_BELOW;
+  // Made here, as a new style in the options would draw every tab again at each step in a stack.
+  const tabBarStyle = { height: touch.row + bottom };
   const withoutBar = { tabBarStyle: styles.hidden, sceneStyle: { paddingBottom: bottom } };
   return (
     <Navigator
@@ -45,7 +47,7 @@ export function Tabs() {
         headerShown: false,
         tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textFaint,
-        tabBarStyle: { height: touch.row + bottom },
+        tabBarStyle,
         tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: styles.badge,
         ...(isShort && TALL_SCREENS.includes(getFocusedRouteNameFromRoute(route)) && withoutBar),

@@ -29,11 +29,14 @@ export const useNavigationTheme = makeThemed(({ colors }): Theme => ({
 
 const IS_BROWSER = Platform.OS === 'web';
 
+// A new style in the options would draw every screen's frame again at each step in a stack.
+const headerTitleStyle = { ...face(fonts.bold), fontSize: typography.metric.fontSize };
+
 const screenOptions = ({ theme }: { theme: Theme }): NativeStackNavigationOptions => ({
   headerShown: !IS_BROWSER,
   headerBackButtonDisplayMode: 'minimal',
   headerTintColor: theme.colors.text,
-  headerTitleStyle: { ...face(fonts.bold), fontSize: typography.metric.fontSize },
+  headerTitleStyle,
 });
 
 interface LayoutProps {
