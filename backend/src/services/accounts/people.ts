@@ -38,14 +38,13 @@ export function createPeople(foundation: Foundation, entitlements: Entitlements)
   const { config, db, bus, clock } = foundation;
 
   const people = createMemoryCache<Person>(foundation, async id => {
-    const [stored, { tier }, sites] = await Promise.all([
-      findProfile(db, id),
-      entitlements.current(id),
-      listSites(db, id),
-    ]);
+    // One at a time, so that a crowd's launches leave gaps for other requests in the database's queue.
+    const stored = await findProfile(db, id);
     if (!stored) {
       return undefined;
     }
+    const { tier } = await entitlements.current(id);
+    const sites = await listSites(db, id);
     const isModerator = config.moderatorEmails.includes(stored.email);
     return { profile: { ...stored, isModerator }, tier, sites };
   });
