@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@stargazing/core/time';
 import { beforeEach, expect, test } from 'vitest';
-import { EVENING, openForecast } from './forecastPage';
+import { enlargeText, EVENING, openForecast } from './forecastPage';
 import { expectAccessible, SMALL_PHONE, stageForFile } from './support';
 
 const stage = stageForFile({ start: EVENING });
@@ -73,6 +73,17 @@ test('offline, the chart is there on its first use', async () => {
   await view.waitForLastCard();
   const lines = view.showing('plain-chart').locator('path[fill="none"][d*="C"]');
   await expect.poll(() => lines.count()).toBeGreaterThanOrEqual(4);
+});
+
+test("at large text on a small phone, an hour's times keep clear of its score", async () => {
+  const view = await openForecast(stage, { viewport: SMALL_PHONE });
+  await view.cellAt('2026-11-11T23:00:00Z').click();
+  const summary = view.showing('hour-summary');
+  await summary.waitFor();
+  await enlargeText(view.page, 1.6);
+  const times = await summary.getByText(/^00:00–01:00$/).boundingBox();
+  const score = await summary.getByRole('button', { name: /^Score 100/ }).boundingBox();
+  expect(times.x + times.width <= score.x || times.y + times.height <= score.y).toBe(true);
 });
 
 test('when tonight is No, it points to the best night', async () => {

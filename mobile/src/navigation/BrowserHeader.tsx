@@ -52,6 +52,11 @@ const useStyles = makeStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.edge,
   },
-  title: { flex: 1, marginLeft: spacing.md, fontSize: typography.metric.fontSize },
+  title: {
+    flex: 1,
+    marginLeft: spacing.md,
+    marginRight: spacing.xs,
+    fontSize: typography.metric.fontSize,
+  },
   afterButton: { marginLeft: spacing.sm },
 }));

@@ -10,7 +10,7 @@ const NARROW_BELOW = 360;
 interface HeadlineWithScoreProps extends ComponentProps<typeof ScoreBox> {
   overline: string;
   sentence: string;
-  /** The headline's parts. It wraps between them, never inside a range of times. */
+  /** The headline, which never breaks across lines. */
   children: ReactNode;
 }
 
@@ -21,22 +21,35 @@ export function HeadlineWithScore({
   children,
   ...score
 }: HeadlineWithScoreProps) {
-  const isNarrow = useWindowDimensions().width < NARROW_BELOW;
-  return (
+  const { width, fontScale } = useWindowDimensions();
+  const above = (
+    <Text variant="caption" tone="faint">
+      {overline}
+    </Text>
+  );
+  const headline = (
+    <Box accessible role="heading" aria-level={2}>
+      {children}
+    </Box>
+  );
+
+  return width / fontScale < NARROW_BELOW ? (
     <Box style={styles.block}>
-      <Box style={styles.row}>
-        <Box style={styles.words}>
-          <Text variant="caption" tone="faint">
-            {overline}
-          </Text>
-          <Box accessible role="heading" aria-level={2} style={styles.headline}>
-            {children}
-          </Box>
-          {!isNarrow && <Text>{sentence}</Text>}
-        </Box>
+      {above}
+      <Box style={[styles.row, styles.wraps]}>
+        {headline}
         <ScoreBox {...score} />
       </Box>
-      {isNarrow && <Text>{sentence}</Text>}
+      <Text>{sentence}</Text>
+    </Box>
+  ) : (
+    <Box style={styles.row}>
+      <Box style={styles.words}>
+        {above}
+        {headline}
+        <Text>{sentence}</Text>
+      </Box>
+      <ScoreBox {...score} />
     </Box>
   );
 }
@@ -44,6 +57,7 @@ export function HeadlineWithScore({
 const styles = StyleSheet.create({
   block: { gap: spacing.xs },
   row: { flexDirection: 'row', gap: spacing.sm },
+  // The score goes under a headline that large text has made too wide for both.
+  wraps: { flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   words: { flex: 1, gap: 2 },
-  headline: { flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -41,6 +41,7 @@ export function StripHead({ strip, columns, size, date, format }: StripHeadProps
         <GridText
           key={index}
           tone="faint"
+          allowFontScaling={size !== 'narrow'}
           style={[styles.title, size === 'narrow' && styles.small, { flex }]}>
           {title && `${title}\n${unit?.(format) ?? ' '}`}
         </GridText>
