@@ -1,9 +1,8 @@
-import { Image } from 'expo-image';
 import { memo } from 'react';
-import { Platform } from 'react-native';
 import { Box } from '@components/primitives/Box';
 import { usePreferences } from '@store/preferences';
 import { makeStyles } from '@theme';
+import { SkyPicture } from './SkyPicture';
 
 const skies = {
   'milky-way': require('../../../assets/backgrounds/milky-way.jpg'),
@@ -22,16 +21,7 @@ export const Backdrop = memo(function BackdropView({ sky }: { sky: Sky }) {
   }
   return (
     <Box aria-hidden testID="background-image" style={styles.backdrop}>
-      <Image
-        source={skies[sky]}
-        accessibilityLabel=""
-        contentFit="cover"
-        loading="eager"
-        // A browser draws a placeholder with the first frame, and the source only after it.
-        placeholder={Platform.OS === 'web' ? skies[sky] : null}
-        placeholderContentFit="cover"
-        style={styles.backdrop}
-      />
+      <SkyPicture source={skies[sky]} />
       <Box style={[styles.backdrop, styles.veil]} />
     </Box>
   );
